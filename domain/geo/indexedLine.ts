@@ -1,0 +1,81 @@
+import Flatbush from 'flatbush';
+
+import { measureLine, type MeasuredLine } from './line';
+import { getNearestFraction, projectLatitude, projectLongitude } from './planar';
+import type { Coordinate } from './types';
+
+/** A line prepared for repeated proximity queries. */
+export interface IndexedLine extends MeasuredLine {
+  xs: Float64Array;
+  ys: Float64Array;
+  segmentTree: Flatbush;
+}
+
+export interface LineProjection {
+  segmentIndex: number;
+  distanceAlongM: number;
+  distanceFromLineM: number;
+}
+
+export function createIndexedLine(coordinates: readonly Coordinate[]): IndexedLine {
+  if (coordinates.length < 2) throw new RangeError(`coordinates.length ${coordinates.length} is less than 2`);
+
+  const xs = new Float64Array(coordinates.map((coordinate) => projectLongitude(coordinate[0])));
+  const ys = new Float64Array(coordinates.map((coordinate) => projectLatitude(coordinate[1])));
+  const segmentTree = new Flatbush(coordinates.length - 1);
+
+  for (let index = 0; index < coordinates.length - 1; index++) {
+    segmentTree.add(
+      Math.min(xs[index], xs[index + 1]),
+      Math.min(ys[index], ys[index + 1]),
+      Math.max(xs[index], xs[index + 1]),
+      Math.max(ys[index], ys[index + 1]),
+    );
+  }
+  segmentTree.finish();
+
+  return { ...measureLine(coordinates), xs, ys, segmentTree };
+}
+
+/** One projection for each segment within radiusM of point, in no particular order. */
+export function findProjections(line: IndexedLine, point: Coordinate, radiusM: number): LineProjection[] {
+  const x = projectLongitude(point[0]);
+  const y = projectLatitude(point[1]);
+
+  return line.segmentTree
+    .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
+    .map((segmentIndex) => projectOntoSegment(line, segmentIndex, x, y))
+    .filter((projection) => projection.distanceFromLineM <= radiusM);
+}
+
+export function findNearestProjection(line: IndexedLine, point: Coordinate): LineProjection {
+  const x = projectLongitude(point[0]);
+  const y = projectLatitude(point[1]);
+
+  // The segment with the nearest bounding box gives an upper bound, but is not always the nearest segment.
+  const [nearestBoxIndex] = line.segmentTree.neighbors(x, y, 1);
+  let nearest = projectOntoSegment(line, nearestBoxIndex, x, y);
+
+  for (const projection of findProjections(line, point, nearest.distanceFromLineM)) {
+    if (projection.distanceFromLineM < nearest.distanceFromLineM) nearest = projection;
+  }
+
+  return nearest;
+}
+
+function projectOntoSegment(line: IndexedLine, segmentIndex: number, x: number, y: number): LineProjection {
+  const { xs, ys, vertexDistancesM } = line;
+  const pointX = x - xs[segmentIndex];
+  const pointY = y - ys[segmentIndex];
+  const endX = xs[segmentIndex + 1] - xs[segmentIndex];
+  const endY = ys[segmentIndex + 1] - ys[segmentIndex];
+
+  const fraction = getNearestFraction(pointX, pointY, endX, endY);
+  const segmentLengthM = vertexDistancesM[segmentIndex + 1] - vertexDistancesM[segmentIndex];
+
+  return {
+    segmentIndex,
+    distanceAlongM: vertexDistancesM[segmentIndex] + fraction * segmentLengthM,
+    distanceFromLineM: Math.hypot(pointX - fraction * endX, pointY - fraction * endY),
+  };
+}

@@ -1,0 +1,25 @@
+/* Where the build writes images, relative to the root of the park data. */
+
+export const TILE_PATH_TEMPLATE = 'tiles/{z}/{x}/{y}.webp';
+
+/** Tiles are 512 pixels square, for screens of two or three pixels a point. */
+export const TILE_SIZE_PT = 256;
+
+/** A white chevron that points right, drawn at three pixels a point and repeated along a route. */
+export const CHEVRON_IMAGE_PATH = 'symbols/chevron.png';
+
+export function getTilePath(zoom: number, x: number, y: number): string {
+  return TILE_PATH_TEMPLATE.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`);
+}
+
+export type BadgeArtState = 'earned' | 'locked';
+
+/** Small art suits a badge of up to 96 points, and large art one of up to 200. */
+export const BADGE_ART_SIZES_PX = { small: 288, large: 600 };
+
+export type BadgeArtSize = keyof typeof BADGE_ART_SIZES_PX;
+
+/** refId is the id of a Summit or a BadgeRoute. The art is the disc and its rim, without the height pill. */
+export function getBadgeArtPath(refId: string, state: BadgeArtState, size: BadgeArtSize): string {
+  return `badges/${refId}-${state}-${size}.webp`;
+}
