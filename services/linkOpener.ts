@@ -1,0 +1,4 @@
+export interface LinkOpener {
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}

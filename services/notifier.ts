@@ -1,0 +1,9 @@
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface Notifier {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Shows a time-sensitive local notification with sound. */
+  sendAlert(alert: { title: string; body: string }): Promise<void>;
+  dismissAlerts(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Place } from '@/domain/search/types';
+
+export interface PlaceSearch {
+  search(text: string): Promise<Place[]>;
+}
