@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { PillButton } from './PillButton';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel?: string;
+  /** Without it, the dialog has one button. */
+  onCancel?: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  children?: ReactNode;
+}
+
+/** A modal question. It is visible while it is mounted. */
+export function Dialog(props: DialogProps) {
+  const { title, message, icon, confirmLabel, onConfirm, cancelLabel = 'Cancel', onCancel, isDestructive } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onCancel ?? onConfirm}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled" bounces={false}>
+          <View accessibilityViewIsModal style={styles.card}>
+            <View style={styles.header}>
+              {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
+              <AppText variant="heading" role="heading" isCentered>
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText variant="paragraph" color="textSecondary" isCentered>
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {props.children}
+            <View style={styles.buttons}>
+              <PillButton
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                isBusy={props.isBusy}
+                onPress={onConfirm}
+              />
+              {onCancel && <PillButton label={cancelLabel} variant="secondary" onPress={onCancel} />}
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  card: {
+    width: '100%',
+    maxWidth: 345,
+    gap: SPACING.xl,
+    padding: SPACING.xxl,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { alignItems: 'center', gap: SPACING.md },
+  buttons: { gap: SPACING.sm },
+}));

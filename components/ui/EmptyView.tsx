@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { PillButton } from './PillButton';
+import type { ButtonAction } from './TextButton';
+import type { Tone } from './tone';
+
+interface EmptyViewProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonAction;
+}
+
+/** An empty or failed state, with the next step. */
+export function EmptyView({ icon, title, message, tone, action }: EmptyViewProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <View style={styles.texts}>
+        <AppText variant="heading" role="heading" isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="paragraph" color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <PillButton {...action} isCompact />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xxxl },
+  texts: { gap: SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useSheetStyles } from './sheetStyles';
+import { Touchable } from './Touchable';
+
+interface ModalSheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet as tall as its content, above everything else. It is visible while it is mounted. */
+export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
+  const sheetStyles = useSheetStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal transparent onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          topInset={insets.top + SPACING.xxl}
+          onClose={onClose}
+          backdropComponent={SheetBackdrop}
+          backgroundStyle={sheetStyles.background}
+          handleIndicatorStyle={sheetStyles.handle}
+        >
+          <BottomSheetScrollView>
+            <View style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              <View style={styles.header}>
+                <AppText variant="heading" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <Touchable aria-label="Close" onPress={() => onClose()} style={styles.closeButton}>
+                  <Icon name="close" size={24} color="textSecondary" />
+                </Touchable>
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.45} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.sm },
+  title: { flex: 1 },
+  closeButton: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

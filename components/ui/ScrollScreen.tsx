@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** A titled screen of sections. */
+export function ScrollScreen({ children, ...headerProps }: ScreenHeaderProps & { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.xxl, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});
