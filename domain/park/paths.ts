@@ -12,6 +12,13 @@ export function getTilePath(zoom: number, x: number, y: number): string {
   return TILE_PATH_TEMPLATE.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`);
 }
 
+/** Thumbnail tiles have no labels or symbols. They exist at each zoom of the map up to this one. */
+export const MAX_THUMBNAIL_ZOOM = 13;
+
+export function getThumbnailTilePath(zoom: number, x: number, y: number): string {
+  return `thumbnails/${zoom}/${x}/${y}.webp`;
+}
+
 export type BadgeArtState = 'earned' | 'locked';
 
 /** Small art suits a badge of up to 96 points, and large art one of up to 200. */
