@@ -75,4 +75,5 @@ function formatPathData(line: ScreenPoint[]): string {
 const styles = StyleSheet.create({
   thumbnail: { overflow: 'hidden', backgroundColor: MAP_COLORS.land, pointerEvents: 'none' },
   tile: { position: 'absolute' },
+  dimming: { backgroundColor: TILE_DIMMING_COLOR },
 });
