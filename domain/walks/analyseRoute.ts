@@ -1,0 +1,45 @@
+import { createIndexedLine } from '@/domain/geo/indexedLine';
+import type { CarPark, Feature, Summit } from '@/domain/park/types';
+import { findSummitsOnLine } from '@/domain/progress/summits';
+import type { PathGraph } from '@/domain/routing/pathGraph';
+import { findTurns } from '@/domain/routing/turns';
+
+import { createHeightProfile, getAscentM } from './elevation';
+import type { HeightGrid } from './heightGrid';
+import { findNearbyCarParks } from './parking';
+import { countFeatures, findRouteFeatures } from './routeFeatures';
+import { isCircular } from './routeLine';
+import type { RouteAnalysis, RouteLine } from './types';
+
+export interface AnalysisDatasets {
+  carParks: CarPark[];
+  features: Feature[];
+  graph: PathGraph;
+  heightGrid: HeightGrid;
+  summits: Summit[];
+}
+
+/** The one source of a route's figures, whether it is bundled, drawn or imported. */
+export function analyseRoute({ geometry, offPathRanges }: RouteLine, datasets: AnalysisDatasets): RouteAnalysis {
+  const { coordinates } = geometry;
+  const line = createIndexedLine(coordinates);
+  const routeFeatures = findRouteFeatures(line, datasets.features);
+  const startOperators = findNearbyCarParks(coordinates[0], datasets.carParks).map(({ carPark }) => carPark.operator);
+
+  return {
+    geometry,
+    offPathRanges,
+    lengthM: Math.round(line.lengthM),
+    ascentM: Math.round(getAscentM(createHeightProfile(line, datasets.heightGrid))),
+    circular: isCircular(coordinates),
+    startPt: coordinates[0],
+    endPt: coordinates[coordinates.length - 1],
+    stiles: countFeatures(routeFeatures, 'stile'),
+    gates: countFeatures(routeFeatures, 'gate'),
+    passesPub: countFeatures(routeFeatures, 'pub') > 0,
+    nearNTParking: startOperators.includes('NT'),
+    nearNPParking: startOperators.includes('NP'),
+    summitIds: findSummitsOnLine(coordinates, datasets.summits).map((summit) => summit.id),
+    turns: findTurns({ geometry, offPathRanges }, datasets.graph, datasets.features),
+  };
+}

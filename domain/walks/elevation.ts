@@ -1,0 +1,82 @@
+import { getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
+
+import { getHeightM, type HeightGrid } from './heightGrid';
+
+const SAMPLE_SPACING_M = 25;
+/** The number of samples on each side that are averaged with a sample. */
+const SMOOTHING_RADIUS = 2;
+/**
+ * A level path along a steep valley side crosses the grid's cells obliquely, so its sampled height oscillates.
+ * A rise or fall smaller than this is treated as that noise.
+ */
+const MIN_HEIGHT_CHANGE_M = 5;
+
+export interface HeightProfile {
+  lengthM: number;
+  /** At least two evenly spaced samples. The first is at the line's start and the last at its end. */
+  heightsM: number[];
+  minHeightM: number;
+  maxHeightM: number;
+}
+
+export function createHeightProfile(line: MeasuredLine, grid: HeightGrid): HeightProfile {
+  const intervalCount = Math.max(1, Math.round(line.lengthM / SAMPLE_SPACING_M));
+  const sampledHeightsM: number[] = [];
+
+  for (let index = 0; index <= intervalCount; index++) {
+    sampledHeightsM.push(getHeightM(grid, getCoordinateAtDistance(line, (line.lengthM * index) / intervalCount)));
+  }
+
+  const heightsM = smoothHeights(sampledHeightsM);
+
+  return {
+    lengthM: line.lengthM,
+    heightsM,
+    minHeightM: heightsM.reduce((lowestM, heightM) => Math.min(lowestM, heightM)),
+    maxHeightM: heightsM.reduce((highestM, heightM) => Math.max(highestM, heightM)),
+  };
+}
+
+/** A moving average whose window narrows towards each end, so that the end heights are unchanged. */
+function smoothHeights(heightsM: number[]): number[] {
+  return heightsM.map((_, index) => {
+    const radius = Math.min(SMOOTHING_RADIUS, index, heightsM.length - 1 - index);
+    let sumM = 0;
+    for (let offset = -radius; offset <= radius; offset++) sumM += heightsM[index + offset];
+
+    return sumM / (2 * radius + 1);
+  });
+}
+
+function getSampleIndex({ lengthM, heightsM }: HeightProfile, distanceAlongM: number): number {
+  if (distanceAlongM <= 0) return 0;
+
+  return Math.round(Math.min(1, distanceAlongM / lengthM) * (heightsM.length - 1));
+}
+
+/** distanceAlongM is clamped to the profile's ends. */
+export function getProfileHeightM(profile: HeightProfile, distanceAlongM: number): number {
+  return profile.heightsM[getSampleIndex(profile, distanceAlongM)];
+}
+
+/** The sum of the climbs from startM to the end. Each climb counts in full, from its lowest sample to its highest. */
+export function getAscentM(profile: HeightProfile, startM = 0): number {
+  const { heightsM } = profile;
+  const startIndex = getSampleIndex(profile, startM);
+  let ascentM = 0;
+  let isClimbing = false;
+  // The highest sample of the current climb, or the lowest of the current descent.
+  let extremeM = heightsM[startIndex];
+
+  for (let index = startIndex + 1; index < heightsM.length; index++) {
+    const changeM = heightsM[index] - extremeM;
+    const isRise = changeM > 0;
+    if (isRise !== isClimbing && Math.abs(changeM) < MIN_HEIGHT_CHANGE_M) continue;
+
+    if (isRise) ascentM += changeM;
+    isClimbing = isRise;
+    extremeM = heightsM[index];
+  }
+
+  return ascentM;
+}

@@ -1,0 +1,60 @@
+import { createLineString, measureLine } from '@/domain/geo/line';
+import { createHeightGrid, encodeHeightGrid } from '@/domain/walks/heightGrid';
+import { isCircular } from '@/domain/walks/routeLine';
+import type { Route, UserRoute, Walk } from '@/domain/walks/types';
+
+import { createPoints } from './coordinates';
+
+/** Wider than the map, so that the grid has only its four corner nodes. */
+const FLAT_GRID_SPACING_M = 100_000;
+
+/** A height grid file in which the whole map is 200 m high. */
+export const FLAT_HEIGHT_GRID_BYTES = encodeHeightGrid(createHeightGrid(() => 200, FLAT_GRID_SPACING_M));
+
+/** The length, ends and circular flag follow geometry, which defaults to 1 km due east of the test origin. */
+function createRoute(geometry = createLineString(createPoints([0, 0], [1000, 0]))): Omit<Route, 'id' | 'name'> {
+  const { coordinates } = geometry;
+
+  return {
+    geometry,
+    offPathRanges: [],
+    lengthM: Math.round(measureLine(coordinates).lengthM),
+    ascentM: 0,
+    circular: isCircular(coordinates),
+    startPt: coordinates[0],
+    endPt: coordinates[coordinates.length - 1],
+    stiles: 0,
+    gates: 0,
+    passesPub: false,
+    nearNTParking: false,
+    nearNPParking: false,
+    summitIds: [],
+    turns: [],
+  };
+}
+
+export function createWalk(overrides: Partial<Walk> = {}): Walk {
+  return {
+    ...createRoute(overrides.geometry),
+    id: 'test-walk',
+    name: 'Test walk',
+    source: 'bundled',
+    kind: 'day',
+    description: 'A level walk across the fields.',
+    startName: 'Tideswell',
+    ...overrides,
+  };
+}
+
+export function createUserRoute(overrides: Partial<UserRoute> = {}): UserRoute {
+  return {
+    ...createRoute(overrides.geometry),
+    id: 'test-route',
+    name: 'Test route',
+    source: 'drawn',
+    snapped: true,
+    createdAt: '2027-01-09T09:00:00.000Z',
+    updatedAt: '2027-01-09T09:00:00.000Z',
+    ...overrides,
+  };
+}
