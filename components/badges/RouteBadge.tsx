@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Polyline } from 'react-native-svg';
+
+import { Icon } from '@/components/ui/Icon';
+import { ROUTE_LINE_COLOR, ROUTE_RAMPS } from '@/constants/badgeColors';
+import { fitLineToBadge } from '@/domain/badges/badgeLine';
+import { formatRouteBadgeLabel } from '@/domain/badges/routeWording';
+import type { LineString } from '@/domain/geo/types';
+import type { BadgeRoute } from '@/domain/walks/types';
+import { useColors } from '@/hooks/useTheme';
+import { useUnits } from '@/hooks/useUnits';
+
+import { BadgeDisc, type BadgeAppearance } from './BadgeDisc';
+
+/** The overlay's coordinates have their origin at the badge's centre. */
+const RADIUS = 100;
+const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`;
+const RIM_WIDTH = 7.5;
+const LINE_WIDTH = 5;
+
+interface RouteBadgeProps extends BadgeAppearance {
+  /** With the walker's imported line as its geometry, where there is one. */
+  badgeRoute: BadgeRoute;
+  /** Shown around the rim and in the pill while the badge is locked. */
+  walkedFraction?: number;
+}
+
+export function RouteBadge({ badgeRoute, walkedFraction = 0, ...appearance }: RouteBadgeProps) {
+  const { isEarned, size } = appearance;
+  const colors = useColors();
+  const label = formatRouteBadgeLabel(badgeRoute, isEarned, walkedFraction, useUnits());
+  const ramp = ROUTE_RAMPS[badgeRoute.kind];
+  const lineColor = isEarned ? ROUTE_LINE_COLOR : colors.textSecondary;
+
+  return (
+    <BadgeDisc refId={badgeRoute.id} ramp={ramp} label={label} {...appearance}>
+      <View style={styles.overlay}>
+        {badgeRoute.geometry ? (
+          <Svg width={size} height={size} viewBox={VIEW_BOX}>
+            <RouteShape
+              geometry={badgeRoute.geometry}
+              color={lineColor}
+              casingColor={isEarned ? ramp[0] : colors.surface}
+            />
+            {!isEarned && walkedFraction > 0 && <ProgressArc fraction={walkedFraction} color={colors.accent} />}
+          </Svg>
+        ) : (
+          <Icon name="flag" size={size * 0.36} fixedColor={lineColor} />
+        )}
+      </View>
+    </BadgeDisc>
+  );
+}
+
+function RouteShape({ geometry, color, casingColor }: { geometry: LineString; color: string; casingColor: string }) {
+  const points = useMemo(
+    () => fitLineToBadge(geometry.coordinates).points.map(([x, y]) => [x * RADIUS, y * RADIUS]),
+    [geometry],
+  );
+  const pointList = points.join(' ');
+
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Polyline points={pointList} stroke={casingColor} strokeWidth={LINE_WIDTH * 2} strokeOpacity={0.7} />
+      <Polyline points={pointList} stroke={color} strokeWidth={LINE_WIDTH} />
+      {[points[0], points[points.length - 1]].map(([x, y], index) => (
+        <Circle key={index} cx={x} cy={y} r={6} fill={casingColor} stroke={color} strokeWidth={4} />
+      ))}
+    </G>
+  );
+}
+
+function ProgressArc({ fraction, color }: { fraction: number; color: string }) {
+  const radius = RADIUS - RIM_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+
+  return (
+    <Circle
+      r={radius}
+      fill="none"
+      stroke={color}
+      strokeWidth={RIM_WIDTH}
+      strokeLinecap="round"
+      strokeDasharray={[circumference * fraction, circumference]}
+      transform="rotate(-90)"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+import { getBounds } from '@/domain/geo/bounds';
+import { simplifyLine } from '@/domain/geo/line';
+import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import type { Coordinate } from '@/domain/geo/types';
+
+/** More than a badge can show. The limit makes the cost independent of the route's length. */
+const MAX_VERTEX_COUNT = 240;
+/** The line's extent as a fraction of the badge's radius, which keeps it clear of the rim and the pill. */
+const LINE_EXTENT_FRACTION = 0.68;
+const TOLERANCE_FRACTION = 0.012;
+
+/** A route fitted into a badge. The build draws the terrain of this circle, and the app draws the line over it. */
+export interface BadgeLine {
+  center: Coordinate;
+  radiusM: number;
+  /** Offsets from the badge's centre in radii, with y increasing southwards. */
+  points: [x: number, y: number][];
+}
+
+function decimateLine(coordinates: readonly Coordinate[]): readonly Coordinate[] {
+  if (coordinates.length <= MAX_VERTEX_COUNT) return coordinates;
+
+  const stride = (coordinates.length - 1) / (MAX_VERTEX_COUNT - 1);
+  return Array.from({ length: MAX_VERTEX_COUNT }, (_, index) => coordinates[Math.round(index * stride)]);
+}
+
+export function fitLineToBadge(coordinates: readonly Coordinate[]): BadgeLine {
+  const vertices = decimateLine(coordinates);
+  const { west, south, east, north } = getBounds(vertices);
+  const center: Coordinate = [(west + east) / 2, (south + north) / 2];
+
+  const getOffsetM = ([longitude, latitude]: Coordinate) => [
+    projectLongitude(longitude) - projectLongitude(center[0]),
+    projectLatitude(center[1]) - projectLatitude(latitude),
+  ];
+  const radiusM = Math.max(...vertices.map((vertex) => Math.hypot(...getOffsetM(vertex)))) / LINE_EXTENT_FRACTION;
+  const offsetsM = simplifyLine(vertices, radiusM * TOLERANCE_FRACTION).map(getOffsetM);
+
+  return { center, radiusM, points: offsetsM.map(([x, y]) => [x / radiusM, y / radiusM]) };
+}

@@ -1,0 +1,19 @@
+import type { Summit } from '@/domain/park/types';
+
+/** An ascent that the walker entered, with no track. */
+export interface LoggedAscent {
+  summitId: string;
+  /** A calendar date: "2019-06-01". */
+  date: string;
+}
+
+/** An Ethel that is both earned and logged is 'earned'. */
+export type EthelStatus = 'earned' | 'logged' | 'unclimbed';
+
+/** An Ethel and what the walker has done on it. */
+export interface EthelEntry {
+  summit: Summit;
+  status: EthelStatus;
+  /** The ISO time at which the badge was earned, or the first logged date; null when unclimbed. */
+  climbedAt: string | null;
+}
