@@ -1,0 +1,59 @@
+import type { ViewSize } from '@/domain/geo/camera';
+
+import type { HeightProfile } from './elevation';
+
+/** A smaller range of heights is drawn within this one, so that a level walk looks level. */
+const MIN_HEIGHT_RANGE_M = 120;
+/** The space above the highest point, and below the lowest. */
+const VERTICAL_PADDING_PT = 8;
+const OUTLINE_POINT_SPACING_PT = 2;
+const MAX_GRIDLINE_COUNT = 3;
+const GRIDLINE_STEPS = [50, 100, 200, 250, 500, 1000];
+
+/** Maps a profile onto a view, whose y axis points down. */
+export interface ProfileScale {
+  getX(distanceAlongM: number): number;
+  getY(heightM: number): number;
+}
+
+function getHeightRangeM({ minHeightM, maxHeightM }: HeightProfile): number {
+  return Math.max(MIN_HEIGHT_RANGE_M, maxHeightM - minHeightM);
+}
+
+export function createProfileScale(profile: HeightProfile, { width, height }: ViewSize): ProfileScale {
+  const pointsPerMetre = (height - 2 * VERTICAL_PADDING_PT) / getHeightRangeM(profile);
+
+  return {
+    getX: (distanceAlongM) => (distanceAlongM <= 0 ? 0 : Math.min(1, distanceAlongM / profile.lengthM) * width),
+    getY: (heightM) => height - VERTICAL_PADDING_PT - (heightM - profile.minHeightM) * pointsPerMetre,
+  };
+}
+
+/** SVG path data whose size depends on the view's width, not on the route's length. */
+export function createOutlinePath(profile: HeightProfile, size: ViewSize): string {
+  const { getY } = createProfileScale(profile, size);
+  const lastIndex = profile.heightsM.length - 1;
+  const intervalCount = Math.max(1, Math.min(lastIndex, Math.round(size.width / OUTLINE_POINT_SPACING_PT)));
+
+  const points = Array.from({ length: intervalCount + 1 }, (_, pointIndex) => {
+    const sampleIndex = Math.round((pointIndex / intervalCount) * lastIndex);
+    const x = (sampleIndex / lastIndex) * size.width;
+
+    return `${x.toFixed(1)},${getY(profile.heightsM[sampleIndex]).toFixed(1)}`;
+  });
+
+  return `M${points.join('L')}`;
+}
+
+/** The heights of the gridlines, which are round numbers in a unit of unitSizeM. */
+export function getGridlineHeightsM(profile: HeightProfile, unitSizeM: number): number[] {
+  const rangeM = getHeightRangeM(profile);
+  const step = GRIDLINE_STEPS.find((candidate) => candidate * unitSizeM * MAX_GRIDLINE_COUNT > rangeM);
+  if (step === undefined) return [];
+
+  const stepM = step * unitSizeM;
+  const lowestM = Math.ceil(profile.minHeightM / stepM) * stepM;
+  const heightsM = Array.from({ length: MAX_GRIDLINE_COUNT }, (_, index) => lowestM + index * stepM);
+
+  return heightsM.filter((heightM) => heightM <= profile.minHeightM + rangeM);
+}

@@ -1,0 +1,49 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+import type { Place } from '@/domain/search/types';
+import { HOME_CAMERA, type ReferencePoint } from '@/domain/walks/referencePoint';
+
+import type { PositionStore } from './positionStore';
+
+/** The position is adopted again only after it has moved this far, so that a sorted list stays still. */
+export const POSITION_UPDATE_DISTANCE_M = 200;
+
+interface ReferencePointState {
+  /** The searched or tapped point. */
+  selection: ReferencePoint | null;
+  position: ReferencePoint | null;
+  mapCenter: ReferencePoint;
+  selectPlace(place: Place): void;
+  dropPin(point: Coordinate): void;
+  clearSelection(): void;
+  setMapCenter(point: Coordinate): void;
+}
+
+export type ReferencePointStore = StoreApi<ReferencePointState>;
+
+export function selectReferencePoint({ selection, position, mapCenter }: ReferencePointState): ReferencePoint {
+  return selection ?? position ?? mapCenter;
+}
+
+export function createReferencePointStore(stores: { position: PositionStore }): ReferencePointStore {
+  const store = createStore<ReferencePointState>((set) => ({
+    selection: null,
+    position: null,
+    mapCenter: { kind: 'mapCenter', point: HOME_CAMERA.center },
+    selectPlace: ({ name, point }) => set({ selection: { kind: 'place', name, point } }),
+    dropPin: (point) => set({ selection: { kind: 'pin', point } }),
+    clearSelection: () => set({ selection: null }),
+    setMapCenter: (point) => set({ mapCenter: { kind: 'mapCenter', point } }),
+  }));
+
+  stores.position.subscribe(({ fix }) => {
+    const { position } = store.getState();
+    if (fix && position && getDistanceM(position.point, fix.point) < POSITION_UPDATE_DISTANCE_M) return;
+
+    store.setState({ position: fix && { kind: 'position', point: fix.point } });
+  });
+
+  return store;
+}
