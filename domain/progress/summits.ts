@@ -1,0 +1,71 @@
+import { interpolateCoordinate } from '@/domain/geo/line';
+import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+import type { Summit } from '@/domain/park/types';
+
+import { isNearBox, projectLine, type PlanarLine } from './planarLine';
+
+export const SUMMIT_RADIUS_M = 30;
+/** A walk that misses a summit by less than this is reported as the closest approach. */
+export const APPROACH_RADIUS_M = 200;
+
+/** Widens the planar filter by more than the projection's scale error. */
+const PLANAR_MARGIN_RATIO = 1.02;
+
+/** The point at which a line comes nearest to a summit. */
+export interface SummitPass {
+  summit: Summit;
+  distanceM: number;
+  /** The index of the nearest segment, plus the fraction along it. */
+  fractionalIndex: number;
+}
+
+/** One pass for each summit within radiusM of the line, in walking order. The line may be a single point. */
+export function findSummitPasses(
+  coordinates: readonly Coordinate[],
+  summits: readonly Summit[],
+  radiusM: number,
+): SummitPass[] {
+  const line = projectLine(coordinates);
+
+  return summits
+    .filter((summit) => isNearBox(summit.point, line, radiusM * PLANAR_MARGIN_RATIO))
+    .map((summit) => findNearestPass(coordinates, line, summit))
+    .filter((pass) => pass.distanceM <= radiusM)
+    .sort((first, second) => first.fractionalIndex - second.fractionalIndex);
+}
+
+/** The summits that the line reaches, in walking order. */
+export function findSummitsOnLine(coordinates: readonly Coordinate[], summits: readonly Summit[]): Summit[] {
+  return findSummitPasses(coordinates, summits, SUMMIT_RADIUS_M).map((pass) => pass.summit);
+}
+
+function findNearestPass(coordinates: readonly Coordinate[], { xs, ys }: PlanarLine, summit: Summit): SummitPass {
+  const summitX = projectLongitude(summit.point[0]);
+  const summitY = projectLatitude(summit.point[1]);
+  let nearestSquaredDistance = Infinity;
+  let fractionalIndex = 0;
+
+  for (let index = 0; index < xs.length - 1; index++) {
+    const pointX = summitX - xs[index];
+    const pointY = summitY - ys[index];
+    const endX = xs[index + 1] - xs[index];
+    const endY = ys[index + 1] - ys[index];
+    const fraction = getNearestFraction(pointX, pointY, endX, endY);
+    const offsetX = pointX - fraction * endX;
+    const offsetY = pointY - fraction * endY;
+    const squaredDistance = offsetX * offsetX + offsetY * offsetY;
+
+    if (squaredDistance < nearestSquaredDistance) {
+      nearestSquaredDistance = squaredDistance;
+      fractionalIndex = index + fraction;
+    }
+  }
+
+  const segmentStart = coordinates[Math.floor(fractionalIndex)];
+  const segmentEnd = coordinates[Math.ceil(fractionalIndex)];
+  const nearestPoint = interpolateCoordinate(segmentStart, segmentEnd, fractionalIndex % 1);
+
+  return { summit, distanceM: getDistanceM(nearestPoint, summit.point), fractionalIndex };
+}
