@@ -1,0 +1,31 @@
+import type { UnitSystem } from '@/domain/format/units';
+
+import type { GuidanceState } from './guidance';
+import type { Instruction } from './instruction';
+import { getInstructionWording, getJumpWording, type Wording } from './instructionWording';
+
+/** The events that must reach a walker whose phone is in a pocket. */
+export type AlertKind = 'departure' | 'signalLoss' | 'wrongWay' | 'jump';
+
+const WARNING_KINDS: Instruction['kind'][] = ['offRoute', 'notJoined', 'weakSignal', 'wrongWay'];
+
+/** The most urgent event that began between two states of one walk and has not ended. */
+export function findNewAlert(previous: GuidanceState, current: GuidanceState): AlertKind | null {
+  if (current.state === 'offRoute' && current.departureCount > previous.departureCount) return 'departure';
+  if (current.isSignalWeak && !previous.isSignalWeak) return 'signalLoss';
+  if (current.match?.direction.isWrongWay && !previous.match?.direction.isWrongWay) return 'wrongWay';
+
+  const hasJumped = current.match?.lastJump && current.match.lastJump !== previous.match?.lastJump;
+  return hasJumped ? 'jump' : null;
+}
+
+export function hasActiveAlert(instruction: Instruction): boolean {
+  return instruction.kind === 'turn' ? instruction.jumpM !== null : WARNING_KINDS.includes(instruction.kind);
+}
+
+export function getAlertWording(kind: AlertKind, instruction: Instruction, units: UnitSystem): Wording {
+  if (kind === 'signalLoss') return getInstructionWording({ kind: 'weakSignal' }, units);
+  if (instruction.kind === 'turn' && instruction.jumpM !== null) return getJumpWording(instruction.jumpM, units);
+
+  return getInstructionWording(instruction, units);
+}

@@ -1,0 +1,62 @@
+import { findNearestProjection } from '@/domain/geo/indexedLine';
+import { getCoordinateAtDistance } from '@/domain/geo/line';
+import { getBearingDeg, getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+
+import type { GuidanceState } from './guidance';
+import type { IndexedRoute } from './indexedRoute';
+import type { RouteMatch } from './routeMatch';
+import { findUpcomingTurns, type UpcomingTurn } from './upcomingTurns';
+
+/** Long enough to take the phone out of a pocket and read why it alerted. */
+const JUMP_NOTICE_DURATION_MS = 90_000;
+/** A walker who joins a linear route within this distance of its finish probably means to walk it in reverse. */
+const JOINED_AT_FINISH_DISTANCE_M = 100;
+
+/** The straight line from the walker to the nearest point of the route. */
+export interface WayBack {
+  from: Coordinate;
+  to: Coordinate;
+  distanceM: number;
+  bearingDeg: number;
+}
+
+/** The one thing that the walker most needs to know. The banner, the watch and the alerts all present it. */
+export type Instruction =
+  | { kind: 'locating' | 'weakSignal' | 'paused' | 'wrongWay' | 'joinedAtFinish' | 'arrived' | 'ended' }
+  | { kind: 'offRoute' | 'notJoined'; wayBack: WayBack; isSignalWeak: boolean }
+  | { kind: 'turn'; turn: UpcomingTurn; /** The change of progress in a recent jump. */ jumpM: number | null };
+
+export function getInstruction(route: IndexedRoute, guidance: GuidanceState): Instruction {
+  const { state, lastFix, match, isSignalWeak } = guidance;
+  if (state === 'paused' || state === 'ended') return { kind: state };
+
+  // A weak signal does not hide the warning: the last known way back is still the best advice.
+  if (lastFix && (state === 'offRoute' || !match)) {
+    return { kind: match ? 'offRoute' : 'notJoined', wayBack: findWayBack(route, lastFix.point), isSignalWeak };
+  }
+  if (isSignalWeak) return { kind: 'weakSignal' };
+  if (!match || !lastFix || lastFix.timestampMs < guidance.trackingSinceMs) return { kind: 'locating' };
+
+  if (match.direction.isWrongWay) return { kind: 'wrongWay' };
+  if (isAtJoinNearFinish(route, match)) return { kind: 'joinedAtFinish' };
+  if (match.hasArrived) return { kind: 'arrived' };
+
+  const { lastJump } = match;
+  const isJumpRecent = lastJump !== null && lastFix.timestampMs - lastJump.timestampMs < JUMP_NOTICE_DURATION_MS;
+  const turn = findUpcomingTurns(route, match.position, 1)[0];
+
+  return { kind: 'turn', turn, jumpM: isJumpRecent ? lastJump.changeM : null };
+}
+
+function findWayBack({ line }: IndexedRoute, from: Coordinate): WayBack {
+  const to = getCoordinateAtDistance(line, findNearestProjection(line, from).distanceAlongM);
+
+  return { from, to, distanceM: getDistanceM(from, to), bearingDeg: getBearingDeg(from, to) };
+}
+
+function isAtJoinNearFinish({ isLoop, lengthM }: IndexedRoute, { joinProgressM, position }: RouteMatch): boolean {
+  const thresholdM = Math.max(lengthM / 2, lengthM - JOINED_AT_FINISH_DISTANCE_M);
+
+  return !isLoop && joinProgressM >= thresholdM && position.progressM >= thresholdM;
+}

@@ -1,0 +1,122 @@
+import type { LineProjection } from '@/domain/geo/indexedLine';
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+
+import { advanceCandidates, createCandidates, findCheapestCandidate, type Candidate } from './candidates';
+import { isPossibleMove } from './fixQuality';
+import type { IndexedRoute } from './indexedRoute';
+import { getFinishM, reversePosition, START_TOLERANCE_M, type RoutePosition } from './routePosition';
+import type { LocationFix } from './types';
+
+/** Costs accumulate once for each such distance moved, so they depend on neither the fix rate nor time spent standing. */
+const CANDIDATE_STEP_M = 20;
+/** Progress has jumped when it changes by this much more than the walker's movement can explain. */
+const MIN_JUMP_M = 120;
+/** How much longer a winding path can be than the straight line between two fixes. */
+const MAX_SINUOSITY = 2;
+/** A jump is reported only after this time without a fix that fits the old position, so that a GPS spike causes none. */
+const JUMP_DELAY_MS = 6000;
+/** The distance backwards, beyond the fix's accuracy, that raises the wrong-way notice. */
+const WRONG_WAY_DISTANCE_M = 60;
+const RIGHT_WAY_DISTANCE_M = 30;
+export const ARRIVAL_DISTANCE_M = 25;
+/** Above ARRIVAL_DISTANCE_M, so that GPS noise cannot toggle the arrival prompt. */
+const ARRIVAL_RESET_DISTANCE_M = 60;
+
+/** The walker's position on the route, and the history that the next position depends on. */
+export interface RouteMatch {
+  position: RoutePosition;
+  /** The fix that gave position. */
+  fix: LocationFix;
+  /** The candidates at the last whole CANDIDATE_STEP_M. */
+  step: { point: Coordinate; candidates: Candidate[] };
+  joinProgressM: number;
+  /** extremeProgressM is the furthest progress in the present direction of travel. */
+  direction: { isWrongWay: boolean; extremeProgressM: number };
+  /** changeM is negative for a jump backwards. */
+  lastJump: { changeM: number; timestampMs: number } | null;
+  hasArrived: boolean;
+}
+
+function createMatch(candidates: Candidate[], fix: LocationFix): RouteMatch {
+  const { originM, progressM } = findCheapestCandidate(candidates);
+
+  return {
+    position: { originM, progressM },
+    fix,
+    step: { point: fix.point, candidates },
+    joinProgressM: progressM,
+    direction: { isWrongWay: false, extremeProgressM: progressM },
+    lastJump: null,
+    hasArrived: false,
+  };
+}
+
+/** projections holds one projection of fix for each nearby pass of the line, and is not empty. */
+export function updateMatch(
+  route: IndexedRoute,
+  match: RouteMatch | null,
+  fix: LocationFix,
+  projections: LineProjection[],
+): RouteMatch {
+  if (!match) return createMatch(createCandidates(route, projections), fix);
+
+  const stepM = getDistanceM(match.step.point, fix.point);
+  const candidates = advanceCandidates(route, match.step.candidates, projections, stepM);
+  const { originM, progressM } = findCheapestCandidate(candidates);
+  const position = { originM, progressM };
+  const changeM = progressM - match.position.progressM;
+
+  const isJump = Math.abs(changeM) > MIN_JUMP_M + MAX_SINUOSITY * stepM;
+  if (isJump) {
+    if (fix.timestampMs - match.fix.timestampMs < JUMP_DELAY_MS) return match;
+
+    const newMatch = createMatch(createCandidates(route, projections), fix);
+    if (wasCrossedBeforeStart(match, newMatch)) return newMatch;
+  }
+
+  const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM));
+
+  return {
+    position,
+    fix,
+    step: stepM >= CANDIDATE_STEP_M || isJump ? { point: fix.point, candidates } : match.step,
+    joinProgressM: match.joinProgressM,
+    direction: isContinuous
+      ? updateDirection(match.direction, progressM, fix.accuracyM)
+      : { isWrongWay: match.direction.isWrongWay && !isJump, extremeProgressM: progressM },
+    lastJump: isJump ? { changeM, timestampMs: fix.timestampMs } : match.lastJump,
+    hasArrived: hasReachedFinish(route, match, position),
+  };
+}
+
+/** True when match came from merely touching the route on the way to its start, where newMatch is. */
+function wasCrossedBeforeStart(match: RouteMatch, { position }: RouteMatch): boolean {
+  const followedM = Math.abs(match.position.progressM - match.joinProgressM);
+
+  return followedM <= START_TOLERANCE_M && position.originM === 0 && position.progressM <= START_TOLERANCE_M;
+}
+
+function updateDirection(
+  direction: RouteMatch['direction'],
+  progressM: number,
+  accuracyM: number,
+): RouteMatch['direction'] {
+  const { isWrongWay, extremeProgressM } = direction;
+  const reversalM = isWrongWay ? progressM - extremeProgressM : extremeProgressM - progressM;
+  const thresholdM = (isWrongWay ? RIGHT_WAY_DISTANCE_M : WRONG_WAY_DISTANCE_M) + accuracyM;
+
+  if (reversalM < 0) return { isWrongWay, extremeProgressM: progressM };
+  return reversalM >= thresholdM ? { isWrongWay: !isWrongWay, extremeProgressM: progressM } : direction;
+}
+
+function hasReachedFinish(route: IndexedRoute, match: RouteMatch, { originM, progressM }: RoutePosition): boolean {
+  const thresholdM = match.hasArrived ? ARRIVAL_RESET_DISTANCE_M : ARRIVAL_DISTANCE_M;
+
+  return getFinishM(route, originM) - progressM <= thresholdM;
+}
+
+/** The match of the same fix on the reversed route. */
+export function reverseMatch(route: IndexedRoute, { position, fix }: RouteMatch): RouteMatch {
+  return createMatch([{ ...reversePosition(route, position), costM: 0 }], fix);
+}

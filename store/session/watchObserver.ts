@@ -1,0 +1,120 @@
+import type { UnitSystem } from '@/domain/format/units';
+import { getDistanceRemainingM } from '@/domain/guidance/guidance';
+import type { Instruction } from '@/domain/guidance/instruction';
+import { getInstructionWording } from '@/domain/guidance/instructionWording';
+import type { StoreServices } from '@/services/services';
+import type { WatchState } from '@/services/watchLink';
+
+import type { ActiveWalk } from './activeWalk';
+import type { SessionDependencies, SessionStore } from './types';
+
+export const WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS = 3000;
+
+const WATCH_PHASES = { active: 'walking', offRoute: 'walking', paused: 'paused', ended: 'finished' } as const;
+
+const IDLE_STATE = {
+  phase: 'idle',
+  distanceToTurnM: null,
+  arrow: null,
+  offRoute: false,
+  offRouteEventId: null,
+  weakSignalEventId: null,
+  instruction: '',
+  distanceRemainingM: null,
+} as const;
+
+export interface WatchDelivery {
+  /** Resolves to whether the watch confirmed the latest state within WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS. */
+  waitForAcknowledgement(): Promise<boolean>;
+}
+
+type WatchDisplay = Pick<WatchState, 'distanceToTurnM' | 'arrow' | 'instruction'>;
+
+function getWatchDisplay(instruction: Instruction, units: UnitSystem): WatchDisplay {
+  const { title, body } = getInstructionWording(instruction, units);
+
+  switch (instruction.kind) {
+    case 'turn':
+      return { distanceToTurnM: instruction.turn.distanceM, arrow: instruction.turn.arrow, instruction: body };
+    case 'arrived':
+    case 'joinedAtFinish':
+      return { distanceToTurnM: 0, arrow: 'finish', instruction: title };
+    case 'wrongWay':
+      return { distanceToTurnM: null, arrow: 'turn back', instruction: title };
+    case 'offRoute':
+    case 'notJoined':
+      return { distanceToTurnM: null, arrow: null, instruction: body };
+    default:
+      return { distanceToTurnM: null, arrow: null, instruction: title };
+  }
+}
+
+function createWatchState(walk: ActiveWalk | null, units: UnitSystem, timestampMs: number): WatchState {
+  if (!walk) return { ...IDLE_STATE, units, timestampMs };
+
+  const { id, indexedRoute, guidance, instruction } = walk;
+  const offRoute = guidance.state === 'offRoute';
+
+  return {
+    phase: WATCH_PHASES[guidance.state],
+    offRoute,
+    offRouteEventId: offRoute ? `${id}/departure/${guidance.departureCount}` : null,
+    weakSignalEventId: guidance.isSignalWeak ? `${id}/signal-loss/${guidance.signalLossCount}` : null,
+    distanceRemainingM: getDistanceRemainingM(indexedRoute, guidance),
+    units,
+    timestampMs,
+    ...getWatchDisplay(instruction, units),
+  };
+}
+
+/** Sends each state of the walk to the watch, and opens the watch app when the walker has agreed to that. */
+export function observeWatch(
+  { watchLink, clock }: StoreServices,
+  store: SessionStore,
+  { settings, toast }: SessionDependencies,
+): WatchDelivery {
+  let latestDelivery = sendState();
+
+  function sendState(): Promise<'acknowledged' | 'queued'> {
+    const { activeWalk } = store.getState();
+
+    return watchLink.sendState(createWatchState(activeWalk, settings.getState().units, clock.getTimeMs()));
+  }
+
+  async function launchWatchApp(): Promise<void> {
+    if (!store.getState().activeWalk || settings.getState().watchGuidance !== 'on') return;
+
+    try {
+      if ((await watchLink.getStatus()) === 'installed') await watchLink.launchWatchApp();
+    } catch {
+      toast.getState().showToast('Couldn’t reach your watch. Open Gritstone on it to be guided there.', 'error');
+    }
+  }
+
+  store.subscribe(({ activeWalk }, { activeWalk: previousWalk }) => {
+    // After End the watch keeps showing the finished state.
+    if (!activeWalk || activeWalk === previousWalk) return;
+
+    latestDelivery = sendState();
+    if (activeWalk.id !== previousWalk?.id) void launchWatchApp();
+  });
+
+  settings.subscribe(({ units, watchGuidance }, previous) => {
+    if (units !== previous.units && store.getState().activeWalk) latestDelivery = sendState();
+    if (watchGuidance !== previous.watchGuidance) void launchWatchApp();
+  });
+
+  void launchWatchApp();
+
+  return {
+    waitForAcknowledgement: () =>
+      new Promise((resolve) => {
+        const cancelTimer = clock.startTimer(() => resolve(false), WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+        void latestDelivery.then((result) => {
+          cancelTimer();
+          resolve(result === 'acknowledged');
+        });
+      }),
+  };
+}
