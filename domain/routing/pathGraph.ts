@@ -1,0 +1,145 @@
+import Flatbush from 'flatbush';
+
+import { WAY_KINDS, type WayKind } from './ways';
+
+/**
+ * The walkable ways as an undirected graph. An edge is a polyline between two nodes. Edge e has two arcs, one for each
+ * direction of travel: arc 2e follows the order of its vertices, and arc 2e + 1 opposes it.
+ * An array of offsets has one more element than there are items: item i spans offsets[i] up to offsets[i + 1].
+ */
+export interface PathGraphArrays {
+  /** In the planar projection, edge by edge. */
+  vertexXs: Float32Array;
+  vertexYs: Float32Array;
+  edgeVertexOffsets: Uint32Array;
+  edgeLengthsM: Float32Array;
+  /** The length multiplied by getDrawingCostFactor. */
+  edgeCosts: Float32Array;
+  /** Indexes of WAY_KINDS. */
+  edgeKindIndexes: Uint8Array;
+  edgeNameIndexes: Uint32Array;
+  arcStartNodes: Uint32Array;
+  /** The arcs that leave each node, node by node. */
+  nodeArcs: Uint32Array;
+  nodeArcOffsets: Uint32Array;
+  nodeNameIndexes: Uint32Array;
+  /** Each node's least cost to each landmark; see landmarks.ts. */
+  landmarkCosts: Uint16Array;
+  /** UTF-16 code units. Name 0 is empty. */
+  nameCharacters: Uint16Array;
+  nameOffsets: Uint32Array;
+  edgeTreeBytes: Uint8Array;
+}
+
+export interface PathGraph extends PathGraphArrays {
+  nodeCount: number;
+  edgeCount: number;
+  /** The edges' bounding boxes, in the planar projection. */
+  edgeTree: Flatbush;
+}
+
+export interface PathWay {
+  kind: WayKind;
+  name: string | null;
+}
+
+/** The file's sections, in order. */
+const SECTION_TYPES = {
+  vertexXs: Float32Array,
+  vertexYs: Float32Array,
+  edgeVertexOffsets: Uint32Array,
+  edgeLengthsM: Float32Array,
+  edgeCosts: Float32Array,
+  edgeKindIndexes: Uint8Array,
+  edgeNameIndexes: Uint32Array,
+  arcStartNodes: Uint32Array,
+  nodeArcs: Uint32Array,
+  nodeArcOffsets: Uint32Array,
+  nodeNameIndexes: Uint32Array,
+  landmarkCosts: Uint16Array,
+  nameCharacters: Uint16Array,
+  nameOffsets: Uint32Array,
+  edgeTreeBytes: Uint8Array,
+} satisfies Record<keyof PathGraphArrays, unknown>;
+
+const SECTION_NAMES = Object.keys(SECTION_TYPES) as (keyof PathGraphArrays)[];
+
+/** "GPG1" in little-endian ASCII. The digit is the format version. */
+const FILE_SIGNATURE = 0x31475047;
+
+/** The header is 32-bit words: the signature, then the element count of each section. */
+const HEADER_WORD_COUNT = 1 + SECTION_NAMES.length;
+const HEADER_BYTE_LENGTH = HEADER_WORD_COUNT * Uint32Array.BYTES_PER_ELEMENT;
+
+/** Flatbush.from requires it, and it satisfies every typed array. */
+const SECTION_ALIGNMENT_BYTES = 8;
+
+function getFileLayout(elementCounts: ArrayLike<number>) {
+  let byteLength = HEADER_BYTE_LENGTH;
+
+  const sections = SECTION_NAMES.map((name, index) => {
+    const byteOffset = Math.ceil(byteLength / SECTION_ALIGNMENT_BYTES) * SECTION_ALIGNMENT_BYTES;
+    byteLength = byteOffset + elementCounts[index] * SECTION_TYPES[name].BYTES_PER_ELEMENT;
+
+    return { name, byteOffset, elementCount: elementCounts[index] };
+  });
+
+  return { sections, byteLength };
+}
+
+export function encodePathGraph(arrays: PathGraphArrays): Uint8Array {
+  const elementCounts = SECTION_NAMES.map((name) => arrays[name].length);
+  const { sections, byteLength } = getFileLayout(elementCounts);
+  const buffer = new ArrayBuffer(byteLength);
+
+  new Uint32Array(buffer, 0, HEADER_WORD_COUNT).set([FILE_SIGNATURE, ...elementCounts]);
+  for (const { name, byteOffset, elementCount } of sections) {
+    new SECTION_TYPES[name](buffer, byteOffset, elementCount).set(arrays[name]);
+  }
+
+  return new Uint8Array(buffer);
+}
+
+/** Creates views of bytes, so its time does not depend on the size of the graph. */
+export function decodePathGraph(bytes: Uint8Array): PathGraph {
+  if (bytes.byteOffset !== 0) return decodePathGraph(new Uint8Array(bytes));
+
+  const buffer = bytes.buffer as ArrayBuffer;
+  const header = bytes.byteLength >= HEADER_BYTE_LENGTH ? new Uint32Array(buffer, 0, HEADER_WORD_COUNT) : null;
+  if (header?.[0] !== FILE_SIGNATURE) throw new Error('bytes does not start with the path graph signature');
+
+  const { sections, byteLength } = getFileLayout(header.subarray(1));
+  if (bytes.byteLength !== byteLength) {
+    throw new RangeError(`bytes.byteLength ${bytes.byteLength} differs from the path graph header's ${byteLength}`);
+  }
+
+  const views = sections.map(({ name, byteOffset, elementCount }) => [
+    name,
+    new SECTION_TYPES[name](buffer, byteOffset, elementCount),
+  ]);
+  const arrays: PathGraphArrays = Object.fromEntries(views);
+
+  return {
+    ...arrays,
+    nodeCount: arrays.nodeArcOffsets.length - 1,
+    edgeCount: arrays.edgeLengthsM.length,
+    edgeTree: Flatbush.from(buffer, arrays.edgeTreeBytes.byteOffset),
+  };
+}
+
+function getName({ nameCharacters, nameOffsets }: PathGraph, nameIndex: number): string | null {
+  return String.fromCharCode(...nameCharacters.subarray(nameOffsets[nameIndex], nameOffsets[nameIndex + 1])) || null;
+}
+
+export function getEdgeWay(graph: PathGraph, edgeIndex: number): PathWay {
+  return { kind: WAY_KINDS[graph.edgeKindIndexes[edgeIndex]], name: getName(graph, graph.edgeNameIndexes[edgeIndex]) };
+}
+
+/** The name of the pass, summit or other spot at a junction. */
+export function getNodeName(graph: PathGraph, nodeIndex: number): string | null {
+  return getName(graph, graph.nodeNameIndexes[nodeIndex]);
+}
+
+export function isJunction({ nodeArcOffsets }: Pick<PathGraph, 'nodeArcOffsets'>, nodeIndex: number): boolean {
+  return nodeArcOffsets[nodeIndex + 1] - nodeArcOffsets[nodeIndex] >= 3;
+}

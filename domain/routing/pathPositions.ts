@@ -1,0 +1,76 @@
+import { roundCoordinate } from '@/domain/geo/line';
+import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
+import type { Coordinate } from '@/domain/geo/types';
+
+import type { PathGraph } from './pathGraph';
+
+/** The point of an edge that is nearest to a query point. */
+export interface PathPosition {
+  edgeIndex: number;
+  /** The graph vertex at the start of the segment that contains the position. */
+  vertexIndex: number;
+  /** The share of the edge's length that precedes the position, from 0 to 1. */
+  edgeFraction: number;
+  /** In the planar projection. */
+  x: number;
+  y: number;
+  /** From the query point. */
+  distanceM: number;
+}
+
+export function getPositionCoordinate({ x, y }: PathPosition): Coordinate {
+  return roundCoordinate(unprojectPoint(x, y));
+}
+
+/** One position for each edge within radiusM of point, nearest first. */
+export function findPathPositions(graph: PathGraph, point: Coordinate, radiusM: number): PathPosition[] {
+  const x = projectLongitude(point[0]);
+  const y = projectLatitude(point[1]);
+
+  return graph.edgeTree
+    .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
+    .map((edgeIndex) => projectOntoEdge(graph, edgeIndex, x, y))
+    .filter((position) => position.distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
+export function findNearestPathPosition(graph: PathGraph, point: Coordinate, radiusM: number): PathPosition | null {
+  return findPathPositions(graph, point, radiusM)[0] ?? null;
+}
+
+function projectOntoEdge(graph: PathGraph, edgeIndex: number, x: number, y: number): PathPosition {
+  const { vertexXs, vertexYs, edgeVertexOffsets } = graph;
+  const lastVertexIndex = edgeVertexOffsets[edgeIndex + 1] - 1;
+
+  const nearest = { edgeIndex, vertexIndex: 0, edgeFraction: 0, x: 0, y: 0, distanceM: 0 };
+  let nearestSquaredDistance = Infinity;
+  let nearestOffsetM = 0;
+  let edgeLengthM = 0;
+
+  for (let vertexIndex = edgeVertexOffsets[edgeIndex]; vertexIndex < lastVertexIndex; vertexIndex++) {
+    const startX = vertexXs[vertexIndex];
+    const startY = vertexYs[vertexIndex];
+    const segmentX = vertexXs[vertexIndex + 1] - startX;
+    const segmentY = vertexYs[vertexIndex + 1] - startY;
+    const segmentLengthM = Math.sqrt(segmentX * segmentX + segmentY * segmentY);
+
+    const fraction = getNearestFraction(x - startX, y - startY, segmentX, segmentY);
+    const deltaX = startX + fraction * segmentX - x;
+    const deltaY = startY + fraction * segmentY - y;
+    const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+
+    if (squaredDistance < nearestSquaredDistance) {
+      nearestSquaredDistance = squaredDistance;
+      nearestOffsetM = edgeLengthM + fraction * segmentLengthM;
+      nearest.vertexIndex = vertexIndex;
+      nearest.x = x + deltaX;
+      nearest.y = y + deltaY;
+    }
+    edgeLengthM += segmentLengthM;
+  }
+
+  nearest.edgeFraction = edgeLengthM > 0 ? nearestOffsetM / edgeLengthM : 0;
+  nearest.distanceM = Math.sqrt(nearestSquaredDistance);
+
+  return nearest;
+}

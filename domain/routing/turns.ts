@@ -1,0 +1,120 @@
+import Flatbush from 'flatbush';
+
+import { getCoordinateAtDistance, measureLine, type MeasuredLine } from '@/domain/geo/line';
+import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import type { Coordinate } from '@/domain/geo/types';
+import type { Feature } from '@/domain/park/types';
+import type { RouteLine, Turn, TurnDirection } from '@/domain/walks/types';
+
+import { BEARING_SPAN_M, findCorners, getTurnAngleDeg, MIN_TURN_ANGLE_DEG, type Corner } from './corners';
+import { getEdgeWay, getNodeName, type PathGraph, type PathWay } from './pathGraph';
+import { findNearestPathPosition } from './pathPositions';
+import { getTurnText, TURN_BACK_TEXT } from './turnText';
+
+/** A turn of less than this is "bear". */
+const MIN_FULL_TURN_ANGLE_DEG = 60;
+
+/** Corners this close are one instruction: GPS could not count down from one to the next. */
+const CORNER_GROUP_LENGTH_M = 30;
+
+/** A staggered junction whose two corners are this close looks like a crossroads on the ground. */
+const MAX_CROSSING_OFFSET_M = 12;
+
+const FEATURE_RADIUS_M = 15;
+const WAY_RADIUS_M = 10;
+
+const featureTrees = new WeakMap<readonly Feature[], Flatbush>();
+
+/** The turns of any line, snapped or not, in walking order. */
+export function findTurns(routeLine: RouteLine, graph: PathGraph, features: readonly Feature[]): Turn[] {
+  const line = measureLine(routeLine.geometry.coordinates);
+  const offPathStartIndexes = new Set(routeLine.offPathRanges.map(([startIndex]) => startIndex));
+
+  return groupCorners(findCorners(line, graph)).map((corners): Turn => {
+    const { corner, direction, secondSide } = getManoeuvre(line, corners);
+    const { index, junctionNode } = corner;
+    if (junctionNode === null) return { index, direction: 'left', text: TURN_BACK_TEXT, isUTurn: true };
+
+    const lastCorner = corners[corners.length - 1];
+    const text = getTurnText({
+      direction,
+      secondSide,
+      spotName: getNodeName(graph, junctionNode),
+      feature: findNearestFeature(features, line.coordinates[index]),
+      arrivalWay: findWay(graph, line, corners[0].distanceAlongM - BEARING_SPAN_M),
+      departureWay: findWay(graph, line, lastCorner.distanceAlongM + BEARING_SPAN_M),
+      isLeavingPaths: offPathStartIndexes.has(lastCorner.index),
+    });
+
+    return { index, direction, text };
+  });
+}
+
+/** The tip of a spur never shares a group with a junction, so that a short spur keeps its "Turn back". */
+function groupCorners(corners: Corner[]): Corner[][] {
+  const groups: Corner[][] = [];
+
+  for (const corner of corners) {
+    const group: Corner[] | undefined = groups[groups.length - 1];
+    const isNear = group && corner.distanceAlongM - group[0].distanceAlongM <= CORNER_GROUP_LENGTH_M;
+
+    if (isNear && (corner.junctionNode === null) === (group[0].junctionNode === null)) group.push(corner);
+    else groups.push([corner]);
+  }
+
+  return groups;
+}
+
+/** The one instruction that covers a group of corners, and the corner at which to give it. */
+function getManoeuvre(line: MeasuredLine, corners: Corner[]) {
+  const firstSign = Math.sign(corners[0].angleDeg);
+  const corner = findSharpestCorner(corners.filter(({ angleDeg }) => Math.sign(angleDeg) === firstSign));
+  const opposingCorners = corners.filter(({ angleDeg }) => Math.sign(angleDeg) !== firstSign);
+  const netAngleDeg = getTurnAngleDeg(line, corners[0].distanceAlongM, corners[corners.length - 1].distanceAlongM);
+
+  if (opposingCorners.length === 0) {
+    const angleDeg = firstSign * Math.max(Math.abs(netAngleDeg), Math.abs(corner.angleDeg));
+
+    return { corner, direction: getDirection(angleDeg), secondSide: null };
+  }
+
+  if (Math.abs(findSharpestCorner(opposingCorners).distanceAlongM - corner.distanceAlongM) <= MAX_CROSSING_OFFSET_M) {
+    return { corner, direction: getDirection(netAngleDeg), secondSide: null };
+  }
+
+  return { corner, direction: getDirection(corner.angleDeg), secondSide: firstSign > 0 ? 'left' : 'right' } as const;
+}
+
+function findSharpestCorner(corners: Corner[]): Corner {
+  return corners.reduce((best, corner) => (Math.abs(corner.angleDeg) > Math.abs(best.angleDeg) ? corner : best));
+}
+
+function getDirection(angleDeg: number): TurnDirection {
+  if (Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG) return 'straight';
+
+  const side = angleDeg > 0 ? 'right' : 'left';
+
+  return Math.abs(angleDeg) < MIN_FULL_TURN_ANGLE_DEG ? `bear ${side}` : side;
+}
+
+function findWay(graph: PathGraph, line: MeasuredLine, distanceAlongM: number): PathWay | null {
+  const position = findNearestPathPosition(graph, getCoordinateAtDistance(line, distanceAlongM), WAY_RADIUS_M);
+
+  return position && getEdgeWay(graph, position.edgeIndex);
+}
+
+function findNearestFeature(features: readonly Feature[], [longitude, latitude]: Coordinate): Feature | null {
+  if (features.length === 0) return null;
+
+  let tree = featureTrees.get(features);
+  if (!tree) {
+    tree = new Flatbush(features.length);
+    for (const { point } of features) tree.add(projectLongitude(point[0]), projectLatitude(point[1]));
+    tree.finish();
+    featureTrees.set(features, tree);
+  }
+
+  const [featureIndex] = tree.neighbors(projectLongitude(longitude), projectLatitude(latitude), 1, FEATURE_RADIUS_M);
+
+  return features[featureIndex] ?? null;
+}
