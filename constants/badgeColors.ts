@@ -35,6 +35,9 @@ export const GOLD = { highlight: '#FBEBB0', base: '#DDB253', shade: '#A97A26' };
 export const ROUTE_LINE_COLOR = '#FFF3CF';
 
 /** Text on the darkest band of any ramp. */
-export const ON_BADGE_COLORS = { text: '#FFFFFF', textSecondary: '#E6D9F0' };
+export const ON_BADGE_COLORS = { text: '#FFFFFF', textSecondary: 'rgba(255, 255, 255, 0.82)' };
 
 export const BADGE_SHADOW = '0 6px 18px rgba(20, 12, 28, 0.28)';
+export const MARKER_SHADOW = '0 1px 3px rgba(20, 12, 28, 0.45)';
+
+export const SUMMIT_CIRCLE_FILL = 'rgba(106, 44, 145, 0.14)';

@@ -28,7 +28,7 @@ type EthelRow = [
 // prettier-ignore
 const ETHEL_ROWS: EthelRow[] = [
   ['2807', 'Kinder Scout', 636.3, [-1.87391, 53.384808], 'SK 08484 87560', 'Dark Peak', 'accessLand', 'Grassy rise on a peat mound', 764],
-  ['2808', 'Bleaklow Head', 633, [-1.858959, 53.461267], 'SK 09462 96068', 'Dark Peak', 'accessLand', 'Tiny cairn on a peat hag'],
+  ['2808', 'Bleaklow Head', 633, [-1.858959, 53.461267], 'SK 09462 96068', 'Dark Peak', 'accessLand', 'Tiny cairn on a peat hag, 50 m from the large cairn'],
   ['2809', 'Higher Shelf Stones', 621.8, [-1.86761, 53.449816], 'SK 08890 94793', 'Dark Peak', 'accessLand', 'Boulder 4 m W of the trig pillar', 6],
   ['19873', 'Grindslow Knoll', 600.6, [-1.836294, 53.378299], 'SK 10988 86841', 'Dark Peak', 'accessLand', 'Large cairn'],
   ['2810', 'Black Hill', 581.1, [-1.883446, 53.539539], 'SE 07822 04773', 'Dark Peak', 'accessLand', 'Unmarked ground 85 m N of the trig pillar', 86],

@@ -12,38 +12,36 @@ import { useColors } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 import { BadgeDisc, type BadgeAppearance } from './BadgeDisc';
+import { getCenteredViewBox, ProgressArc } from './ProgressArc';
 
 /** The overlay's coordinates have their origin at the badge's centre. */
 const RADIUS = 100;
-const VIEW_BOX = `${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`;
 const RIM_WIDTH = 7.5;
 const LINE_WIDTH = 5;
 
 interface RouteBadgeProps extends BadgeAppearance {
   /** With the walker's imported line as its geometry, where there is one. */
-  badgeRoute: BadgeRoute;
+  route: BadgeRoute;
   /** Shown around the rim and in the pill while the badge is locked. */
   walkedFraction?: number;
 }
 
-export function RouteBadge({ badgeRoute, walkedFraction = 0, ...appearance }: RouteBadgeProps) {
+export function RouteBadge({ route, walkedFraction = 0, ...appearance }: RouteBadgeProps) {
   const { isEarned, size } = appearance;
   const colors = useColors();
-  const label = formatRouteBadgeLabel(badgeRoute, isEarned, walkedFraction, useUnits());
-  const ramp = ROUTE_RAMPS[badgeRoute.kind];
+  const label = formatRouteBadgeLabel(route, isEarned, walkedFraction, useUnits());
+  const ramp = ROUTE_RAMPS[route.kind];
   const lineColor = isEarned ? ROUTE_LINE_COLOR : colors.textSecondary;
 
   return (
-    <BadgeDisc refId={badgeRoute.id} ramp={ramp} label={label} {...appearance}>
+    <BadgeDisc refId={route.id} ramp={ramp} label={label} {...appearance}>
       <View style={styles.overlay}>
-        {badgeRoute.geometry ? (
-          <Svg width={size} height={size} viewBox={VIEW_BOX}>
-            <RouteShape
-              geometry={badgeRoute.geometry}
-              color={lineColor}
-              casingColor={isEarned ? ramp[0] : colors.surface}
-            />
-            {!isEarned && walkedFraction > 0 && <ProgressArc fraction={walkedFraction} color={colors.accent} />}
+        {route.geometry ? (
+          <Svg width={size} height={size} viewBox={getCenteredViewBox(RADIUS)}>
+            <RouteShape geometry={route.geometry} color={lineColor} casingColor={isEarned ? ramp[0] : colors.surface} />
+            {!isEarned && (
+              <ProgressArc fraction={walkedFraction} outerRadius={RADIUS} width={RIM_WIDTH} color={colors.accent} />
+            )}
           </Svg>
         ) : (
           <Icon name="flag" size={size * 0.36} fixedColor={lineColor} />
@@ -68,23 +66,6 @@ function RouteShape({ geometry, color, casingColor }: { geometry: LineString; co
         <Circle key={index} cx={x} cy={y} r={6} fill={casingColor} stroke={color} strokeWidth={4} />
       ))}
     </G>
-  );
-}
-
-function ProgressArc({ fraction, color }: { fraction: number; color: string }) {
-  const radius = RADIUS - RIM_WIDTH / 2;
-  const circumference = 2 * Math.PI * radius;
-
-  return (
-    <Circle
-      r={radius}
-      fill="none"
-      stroke={color}
-      strokeWidth={RIM_WIDTH}
-      strokeLinecap="round"
-      strokeDasharray={[circumference * fraction, circumference]}
-      transform="rotate(-90)"
-    />
   );
 }
 

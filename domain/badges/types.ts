@@ -17,3 +17,11 @@ export interface EthelEntry {
   /** The ISO time at which the badge was earned, or the first logged date; null when unclimbed. */
   climbedAt: string | null;
 }
+
+export type EthelCounts = Record<EthelStatus | 'total', number>;
+
+/** The text of a notice or a row. */
+export interface Wording {
+  title: string;
+  message: string;
+}
