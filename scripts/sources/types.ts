@@ -73,3 +73,9 @@ export interface ParkSources {
   rasterSheetPaths: string[];
   credits: SourceCredit[];
 }
+
+/** The content of a source file, with the ISO date that the file states, if any. */
+export interface Dated<Content> {
+  content: Content;
+  date: string | null;
+}

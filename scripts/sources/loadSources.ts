@@ -1,0 +1,71 @@
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { getErrorMessage } from '@/scripts/build/errorMessage';
+
+import { readCodePoint } from './codePoint';
+import { createCredits } from './credits';
+import { readAccessLand, readParkBoundary } from './geoJson';
+import { readOpenNames } from './openNames';
+import { mergeExtracts } from './osm/mergeExtracts';
+import { type OsmExtract, readOsmExtract } from './osm/osmExtract';
+import { SOURCE_PATHS } from './sourcePaths';
+import { readTerrain50 } from './terrain50';
+import type { ParkSources } from './types';
+
+const SOURCE_FILE_PATTERN = /\.(osm\.pbf|zip|geojson|tiff?)$/i;
+
+/** The sorted paths of the files under directory that the readers may use. */
+export async function listSourceFiles(directory: string): Promise<string[]> {
+  const relativePaths = await readdir(directory, { recursive: true });
+
+  return relativePaths
+    .filter((relativePath) => SOURCE_FILE_PATTERN.test(relativePath))
+    .sort()
+    .map((relativePath) => path.resolve(directory, relativePath));
+}
+
+function createMissingSourceError(filePath: string): Error {
+  return new Error(`Source ${filePath} is missing. Run "npm run data:download" to fetch it.`);
+}
+
+async function readSource<Content>(filePath: string, read: (filePath: string) => Promise<Content>): Promise<Content> {
+  if (!existsSync(filePath)) throw createMissingSourceError(filePath);
+
+  try {
+    return await read(filePath);
+  } catch (cause) {
+    throw new Error(`Source ${filePath} cannot be read: ${getErrorMessage(cause)}`, { cause });
+  }
+}
+
+/** Reads a directory laid out as SOURCE_PATHS. A way or area that crosses the edge of the map is kept whole. */
+export async function loadSources(directory: string): Promise<ParkSources> {
+  const parkBoundary = await readSource(path.join(directory, SOURCE_PATHS.parkBoundary), readParkBoundary);
+  const accessLand = await readSource(path.join(directory, SOURCE_PATHS.accessLand), readAccessLand);
+  const terrain = await readSource(path.join(directory, SOURCE_PATHS.terrain), readTerrain50);
+  const openNames = await readSource(path.join(directory, SOURCE_PATHS.openNames), readOpenNames);
+  const codePoint = await readSource(path.join(directory, SOURCE_PATHS.codePoint), readCodePoint);
+
+  const filePaths = await listSourceFiles(directory);
+  const extractPaths = filePaths.filter((filePath) => /\.osm\.pbf$/i.test(filePath));
+  if (extractPaths.length === 0) {
+    throw createMissingSourceError(path.join(directory, SOURCE_PATHS.osmDirectory, '*.osm.pbf'));
+  }
+
+  // One at a time, so that only one extract's node table is in memory.
+  const extracts: OsmExtract[] = [];
+  for (const extractPath of extractPaths) extracts.push(await readSource(extractPath, readOsmExtract));
+
+  return {
+    ...mergeExtracts(extracts),
+    terrain: terrain.content,
+    namedPlaces: openNames.content,
+    postcodes: codePoint.content,
+    parkBoundary,
+    accessLand,
+    rasterSheetPaths: filePaths.filter((filePath) => /\.tiff?$/i.test(filePath)),
+    credits: createCredits(extracts, { terrain: terrain.date, openNames: openNames.date, codePoint: codePoint.date }),
+  };
+}

@@ -1,0 +1,60 @@
+import OsGridRef from 'geodesy/osgridref.js';
+
+import { getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import type { Coordinate } from '@/domain/geo/types';
+
+import { projectToGrid } from './gridProjection';
+import type { TerrainGrid } from './types';
+
+/** Lets relief and contours be interpolated right up to the map's edge. */
+const MARGIN_M = 1000;
+const TERRAIN_CELL_SIZE_M = 50;
+
+const MAP_CORNERS = [MAP_BOUNDS.west, MAP_BOUNDS.east].flatMap((longitude) =>
+  [MAP_BOUNDS.south, MAP_BOUNDS.north].map((latitude) => projectToGrid([longitude, latitude])),
+);
+
+function getPaddedRange(valuesM: number[]): [number, number] {
+  return [
+    (Math.floor(Math.min(...valuesM) / MARGIN_M) - 1) * MARGIN_M,
+    (Math.ceil(Math.max(...valuesM) / MARGIN_M) + 1) * MARGIN_M,
+  ];
+}
+
+const [WEST_M, EAST_M] = getPaddedRange(MAP_CORNERS.map((corner) => corner.eastingM));
+const [SOUTH_M, NORTH_M] = getPaddedRange(MAP_CORNERS.map((corner) => corner.northingM));
+
+/** Whether the bounding box of coordinates intersects MAP_BOUNDS. */
+export function intersectsMap(coordinates: readonly Coordinate[]): boolean {
+  const { west, south, east, north } = getBounds(coordinates);
+
+  return west <= MAP_BOUNDS.east && east >= MAP_BOUNDS.west && south <= MAP_BOUNDS.north && north >= MAP_BOUNDS.south;
+}
+
+/**
+ * Whether an Ordnance Survey file covers part of the map or its margin. The file's name starts with the grid
+ * reference of its south-west corner, as in "data/sk/sk18_OST50GRID_20130611.zip"; any other name gives false.
+ */
+export function isGridTileOnMap(filePath: string, tileSizeM: number): boolean {
+  const gridReference = /(?:^|\/)([HNST][A-HJ-Z]\d\d)[_.][^/]*$/i.exec(filePath)?.[1];
+  if (!gridReference) return false;
+
+  const { easting, northing } = OsGridRef.parse(gridReference);
+
+  return easting < EAST_M && easting + tileSizeM > WEST_M && northing < NORTH_M && northing + tileSizeM > SOUTH_M;
+}
+
+/** A grid that covers the map and its margin, with every height NaN. */
+export function createEmptyTerrain(): TerrainGrid {
+  const columnCount = (EAST_M - WEST_M) / TERRAIN_CELL_SIZE_M;
+  const rowCount = (NORTH_M - SOUTH_M) / TERRAIN_CELL_SIZE_M;
+
+  return {
+    westEastingM: WEST_M,
+    northNorthingM: NORTH_M,
+    cellSizeM: TERRAIN_CELL_SIZE_M,
+    columnCount,
+    rowCount,
+    heightsM: new Float32Array(columnCount * rowCount).fill(NaN),
+  };
+}

@@ -1,0 +1,67 @@
+import { createReadStream } from 'node:fs';
+import type { TransformCallback } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import { OSMTransform } from 'osm-pbf-parser-node';
+
+import type { OsmTags } from '../types';
+
+export interface PbfHeader {
+  type?: undefined;
+  /** Seconds since the epoch; 0 when absent. */
+  osmosis_replication_timestamp: number;
+  /** Empty when absent. */
+  osmosis_replication_base_url: string;
+}
+
+export interface PbfNode {
+  type: 'node';
+  id: number;
+  lon: number;
+  lat: number;
+  tags?: OsmTags;
+}
+
+export interface PbfWay {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: OsmTags;
+}
+
+export interface PbfRelation {
+  type: 'relation';
+  id: number;
+  members: { type: 'node' | 'way' | 'relation'; ref: number; role: string }[];
+  tags?: OsmTags;
+}
+
+export type PbfElement = PbfHeader | PbfNode | PbfWay | PbfRelation;
+
+/** OSMTransform throws on bad input, which would be an uncaught exception. This makes it a stream error. */
+class PbfParser extends OSMTransform {
+  override _transform(chunk: Buffer, encoding: BufferEncoding, callback: TransformCallback): void {
+    try {
+      super._transform(chunk, encoding, callback);
+    } catch (cause) {
+      callback(new Error('the file holds an invalid PBF block', { cause }));
+    }
+  }
+
+  override _flush(callback: TransformCallback): void {
+    try {
+      super._flush(callback);
+    } catch (cause) {
+      callback(new Error('the file ends inside a PBF block', { cause }));
+    }
+  }
+}
+
+/** Streams a file's elements to visitElement, holding only a few decoded blocks in memory. */
+export async function readPbfElements(filePath: string, visitElement: (element: PbfElement) => void): Promise<void> {
+  const parser = new PbfParser({ withTags: true }, { readableHighWaterMark: 1 });
+
+  await pipeline(createReadStream(filePath), parser, async (blocks: AsyncIterable<PbfElement[]>) => {
+    for await (const block of blocks) block.forEach(visitElement);
+  });
+}

@@ -1,0 +1,12 @@
+/** The layout of a source directory, which the download writes and the readers expect. */
+export const SOURCE_PATHS = {
+  /** Holds one or more .osm.pbf extracts. */
+  osmDirectory: 'osm',
+  terrain: 'os/terr50_gagg_gb.zip',
+  openNames: 'os/opname_csv_gb.zip',
+  codePoint: 'os/codepo_gb.zip',
+  parkBoundary: 'park-boundary.geojson',
+  accessLand: 'access-land.geojson',
+  /** GeoTIFF sheets are used wherever they are in the source directory; this is where the download puts them. */
+  vectorMapDirectory: 'os/vectormap-district',
+};
