@@ -11,6 +11,8 @@ export interface StageContext {
   parkData: ParkData;
   /** The directory in which the stage creates its outputs. */
   outputDirectory: string;
+  /** Aborted when another stage fails. A long stage stops early, since its outputs will be discarded. */
+  abortSignal?: AbortSignal;
   reportProgress(fraction: number): void;
   /** Prints a problem that does not fail the build, such as an omitted walk. */
   reportWarning(message: string): void;
@@ -23,4 +25,29 @@ export interface BuildStage {
   /** Names of the files and directories that the stage creates in outputDirectory. */
   outputs: string[];
   run(context: StageContext): Promise<void>;
+}
+
+export interface ListedStage extends BuildStage {
+  /** The stage's module and any worker that it starts. With all that they import, they are part of its fingerprint. */
+  entryPaths: string[];
+}
+
+/** Where a build gets its sources. */
+export interface SourceProvider {
+  /** Completes "Building park data from". */
+  description: string;
+  isSample: boolean;
+  /** Changes whenever the result of loadSources may change. */
+  getFingerprint(): Promise<string>;
+  loadSources(): Promise<ParkSources>;
+}
+
+export interface BuildReporter {
+  startBuild(sourceDescription: string, stageNames: string[]): void;
+  reportProgress(stageName: string, fraction: number): void;
+  finishStage(stageName: string, durationMs: number): void;
+  /** Called once the stages have stopped, whether or not they succeeded. */
+  stopProgress(): void;
+  /** warnings includes those of the stages that were up to date. */
+  finishBuild(outputDirectory: string, warnings: string[]): void;
 }

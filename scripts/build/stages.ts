@@ -1,0 +1,16 @@
+import { carParksStage } from '@/scripts/records/carParksStage';
+import { featuresStage } from '@/scripts/records/featuresStage';
+import { heightGridStage } from '@/scripts/records/heightGridStage';
+import { summitsStage } from '@/scripts/records/summitsStage';
+
+import { creditsStage } from './manifest';
+import type { ListedStage } from './types';
+
+/** Each stage comes after its dependencies. Tiles take longest, so their workers start first. */
+export const STAGES: ListedStage[] = [
+  { ...creditsStage, entryPaths: ['scripts/build/manifest.ts'] },
+  { ...summitsStage, entryPaths: ['scripts/records/summitsStage.ts'] },
+  { ...featuresStage, entryPaths: ['scripts/records/featuresStage.ts'] },
+  { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },
+  { ...heightGridStage, entryPaths: ['scripts/records/heightGridStage.ts'] },
+];
