@@ -25,8 +25,8 @@ interface ElevationProfileProps {
   progressM?: number;
   /** A lower chart with no height axis. */
   isCompact?: boolean;
-  /** Adds a cursor that the user can move. */
-  onCursorChange?: (distanceAlongM: number) => void;
+  /** Adds a cursor that the user can move, from 0 at the start to 1 at the finish. */
+  onCursorChange?: (fraction: number) => void;
 }
 
 export function ElevationProfile({ profile, ...props }: ElevationProfileProps) {
@@ -62,7 +62,7 @@ function LabelledChart({ profile, progressM, isCompact, onCursorChange, width, h
 
   function moveCursor(fraction: number): void {
     setCursorFraction(fraction);
-    onCursorChange?.(fraction * profile.lengthM);
+    onCursorChange?.(fraction);
   }
 
   const chart = <ProfileChart {...{ profile, width, height, gridlineHeightsM, progressM, cursorM }} />;

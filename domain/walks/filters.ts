@@ -2,7 +2,9 @@ import { METRES_PER_MILE, type UnitSystem } from '@/domain/format/units';
 
 import type { ListedRoute } from './types';
 
-export type LengthBand = 'any' | 'short' | 'medium' | 'long';
+export const LENGTH_BANDS = ['any', 'short', 'medium', 'long'] as const;
+
+export type LengthBand = (typeof LENGTH_BANDS)[number];
 
 /** Round figures in each unit system. A route of exactly either length is 'medium'. */
 export const MEDIUM_LENGTH_LIMITS: Record<UnitSystem, { minM: number; maxM: number }> = {

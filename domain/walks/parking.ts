@@ -40,6 +40,13 @@ export function findRouteCarParks(
   ];
 }
 
+/** The nearest car park at each end, and those that a car park filter can have matched. */
+export function selectMainCarParks(routeCarParks: readonly RouteCarPark[]): RouteCarPark[] {
+  return routeCarParks.filter(
+    ({ carPark, routeEnd }, index) => routeEnd !== routeCarParks[index - 1]?.routeEnd || carPark.operator !== 'other',
+  );
+}
+
 /** Driving directions in Apple Maps. */
 export function getDirectionsUrl([longitude, latitude]: Coordinate): string {
   return `http://maps.apple.com/?daddr=${latitude},${longitude}&dirflg=d`;

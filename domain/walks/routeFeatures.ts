@@ -40,3 +40,27 @@ function findNearestOfFirstPass(projections: LineProjection[], radiusM: number):
 export function countFeatures(routeFeatures: readonly RouteFeature[], kind: Feature['kind']): number {
   return routeFeatures.filter(({ feature }) => feature.kind === kind).length;
 }
+
+/** One stile, one pub, or a run of gates with nothing else between them. */
+export interface FeatureRun {
+  first: RouteFeature;
+  last: RouteFeature;
+  featureCount: number;
+}
+
+export function collapseGateRuns(routeFeatures: readonly RouteFeature[]): FeatureRun[] {
+  const runs: FeatureRun[] = [];
+
+  for (const routeFeature of routeFeatures) {
+    const previousRun = runs.at(-1);
+
+    if (previousRun?.last.feature.kind === 'gate' && routeFeature.feature.kind === 'gate') {
+      previousRun.last = routeFeature;
+      previousRun.featureCount++;
+    } else {
+      runs.push({ first: routeFeature, last: routeFeature, featureCount: 1 });
+    }
+  }
+
+  return runs;
+}

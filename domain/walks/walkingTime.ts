@@ -1,6 +1,5 @@
-const WALKING_SPEED_M_PER_S = 4000 / 3600;
-/** One minute for each 10 m of ascent. */
-const CLIMBING_TIME_S_PER_M = 6;
+export const WALKING_SPEED_M_PER_HOUR = 4000;
+export const CLIMBING_SPEED_M_PER_MINUTE = 10;
 const ESTIMATE_STEP_S = 300;
 
 export interface RouteEffort {
@@ -9,7 +8,7 @@ export interface RouteEffort {
 }
 
 export function getWalkingTimeS({ lengthM, ascentM }: RouteEffort): number {
-  return lengthM / WALKING_SPEED_M_PER_S + ascentM * CLIMBING_TIME_S_PER_M;
+  return (lengthM / WALKING_SPEED_M_PER_HOUR) * 3600 + (ascentM / CLIMBING_SPEED_M_PER_MINUTE) * 60;
 }
 
 /** The walking time to show in a plan: to the nearest five minutes, unless it is shorter than that. */

@@ -1,9 +1,10 @@
 import { createLineString, measureLine } from '@/domain/geo/line';
+import type { CarPark, Feature } from '@/domain/park/types';
 import { createHeightGrid, encodeHeightGrid } from '@/domain/walks/heightGrid';
 import { isCircular } from '@/domain/walks/routeLine';
 import type { Route, UserRoute, Walk } from '@/domain/walks/types';
 
-import { createPoints } from './coordinates';
+import { createPoint, createPoints } from './coordinates';
 
 /** Wider than the map, so that the grid has only its four corner nodes. */
 const FLAT_GRID_SPACING_M = 100_000;
@@ -57,4 +58,21 @@ export function createUserRoute(overrides: Partial<UserRoute> = {}): UserRoute {
     updatedAt: '2027-01-09T09:00:00.000Z',
     ...overrides,
   };
+}
+
+/** A walk whose id is its name. It runs 1 km north from a start given in metres from the test origin. */
+export function createWalkFrom(name: string, eastM: number, northM: number, overrides: Partial<Walk> = {}): Walk {
+  const geometry = createLineString(createPoints([eastM, northM], [eastM, northM + 1000]));
+
+  return createWalk({ id: name, name, geometry, ...overrides });
+}
+
+export function createFeature(kind: Feature['kind'], eastM: number, northM: number, name?: string): Feature {
+  return { id: `${kind}-${eastM}-${northM}`, kind, name, point: createPoint(eastM, northM) };
+}
+
+export function createCarPark(eastM: number, northM: number, overrides: Partial<CarPark> = {}): CarPark {
+  const id = `car-park-${eastM}-${northM}`;
+
+  return { id, name: 'Test car park', operator: 'other', point: createPoint(eastM, northM), ...overrides };
 }

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
+
+import { useMapControlsTop } from '@/components/map/MapTopBar';
+import { SearchField } from '@/components/ui/SearchField';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import type { Place } from '@/domain/search/types';
+import { formatSelection } from '@/domain/walks/wording';
+import { useAppStore } from '@/hooks/useAppStore';
+import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { SearchBarButton } from './SearchBarButton';
+import { SearchResults } from './SearchResults';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface PlaceSearchBarProps {
+  /** The text being typed; null while the search is closed, when the field names the searched or tapped point. */
+  text: string | null;
+  onChangeText: (text: string | null) => void;
+  onSelect: (place: Place) => void;
+  isOverMap: boolean;
+  /** Shown beside the field while the search is closed. */
+  children: ReactNode;
+}
+
+/** The search field at the top of its parent. While it is open, its results float over a scrim that fills the parent. */
+export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, children }: PlaceSearchBarProps) {
+  const styles = useStyles();
+  const top = useMapControlsTop();
+  const selection = useAppStore('referencePoint', (state) => state.selection);
+  const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
+  const query = text?.trim() ?? '';
+  const result = usePlaceSearch(query);
+  const isOpen = text !== null;
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    onChangeText(null);
+  }
+
+  function selectPlace(place: Place): void {
+    closeSearch();
+    onSelect(place);
+  }
+
+  function selectFirstPlace(): void {
+    if (query === '') closeSearch();
+    else if (result?.query === query && result.places.length > 0) selectPlace(result.places[0]);
+  }
+
+  function clearSearch(): void {
+    clearSelection();
+    if (isOpen) onChangeText('');
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={closeSearch} style={styles.scrim} />}
+      <View style={[styles.bar, { marginTop: top }]}>
+        <View style={styles.field}>
+          <SearchField
+            placeholder="Place, postcode or grid ref"
+            value={text ?? (selection ? formatSelection(selection) : '')}
+            maxLength={MAX_QUERY_LENGTH}
+            selectTextOnFocus
+            isFloating={isOverMap}
+            onFocus={() => onChangeText(text ?? selection?.name ?? '')}
+            onChangeText={onChangeText}
+            onSubmitEditing={selectFirstPlace}
+            onClear={clearSearch}
+          />
+        </View>
+        {isOpen ? <SearchBarButton icon="close" label="Close search" isFloating onPress={closeSearch} /> : children}
+      </View>
+      {isOpen && <SearchResults result={result} onSelect={selectPlace} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  bar: { flexDirection: 'row', gap: SPACING.sm, marginHorizontal: SCREEN_MARGIN },
+  field: { flex: 1 },
+}));

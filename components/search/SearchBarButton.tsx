@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { FONTS, RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+/** The height of SearchField. */
+export const SEARCH_BAR_HEIGHT = 50;
+
+interface SearchBarButtonProps {
+  icon: IconName;
+  /** The accessible name. */
+  label: string;
+  badgeCount?: number;
+  /** Adds the shadow that separates it from a map. */
+  isFloating: boolean;
+  onPress: () => void;
+}
+
+/** The square button beside the search field. */
+export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPress }: SearchBarButtonProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, isFloating && styles.floating]}>
+      <Icon name={icon} size={22} />
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="footnote" color="onAccent" allowFontScaling={false} style={styles.badgeText}>
+            {badgeCount}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: SEARCH_BAR_HEIGHT,
+    height: SEARCH_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.card,
+  },
+  floating: { boxShadow: SHADOWS.floating },
+  badge: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    right: -SPACING.xs,
+    width: SPACING.xl,
+    height: SPACING.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+  badgeText: { fontFamily: FONTS.bold },
+}));

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import type { MapController } from '@/components/map/mapController';
+import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SHADOWS } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStartGpxImport } from '@/hooks/useStartGpxImport';
+
+interface AddRouteMenuProps {
+  controller: MapController;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** The plus button and its menu. It is not a Modal: iOS cannot present the document picker while one is closing. */
+export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuProps) {
+  const navigation = useAppNavigation();
+  const startGpxImport = useStartGpxImport();
+
+  function drawRoute(): void {
+    onOpenChange(false);
+    navigation.navigate('DrawRoute', { center: controller.getVisibleCenter() });
+  }
+
+  function importGpx(): void {
+    onOpenChange(false);
+    void startGpxImport();
+  }
+
+  return (
+    <>
+      {isOpen && (
+        <Card padding="rows" style={styles.menu}>
+          <RowGroup>
+            <InfoRow icon="pencil" title="Draw a route" subtitle="Trace it with a finger" onPress={drawRoute} />
+            <InfoRow icon="document-text" title="Import GPX" subtitle="Choose a file" onPress={importGpx} />
+          </RowGroup>
+        </Card>
+      )}
+      <RoundButton
+        icon={isOpen ? 'close' : 'add'}
+        label={isOpen ? 'Close menu' : 'Add a route'}
+        onPress={() => onOpenChange(!isOpen)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { width: 268, boxShadow: SHADOWS.floating },
+});

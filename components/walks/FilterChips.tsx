@@ -1,0 +1,48 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FilterChip } from '@/components/ui/FilterChip';
+import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+
+/** The padding keeps the chips' shadows inside the scroll view, which clips them. */
+export const FILTER_CHIPS_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
+
+const CHIPS = [
+  { filterName: 'passesPub', label: 'Passes pub', icon: 'beer-outline' },
+  { filterName: 'nearNTParking', label: 'NT car park', icon: 'car-outline' },
+  { filterName: 'nearNPParking', label: 'NP car park', icon: 'car-outline' },
+] as const;
+
+export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolean }) {
+  const { haptics } = useServices();
+  const { filters, updateFilters } = useAppStore('filters', (state) => state);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollsToTop={false}
+      style={[styles.row, { top }]}
+      contentContainerStyle={styles.content}
+    >
+      {CHIPS.map(({ filterName, label, icon }) => (
+        <FilterChip
+          key={filterName}
+          label={label}
+          icon={icon}
+          isSelected={filters[filterName]}
+          isFloating={isOverMap}
+          onPress={() => {
+            haptics.playHaptic('selection');
+            updateFilters({ [filterName]: !filters[filterName] });
+          }}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0 },
+  content: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

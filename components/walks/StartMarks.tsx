@@ -1,0 +1,55 @@
+import { memo } from 'react';
+
+import type { MapController } from '@/components/map/mapController';
+import { MapPin } from '@/components/map/MapPin';
+import { getBounds } from '@/domain/geo/bounds';
+import { getExpansionZoom, type StartMark } from '@/domain/walks/startMarks';
+import type { ListedRoute } from '@/domain/walks/types';
+import { formatSharedStart } from '@/domain/walks/wording';
+
+import { useVisibleStartMarks } from './viewportHooks';
+
+/** A tap on a cluster zooms in by at least this much, which keeps its surroundings recognisable. */
+const MIN_ZOOM_INCREASE = 1.5;
+
+interface StartMarksProps {
+  controller: MapController;
+  routes: ListedRoute[];
+  /** Receives the routes of a tapped start. */
+  onSelectStart: (routes: ListedRoute[]) => void;
+}
+
+export const StartMarks = memo(function StartMarks({ controller, routes, onSelectStart }: StartMarksProps) {
+  const marks = useVisibleStartMarks(controller, routes);
+
+  return marks.map((mark) => <StartPin key={mark.routes[0].id} {...{ mark, controller, onSelectStart }} />);
+});
+
+type StartPinProps = Omit<StartMarksProps, 'routes'> & { mark: StartMark };
+
+const StartPin = memo(function StartPin({ mark, controller, onSelectStart }: StartPinProps) {
+  const { point, routes, starts } = mark;
+
+  function expandCluster(): void {
+    const { west, south, east, north } = getBounds(starts.map((start) => start.point));
+    const currentZoom = controller.viewport.getState().camera.zoom;
+
+    controller.showTarget({
+      center: [(west + east) / 2, (south + north) / 2],
+      zoom: getExpansionZoom(mark, currentZoom + MIN_ZOOM_INCREASE),
+    });
+  }
+
+  if (starts.length > 1) {
+    const label = `Zoom in to ${routes.length} walks`;
+
+    return <MapPin point={point} label={label} text={String(routes.length)} hasHalo onPress={expandCluster} />;
+  }
+
+  const content =
+    routes.length === 1
+      ? ({ label: routes[0].name, icon: 'walk' } as const)
+      : { label: formatSharedStart(routes), text: String(routes.length) };
+
+  return <MapPin point={point} {...content} onPress={() => onSelectStart(routes)} />;
+});

@@ -1,0 +1,81 @@
+import { memo, useCallback, useState } from 'react';
+
+import { LocationButton } from '@/components/map/LocationButton';
+import type { MapController } from '@/components/map/mapController';
+import { ParkMap } from '@/components/map/ParkMap';
+import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import type { Coordinate } from '@/domain/geo/types';
+import { HOME_CAMERA } from '@/domain/walks/referencePoint';
+import type { ListedRoute } from '@/domain/walks/types';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+
+import { AddRouteMenu } from './AddRouteMenu';
+import { SelectionPin } from './SelectionPin';
+import { SharedStartSheet } from './SharedStartSheet';
+import { StartMarks } from './StartMarks';
+import { useMapCenterTracking } from './viewportHooks';
+
+interface WalksMapProps {
+  controller: MapController;
+  routes: ListedRoute[];
+  topInset: number;
+  onOpenRoute: (route: ListedRoute) => void;
+}
+
+/** The map of the routes' starts. A tap elsewhere on it drops a pin. */
+export const WalksMap = memo(function WalksMap({ controller, routes, topInset, onOpenRoute }: WalksMapProps) {
+  const { haptics } = useServices();
+  const dropPin = useAppStore('referencePoint', (state) => state.dropPin);
+  const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [sharedStartRoutes, setSharedStartRoutes] = useState<ListedRoute[] | null>(null);
+  useMapCenterTracking(controller);
+
+  const selectStart = useCallback(
+    (startRoutes: ListedRoute[]) => {
+      setIsMenuOpen(false);
+      if (startRoutes.length === 1) onOpenRoute(startRoutes[0]);
+      else setSharedStartRoutes(startRoutes);
+    },
+    [onOpenRoute],
+  );
+
+  function handleMapPress(point: Coordinate): void {
+    if (isMenuOpen) {
+      setIsMenuOpen(false);
+    } else if (isWithinBounds(point, MAP_BOUNDS)) {
+      haptics.playHaptic('selection');
+      dropPin(point);
+    }
+  }
+
+  return (
+    <>
+      <ParkMap
+        controller={controller}
+        initialTarget={HOME_CAMERA}
+        topInset={topInset}
+        onPress={handleMapPress}
+        onUserGesture={() => setIsMenuOpen(false)}
+        buttons={
+          <>
+            <AddRouteMenu controller={controller} isOpen={isMenuOpen} onOpenChange={setIsMenuOpen} />
+            <LocationButton controller={controller} onLocated={clearSelection} />
+          </>
+        }
+      >
+        <UserPositionMarker controller={controller} />
+        <StartMarks controller={controller} routes={routes} onSelectStart={selectStart} />
+        <SelectionPin />
+      </ParkMap>
+      {sharedStartRoutes && (
+        <SharedStartSheet
+          routes={sharedStartRoutes}
+          onOpenRoute={onOpenRoute}
+          onClose={() => setSharedStartRoutes(null)}
+        />
+      )}
+    </>
+  );
+});

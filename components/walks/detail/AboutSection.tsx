@@ -1,0 +1,45 @@
+import { AppText } from '@/components/ui/AppText';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { formatDuration } from '@/domain/format/time';
+import { formatDistance } from '@/domain/format/units';
+import { measureLine } from '@/domain/geo/line';
+import { getGrade } from '@/domain/walks/grade';
+import { getOffPathLengthM } from '@/domain/walks/routeLine';
+import type { ListedRoute } from '@/domain/walks/types';
+import { getRoundedWalkingTimeS } from '@/domain/walks/walkingTime';
+import { formatGradeFormula, formatTimeFormula } from '@/domain/walks/wording';
+import { useUnits } from '@/hooks/useUnits';
+
+import { GRADE_TONES } from '../gradeTones';
+
+/** A walk's description, and how its grade and time are worked out. */
+export function AboutSection({ route }: { route: ListedRoute }) {
+  const units = useUnits();
+  const grade = getGrade(route);
+  const offPathLengthM = getOffPathLengthM(measureLine(route.geometry.coordinates), route.offPathRanges);
+
+  return (
+    <Section title="About this walk">
+      {route.source === 'bundled' && <AppText variant="paragraph">{route.description}</AppText>}
+      <RowGroup>
+        {offPathLengthM > 0 && (
+          <InfoRow
+            icon="compass"
+            tone="warning"
+            title={`${formatDistance(offPathLengthM, units)} off path`}
+            subtitle="The dashed part of the line follows no mapped path. Pick your own way, and take care in mist."
+          />
+        )}
+        <InfoRow icon="speedometer" tone={GRADE_TONES[grade]} title={grade} subtitle={formatGradeFormula(units)} />
+        <InfoRow
+          icon="time"
+          tone="neutral"
+          title={`${formatDuration(getRoundedWalkingTimeS(route))} without stops`}
+          subtitle={formatTimeFormula(units)}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

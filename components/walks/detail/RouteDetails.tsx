@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WalkGainsRow } from '@/components/coverage/WalkGainsRow';
+import { AppText } from '@/components/ui/AppText';
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SPACING } from '@/constants/theme';
+import type { ListedRoute } from '@/domain/walks/types';
+import { formatRouteSummary } from '@/domain/walks/wording';
+import { useElevationProfile } from '@/hooks/useElevationProfile';
+
+import { ElevationProfile } from '../ElevationProfile';
+import { RouteStats } from '../RouteStats';
+import { AboutSection } from './AboutSection';
+import { EthelsSection } from './EthelsSection';
+import { FeaturesSection } from './FeaturesSection';
+import { OwnRouteActions } from './OwnRouteActions';
+import { ParkingRows } from './ParkingRows';
+
+interface RouteDetailsProps {
+  route: ListedRoute;
+  isReversed: boolean;
+  onCursorChange: (fraction: number) => void;
+}
+
+/** The content of Walk Detail's sheet. Memoised, because the screen renders for each move of the profile's cursor. */
+export const RouteDetails = memo(function RouteDetails({ route, isReversed, onCursorChange }: RouteDetailsProps) {
+  const profile = useElevationProfile(route.geometry.coordinates);
+
+  return (
+    <>
+      <View>
+        <View style={styles.summary}>
+          <View>
+            <AppText variant="heading" role="heading">
+              {route.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatRouteSummary(route, isReversed)}
+            </AppText>
+          </View>
+          <RouteStats route={route} />
+          <ElevationProfile profile={profile} onCursorChange={onCursorChange} />
+          {route.source !== 'bundled' && <OwnRouteActions route={route} />}
+        </View>
+        <RowGroup>
+          <WalkGainsRow route={route} />
+          <ParkingRows route={route} />
+        </RowGroup>
+      </View>
+      <AboutSection route={route} />
+      <EthelsSection summitIds={route.summitIds} />
+      <FeaturesSection route={route} />
+      {route.source === 'bundled' && (
+        <NoticeCard
+          icon="information-circle"
+          tone="neutral"
+          title="Not checked on foot"
+          message="This walk is computed from map data. Paths and access change, so follow the signs on the ground."
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md, marginBottom: SPACING.xs },
+});
