@@ -214,7 +214,7 @@ export const CHECKPOINT_EVENTS: EventDefinition[] = [
     id: 'white-peak-walk',
     name: 'White Peak Walk',
     description: 'From Monyash.',
-    publishedLengthM: 26 * METRES_PER_MILE,
+    publishedLengthM: Math.round(26 * METRES_PER_MILE),
     start: TRAILHEADS.monyash,
     waypoints: [
       { name: 'Flagg', gridReference: 'SK 1350 6850' },
@@ -233,7 +233,7 @@ export const CHECKPOINT_EVENTS: EventDefinition[] = [
     id: 'grindleford-gallop',
     name: 'Grindleford Gallop',
     description: 'From Grindleford.',
-    publishedLengthM: 21 * METRES_PER_MILE,
+    publishedLengthM: Math.round(21 * METRES_PER_MILE),
     start: TRAILHEADS.grindleford,
     waypoints: [
       { name: 'Froggatt', gridReference: 'SK 2440 7610' },
@@ -248,3 +248,20 @@ export const CHECKPOINT_EVENTS: EventDefinition[] = [
     ],
   },
 ];
+
+export const BOUNDARY_WALK_ID = 'boundary-walk';
+
+export const BOUNDARY_WALK = {
+  id: BOUNDARY_WALK_ID,
+  name: 'Peak District Boundary Walk',
+  description:
+    'A circuit of the whole National Park, clockwise from Buxton and never far from its boundary. It is divided into 20 stages, and each has a badge of its own.',
+};
+
+/** Too few of its checkpoints are published to route a line through them. */
+export const CHATSWORTH_CHALLENGE = {
+  id: 'chatsworth-challenge',
+  name: 'Chatsworth Challenge',
+  description: 'A circular challenge walk from Baslow. It returns by Monyash, Lathkill Dale, Bakewell and Edensor.',
+  publishedLengthM: Math.round(22 * METRES_PER_MILE),
+};

@@ -1,0 +1,81 @@
+import { createLineString, roundCoordinate } from '@/domain/geo/line';
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+import { appendWithoutSpur } from '@/domain/routing/spurs';
+import type { RouteLine, VertexRange } from '@/domain/walks/types';
+
+import { WAYPOINT_RADIUS_M, type WalkRouter } from './walkRouter';
+import type { ResolvedWaypoint } from './waypoints';
+
+/** Half the radius that earns a badge, so that GPS error does not cost one to a walker who follows the line. */
+const SUMMIT_LINK_THRESHOLD_M = 15;
+
+export type RoutingResult = { ok: true; line: RouteLine } | { ok: false; fault: string };
+
+/** Consecutive legs along ways, or a single point on open ground. A straight line joins each section to the next. */
+type Section = Coordinate[];
+
+export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRouter): RoutingResult {
+  const sections: Section[] = [];
+
+  for (let index = 0; index < waypoints.length - 1; index++) {
+    const from = waypoints[index];
+    const to = waypoints[index + 1];
+    const arrivingSection = index > 0 && !from.isOffPath ? sections.pop() : undefined;
+    const departingSection = to.isOffPath ? undefined : routeLeg(from.point, to.point);
+    if (departingSection === null)
+      return { ok: false, fault: `no way connects waypoint "${from.name}" to waypoint "${to.name}"` };
+
+    sections.push(...joinAtWaypoint(arrivingSection, from, departingSection));
+  }
+
+  return { ok: true, line: joinSections(sections) };
+}
+
+/** arriving or departing is undefined where that leg is off path. */
+function joinAtWaypoint(
+  arriving: Section | undefined,
+  waypoint: ResolvedWaypoint,
+  departing: Section | undefined,
+): Section[] {
+  const pointOnWay = arriving?.at(-1) ?? departing?.[0];
+  const isOnOpenGround =
+    !pointOnWay || (waypoint.isSummit && getDistanceM(pointOnWay, waypoint.point) > SUMMIT_LINK_THRESHOLD_M);
+
+  if (arriving && departing && !isOnOpenGround) {
+    // A waypoint beside a junction can match the side turning, which would add a short spur.
+    const maxRemovedSpurM = waypoint.isSummit || waypoint.isSpur ? 0 : WAYPOINT_RADIUS_M;
+    appendWithoutSpur(arriving, departing, maxRemovedSpurM);
+
+    return [arriving];
+  }
+
+  const openGroundSection = isOnOpenGround ? [roundCoordinate(waypoint.point)] : undefined;
+
+  return [arriving, openGroundSection, departing].filter((section) => section !== undefined);
+}
+
+function joinSections(sections: Section[]): RouteLine {
+  const coordinates = sections.flat();
+  const sectionEnds = new Set(sections.map((section) => section.at(-1)));
+
+  return createRouteLine(coordinates, (segmentStart) => sectionEnds.has(segmentStart));
+}
+
+/** Consecutive off-path segments share one range. */
+export function createRouteLine(
+  coordinates: Coordinate[],
+  isOffPath: (segmentStart: Coordinate, segmentEnd: Coordinate) => boolean,
+): RouteLine {
+  const offPathRanges: VertexRange[] = [];
+
+  for (let index = 0; index < coordinates.length - 1; index++) {
+    if (!isOffPath(coordinates[index], coordinates[index + 1])) continue;
+
+    const lastRange = offPathRanges.at(-1);
+    if (lastRange?.[1] === index) lastRange[1] = index + 1;
+    else offPathRanges.push([index, index + 1]);
+  }
+
+  return { geometry: createLineString(coordinates), offPathRanges };
+}
