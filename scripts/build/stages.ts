@@ -1,3 +1,4 @@
+import { graphStage } from '@/scripts/graph/graphStage';
 import { carParksStage } from '@/scripts/records/carParksStage';
 import { featuresStage } from '@/scripts/records/featuresStage';
 import { heightGridStage } from '@/scripts/records/heightGridStage';
@@ -13,4 +14,5 @@ export const STAGES: ListedStage[] = [
   { ...featuresStage, entryPaths: ['scripts/records/featuresStage.ts'] },
   { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },
   { ...heightGridStage, entryPaths: ['scripts/records/heightGridStage.ts'] },
+  { ...graphStage, entryPaths: ['scripts/graph/graphStage.ts'] },
 ];
