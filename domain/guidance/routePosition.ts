@@ -10,9 +10,6 @@ export interface RoutePosition {
   progressM: number;
 }
 
-/** A range of distances along the line. */
-export type LineRange = [startM: number, endM: number];
-
 /** Wraps distanceM into one lap of a loop. */
 export function wrapDistanceM({ line }: IndexedRoute, distanceM: number): number {
   return line.lengthM === 0 ? 0 : distanceM - line.lengthM * Math.floor(distanceM / line.lengthM);
@@ -64,17 +61,6 @@ export function getCompletedM(route: IndexedRoute, { originM, progressM }: Route
 
 export function getDistanceAlongM(route: IndexedRoute, { originM, progressM }: RoutePosition): number {
   return route.isLoop ? wrapDistanceM(route, originM + progressM) : progressM;
-}
-
-/** The line between two values of progress from 0 to the finish: two ranges where it passes the start of a loop. */
-export function getLineRanges(route: IndexedRoute, originM: number, fromM: number, toM: number): LineRange[] {
-  const lapM = route.line.lengthM;
-  const ranges: LineRange[] = [
-    [originM + fromM, Math.min(lapM, originM + toM)],
-    [Math.max(0, originM + fromM - lapM), originM + toM - lapM],
-  ];
-
-  return ranges.filter(([startM, endM]) => startM < endM);
 }
 
 /** The same point on the reversed route. A loop still finishes where it was joined. */

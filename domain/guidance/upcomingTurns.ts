@@ -5,6 +5,8 @@ import { getDistanceAlongM, getFinishM, type RoutePosition } from './routePositi
 export const AT_TURN_DISTANCE_M = 10;
 
 export interface UpcomingTurn {
+  /** The index in the route's turns; null for the finish. */
+  turnIndex: number | null;
   arrow: TurnArrow;
   text: string;
   /** Along the route, from the walker. */
@@ -37,15 +39,21 @@ export function findUpcomingTurns(route: IndexedRoute, position: RoutePosition, 
   const upcomingTurns: UpcomingTurn[] = [];
 
   for (let index = firstIndex; index < endIndex && upcomingTurns.length < maxCount; index++) {
-    const { arrow, text, distanceAlongM } = turns[index % turns.length];
+    const turnIndex = index % turns.length;
+    const { arrow, text, distanceAlongM } = turns[turnIndex];
     const lapOffsetM = index < turns.length ? 0 : line.lengthM;
     const distanceM = Math.max(0, distanceAlongM + lapOffsetM - searchStartM - AT_TURN_DISTANCE_M);
     if (distanceM >= finishDistanceM) break;
 
-    upcomingTurns.push({ arrow, text, distanceM });
+    upcomingTurns.push({ turnIndex, arrow, text, distanceM });
   }
   if (upcomingTurns.length < maxCount) {
-    upcomingTurns.push({ arrow: 'finish', text: 'Continue to the finish', distanceM: finishDistanceM });
+    upcomingTurns.push({
+      turnIndex: null,
+      arrow: 'finish',
+      text: 'Continue to the finish',
+      distanceM: finishDistanceM,
+    });
   }
 
   return upcomingTurns;

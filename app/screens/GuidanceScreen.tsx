@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { GuidanceMap } from '@/components/guidance/GuidanceMap';
+import { DEFAULT_COLLAPSED_HEIGHT, GuidanceSheet } from '@/components/guidance/GuidanceSheet';
+import { WalkControls } from '@/components/guidance/WalkControls';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { LoadingView } from '@/components/ui/LoadingView';
+import { useWalkLine } from '@/hooks/useActiveWalk';
+import { useGoBack } from '@/hooks/useGoBack';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+export function GuidanceScreen() {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const walkLine = useWalkLine();
+  const [wasOpenedWithWalk] = useState(walkLine !== null);
+  const [sheetHeight, setSheetHeight] = useState(DEFAULT_COLLAPSED_HEIGHT);
+
+  // Visible while the Summary screen replaces this one.
+  if (!walkLine && wasOpenedWithWalk) return <LoadingView message="Saving your walk" />;
+  if (!walkLine)
+    return <EmptyView icon="walk" title="No walk in progress" action={{ label: 'Back', onPress: goBack }} />;
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.mapArea}>
+        <GuidanceMap walkLine={walkLine} bottomInset={sheetHeight} />
+        <GuidanceSheet walkLine={walkLine} collapsedHeight={sheetHeight} onMeasureCollapsedHeight={setSheetHeight} />
+      </View>
+      <WalkControls />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  mapArea: { flex: 1, overflow: 'hidden' },
+}));

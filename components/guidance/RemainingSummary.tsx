@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { StatRow } from '@/components/ui/StatRow';
+import { Tag } from '@/components/ui/Tag';
+import { ElevationProfile } from '@/components/walks/ElevationProfile';
+import { SPACING } from '@/constants/theme';
+import { formatClockTime } from '@/domain/format/time';
+import { getDistanceMeasurement } from '@/domain/format/units';
+import type { Coordinate } from '@/domain/geo/types';
+import { estimateFinish } from '@/domain/guidance/finishEstimate';
+import { getFinishM } from '@/domain/guidance/routePosition';
+import { getAscentM, type HeightProfile } from '@/domain/walks/elevation';
+import { useActiveWalk, useCompletedM } from '@/hooks/useActiveWalk';
+import { useClockTime } from '@/hooks/useClockTime';
+import { useUnits } from '@/hooks/useUnits';
+
+const PROGRESS_STEP_M = 10;
+const CLOCK_INTERVAL_MS = 30_000;
+
+const DAYLIGHT_WARNINGS = {
+  enough: null,
+  finishAfterSunset: 'You’re likely to finish after sunset',
+  sunHasSet: 'The sun has set',
+};
+
+/** The distance to go, the finish time beside sunset, and the walker's position on the elevation profile. */
+export function RemainingSummary({ profile, startPoint }: { profile: HeightProfile | null; startPoint: Coordinate }) {
+  const units = useUnits();
+  const timeMs = useClockTime(CLOCK_INTERVAL_MS);
+  const completedM = useCompletedM(PROGRESS_STEP_M);
+  const finishM = useActiveWalk(({ indexedRoute, guidance }) =>
+    getFinishM(indexedRoute, guidance.match?.position.originM ?? 0),
+  );
+
+  const lengthM = Math.max(0, (finishM ?? 0) - completedM);
+  const ascentM = profile ? getAscentM(profile, completedM) : 0;
+  const { finishMs, sunsetMs, daylight } = estimateFinish({ lengthM, ascentM }, startPoint, timeMs);
+  const warning = DAYLIGHT_WARNINGS[daylight];
+
+  return (
+    <View style={styles.summary}>
+      <StatRow
+        stats={[
+          { label: 'To go', ...getDistanceMeasurement(lengthM, units) },
+          { label: 'Finish', value: profile ? formatClockTime(finishMs) : '–', color: warning ? 'warning' : 'text' },
+          { label: 'Sunset', value: formatClockTime(sunsetMs) },
+        ]}
+      />
+      {warning && (
+        <View style={styles.warning}>
+          <Tag icon="moon" tone="warning" label={warning} />
+        </View>
+      )}
+      <ElevationProfile profile={profile} progressM={completedM} isCompact />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  warning: { flexDirection: 'row' },
+});

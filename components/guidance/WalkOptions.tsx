@@ -1,0 +1,52 @@
+import { ActivityIndicator } from 'react-native';
+
+import { InfoRow } from '@/components/ui/InfoRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useReverseWalk } from '@/hooks/useReverseWalk';
+import { useSystemStatus } from '@/hooks/useSystemStatus';
+import type { Services } from '@/services/services';
+
+const readNotificationPermission = ({ notifier }: Services) => notifier.getPermission();
+const readWatchStatus = ({ watchLink }: Services) => watchLink.getStatus();
+
+export function WalkOptions() {
+  const { linkOpener } = useServices();
+  const notificationPermission = useSystemStatus(readNotificationPermission);
+  const watchStatus = useSystemStatus(readWatchStatus);
+  const watchGuidance = useAppStore('settings', (state) => state.watchGuidance);
+  const updateSettings = useAppStore('settings', (state) => state.updateSettings);
+  const { isReversing, reverseWalk } = useReverseWalk();
+
+  return (
+    <RowGroup>
+      {notificationPermission === 'denied' && (
+        <InfoRow
+          icon="notifications-off"
+          tone="warning"
+          title="Notifications are off"
+          subtitle="A locked phone can’t warn you"
+          trailing={<TextButton label="Turn on" onPress={() => linkOpener.openSystemSettings()} />}
+        />
+      )}
+      {watchStatus === 'installed' && (
+        <SwitchRow
+          icon="watch"
+          title="Guide on watch"
+          subtitle="Ends any other app’s workout there"
+          isOn={watchGuidance === 'on'}
+          onChange={(isOn) => updateSettings({ watchGuidance: isOn ? 'on' : 'off' })}
+        />
+      )}
+      <InfoRow
+        icon="swap-horizontal"
+        title="Reverse the route"
+        subtitle="Be guided back the way you came"
+        trailing={isReversing ? <ActivityIndicator /> : undefined}
+        onPress={reverseWalk}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+
+import type { CameraTarget, MapController } from '@/components/map/mapController';
+import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import type { Coordinate } from '@/domain/geo/types';
+import type { AppStores } from '@/store/appStores';
+
+import { useStores } from './useAppStore';
+
+const FOLLOW_ZOOM = 14;
+/** Recentring keeps the walker's own zoom unless it is too far out to tell paths apart. */
+const MIN_FOLLOW_ZOOM = 13;
+const RECENTRE_ANIMATION_MS = 500;
+const FOLLOW_ANIMATION_MS = 250;
+
+export interface FollowCamera {
+  initialTarget: CameraTarget;
+  isFollowing: boolean;
+  isHeadingUp: boolean;
+  unlockCamera(): void;
+  recentreCamera(): void;
+  toggleOrientation(): void;
+}
+
+/** undefined while the walker's position is unknown or outside the map. */
+function findWalkerPoint({ position, session }: AppStores): Coordinate | undefined {
+  const fixes = [position.getState().fix, session.getState().activeWalk?.guidance.lastFix];
+
+  return fixes.find((fix) => fix && isWithinBounds(fix.point, MAP_BOUNDS))?.point;
+}
+
+/** Keeps the camera on the walker. Fixes and headings move it through store subscriptions, without a render. */
+export function useFollowCamera(controller: MapController, fallbackCenter: Coordinate): FollowCamera {
+  const stores = useStores();
+  /** null while the camera is unlocked. */
+  const [followZoom, setFollowZoom] = useState<number | null>(FOLLOW_ZOOM);
+  const [isHeadingUp, setIsHeadingUp] = useState(true);
+
+  useEffect(() => {
+    if (followZoom === null) return undefined;
+
+    const moveCamera = (durationMs: number) => {
+      const center = findWalkerPoint(stores) ?? fallbackCenter;
+      const headingDeg = isHeadingUp ? (stores.compass.getState().headingDeg ?? undefined) : 0;
+      controller.showTarget({ center, zoom: followZoom, headingDeg }, durationMs, 'linear');
+    };
+
+    moveCamera(RECENTRE_ANIMATION_MS);
+    const unsubscribes = [stores.compass, stores.position].map((store) =>
+      store.subscribe(() => moveCamera(FOLLOW_ANIMATION_MS)),
+    );
+
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+  }, [controller, stores, fallbackCenter, followZoom, isHeadingUp]);
+
+  function recentreCamera(): void {
+    const { zoom } = controller.viewport.getState().camera;
+    setFollowZoom(zoom >= MIN_FOLLOW_ZOOM ? zoom : FOLLOW_ZOOM);
+  }
+
+  function toggleOrientation(): void {
+    setIsHeadingUp(!isHeadingUp);
+    if (followZoom !== null) return;
+
+    if (isHeadingUp) controller.showTarget({ center: controller.getVisibleCenter(), headingDeg: 0 });
+    else recentreCamera();
+  }
+
+  return {
+    initialTarget: { center: findWalkerPoint(stores) ?? fallbackCenter, zoom: FOLLOW_ZOOM },
+    isFollowing: followZoom !== null,
+    isHeadingUp,
+    unlockCamera: () => setFollowZoom(null),
+    recentreCamera,
+    toggleOrientation,
+  };
+}
