@@ -17,6 +17,9 @@ export interface BadgeLine {
   points: [x: number, y: number][];
 }
 
+/** The Derwent valley at Chatsworth, shown for the event that has no bundled line. */
+export const DEFAULT_ROUTE_AREA: Omit<BadgeLine, 'points'> = { center: [-1.63, 53.225], radiusM: 6000 };
+
 function decimateLine(coordinates: readonly Coordinate[]): readonly Coordinate[] {
   if (coordinates.length <= MAX_VERTEX_COUNT) return coordinates;
 

@@ -1,10 +1,37 @@
+import { joinDetails } from '@/domain/format/text';
+import { formatDate } from '@/domain/format/time';
 import { formatLength, type UnitSystem } from '@/domain/format/units';
+import { EVENT_LENGTH_TOLERANCE, ROUTE_BADGE_FRACTION } from '@/domain/progress/badgeRoutes';
 import type { BadgeRoute } from '@/domain/walks/types';
 
+import type { RouteBadgeEntry, Wording } from './types';
+
+const LINE_SOURCE_WORDING: Record<BadgeRoute['lineSource'] | 'imported', Wording> = {
+  openStreetMap: {
+    title: 'Line from OpenStreetMap',
+    message: 'It follows the route as volunteers have mapped it. Where the waymarks differ, trust the waymarks.',
+  },
+  checkpoints: {
+    title: 'Line worked out from the checkpoints',
+    message: 'We joined the published checkpoints along mapped paths. The event itself may go another way.',
+  },
+  none: {
+    title: 'Add the route to start this badge',
+    message:
+      'We haven’t found a published line, and won’t guess one. Import the organiser’s GPX file, and the walks you have already done will count.',
+  },
+  imported: {
+    title: 'Line from your GPX file',
+    message: 'Your walks are measured against the file that you imported.',
+  },
+};
+
+export const ROUTE_BADGE_RULE = `Walk ${formatWholePercent(ROUTE_BADGE_FRACTION)} of the line to earn its badge, in either direction and over as many days as you like.`;
+
 /** Rounds down, so that a locked badge never shows the percentage that earns it. */
-export function formatWalkedPercent(walkedFraction: number): string {
+export function formatWholePercent(fraction: number): string {
   // Rounding to a millionth first removes binary error: 0.29 * 100 is just under 29.
-  return `${Math.floor(Math.round(walkedFraction * 1e6) / 1e4)}%`;
+  return `${Math.floor(Math.round(fraction * 1e6) / 1e4)}%`;
 }
 
 /** The text of a route badge's pill. */
@@ -14,7 +41,42 @@ export function formatRouteBadgeLabel(
   walkedFraction: number,
   units: UnitSystem,
 ): string {
-  if (!isEarned) return badgeRoute.geometry ? formatWalkedPercent(walkedFraction) : 'GPX';
+  if (!isEarned) return badgeRoute.geometry ? formatWholePercent(walkedFraction) : 'GPX';
 
   return badgeRoute.kind === 'stage' ? `Stage ${badgeRoute.stageNumber}` : formatLength(badgeRoute.lengthM, units);
+}
+
+/** "Stage 4 · 16.6 km", or "About 35.4 km" for an event that has no line. */
+export function formatRouteDetails(
+  { stageNumber, geometry, lengthM, publishedLengthM }: BadgeRoute,
+  units: UnitSystem,
+): string {
+  if (!geometry) return `About ${formatLength(publishedLengthM ?? lengthM, units)}`;
+
+  return joinDetails(stageNumber !== undefined && `Stage ${stageNumber}`, formatLength(lengthM, units));
+}
+
+export function formatRouteStatus({ route, fraction, earnedAt }: RouteBadgeEntry): string {
+  if (earnedAt) return `Earned ${formatDate(earnedAt)}`;
+  if (!route.geometry) return 'Needs a GPX file';
+
+  return fraction > 0 ? `${formatWholePercent(fraction)} walked` : 'Still to walk';
+}
+
+export function describeLineSource({ route, hasImportedLine }: RouteBadgeEntry): Wording {
+  return LINE_SOURCE_WORDING[hasImportedLine ? 'imported' : route.lineSource];
+}
+
+export function describeLengthMismatch(
+  lengths: { lengthM: number; publishedLengthM: number },
+  units: UnitSystem,
+): Wording {
+  const length = formatLength(lengths.lengthM, units);
+  const publishedLength = formatLength(lengths.publishedLengthM, units);
+  const tolerance = formatWholePercent(EVENT_LENGTH_TOLERANCE);
+
+  return {
+    title: 'This looks like a different route',
+    message: `The file is ${length} long and the event is about ${publishedLength}. They need to be within ${tolerance}.`,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Summit } from '@/domain/park/types';
+import type { BadgeRouteProgress } from '@/domain/progress/types';
 
 /** An ascent that the walker entered, with no track. */
 export interface LoggedAscent {
@@ -24,4 +25,8 @@ export type EthelCounts = Record<EthelStatus | 'total', number>;
 export interface Wording {
   title: string;
   message: string;
+}
+
+export interface RouteBadgeEntry extends BadgeRouteProgress {
+  earnedAt: string | null;
 }

@@ -1,0 +1,33 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { SKRSContext2D } from '@napi-rs/canvas';
+import sharp, { type Sharp } from 'sharp';
+
+import { BADGE_ART_SIZES_PX, getBadgeArtPath, type BadgeArtSize } from '@/domain/park/paths';
+
+const WEBP_OPTIONS = { quality: 90, effort: 0 };
+
+export function createSharpImage(context: SKRSContext2D): Sharp {
+  const { width, height } = context.canvas;
+
+  return sharp(context.getImageData(0, 0, width, height).data, { raw: { width, height, channels: 4 } });
+}
+
+/** Writes one drawing at each size, in colour and in greys. The files are opaque squares; the app clips them. */
+export async function writeBadgeFiles(context: SKRSContext2D, refId: string, outputDirectory: string): Promise<void> {
+  const drawing = createSharpImage(context).removeAlpha().webp(WEBP_OPTIONS);
+
+  const writes = (Object.keys(BADGE_ART_SIZES_PX) as BadgeArtSize[]).map(async (size) => {
+    const earnedPath = path.join(outputDirectory, getBadgeArtPath(refId, 'earned', size));
+    const lockedPath = path.join(outputDirectory, getBadgeArtPath(refId, 'locked', size));
+    const image = drawing.clone().resize(BADGE_ART_SIZES_PX[size]);
+    // Green rises along every ramp, and extracting it takes half the time of a conversion to greyscale.
+    const lockedImage = image.clone().extractChannel('green');
+
+    await mkdir(path.dirname(earnedPath), { recursive: true });
+    await Promise.all([image.toFile(earnedPath), lockedImage.toFile(lockedPath)]);
+  });
+
+  await Promise.all(writes);
+}
