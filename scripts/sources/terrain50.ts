@@ -11,12 +11,16 @@ function parseTile({ name, content }: ZipEntry): TerrainGrid {
   const [gridFile] = Object.values(unzipSync(content, { filter: (file) => /\.asc$/i.test(file.name) }));
   if (!gridFile) throw new Error(`entry ${name} holds no .asc file`);
 
-  const tokens = strFromU8(gridFile).trim().toLowerCase().split(/\s+/);
   const header: Record<string, number> = {};
-  let index = 0;
-  for (; /^[a-z]/.test(tokens[index] ?? ''); index += 2) header[tokens[index]] = Number(tokens[index + 1]);
+  const heightsM: number[] = [];
 
-  const heightsM = new Float32Array(tokens.slice(index).map(Number));
+  for (const line of strFromU8(gridFile).trim().split('\n')) {
+    const fields = line.trim().split(' ').filter(Boolean);
+
+    if (/^[a-z]/i.test(line)) header[fields[0].toLowerCase()] = Number(fields[1]);
+    else for (const field of fields) heightsM.push(parseFloat(field));
+  }
+
   if (heightsM.length !== header.ncols * header.nrows) {
     throw new Error(`entry ${name} has ${heightsM.length} heights for ${header.ncols} x ${header.nrows} cells`);
   }
@@ -27,7 +31,7 @@ function parseTile({ name, content }: ZipEntry): TerrainGrid {
     cellSizeM: header.cellsize,
     columnCount: header.ncols,
     rowCount: header.nrows,
-    heightsM: heightsM.map((heightM) => (heightM === header.nodata_value ? NaN : heightM)),
+    heightsM: new Float32Array(heightsM.map((heightM) => (heightM === header.nodata_value ? NaN : heightM))),
   };
 }
 

@@ -14,6 +14,7 @@ export interface NodeTable {
 export function createNodeTable(): NodeTable {
   let fields = new Float64Array(INITIAL_CAPACITY * FIELD_COUNT);
   let nodeCount = 0;
+  let nextIndex = 0;
 
   function addNode(id: number, longitude: number, latitude: number): void {
     const offset = nodeCount * FIELD_COUNT;
@@ -33,20 +34,28 @@ export function createNodeTable(): NodeTable {
     nodeCount++;
   }
 
-  function findCoordinate(id: number): Coordinate | undefined {
+  function searchIndex(id: number): number {
     let lowIndex = 0;
     let highIndex = nodeCount - 1;
 
     while (lowIndex <= highIndex) {
       const middleIndex = (lowIndex + highIndex) >>> 1;
-      const offset = middleIndex * FIELD_COUNT;
+      const middleId = fields[middleIndex * FIELD_COUNT];
 
-      if (fields[offset] === id) return [fields[offset + 1], fields[offset + 2]];
-      if (fields[offset] < id) lowIndex = middleIndex + 1;
+      if (middleId === id) return middleIndex;
+      if (middleId < id) lowIndex = middleIndex + 1;
       else highIndex = middleIndex - 1;
     }
 
-    return undefined;
+    return -1;
+  }
+
+  function findCoordinate(id: number): Coordinate | undefined {
+    // A way's nodes are usually created together, so most searches would end one index after the last.
+    const index = nextIndex < nodeCount && fields[nextIndex * FIELD_COUNT] === id ? nextIndex : searchIndex(id);
+    nextIndex = index + 1;
+
+    return index === -1 ? undefined : [fields[index * FIELD_COUNT + 1], fields[index * FIELD_COUNT + 2]];
   }
 
   return { addNode, findCoordinate };
