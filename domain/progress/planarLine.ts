@@ -1,4 +1,4 @@
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 /** A line and its bounding box, in the metres of the planar projection. */
@@ -35,4 +35,42 @@ export function isNearBox(point: Coordinate, { minX, minY, maxX, maxY }: PlanarL
   const y = projectLatitude(point[1]);
 
   return x >= minX - marginM && x <= maxX + marginM && y >= minY - marginM && y <= maxY + marginM;
+}
+
+/** The position on the line that is nearest to point: the index of its segment, plus the fraction along it. */
+export function findNearestPosition({ xs, ys }: PlanarLine, point: Coordinate) {
+  const x = projectLongitude(point[0]);
+  const y = projectLatitude(point[1]);
+  let nearestSquaredDistance = (x - xs[0]) ** 2 + (y - ys[0]) ** 2;
+  let fractionalIndex = 0;
+
+  for (let index = 0; index < xs.length - 1; index++) {
+    const pointX = x - xs[index];
+    const pointY = y - ys[index];
+    const endX = xs[index + 1] - xs[index];
+    const endY = ys[index + 1] - ys[index];
+    const fraction = getNearestFraction(pointX, pointY, endX, endY);
+    const offsetX = pointX - fraction * endX;
+    const offsetY = pointY - fraction * endY;
+    const squaredDistance = offsetX * offsetX + offsetY * offsetY;
+
+    if (squaredDistance < nearestSquaredDistance) {
+      nearestSquaredDistance = squaredDistance;
+      fractionalIndex = index + fraction;
+    }
+  }
+
+  return { fractionalIndex, distanceM: Math.sqrt(nearestSquaredDistance) };
+}
+
+/** Cuts a line into parts of at most segmentCount segments. Consecutive parts share a vertex. */
+export function splitLine<Vertex>(vertices: readonly Vertex[], segmentCount: number): Vertex[][] {
+  const partCount = Math.max(1, Math.ceil((vertices.length - 1) / segmentCount));
+  const parts: Vertex[][] = [];
+
+  for (let index = 0; index < partCount; index++) {
+    parts.push(vertices.slice(index * segmentCount, (index + 1) * segmentCount + 1));
+  }
+
+  return parts;
 }

@@ -1,10 +1,9 @@
 import { interpolateCoordinate } from '@/domain/geo/line';
-import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit } from '@/domain/park/types';
 
-import { isNearBox, projectLine, type PlanarLine } from './planarLine';
+import { findNearestPosition, isNearBox, projectLine, type PlanarLine } from './planarLine';
 
 export const SUMMIT_RADIUS_M = 30;
 /** A walk that misses a summit by less than this is reported as the closest approach. */
@@ -41,28 +40,8 @@ export function findSummitsOnLine(coordinates: readonly Coordinate[], summits: r
   return findSummitPasses(coordinates, summits, SUMMIT_RADIUS_M).map((pass) => pass.summit);
 }
 
-function findNearestPass(coordinates: readonly Coordinate[], { xs, ys }: PlanarLine, summit: Summit): SummitPass {
-  const summitX = projectLongitude(summit.point[0]);
-  const summitY = projectLatitude(summit.point[1]);
-  let nearestSquaredDistance = Infinity;
-  let fractionalIndex = 0;
-
-  for (let index = 0; index < xs.length - 1; index++) {
-    const pointX = summitX - xs[index];
-    const pointY = summitY - ys[index];
-    const endX = xs[index + 1] - xs[index];
-    const endY = ys[index + 1] - ys[index];
-    const fraction = getNearestFraction(pointX, pointY, endX, endY);
-    const offsetX = pointX - fraction * endX;
-    const offsetY = pointY - fraction * endY;
-    const squaredDistance = offsetX * offsetX + offsetY * offsetY;
-
-    if (squaredDistance < nearestSquaredDistance) {
-      nearestSquaredDistance = squaredDistance;
-      fractionalIndex = index + fraction;
-    }
-  }
-
+function findNearestPass(coordinates: readonly Coordinate[], line: PlanarLine, summit: Summit): SummitPass {
+  const { fractionalIndex } = findNearestPosition(line, summit.point);
   const segmentStart = coordinates[Math.floor(fractionalIndex)];
   const segmentEnd = coordinates[Math.ceil(fractionalIndex)];
   const nearestPoint = interpolateCoordinate(segmentStart, segmentEnd, fractionalIndex % 1);

@@ -1,3 +1,4 @@
+import type { LineString } from '@/domain/geo/types';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 import type { RightOfWay } from '@/domain/park/types';
 import type { BadgeRoute } from '@/domain/walks/types';
@@ -51,6 +52,7 @@ export interface Recording extends TrackSource {
   pauses: readonly TimeInterval[];
 }
 
+/** Its dates are in UTC with milliseconds, so that they compare correctly as strings. */
 interface TrackHeader extends TrackSource {
   endedAt: string;
   /** Of the recording, to detect that Health has replaced its route. */
@@ -98,6 +100,15 @@ export interface Walked extends LineProgress {
 
 export interface WalkedBadgeRoute extends LineProgress {
   badgeRouteId: string;
+}
+
+/** An organiser's GPX file, imported as the line of an event's badge. */
+export interface EventLine {
+  /** Unique to each import. */
+  id: string;
+  badgeRouteId: string;
+  geometry: LineString;
+  lengthM: number;
 }
 
 export interface BadgeRouteProgress {
