@@ -1,0 +1,195 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { formatCount } from '@/domain/format/text';
+import type { Session } from '@/domain/guidance/types';
+import { listBadges } from '@/domain/progress/badges';
+import { createSessionRecording } from '@/domain/progress/workouts';
+import type { HealthAccess } from '@/services/healthStore';
+import type { ProgressStore } from '@/store/progress/progressStore';
+import type { SessionStore } from '@/store/session/sessionStore';
+import type { StoreContext } from '@/store/storeContext';
+import { createTaskQueue } from '@/store/taskQueue';
+import type { ToastStore } from '@/store/toastStore';
+
+import {
+  IMPORT_STATE_RECORD,
+  INITIAL_IMPORT_STATE,
+  SAVE_STATUSES_RECORD,
+  type ImportState,
+  type SaveStatus,
+  type SaveStatuses,
+} from './healthRecords';
+import { importWorkouts } from './workoutImport';
+
+/** Only connectHealth can reject. Any other failure shows in readStatus or saveStatuses. */
+export interface HealthSyncState {
+  access: HealthAccess;
+  readStatus: 'idle' | 'reading' | 'failed';
+  /** The walks that the latest read has listed so far. */
+  readWalkCount: number;
+  importState: ImportState;
+  saveStatuses: SaveStatuses;
+  loadHealth(): Promise<void>;
+  /** Shows the system's permission sheet. Resolves when it is answered, and syncs in the background. */
+  connectHealth(): Promise<void>;
+  /** Saves every unsaved walk, and reads the workouts added since the last read. */
+  syncHealth(): Promise<void>;
+  /** Like syncHealth, but lists every workout again, because read permission can widen unnoticed. */
+  refreshHealth(): Promise<void>;
+  /** Counts each ended walk locally, then saves it to Health, unless that is already done. */
+  saveEndedWalks(): Promise<void>;
+  acknowledgeFirstImport(): Promise<void>;
+}
+
+export type HealthSyncStore = StoreApi<HealthSyncState>;
+
+interface HealthSyncDependencies {
+  progress: ProgressStore;
+  session: SessionStore;
+  toast: ToastStore;
+}
+
+export function createHealthSyncStore(
+  context: StoreContext,
+  { progress, session, toast }: HealthSyncDependencies,
+): HealthSyncStore {
+  const { records } = context;
+  const { clock, healthStore, lifecycle } = context.services;
+  // Separate queues, so that a walk that ends during a long import does not wait for it.
+  const enqueueSave = createTaskQueue();
+  const enqueueRead = createTaskQueue();
+  let isLoaded = false;
+
+  async function updateAccess(): Promise<void> {
+    try {
+      store.setState({ access: await healthStore.getAccess() });
+    } catch {
+      store.setState({ readStatus: 'failed' });
+    }
+  }
+
+  async function updateImportState(changes: Partial<ImportState>): Promise<void> {
+    const importState = { ...store.getState().importState, ...changes };
+
+    store.setState({ importState });
+    await records.writeRecord(IMPORT_STATE_RECORD, importState);
+  }
+
+  async function updateSaveStatus(sessionId: string, status: SaveStatus): Promise<void> {
+    const saveStatuses = { ...store.getState().saveStatuses, [sessionId]: status };
+
+    store.setState({ saveStatuses });
+    // A status stored ahead of the walk's track would stop the next launch from counting the walk.
+    if (await records.flushWrites()) await records.writeRecord(SAVE_STATUSES_RECORD, saveStatuses);
+  }
+
+  async function writeWorkout(walk: Session): Promise<SaveStatus> {
+    if (store.getState().access !== 'granted') return 'denied';
+
+    await updateSaveStatus(walk.id, 'saving');
+    return healthStore.saveHikingWorkout(walk);
+  }
+
+  /** Both counting and saving are idempotent, so an attempt that was interrupted anywhere is simply repeated. */
+  async function saveWalk(sessionId: string): Promise<void> {
+    const { access, saveStatuses } = store.getState();
+    const status = saveStatuses[sessionId];
+    if (status === 'saved' || (status === 'denied' && access !== 'granted')) return;
+
+    try {
+      const walk = await session.getState().loadSession(sessionId);
+      await progress.getState().addRecording(createSessionRecording(walk));
+      await progress.getState().updateDetails();
+      await updateSaveStatus(sessionId, await writeWorkout(walk));
+    } catch {
+      await updateSaveStatus(sessionId, 'failed');
+    }
+  }
+
+  function countBadges(): number {
+    return listBadges(progress.getState().badgesByRefId).length;
+  }
+
+  async function readWorkouts(scope: 'new' | 'all'): Promise<void> {
+    const { access, importState } = store.getState();
+    if (access === 'undetermined' || access === 'unavailable') return;
+
+    const canResume = scope === 'new' && importState.cursorAccess === access && importState.walkCount > 0;
+    const initialBadgeCount = countBadges();
+    store.setState({ readStatus: 'reading', readWalkCount: 0 });
+
+    try {
+      await importWorkouts(context, {
+        progress,
+        since: canResume ? importState.cursor : null,
+        isSessionCounted: (sessionId) => sessionId in store.getState().saveStatuses,
+        onWalkRead: () => store.setState(({ readWalkCount }) => ({ readWalkCount: readWalkCount + 1 })),
+        onCheckpoint: (changes) => updateImportState({ ...changes, cursorAccess: access }),
+      });
+      await completeRead(countBadges() - initialBadgeCount);
+    } catch {
+      store.setState({ readStatus: 'failed' });
+    }
+  }
+
+  async function completeRead(newBadgeCount: number): Promise<void> {
+    const { firstImport, hasOtherSources } = store.getState().importState;
+    const isFirstImport = firstImport === 'pending' && hasOtherSources;
+    const lastReadAt = new Date(clock.getTimeMs()).toISOString();
+
+    await updateImportState({ lastReadAt, firstImport: isFirstImport ? 'complete' : firstImport });
+    store.setState({ readStatus: 'idle' });
+
+    if (newBadgeCount > 0 && !isFirstImport) {
+      toast.getState().showToast(`${formatCount(newBadgeCount, 'new badge')} from Apple Health`, 'success');
+    }
+  }
+
+  async function exchangeWalks(scope: 'new' | 'all'): Promise<void> {
+    await store.getState().saveEndedWalks();
+    await enqueueRead(() => readWorkouts(scope));
+  }
+
+  const store = createStore<HealthSyncState>((set) => ({
+    access: 'undetermined',
+    readStatus: 'idle',
+    readWalkCount: 0,
+    importState: INITIAL_IMPORT_STATE,
+    saveStatuses: {},
+
+    async loadHealth() {
+      set({
+        importState: (await records.readRecord(IMPORT_STATE_RECORD)) ?? INITIAL_IMPORT_STATE,
+        saveStatuses: (await records.readRecord(SAVE_STATUSES_RECORD)) ?? {},
+      });
+      await updateAccess();
+      isLoaded = true;
+    },
+
+    async connectHealth() {
+      set({ access: await healthStore.requestAccess() });
+      void exchangeWalks('new');
+    },
+
+    syncHealth: () => exchangeWalks('new'),
+    refreshHealth: () => exchangeWalks('all'),
+
+    saveEndedWalks: () =>
+      enqueueSave(async () => {
+        await updateAccess();
+        for (const { id } of session.getState().endedSessions) await saveWalk(id);
+      }),
+
+    acknowledgeFirstImport: () => updateImportState({ firstImport: 'acknowledged' }),
+  }));
+
+  session.subscribe((state, previous) => {
+    if (isLoaded && state.endedSessions !== previous.endedSessions) void store.getState().saveEndedWalks();
+  });
+
+  lifecycle.addForegroundListener((isInForeground) => {
+    if (isLoaded && isInForeground) void store.getState().syncHealth();
+  });
+
+  return store;
+}
