@@ -1,3 +1,4 @@
+import { rightsOfWayStage } from '@/scripts/coverage/rightsOfWayStage';
 import { graphStage } from '@/scripts/graph/graphStage';
 import { carParksStage } from '@/scripts/records/carParksStage';
 import { featuresStage } from '@/scripts/records/featuresStage';
@@ -15,4 +16,5 @@ export const STAGES: ListedStage[] = [
   { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },
   { ...heightGridStage, entryPaths: ['scripts/records/heightGridStage.ts'] },
   { ...graphStage, entryPaths: ['scripts/graph/graphStage.ts'] },
+  { ...rightsOfWayStage, entryPaths: ['scripts/coverage/rightsOfWayStage.ts'] },
 ];

@@ -1,0 +1,94 @@
+import { createLineString, interpolateCoordinate, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
+import type { RightOfWay } from '@/domain/park/types';
+import { splitWays } from '@/scripts/graph/splitWays';
+import { createPolygonIndex, type PolygonIndex } from '@/scripts/sources/polygonIndex';
+import type { OsmWay, ParkSources } from '@/scripts/sources/types';
+
+import { joinBetweenJunctions, mergeShortStretches, type Stretch } from './stretches';
+
+const KINDS_BY_DESIGNATION: Partial<Record<string, RightOfWay['kind']>> = {
+  public_footpath: 'footpath',
+  public_bridleway: 'bridleway',
+};
+
+const SIMPLIFY_TOLERANCE_M = 1;
+/** Locates the boundary on a segment of 1 km to within 2 cm. */
+const BISECTION_STEP_COUNT = 16;
+/** The boundary is generalised, and cuts slivers shorter than this from paths that only touch the park. */
+const MIN_KEPT_LENGTH_M = 5;
+
+/** The footpaths and bridleways inside the park's legal boundary, from junction to junction. */
+export function buildRightsOfWay({ ways, parkBoundary }: Pick<ParkSources, 'ways' | 'parkBoundary'>): RightOfWay[] {
+  const park = createPolygonIndex([parkBoundary]);
+  const edges = splitWays(ways.filter(({ tags }) => tags.highway !== undefined));
+  const edgeCounts = countEdgesByNodeId(edges);
+
+  const clippedEdges = edges.flatMap((edge) => clipRightOfWay(edge, park));
+  const stretches = joinBetweenJunctions(clippedEdges, (nodeId) => edgeCounts.get(nodeId) !== 2);
+
+  return mergeShortStretches(stretches)
+    .filter(({ lengthM }) => lengthM >= MIN_KEPT_LENGTH_M)
+    .map(createRightOfWay);
+}
+
+function countEdgesByNodeId(edges: readonly OsmWay[]): Map<number, number> {
+  const edgeCounts = new Map<number, number>();
+
+  for (const nodeId of edges.flatMap(({ nodeIds }) => [nodeIds[0], nodeIds[nodeIds.length - 1]])) {
+    edgeCounts.set(nodeId, (edgeCounts.get(nodeId) ?? 0) + 1);
+  }
+
+  return edgeCounts;
+}
+
+/** The parts of edge inside the park; none when it is neither a public footpath nor a public bridleway. */
+function clipRightOfWay({ tags, nodeIds, coordinates }: OsmWay, park: PolygonIndex): Stretch[] {
+  const kind = KINDS_BY_DESIGNATION[tags.designation ?? ''];
+  if (!kind) return [];
+
+  const insideFlags = coordinates.map(park.containsPoint);
+  const parts: Stretch[] = [];
+  let startIndex = insideFlags.indexOf(true);
+
+  while (startIndex !== -1) {
+    const exitIndex = insideFlags.indexOf(false, startIndex);
+    const hasEntry = startIndex > 0;
+    const hasExit = exitIndex !== -1;
+
+    const part = coordinates.slice(startIndex, hasExit ? exitIndex : undefined);
+    if (hasEntry) part.unshift(findBoundaryCrossing(coordinates[startIndex], coordinates[startIndex - 1], park));
+    if (hasExit) part.push(findBoundaryCrossing(coordinates[exitIndex - 1], coordinates[exitIndex], park));
+
+    parts.push({
+      kind,
+      coordinates: part,
+      lengthM: measureLine(part).lengthM,
+      startNodeId: hasEntry ? null : nodeIds[0],
+      endNodeId: hasExit ? null : nodeIds[nodeIds.length - 1],
+    });
+    startIndex = hasExit ? insideFlags.indexOf(true, exitIndex) : -1;
+  }
+
+  return parts;
+}
+
+function findBoundaryCrossing(insidePoint: Coordinate, outsidePoint: Coordinate, park: PolygonIndex): Coordinate {
+  let inside = insidePoint;
+  let outside = outsidePoint;
+
+  for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
+    const midpoint = interpolateCoordinate(inside, outside, 0.5);
+    if (park.containsPoint(midpoint)) inside = midpoint;
+    else outside = midpoint;
+  }
+
+  return inside;
+}
+
+function createRightOfWay(stretch: Stretch, index: number): RightOfWay {
+  const coordinates = simplifyLine(stretch.coordinates, SIMPLIFY_TOLERANCE_M).map(roundCoordinate);
+  const lengthM = Math.round(measureLine(coordinates).lengthM * 10) / 10;
+
+  return { id: `row-${index + 1}`, kind: stretch.kind, geometry: createLineString(coordinates), lengthM };
+}

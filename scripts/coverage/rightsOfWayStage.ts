@@ -1,0 +1,23 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createNetworkShape, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverage';
+import type { BuildStage } from '@/scripts/build/types';
+import { writeJsonDataset } from '@/scripts/build/writeDataset';
+import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';
+
+import { buildRightsOfWay } from './buildRightsOfWay';
+
+export const rightsOfWayStage: BuildStage = {
+  name: 'rightsOfWay',
+  dependencies: [],
+  outputs: [RIGHTS_OF_WAY_DATASET.fileName, RIGHTS_OF_WAY_SHAPE_PATH],
+
+  async run({ loadSources, outputDirectory }) {
+    const rightsOfWay = buildRightsOfWay(await loadSources());
+    const shape = createNetworkShape(rightsOfWay.map(({ geometry }) => geometry));
+
+    await writeJsonDataset(outputDirectory, RIGHTS_OF_WAY_DATASET, rightsOfWay);
+    await writeFile(path.join(outputDirectory, RIGHTS_OF_WAY_SHAPE_PATH), JSON.stringify(shape));
+  },
+};
