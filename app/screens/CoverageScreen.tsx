@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CoverageKey } from '@/components/coverage/CoverageKey';
+import { CoverageLines, SelectedPathLines } from '@/components/coverage/CoverageLines';
+import { CoverageSheet } from '@/components/coverage/CoverageSheet';
+import { PathCard } from '@/components/coverage/PathCard';
+import { LocationButton } from '@/components/map/LocationButton';
+import { useMapController } from '@/components/map/mapController';
+import { useMapControlsTop } from '@/components/map/MapTopBar';
+import { ParkMap } from '@/components/map/ParkMap';
+import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { LoadingView } from '@/components/ui/LoadingView';
+import { PillButton } from '@/components/ui/PillButton';
+import { SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { getMetresPerPoint } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
+import type { RightOfWay } from '@/domain/park/types';
+import { getWalkedBounds } from '@/domain/progress/coverage';
+import type { ProgressDetails } from '@/domain/progress/types';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useProgressDetails } from '@/hooks/useProgressDetails';
+
+const INITIAL_SHEET_HEIGHT = 240;
+/** At large text sizes the sheet scrolls, so that the map keeps the rest of the window. */
+const MAX_SHEET_HEIGHT_RATIO = 0.58;
+
+export function CoverageScreen() {
+  const details = useProgressDetails();
+
+  return details ? <CoverageView details={details} /> : <LoadingView message="Adding up your paths…" />;
+}
+
+function CoverageView({ details }: { details: ProgressDetails }) {
+  const navigation = useAppNavigation();
+  const controller = useMapController();
+  const controlsTop = useMapControlsTop();
+  const windowHeight = useWindowDimensions().height;
+  const findRightOfWay = useAppStore('progress', (state) => state.findRightOfWay);
+  const [initialBounds] = useState(() => getWalkedBounds(details.walkedRightsOfWay));
+  const [preferredSheetHeight, setPreferredSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
+  const [selected, setSelected] = useState<RightOfWay | null>(null);
+
+  const sheetHeight = Math.min(preferredSheetHeight, windowHeight * MAX_SHEET_HEIGHT_RATIO);
+  const selectedProgress = selected ? details.walkedByRowId.get(selected.id) : undefined;
+
+  function selectPath(point: Coordinate): void {
+    const radiusM = (SIZES.touchTarget / 2) * getMetresPerPoint(controller.viewport.getState().camera);
+    setSelected(findRightOfWay(point, radiusM));
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ParkMap
+        controller={controller}
+        initialTarget={{ bounds: initialBounds }}
+        topInset={controlsTop + SIZES.touchTarget}
+        bottomInset={sheetHeight}
+        isMuted
+        onPress={selectPath}
+        buttons={<LocationButton controller={controller} />}
+      >
+        <CoverageLines walkedRightsOfWay={details.walkedRightsOfWay} />
+        {selected && <SelectedPathLines rightOfWay={selected} progress={selectedProgress} />}
+        <UserPositionMarker controller={controller} />
+      </ParkMap>
+
+      <View style={[styles.controls, { top: controlsTop }]}>
+        {selected ? (
+          <PathCard rightOfWay={selected} progress={selectedProgress} onClose={() => setSelected(null)} />
+        ) : (
+          <>
+            <CoverageKey />
+            <PillButton
+              label="Past walks"
+              icon="time-outline"
+              variant="inverse"
+              isCompact
+              onPress={() => navigation.navigate('PastWalks')}
+              style={styles.pastWalksButton}
+            />
+          </>
+        )}
+      </View>
+
+      <CoverageSheet
+        coverage={details.coverage}
+        collapsedHeight={sheetHeight}
+        onPreferredHeightChange={setPreferredSheetHeight}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    insetInline: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  pastWalksButton: { maxWidth: '50%', paddingHorizontal: SPACING.lg, boxShadow: SHADOWS.floating },
+});

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+
+import { MapLine } from '@/components/map/mapElements';
+import { MAP_COLORS } from '@/constants/theme';
+import type { RightOfWay } from '@/domain/park/types';
+import { createNetworkShape, getWalkedParts, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverage';
+import type { LineProgress } from '@/domain/progress/types';
+import { useServices } from '@/hooks/useAppStore';
+import type { ZoomScaled } from '@/services/mapRenderer';
+
+const UNWALKED_DASHES: [number, number] = [2.4, 1.4];
+
+const UNWALKED_WIDTH_PT: ZoomScaled = [
+  [8, 0.6],
+  [11, 1.3],
+  [15, 2.8],
+];
+const WALKED_WIDTH_PT: ZoomScaled = [
+  [8, 1.8],
+  [11, 3],
+  [15, 5.5],
+];
+const WALKED_CASING_WIDTH_PT: ZoomScaled = [
+  [8, 2.6],
+  [11, 5],
+  [15, 9],
+];
+const SELECTED_WIDTH_PT = 5;
+const SELECTED_HALO_WIDTH_PT = 20;
+
+/** The map reads the whole network from its file once. Only the walked lines are sent to it, and they cover the dashes. */
+export function CoverageLines({ walkedRightsOfWay }: { walkedRightsOfWay: readonly RightOfWay[] }) {
+  const { parkData } = useServices();
+  const walkedShape = useMemo(
+    () => createNetworkShape(walkedRightsOfWay.map(({ geometry }) => geometry)),
+    [walkedRightsOfWay],
+  );
+
+  return (
+    <>
+      <MapLine
+        id="rights-of-way"
+        shape={parkData.getUri(RIGHTS_OF_WAY_SHAPE_PATH)}
+        level="network"
+        color={MAP_COLORS.muted}
+        widthPt={UNWALKED_WIDTH_PT}
+        dashPattern={UNWALKED_DASHES}
+      />
+      <MapLine
+        id="walked"
+        shape={walkedShape}
+        level="route"
+        color={MAP_COLORS.route}
+        widthPt={WALKED_WIDTH_PT}
+        casingWidthPt={WALKED_CASING_WIDTH_PT}
+      />
+    </>
+  );
+}
+
+/** Highlights one right of way, with the parts of it that are done. */
+export function SelectedPathLines({ rightOfWay, progress }: { rightOfWay: RightOfWay; progress?: LineProgress }) {
+  const walkedShape = useMemo(() => createNetworkShape(getWalkedParts(rightOfWay, progress)), [rightOfWay, progress]);
+
+  return (
+    <>
+      <MapLine
+        id="selected-halo"
+        shape={rightOfWay.geometry}
+        level="network"
+        color={MAP_COLORS.route}
+        opacity={0.25}
+        widthPt={SELECTED_HALO_WIDTH_PT}
+      />
+      <MapLine
+        id="selected-walked"
+        shape={walkedShape}
+        level="overlay"
+        color={MAP_COLORS.route}
+        widthPt={SELECTED_WIDTH_PT}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Touchable } from '@/components/ui/Touchable';
+import { SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { joinDetails } from '@/domain/format/text';
+import { formatDistance } from '@/domain/format/units';
+import type { RightOfWay } from '@/domain/park/types';
+import { getWalkedFraction } from '@/domain/progress/lineProgress';
+import type { LineProgress } from '@/domain/progress/types';
+import { formatPathProgress } from '@/domain/progress/wording';
+import { useUnits } from '@/hooks/useUnits';
+
+interface PathCardProps {
+  rightOfWay: RightOfWay;
+  progress?: LineProgress;
+  onClose: () => void;
+}
+
+export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
+  const units = useUnits();
+  const fraction = getWalkedFraction(progress, rightOfWay.lengthM);
+  const firstWalkedAt = progress?.firstWalkedAt ?? null;
+
+  return (
+    <Card padding="rows" style={styles.card}>
+      <InfoRow
+        icon={firstWalkedAt ? 'checkmark-circle' : 'footsteps'}
+        tone={firstWalkedAt ? 'success' : 'accent'}
+        title={joinDetails(`Public ${rightOfWay.kind}`, formatDistance(rightOfWay.lengthM, units))}
+        subtitle={formatPathProgress(fraction, firstWalkedAt)}
+        trailing={
+          <Touchable aria-label="Close" onPress={() => onClose()} style={styles.closeButton}>
+            <Icon name="close" size={22} color="textSecondary" />
+          </Touchable>
+        }
+      />
+      {!firstWalkedAt && fraction > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={fraction} label="Share of this path walked" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, boxShadow: SHADOWS.floating },
+  closeButton: { width: SIZES.touchTarget, aspectRatio: 1, alignItems: 'flex-end', justifyContent: 'center' },
+  progress: { paddingBottom: SPACING.lg },
+});

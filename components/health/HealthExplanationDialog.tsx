@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+/** Says what Health is used for, before the system asks. */
+export function HealthExplanationDialog({ onClose }: { onClose: () => void }) {
+  const connectHealth = useAppStore('health', (state) => state.connectHealth);
+
+  // The dialog stays until the system's sheet is answered, because iOS presents nothing while a modal is closing.
+  const connection = useAsyncAction(() => connectHealth().finally(onClose), 'Couldn’t open Apple Health. Try again.');
+
+  return (
+    <Dialog
+      icon="heart"
+      title="Connect Apple Health"
+      confirmLabel="Continue"
+      onConfirm={connection.runAction}
+      isBusy={connection.isRunning}
+      cancelLabel="Not now"
+      onCancel={onClose}
+    >
+      <View>
+        <InfoRow
+          icon="triangle"
+          title="Past walks count"
+          subtitle="Walks, hikes and runs from any app earn badges and coverage. Allow both Workouts and Workout Routes."
+        />
+        <InfoRow
+          icon="footsteps"
+          title="New walks are saved"
+          subtitle="Each becomes a hiking workout with its route."
+        />
+        <InfoRow icon="lock-closed" title="Private" subtitle="Gritstone sends nothing from your phone." />
+      </View>
+    </Dialog>
+  );
+}

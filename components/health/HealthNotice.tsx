@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { selectHealthNoticeKind } from '@/store/health/healthNotice';
+
+import { HealthExplanationDialog } from './HealthExplanationDialog';
+import { ImportProgressNotice, ImportSummaryNotice } from './ImportNotice';
+
+/** What the walker should know or do about Health, if anything. */
+export function HealthNotice() {
+  const { linkOpener } = useServices();
+  const kind = useAppStore('health', selectHealthNoticeKind);
+  const syncHealth = useAppStore('health', (state) => state.syncHealth);
+
+  switch (kind) {
+    case null:
+      return null;
+    case 'explain':
+      return <ConnectNotice />;
+    case 'importing':
+      return <ImportProgressNotice />;
+    case 'imported':
+      return <ImportSummaryNotice />;
+    case 'failed':
+      return (
+        <NoticeCard
+          icon="alert-circle"
+          tone="danger"
+          title="Couldn’t read Apple Health"
+          message="Your badges and coverage are kept as they were."
+          action={{ label: 'Try again', onPress: syncHealth }}
+        />
+      );
+    case 'noAccess':
+      return (
+        <NoticeCard
+          icon="heart-dislike"
+          tone="warning"
+          title="Check your Health access"
+          message="Health is off for Gritstone, or has no walks yet. Allow Workouts and Workout Routes. Walks you record here count either way."
+          action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
+        />
+      );
+    case 'unavailable':
+      return (
+        <NoticeCard
+          icon="heart-dislike"
+          tone="neutral"
+          title="Apple Health isn’t available"
+          message="Walks you record here still count."
+        />
+      );
+  }
+}
+
+function ConnectNotice() {
+  const [isExplaining, setIsExplaining] = useState(false);
+
+  return (
+    <>
+      <NoticeCard
+        icon="heart"
+        title="Count the walks you’ve already done"
+        message="Walks recorded by any app or watch earn badges and coverage."
+        action={{ label: 'Connect Apple Health', onPress: () => setIsExplaining(true) }}
+      />
+      {isExplaining && <HealthExplanationDialog onClose={() => setIsExplaining(false)} />}
+    </>
+  );
+}

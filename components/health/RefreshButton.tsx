@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { PillButton } from '@/components/ui/PillButton';
+import { SPACING } from '@/constants/theme';
+import { formatCount, joinDetails } from '@/domain/format/text';
+import { formatRefreshTime } from '@/domain/progress/wording';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { selectHealthNoticeKind } from '@/store/health/healthNotice';
+
+/** Hidden until there is a connection to refresh: HealthNotice leads up to that. */
+export function RefreshButton() {
+  const { clock } = useServices();
+  const noticeKind = useAppStore('health', selectHealthNoticeKind);
+  const isReading = useAppStore('health', (state) => state.readStatus === 'reading');
+  const readWalkCount = useAppStore('health', (state) => state.readWalkCount);
+  const { lastReadAt, walkCount } = useAppStore('health', (state) => state.importState);
+  const refreshHealth = useAppStore('health', (state) => state.refreshHealth);
+
+  if (noticeKind === 'unavailable' || noticeKind === 'explain' || noticeKind === 'importing') return null;
+
+  const status = isReading
+    ? joinDetails('Refreshing', readWalkCount > 0 && `${formatCount(readWalkCount, 'walk')} checked`)
+    : joinDetails(
+        lastReadAt === null ? 'Not refreshed yet' : `Refreshed ${formatRefreshTime(lastReadAt, clock.getTimeMs())}`,
+        walkCount > 0 && formatCount(walkCount, 'walk'),
+      );
+
+  return (
+    <View style={styles.container}>
+      <PillButton
+        label="Refresh from Health"
+        icon="refresh"
+        variant="secondary"
+        isBusy={isReading}
+        onPress={refreshHealth}
+      />
+      <AppText variant="caption" color="textSecondary" isCentered isTabular>
+        {status}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Tag } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { formatCount, joinDetails } from '@/domain/format/text';
+import { formatDuration, formatLongDate } from '@/domain/format/time';
+import { formatLength } from '@/domain/format/units';
+import type { SessionRecord } from '@/domain/guidance/types';
+import { listBadges } from '@/domain/progress/badges';
+import { getActiveDurationS } from '@/domain/progress/sessionFigures';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useSessionLines } from '@/hooks/useSessionLines';
+import { useUnits } from '@/hooks/useUnits';
+
+import { TrackThumbnail } from './TrackThumbnail';
+
+const THUMBNAIL_SIZE = 92;
+
+export function PastWalkRow({ session }: { session: SessionRecord }) {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const lines = useSessionLines(session.id);
+  const saveStatus = useAppStore('health', (state) => state.saveStatuses[session.id]);
+  const badgeCount = useAppStore(
+    'progress',
+    (state) => listBadges(state.badgesByRefId).filter((badge) => badge.sourceWorkoutId === session.id).length,
+  );
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Summary', { sessionId: session.id })}>
+      <Card style={styles.card}>
+        <View style={styles.thumbnail}>
+          <TrackThumbnail lines={lines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="cardTitle">{session.routeName}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatLongDate(session.startedAt)}
+          </AppText>
+          <AppText variant="label">
+            {joinDetails(formatLength(session.distanceM, units), formatDuration(getActiveDurationS(session)))}
+          </AppText>
+          <View style={styles.tags}>
+            {badgeCount > 0 && <Tag icon="ribbon" label={formatCount(badgeCount, 'badge')} />}
+            {(saveStatus === 'denied' || saveStatus === 'failed') && (
+              <Tag icon="heart-dislike" tone="warning" label="Not in Health" />
+            )}
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 10 },
+  thumbnail: { borderRadius: RADII.tile, overflow: 'hidden' },
+  texts: { flex: 1, gap: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: 2 },
+});

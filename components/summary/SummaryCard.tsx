@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { EthelStack } from '@/components/coverage/EthelStack';
+import { HealthSaveRow } from '@/components/health/HealthSaveRow';
+import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { StatRow } from '@/components/ui/StatRow';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { formatList } from '@/domain/format/text';
+import { formatDuration } from '@/domain/format/time';
+import { formatLength, getHeightMeasurement, getLengthMeasurement } from '@/domain/format/units';
+import type { Coordinate } from '@/domain/geo/types';
+import type { SessionRecord } from '@/domain/guidance/types';
+import { formatCoveragePercent } from '@/domain/progress/coverage';
+import { getActiveDurationS, sumAscentM } from '@/domain/progress/sessionFigures';
+import type { WalkGains } from '@/domain/progress/walkGains';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useParkDataset } from '@/hooks/useParkDataset';
+import { useSessionLines } from '@/hooks/useSessionLines';
+import { useUnits } from '@/hooks/useUnits';
+import { HEIGHT_GRID_DATASET } from '@/services/parkDatasets';
+
+import { TrackThumbnail } from './TrackThumbnail';
+
+const MAP_HEIGHT = 180;
+/** With no new badge above it, the map is the main picture. */
+const TALL_MAP_HEIGHT = 280;
+
+export function SummaryCard({ session, gains }: { session: SessionRecord; gains: WalkGains | null }) {
+  const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const lines = useSessionLines(session.id);
+  const hasRoute = lines?.length !== 0;
+
+  return (
+    <Card padding="none">
+      <TrackThumbnail
+        lines={lines}
+        width={width}
+        height={gains?.newBadges.length === 0 && hasRoute ? TALL_MAP_HEIGHT : MAP_HEIGHT}
+        emptyMessage="No track was recorded on the map. The walk may have been too short, or had no GPS signal."
+      />
+      <View style={styles.rows}>
+        <RowGroup>
+          <SessionStats session={session} lines={lines} />
+          {gains && gains.repeatedSummitIds.length > 0 && <RepeatedSummitsRow summitIds={gains.repeatedSummitIds} />}
+          {gains && hasRoute && <PathGainRow gains={gains} />}
+          <HealthSaveRow sessionId={session.id} hasRoute={hasRoute} />
+        </RowGroup>
+      </View>
+    </Card>
+  );
+}
+
+function SessionStats({ session, lines }: { session: SessionRecord; lines: Coordinate[][] | null }) {
+  const units = useUnits();
+  const heightGrid = useParkDataset(HEIGHT_GRID_DATASET);
+  const ascentM = useMemo(() => lines && heightGrid && sumAscentM(lines, heightGrid), [lines, heightGrid]);
+
+  return (
+    <View style={styles.stats}>
+      <StatRow
+        stats={[
+          { label: 'Walked', ...getLengthMeasurement(session.distanceM, units) },
+          { label: 'Ascent', ...(ascentM === null ? { value: '–' } : getHeightMeasurement(ascentM, units)) },
+          { label: 'Time', value: formatDuration(getActiveDurationS(session)) },
+        ]}
+      />
+    </View>
+  );
+}
+
+function RepeatedSummitsRow({ summitIds }: { summitIds: readonly string[] }) {
+  const summits = useAppStore('park', (state) => state.summits).filter(({ id }) => summitIds.includes(id));
+
+  return (
+    <InfoRow
+      leading={<EthelStack summits={summits} isEarned maxCount={3} />}
+      title="Climbed again"
+      subtitle={formatList(summits.map(({ name }) => name))}
+    />
+  );
+}
+
+function PathGainRow({ gains: { gainedLengthM, coverageFraction } }: { gains: WalkGains }) {
+  const units = useUnits();
+
+  return (
+    <InfoRow
+      icon="analytics"
+      title={gainedLengthM > 0 ? `${formatLength(gainedLengthM, units)} of new paths` : 'No new paths this time'}
+      subtitle={`${formatCoveragePercent(coverageFraction)} of the park’s rights of way walked`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { paddingHorizontal: SPACING.lg },
+  stats: { paddingVertical: SPACING.md },
+});
