@@ -17,7 +17,7 @@ import { writeBadgeFiles } from './badgeFiles';
 import { traceContourBands, type HeightSampler } from './contourBands';
 
 const ETHEL_RADIUS_M = 850;
-const GRID_SIZE = 96;
+const GRID_SIZE = 80;
 /** The terrain grid reads sharp summits up to 20 m low. The difference is restored over about this distance. */
 const SUMMIT_CORRECTION_RADIUS_M = 140;
 /** Flattens ground above the summit, so that a higher neighbour does not take the palest bands. */

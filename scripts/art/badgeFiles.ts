@@ -14,20 +14,24 @@ export function createSharpImage(context: SKRSContext2D): Sharp {
   return sharp(context.getImageData(0, 0, width, height).data, { raw: { width, height, channels: 4 } });
 }
 
+async function resizeImage(image: Sharp, sizePx: number): Promise<Sharp> {
+  const pixels = await image.resize(sizePx).removeAlpha().raw().toBuffer();
+
+  return sharp(pixels, { raw: { width: sizePx, height: sizePx, channels: 3 } });
+}
+
 /** Writes one drawing at each size, in colour and in greys. The files are opaque squares; the app clips them. */
 export async function writeBadgeFiles(context: SKRSContext2D, refId: string, outputDirectory: string): Promise<void> {
-  const drawing = createSharpImage(context).removeAlpha().webp(WEBP_OPTIONS);
+  const drawing = createSharpImage(context);
 
-  const writes = (Object.keys(BADGE_ART_SIZES_PX) as BadgeArtSize[]).map(async (size) => {
+  for (const size of Object.keys(BADGE_ART_SIZES_PX) as BadgeArtSize[]) {
     const earnedPath = path.join(outputDirectory, getBadgeArtPath(refId, 'earned', size));
     const lockedPath = path.join(outputDirectory, getBadgeArtPath(refId, 'locked', size));
-    const image = drawing.clone().resize(BADGE_ART_SIZES_PX[size]);
-    // Green rises along every ramp, and extracting it takes half the time of a conversion to greyscale.
-    const lockedImage = image.clone().extractChannel('green');
+    const image = (await resizeImage(drawing, BADGE_ART_SIZES_PX[size])).webp(WEBP_OPTIONS);
 
     await mkdir(path.dirname(earnedPath), { recursive: true });
-    await Promise.all([image.toFile(earnedPath), lockedImage.toFile(lockedPath)]);
-  });
-
-  await Promise.all(writes);
+    await image.toFile(earnedPath);
+    // Green rises along every ramp, and extracting it takes half the time of a conversion to greyscale.
+    await image.extractChannel('green').toFile(lockedPath);
+  }
 }

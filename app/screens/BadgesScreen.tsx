@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BoundaryWalkCollection } from '@/components/badges/collection/BoundaryWalkCollection';
+import { EthelCollection } from '@/components/badges/collection/EthelCollection';
+import { RouteCollection } from '@/components/badges/collection/RouteCollection';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+
+const COLLECTION_OPTIONS = [
+  { value: 'ethels', label: 'Ethels' },
+  { value: 'boundaryWalk', label: 'Boundary Walk' },
+  { value: 'routes', label: 'Routes' },
+] as const;
+
+type CollectionName = (typeof COLLECTION_OPTIONS)[number]['value'];
+
+export function BadgesScreen() {
+  const [collectionName, setCollectionName] = useState<CollectionName>('ethels');
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title="Badges" />
+      <View style={styles.segments}>
+        <SegmentedControl options={COLLECTION_OPTIONS} value={collectionName} onChange={setCollectionName} />
+      </View>
+      {collectionName === 'ethels' && <EthelCollection />}
+      {collectionName === 'boundaryWalk' && <BoundaryWalkCollection />}
+      {collectionName === 'routes' && <RouteCollection />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  segments: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});

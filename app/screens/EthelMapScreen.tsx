@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ROW_BADGE_SIZE } from '@/components/badges/BadgeRow';
+import { EthelMapKey } from '@/components/badges/map/EthelMapKey';
+import { EthelMarkers } from '@/components/badges/map/EthelMarkers';
+import { SelectedEthelMarker } from '@/components/badges/map/SelectedEthelMarker';
+import { SelectedEthelRow } from '@/components/badges/map/SelectedEthelRow';
+import { LocationButton } from '@/components/map/LocationButton';
+import { useMapController } from '@/components/map/mapController';
+import { MapTopBar } from '@/components/map/MapTopBar';
+import { ParkMap } from '@/components/map/ParkMap';
+import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { SHEET_MARGIN, useSheetStyles } from '@/components/ui/sheetStyles';
+import { SIZES } from '@/constants/theme';
+import { findNearestEthel } from '@/domain/badges/nearestEthel';
+import { getBounds } from '@/domain/geo/bounds';
+import { getMetresPerPoint } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
+import { useEthelEntries } from '@/hooks/useEthelEntries';
+
+export function EthelMapScreen() {
+  const sheetStyles = useSheetStyles();
+  const insets = useSafeAreaInsets();
+  const controller = useMapController();
+  const entries = useEthelEntries();
+  const [selectedSummitId, setSelectedSummitId] = useState<string>();
+
+  const paddingBottom = Math.max(insets.bottom, SHEET_MARGIN);
+  const minHeight = SHEET_MARGIN + ROW_BADGE_SIZE + paddingBottom;
+  const [panelHeight, setPanelHeight] = useState(minHeight);
+  const selectedEntry = entries.find(({ summit }) => summit.id === selectedSummitId);
+
+  /** Gives a marker that is drawn small a full-size touch target. */
+  function selectNearestEthel(point: Coordinate): void {
+    const radiusM = (SIZES.touchTarget / 2) * getMetresPerPoint(controller.viewport.getState().camera);
+    setSelectedSummitId(findNearestEthel(entries, point, radiusM)?.summit.id);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ParkMap
+        controller={controller}
+        initialTarget={{ bounds: getBounds(entries.map(({ summit }) => summit.point)) }}
+        topInset={insets.top}
+        bottomInset={panelHeight}
+        onPress={selectNearestEthel}
+        buttons={<LocationButton controller={controller} />}
+      >
+        <EthelMarkers entries={entries} controller={controller} onSelect={setSelectedSummitId} />
+        <UserPositionMarker controller={controller} />
+        {selectedEntry && <SelectedEthelMarker key={selectedSummitId} entry={selectedEntry} />}
+      </ParkMap>
+      <MapTopBar />
+      <View
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        style={[sheetStyles.background, styles.panel, { minHeight, paddingBottom }]}
+      >
+        {selectedEntry ? <SelectedEthelRow entry={selectedEntry} /> : <EthelMapKey entries={entries} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  panel: { justifyContent: 'center', padding: SHEET_MARGIN },
+});

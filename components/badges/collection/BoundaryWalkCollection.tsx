@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LoadingView } from '@/components/ui/LoadingView';
+import { SPACING } from '@/constants/theme';
+import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
+import { filterStages } from '@/domain/badges/routeProgress';
+import { formatRouteDetails, formatRouteStatus } from '@/domain/badges/routeWording';
+import type { RouteBadgeEntry } from '@/domain/badges/types';
+import { formatDate } from '@/domain/format/time';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRouteBadgeEntries } from '@/hooks/useRouteBadgeEntries';
+import { useUnits } from '@/hooks/useUnits';
+
+import { RouteEntryBadge } from '../route/RouteEntryBadge';
+import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
+import { BadgeGrid } from './BadgeGrid';
+import { RouteCard } from './RouteCard';
+import { RouteOverview } from './RouteOverview';
+
+export function BoundaryWalkCollection() {
+  const entries = useRouteBadgeEntries();
+  if (!entries) return <LoadingView message="Loading your stages…" />;
+
+  const stages = filterStages(entries);
+  const wholeWalk = entries.find(({ route }) => route.id === BOUNDARY_WALK_ID);
+
+  return (
+    <BadgeGrid
+      sections={[{ title: 'Stages', items: stages }]}
+      getKey={({ route }) => route.id}
+      renderCell={(entry) => <StageCell entry={entry} />}
+      header={
+        <View style={styles.header}>
+          <RouteOverview kind="stage" entries={stages} />
+          {wholeWalk && <RouteCard entry={wholeWalk} />}
+        </View>
+      }
+    />
+  );
+}
+
+function StageCell({ entry }: { entry: RouteBadgeEntry }) {
+  const { route, earnedAt } = entry;
+  const navigation = useAppNavigation();
+  const details = formatRouteDetails(route, useUnits());
+
+  return (
+    <BadgeCell
+      name={route.name}
+      caption={earnedAt ? formatDate(earnedAt) : `Stage ${route.stageNumber}`}
+      label={[route.name, details, formatRouteStatus(entry)].join(', ')}
+      onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: route.id })}
+    >
+      <RouteEntryBadge entry={entry} size={GRID_BADGE_SIZE} />
+    </BadgeCell>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

@@ -1,0 +1,110 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES, SPACING } from '@/constants/theme';
+import { countEthels, filterByRegion, REGIONS } from '@/domain/badges/ethelEntries';
+import { formatDistanceOrigin, formatEthelCounts } from '@/domain/badges/ethelWording';
+import { findNearestToClimb } from '@/domain/badges/nearestEthel';
+import type { EthelEntry } from '@/domain/badges/types';
+import { formatDistance } from '@/domain/format/units';
+import type { Region } from '@/domain/park/types';
+import type { ReferencePoint } from '@/domain/walks/referencePoint';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { useUnits } from '@/hooks/useUnits';
+
+import { CountHeadline } from './CountHeadline';
+import { RegionRing } from './RegionRing';
+
+interface EthelProgressCardProps {
+  entries: EthelEntry[];
+  origin: ReferencePoint;
+  selectedRegion: Region | null;
+  onSelectRegion: (region: Region | null) => void;
+}
+
+export function EthelProgressCard({ entries, origin, selectedRegion, onSelectRegion }: EthelProgressCardProps) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const counts = countEthels(entries);
+
+  return (
+    <Card padding="rows">
+      <View style={styles.headline}>
+        <CountHeadline count={counts.earned} totalCount={counts.total} noun="Ethels" />
+        <TextButton label="Show on map" onPress={() => navigation.navigate('EthelMap')} />
+      </View>
+      <ProgressBar fraction={counts.earned / counts.total} label="Ethels earned" />
+      {counts.logged > 0 && (
+        <AppText variant="caption" color="textSecondary" style={styles.counts}>
+          {formatEthelCounts(counts)}
+        </AppText>
+      )}
+      <View style={styles.regions}>
+        {REGIONS.map((region) => (
+          <RegionRing
+            key={region}
+            region={region}
+            counts={countEthels(filterByRegion(entries, region))}
+            isSelected={region === selectedRegion}
+            onPress={() => onSelectRegion(region === selectedRegion ? null : region)}
+          />
+        ))}
+      </View>
+      <NearestToClimbRow entries={filterByRegion(entries, selectedRegion)} origin={origin} />
+    </Card>
+  );
+}
+
+function NearestToClimbRow({ entries, origin }: Pick<EthelProgressCardProps, 'entries' | 'origin'>) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const units = useUnits();
+
+  const nearest = findNearestToClimb(entries, origin.point);
+  if (!nearest) return null;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Ethel', { summitId: nearest.summit.id })} style={styles.nearestRow}>
+      <AppText variant="caption" color="textSecondary" style={styles.nearestText}>
+        Nearest to climb: <AppText variant="captionStrong">{nearest.summit.name}</AppText>
+        {`, ${formatDistance(nearest.distanceM, units)} ${formatDistanceOrigin(origin)}`}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.md,
+  },
+  counts: { marginTop: SPACING.sm },
+  regions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.sm,
+    marginTop: SPACING.sm,
+    marginBottom: 6,
+  },
+  nearestRow: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  nearestText: { flex: 1 },
+}));

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/theme';
+import { formatRouteDetails } from '@/domain/badges/routeWording';
+import type { RouteBadgeEntry } from '@/domain/badges/types';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnits } from '@/hooks/useUnits';
+
+import { BadgeRow, ROW_BADGE_SIZE } from '../BadgeRow';
+import { RouteEntryBadge } from '../route/RouteEntryBadge';
+import { RouteStatusTag } from '../route/RouteStatusTag';
+
+export function RouteCard({ entry }: { entry: RouteBadgeEntry }) {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+
+  return (
+    <Card padding="rows">
+      <BadgeRow
+        badge={<RouteEntryBadge entry={entry} size={ROW_BADGE_SIZE} />}
+        title={entry.route.name}
+        subtitle={formatRouteDetails(entry.route, units)}
+        tag={<RouteStatusTag entry={entry} />}
+        onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: entry.route.id })}
+        style={styles.row}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.lg },
+});

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Dialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { PillButton } from '@/components/ui/PillButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { listAscents } from '@/domain/badges/ascentHistory';
+import { STATUS_LABELS } from '@/domain/badges/ethelWording';
+import type { LoggedAscent } from '@/domain/badges/types';
+import { formatDate, formatLongDate } from '@/domain/format/time';
+import { formatDistance } from '@/domain/format/units';
+import type { Summit } from '@/domain/park/types';
+import { SUMMIT_RADIUS_M } from '@/domain/progress/summits';
+import type { Ascent } from '@/domain/progress/types';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useColors } from '@/hooks/useTheme';
+import { useUnits } from '@/hooks/useUnits';
+
+import { LogAscentSheet } from './LogAscentSheet';
+
+interface AscentListProps {
+  summit: Summit;
+  /** null while they load. */
+  recordedAscents: Ascent[] | null;
+}
+
+export function AscentList({ summit, recordedAscents }: AscentListProps) {
+  const colors = useColors();
+  const units = useUnits();
+  const loggedAscents = useAppStore('loggedAscents', (state) => state.ascents);
+  const [isLogging, setIsLogging] = useState(false);
+  const ascents = listAscents(summit.id, recordedAscents ?? [], loggedAscents);
+
+  return (
+    <Section title="Your ascents">
+      <RowGroup>
+        {recordedAscents === null && (
+          <ActivityIndicator aria-label="Loading your ascents" color={colors.accent} style={styles.padded} />
+        )}
+        {recordedAscents !== null && ascents.length === 0 && (
+          <AppText variant="caption" color="textSecondary">
+            None yet. A walk that passes within {formatDistance(SUMMIT_RADIUS_M, units)} of the top counts, whether you
+            record it here or in any app that saves to Apple Health.
+          </AppText>
+        )}
+        {ascents.map((ascent) =>
+          ascent.kind === 'logged' ? (
+            <LoggedAscentRow key={ascent.date} ascent={ascent} summitName={summit.name} />
+          ) : (
+            <InfoRow
+              key={ascent.workoutId}
+              icon="checkmark-circle"
+              tone="success"
+              title={formatLongDate(ascent.climbedAt)}
+              subtitle={`Recorded by ${ascent.sourceName}`}
+            />
+          ),
+        )}
+      </RowGroup>
+      <PillButton
+        label="Log an old ascent"
+        icon="add"
+        variant="secondary"
+        isCompact
+        onPress={() => setIsLogging(true)}
+      />
+      {isLogging && <LogAscentSheet summit={summit} onClose={() => setIsLogging(false)} />}
+    </Section>
+  );
+}
+
+function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitName: string }) {
+  const removeAscent = useAppStore('loggedAscents', (state) => state.removeAscent);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const date = formatDate(ascent.date);
+
+  return (
+    <>
+      <InfoRow
+        icon="create"
+        title={formatLongDate(ascent.date)}
+        subtitle={STATUS_LABELS.logged}
+        trailing={
+          <Touchable
+            aria-label={`Remove the ascent of ${date}`}
+            onPress={() => setIsConfirming(true)}
+            style={styles.padded}
+          >
+            <Icon name="trash-outline" color="textSecondary" />
+          </Touchable>
+        }
+      />
+      {isConfirming && (
+        <Dialog
+          icon="trash"
+          title="Remove this ascent?"
+          message={`${summitName} on ${date} will be taken off your log.`}
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={() => removeAscent(ascent)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { padding: SPACING.md },
+});
