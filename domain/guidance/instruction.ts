@@ -49,6 +49,13 @@ export function getInstruction(route: IndexedRoute, guidance: GuidanceState): In
   return { kind: 'turn', turn, jumpM: isJumpRecent ? lastJump.changeM : null };
 }
 
+/** The countdown in whole metres: 0 at the finish, and null when nothing is being counted down. */
+export function getDistanceToTurnM(instruction: Instruction): number | null {
+  if (instruction.kind === 'turn') return Math.round(instruction.turn.distanceM);
+
+  return instruction.kind === 'arrived' || instruction.kind === 'joinedAtFinish' ? 0 : null;
+}
+
 function findWayBack({ line }: IndexedRoute, from: Coordinate): WayBack {
   const to = getCoordinateAtDistance(line, findNearestProjection(line, from).distanceAlongM);
 

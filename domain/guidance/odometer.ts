@@ -1,3 +1,4 @@
+import { interpolateCoordinate } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
@@ -5,7 +6,9 @@ import { isPossibleMove } from './fixQuality';
 import type { LocationFix } from './types';
 
 /** Distance is added in steps of at least this length, which the jitter of a stationary receiver does not reach. */
-const MIN_DISTANCE_STEP_M = 25;
+const MIN_DISTANCE_STEP_M = 20;
+/** Distance is measured along a moving average over about this time. Raw fixes with 5 m of noise would add 9%. */
+const SMOOTHING_DURATION_MS = 8000;
 const MIN_TRACK_SPACING_M = 5;
 /** A stationary walker still gets a track point this often, so that a rest is not mistaken for a gap in the track. */
 const MAX_TRACK_INTERVAL_MS = 60_000;
@@ -22,13 +25,14 @@ export interface Odometer {
     fix: LocationFix;
     /** False for a fix that was reached impossibly, which is kept out of the track. */
     isTrackPoint: boolean;
+    smoothedPoint: Coordinate;
     /** The point up to which distanceM is measured. */
     measuredPoint: Coordinate;
   } | null;
 }
 
 function restartOdometer({ distanceM }: Odometer, fix: LocationFix, isTrackPoint: boolean): Odometer {
-  return { distanceM, reference: { fix, isTrackPoint, measuredPoint: fix.point } };
+  return { distanceM, reference: { fix, isTrackPoint, smoothedPoint: fix.point, measuredPoint: fix.point } };
 }
 
 export function updateOdometer(odometer: Odometer, fix: LocationFix): Odometer {
@@ -44,13 +48,20 @@ export function updateOdometer(odometer: Odometer, fix: LocationFix): Odometer {
   }
   if (movedM < MIN_TRACK_SPACING_M && elapsedMs < MAX_TRACK_INTERVAL_MS) return odometer;
 
-  const stepM = getDistanceM(reference.measuredPoint, fix.point);
+  const fixWeight = Math.min(1, elapsedMs / SMOOTHING_DURATION_MS);
+  const smoothedPoint = interpolateCoordinate(reference.smoothedPoint, fix.point, fixWeight);
+  const stepM = getDistanceM(reference.measuredPoint, smoothedPoint);
   // Two fixes of one point can be twice their accuracy apart.
   const isWholeStep = stepM >= Math.max(MIN_DISTANCE_STEP_M, 2 * fix.accuracyM);
 
   return {
     distanceM: isWholeStep ? odometer.distanceM + stepM : odometer.distanceM,
-    reference: { fix, isTrackPoint: true, measuredPoint: isWholeStep ? fix.point : reference.measuredPoint },
+    reference: {
+      fix,
+      isTrackPoint: true,
+      smoothedPoint,
+      measuredPoint: isWholeStep ? smoothedPoint : reference.measuredPoint,
+    },
   };
 }
 

@@ -52,7 +52,14 @@ const guidanceSchema = z.object({
   match: matchSchema.nullable(),
   odometer: z.object({
     distanceM: z.number(),
-    reference: z.object({ fix: fixSchema, isTrackPoint: z.boolean(), measuredPoint: coordinateSchema }).nullable(),
+    reference: z
+      .object({
+        fix: fixSchema,
+        isTrackPoint: z.boolean(),
+        smoothedPoint: coordinateSchema,
+        measuredPoint: coordinateSchema,
+      })
+      .nullable(),
   }),
 });
 

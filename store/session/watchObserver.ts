@@ -1,6 +1,6 @@
 import type { UnitSystem } from '@/domain/format/units';
 import { getDistanceRemainingM } from '@/domain/guidance/guidance';
-import type { Instruction } from '@/domain/guidance/instruction';
+import { getDistanceToTurnM, type Instruction } from '@/domain/guidance/instruction';
 import { getInstructionWording } from '@/domain/guidance/instructionWording';
 import type { StoreServices } from '@/services/services';
 import type { WatchState } from '@/services/watchLink';
@@ -28,24 +28,22 @@ export interface WatchDelivery {
   waitForAcknowledgement(): Promise<boolean>;
 }
 
-type WatchDisplay = Pick<WatchState, 'distanceToTurnM' | 'arrow' | 'instruction'>;
-
-function getWatchDisplay(instruction: Instruction, units: UnitSystem): WatchDisplay {
+function getWatchDisplay(instruction: Instruction, units: UnitSystem): Pick<WatchState, 'arrow' | 'instruction'> {
   const { title, body } = getInstructionWording(instruction, units);
 
   switch (instruction.kind) {
     case 'turn':
-      return { distanceToTurnM: instruction.turn.distanceM, arrow: instruction.turn.arrow, instruction: body };
+      return { arrow: instruction.turn.arrow, instruction: body };
     case 'arrived':
     case 'joinedAtFinish':
-      return { distanceToTurnM: 0, arrow: 'finish', instruction: title };
+      return { arrow: 'finish', instruction: title };
     case 'wrongWay':
-      return { distanceToTurnM: null, arrow: 'turn back', instruction: title };
+      return { arrow: 'turn back', instruction: title };
     case 'offRoute':
     case 'notJoined':
-      return { distanceToTurnM: null, arrow: null, instruction: body };
+      return { arrow: null, instruction: body };
     default:
-      return { distanceToTurnM: null, arrow: null, instruction: title };
+      return { arrow: null, instruction: title };
   }
 }
 
@@ -57,6 +55,7 @@ function createWatchState(walk: ActiveWalk | null, units: UnitSystem, timestampM
 
   return {
     phase: WATCH_PHASES[guidance.state],
+    distanceToTurnM: getDistanceToTurnM(instruction),
     offRoute,
     offRouteEventId: offRoute ? `${id}/departure/${guidance.departureCount}` : null,
     weakSignalEventId: guidance.isSignalWeak ? `${id}/signal-loss/${guidance.signalLossCount}` : null,
@@ -107,14 +106,10 @@ export function observeWatch(
   void launchWatchApp();
 
   return {
-    waitForAcknowledgement: () =>
-      new Promise((resolve) => {
-        const cancelTimer = clock.startTimer(() => resolve(false), WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS);
+    async waitForAcknowledgement() {
+      const timeout = new Promise<void>((resolve) => clock.startTimer(resolve, WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS));
 
-        void latestDelivery.then((result) => {
-          cancelTimer();
-          resolve(result === 'acknowledged');
-        });
-      }),
+      return (await Promise.race([latestDelivery, timeout])) === 'acknowledged';
+    },
   };
 }
