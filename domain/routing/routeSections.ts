@@ -72,7 +72,7 @@ export function splitIntoSections({ geometry: { coordinates }, offPathRanges }: 
     pathStartIndex = endIndex;
   }
 
-  if (sections.length === 0 || pathStartIndex < coordinates.length - 1) {
+  if (coordinates.length === 1 || pathStartIndex < coordinates.length - 1) {
     sections.push({ coordinates: coordinates.slice(pathStartIndex), isOffPath: false });
   }
 

@@ -75,21 +75,25 @@ function getManoeuvre(line: MeasuredLine, corners: Corner[]) {
   if (opposingCorners.length === 0) {
     const angleDeg = firstSign * Math.max(Math.abs(netAngleDeg), Math.abs(corner.angleDeg));
 
-    return { corner, direction: getDirection(angleDeg), secondSide: null };
+    return { corner, direction: getTurnDirection(angleDeg), secondSide: null };
   }
 
   if (Math.abs(findSharpestCorner(opposingCorners).distanceAlongM - corner.distanceAlongM) <= MAX_CROSSING_OFFSET_M) {
-    return { corner, direction: getDirection(netAngleDeg), secondSide: null };
+    return { corner, direction: getTurnDirection(netAngleDeg), secondSide: null };
   }
 
-  return { corner, direction: getDirection(corner.angleDeg), secondSide: firstSign > 0 ? 'left' : 'right' } as const;
+  return {
+    corner,
+    direction: getTurnDirection(corner.angleDeg),
+    secondSide: firstSign > 0 ? 'left' : 'right',
+  } as const;
 }
 
 function findSharpestCorner(corners: Corner[]): Corner {
   return corners.reduce((best, corner) => (Math.abs(corner.angleDeg) > Math.abs(best.angleDeg) ? corner : best));
 }
 
-function getDirection(angleDeg: number): TurnDirection {
+export function getTurnDirection(angleDeg: number): TurnDirection {
   if (Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG) return 'straight';
 
   const side = angleDeg > 0 ? 'right' : 'left';

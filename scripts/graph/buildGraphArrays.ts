@@ -36,16 +36,18 @@ function createOffsets(counts: readonly number[]): Uint32Array {
 }
 
 function buildGeometry(edges: readonly SourceEdge[]) {
-  const vertices = edges.flatMap((edge) => edge.coordinates).map(roundCoordinate);
-  const vertexXs = Float32Array.from(vertices, (vertex) => projectLongitude(vertex[0]));
-  const vertexYs = Float32Array.from(vertices, (vertex) => projectLatitude(vertex[1]));
   const edgeVertexOffsets = createOffsets(edges.map((edge) => edge.coordinates.length));
+  const vertexXs = new Float32Array(edgeVertexOffsets[edges.length]);
+  const vertexYs = new Float32Array(edgeVertexOffsets[edges.length]);
   const edgeLengthsM = new Float32Array(edges.length);
   const edgeTree = new Flatbush(edges.length, EDGE_TREE_NODE_SIZE, Float32Array);
 
-  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
-    const xs = vertexXs.subarray(edgeVertexOffsets[edgeIndex], edgeVertexOffsets[edgeIndex + 1]);
-    const ys = vertexYs.subarray(edgeVertexOffsets[edgeIndex], edgeVertexOffsets[edgeIndex + 1]);
+  for (const [edgeIndex, edge] of edges.entries()) {
+    const vertices = edge.coordinates.map(roundCoordinate);
+    const xs = vertices.map((vertex) => projectLongitude(vertex[0]));
+    const ys = vertices.map((vertex) => projectLatitude(vertex[1]));
+    vertexXs.set(xs, edgeVertexOffsets[edgeIndex]);
+    vertexYs.set(ys, edgeVertexOffsets[edgeIndex]);
 
     for (let index = 1; index < xs.length; index++) {
       edgeLengthsM[edgeIndex] += Math.hypot(xs[index] - xs[index - 1], ys[index] - ys[index - 1]);

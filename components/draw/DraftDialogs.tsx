@@ -1,0 +1,68 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { RouteNameDialog } from '@/components/routes/RouteNameDialog';
+import { Dialog } from '@/components/ui/Dialog';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppStore, useStores } from '@/hooks/useAppStore';
+import { hasUnsavedChanges, NEW_ROUTE_DRAFT_ID } from '@/store/draftStore';
+
+/** Asks for the route's name, saves it, and shows its page. */
+export function SaveDraftDialog({ draftId, onClose }: { draftId: string; onClose: () => void }) {
+  const navigation = useAppNavigation();
+  const saveDraft = useAppStore('draft', (state) => state.saveDraft);
+  const savedName = useAppStore('userRoutes', ({ routes }) => routes.find(({ id }) => id === draftId)?.name);
+
+  async function saveRoute(name: string): Promise<void> {
+    const route = await saveDraft(draftId, name);
+
+    onClose();
+    if (draftId === NEW_ROUTE_DRAFT_ID) navigation.replace('WalkDetail', { routeId: route.id });
+    else navigation.popTo('WalkDetail', { routeId: route.id });
+  }
+
+  return (
+    <RouteNameDialog
+      title={savedName ? 'Save your changes' : 'Name your route'}
+      initialName={savedName}
+      onSave={saveRoute}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** Intercepts any navigation that would close the screen with unsaved changes, and asks first. */
+export function DiscardDraftGuard({ draftId }: { draftId: string }) {
+  const navigation = useAppNavigation();
+  const { draft: draftStore } = useStores();
+  const isUnsaved = useAppStore('draft', ({ entries }) => hasUnsavedChanges(entries[draftId]));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isNewRoute = draftId === NEW_ROUTE_DRAFT_ID;
+
+  usePreventRemove(isUnsaved, ({ data: { action } }) => {
+    // Saving navigates before this component has rendered again, so isUnsaved may be out of date.
+    if (hasUnsavedChanges(draftStore.getState().entries[draftId])) setBlockedAction(action);
+    else navigation.dispatch(action);
+  });
+
+  function discardDraft(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+    void draftStore.getState().discardChanges(draftId);
+  }
+
+  if (!blockedAction) return null;
+
+  return (
+    <Dialog
+      icon="trash"
+      title={isNewRoute ? 'Discard this route?' : 'Discard your changes?'}
+      message={isNewRoute ? 'You haven’t saved what you have drawn.' : 'The route will stay as you last saved it.'}
+      confirmLabel="Discard"
+      isDestructive
+      onConfirm={() => discardDraft(blockedAction)}
+      cancelLabel="Keep drawing"
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

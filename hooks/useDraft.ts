@@ -1,0 +1,57 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { Coordinate } from '@/domain/geo/types';
+import { DEFAULT_PRECISION_M } from '@/domain/routing/snapTolerances';
+import type { DraftEntry } from '@/store/draftStore';
+
+import { useAppStore, useServices, useStores } from './useAppStore';
+
+/** Opens a draft. Returns null until it is open. */
+export function useDraftEntry(draftId: string): DraftEntry | null {
+  const { draft: draftStore, toast } = useStores();
+  const entry = useAppStore('draft', ({ entries }) => entries[draftId]);
+  const [openedDraftId, setOpenedDraftId] = useState<string | null>(null);
+
+  useEffect(() => {
+    async function openDraft(): Promise<void> {
+      await draftStore.getState().openDraft(draftId);
+      setOpenedDraftId(draftId);
+
+      const isRestored = draftStore.getState().entries[draftId]?.status === 'restored';
+      if (isRestored) toast.getState().showToast('Here is the route you hadn’t finished');
+    }
+
+    void openDraft();
+  }, [draftStore, toast, draftId]);
+
+  return openedDraftId === draftId && entry ? entry : null;
+}
+
+/** None of them rejects: a failure is shown to the user. */
+export interface DraftActions {
+  addStroke(stroke: Coordinate[], precisionM?: number): Promise<void>;
+  returnToStart(): Promise<void>;
+  undoStep(): Promise<void>;
+}
+
+export function useDraftActions(draftId: string): DraftActions {
+  const { draft: draftStore, toast } = useStores();
+  const { haptics } = useServices();
+
+  return useMemo(() => {
+    const { addStroke, returnToStart, undoStep } = draftStore.getState();
+
+    function reportOutcome(change: Promise<void>): Promise<void> {
+      return change.then(
+        () => haptics.playHaptic('selection'),
+        () => toast.getState().showToast('The paths couldn’t be loaded. Try again, or turn Snap off.', 'error'),
+      );
+    }
+
+    return {
+      addStroke: (stroke, precisionM = DEFAULT_PRECISION_M) => reportOutcome(addStroke(draftId, stroke, precisionM)),
+      returnToStart: () => reportOutcome(returnToStart(draftId)),
+      undoStep: () => undoStep(draftId),
+    };
+  }, [draftStore, toast, haptics, draftId]);
+}
