@@ -1,9 +1,13 @@
+import { badgeArtStage } from '@/scripts/art/badgeArtStage';
 import { rightsOfWayStage } from '@/scripts/coverage/rightsOfWayStage';
+import { gazetteerStage } from '@/scripts/gazetteer/gazetteerStage';
 import { graphStage } from '@/scripts/graph/graphStage';
 import { carParksStage } from '@/scripts/records/carParksStage';
 import { featuresStage } from '@/scripts/records/featuresStage';
 import { heightGridStage } from '@/scripts/records/heightGridStage';
 import { summitsStage } from '@/scripts/records/summitsStage';
+import { badgeRoutesStage } from '@/scripts/walks/badgeRoutesStage';
+import { walksStage } from '@/scripts/walks/walksStage';
 
 import { creditsStage } from './manifest';
 import type { ListedStage } from './types';
@@ -16,5 +20,9 @@ export const STAGES: ListedStage[] = [
   { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },
   { ...heightGridStage, entryPaths: ['scripts/records/heightGridStage.ts'] },
   { ...graphStage, entryPaths: ['scripts/graph/graphStage.ts'] },
+  { ...walksStage, entryPaths: ['scripts/walks/walksStage.ts'] },
+  { ...badgeRoutesStage, entryPaths: ['scripts/walks/badgeRoutesStage.ts'] },
+  { ...badgeArtStage, entryPaths: ['scripts/art/badgeArtStage.ts'] },
   { ...rightsOfWayStage, entryPaths: ['scripts/coverage/rightsOfWayStage.ts'] },
+  { ...gazetteerStage, entryPaths: ['scripts/gazetteer/gazetteerStage.ts'] },
 ];

@@ -17,7 +17,7 @@ const EDGE_SAMPLE_SPACING_M = 50;
 const COST_FACTORS: Record<WayStatus, number> = {
   rightOfWay: 1,
   permitted: 1.1,
-  minorRoad: 1.7,
+  minorRoad: 1.5,
   busyRoad: 3,
   ruralARoad: 8,
   // Finite, because the recorded rights have short gaps, such as a bridge between two public footpaths.

@@ -1,0 +1,71 @@
+import { joinDetails } from '@/domain/format/text';
+import { roundCoordinate } from '@/domain/geo/line';
+import type { GazetteerEntry } from '@/domain/search/types';
+import type { Walk } from '@/domain/walks/types';
+import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
+import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
+import type { Rings } from '@/scripts/sources/types';
+
+import type { PlaceCandidate } from './placeCandidates';
+import { describePlaces, getNameKey, isTownOrCity } from './placeDescriptions';
+
+/** Exceeds the rankCost of every place type, so that of two equal matches the one in the park is first. */
+const OUTSIDE_PARK_COST = 3;
+/** For the Ethels and landmarks outside the boundary, and the towns just outside it, such as Buxton. */
+const PARK_FRINGE_COST = 1;
+const GATEWAY_DISTANCE_M = 5000;
+const WALK_RANK_COST = 1.5;
+
+/** Sources put the name of a moor, dale or reservoir at different points of it. */
+const LANDSCAPE_DUPLICATE_RADIUS_M = 2500;
+const FACILITY_DUPLICATE_RADIUS_M = 300;
+
+export function createPlaceEntries(candidates: PlaceCandidate[], parkBoundary: Rings): GazetteerEntry[] {
+  const park = createPolygonIndex([parkBoundary]);
+  const boundaryVertices = createPointIndex(parkBoundary.flat().map((point) => ({ point })));
+
+  function getLocationCost(place: PlaceCandidate): number {
+    if (park.containsPoint(place.point)) return 0;
+
+    const isGatewayTown = isTownOrCity(place) && boundaryVertices.findNearest(place.point, GATEWAY_DISTANCE_M);
+    return isGatewayTown || place.isAuthored ? PARK_FRINGE_COST : OUTSIDE_PARK_COST;
+  }
+
+  const places = mergeDuplicates(candidates);
+  const descriptions = describePlaces(places, park.containsPoint);
+
+  return places.map((place, index) => {
+    const { name, kind, point, alternativeNames = [] } = place;
+    const description = joinDetails(descriptions[index], alternativeNames.length > 0 && `also ${alternativeNames[0]}`);
+
+    return {
+      place: { id: `${kind}-${index}`, name, kind, description, point: roundCoordinate(point) },
+      alternativeNames,
+      rankCost: place.rankCost + getLocationCost(place),
+    };
+  });
+}
+
+export function createWalkEntry({ id, name, startName, startPt }: Walk): GazetteerEntry {
+  return {
+    place: { id, name, kind: 'walk', description: `Walk from ${startName}`, point: startPt },
+    alternativeNames: [],
+    rankCost: WALK_RANK_COST,
+  };
+}
+
+/** A pub or car park never duplicates the hill or village that it is named after. */
+function mergeDuplicates(candidates: PlaceCandidate[]): PlaceCandidate[] {
+  const isFacility = ({ kind }: PlaceCandidate) => kind === 'pub' || kind === 'carPark';
+  const getKey = ({ name }: PlaceCandidate) => getNameKey(name);
+
+  return [
+    ...removeNearDuplicates(
+      candidates.filter((candidate) => !isFacility(candidate)),
+      LANDSCAPE_DUPLICATE_RADIUS_M,
+      getKey,
+    ),
+    ...removeNearDuplicates(candidates.filter(isFacility), FACILITY_DUPLICATE_RADIUS_M, getKey),
+  ];
+}

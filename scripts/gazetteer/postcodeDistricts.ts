@@ -1,0 +1,37 @@
+import { roundCoordinate } from '@/domain/geo/line';
+import type { PostcodeDistrict, PostcodeDistricts } from '@/domain/search/types';
+import { createPointIndex } from '@/scripts/sources/pointIndex';
+import type { Postcode } from '@/scripts/sources/types';
+
+import { getCentralPoint } from './centralPoint';
+import type { PlaceCandidate } from './placeCandidates';
+
+export function createPostcodeDistricts(postcodes: Postcode[], candidates: PlaceCandidate[]): PostcodeDistricts {
+  const settlements = createPointIndex(candidates.filter((candidate) => candidate.kind === 'settlement'));
+  const postcodesByOutwardCode: Record<string, Postcode[]> = {};
+
+  for (const postcode of postcodes) {
+    const [outwardCode] = postcode.code.split(' ');
+    postcodesByOutwardCode[outwardCode] ??= [];
+    postcodesByOutwardCode[outwardCode].push(postcode);
+  }
+
+  function createDistrict(members: Postcode[]): PostcodeDistrict {
+    members.sort((first, second) => (first.code < second.code ? -1 : 1));
+    const points = members.map((member) => roundCoordinate(member.point));
+    const centralPoint = getCentralPoint(points);
+    const settlement = settlements.findNearest(centralPoint, Infinity);
+
+    return {
+      description: settlement ? `Postcode district around ${settlement.name}` : 'Postcode district',
+      point: centralPoint,
+      inwardCodes: members.map((member) => member.code.split(' ')[1]),
+      longitudes: points.map(([longitude]) => longitude),
+      latitudes: points.map(([, latitude]) => latitude),
+    };
+  }
+
+  return Object.fromEntries(
+    Object.entries(postcodesByOutwardCode).map(([outwardCode, members]) => [outwardCode, createDistrict(members)]),
+  );
+}
