@@ -78,13 +78,14 @@ export const badgeArtStage: BuildStage = {
   dependencies: ['summits', 'badgeRoutes'],
   outputs: ['badges'],
 
-  async run({ loadSources, parkData, outputDirectory, reportProgress }) {
+  async run({ loadSources, parkData, outputDirectory, abortSignal, reportProgress }) {
     const { terrain } = await loadSources();
     const summits = await parkData.loadDataset(SUMMITS_DATASET);
     const badgeRoutes = await parkData.loadDataset(BADGE_ROUTES_DATASET);
     const subjects = [...summits, ...badgeRoutes];
 
     for (const [index, subject] of subjects.entries()) {
+      abortSignal?.throwIfAborted();
       const context = 'region' in subject ? drawEthelArt(subject, terrain) : drawRouteArt(subject, terrain);
       await writeBadgeFiles(context, subject.id, outputDirectory);
       reportProgress((index + 1) / subjects.length);

@@ -10,8 +10,9 @@ const WEBP_OPTIONS = { quality: 90, effort: 0 };
 
 export function createSharpImage(context: SKRSContext2D): Sharp {
   const { width, height } = context.canvas;
+  const pixels = Buffer.from(context.getImageData(0, 0, width, height).data);
 
-  return sharp(context.getImageData(0, 0, width, height).data, { raw: { width, height, channels: 4 } });
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
 }
 
 async function resizeImage(image: Sharp, sizePx: number): Promise<Sharp> {
