@@ -6,6 +6,7 @@ import { carParksStage } from '@/scripts/records/carParksStage';
 import { featuresStage } from '@/scripts/records/featuresStage';
 import { heightGridStage } from '@/scripts/records/heightGridStage';
 import { summitsStage } from '@/scripts/records/summitsStage';
+import { tilesStage } from '@/scripts/tiles/tilesStage';
 import { badgeRoutesStage } from '@/scripts/walks/badgeRoutesStage';
 import { walksStage } from '@/scripts/walks/walksStage';
 
@@ -18,6 +19,7 @@ export const STAGES: ListedStage[] = [
   { ...summitsStage, entryPaths: ['scripts/records/summitsStage.ts'] },
   { ...featuresStage, entryPaths: ['scripts/records/featuresStage.ts'] },
   { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },
+  { ...tilesStage, entryPaths: ['scripts/tiles/tilesStage.ts', 'scripts/tiles/blockWorker.ts'] },
   { ...heightGridStage, entryPaths: ['scripts/records/heightGridStage.ts'] },
   { ...graphStage, entryPaths: ['scripts/graph/graphStage.ts'] },
   { ...walksStage, entryPaths: ['scripts/walks/walksStage.ts'] },

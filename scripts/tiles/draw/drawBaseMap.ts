@@ -1,0 +1,73 @@
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
+
+import { AREA_STYLES, FEATURE_COLORS, type LineKind } from '@/constants/mapStyle';
+
+import type { BlockScene } from '../blockScene';
+import { SHEET_PRODUCTS } from '../rasterSheets';
+import { getRangeBox, PIXELS_PER_POINT } from '../worldPlane';
+import { fadeMapEdge, fadeOutsidePark } from './drawMapEdge';
+import { drawAreas, drawLines, fillShapes } from './drawShapes';
+import { clipToSheets, drawSheets } from './drawSheets';
+import { createTerrainLayers, drawContours, drawFieldImage, type TerrainLayers } from './drawTerrain';
+import { drawTrees } from './drawTrees';
+
+const ROAD_KINDS: LineKind[] = ['track', 'driveway', 'street', 'lane', 'throughLane', 'bRoad', 'aRoad', 'motorway'];
+const PATH_KINDS: LineKind[] = ['otherPath', 'footpath', 'bridleway'];
+
+function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
+  drawFieldImage(context, scene, terrainLayers.lowland);
+  drawAreas(context, scene, ['builtUp', 'parkland', 'accessLand', 'rock', 'wetland', 'wood']);
+  drawTrees(context, scene);
+  drawFieldImage(context, scene, terrainLayers.relief);
+  drawContours(context, scene, terrainLayers);
+  drawLines(context, scene, ['stream', 'namedStream', 'river']);
+  drawAreas(context, scene, ['water', 'building']);
+  drawLines(context, scene, ['gridLine', 'parkBoundary']);
+  drawLines(context, scene, ROAD_KINDS);
+  drawLines(context, scene, ['railwayTunnel', 'railway']);
+  drawLines(context, scene, PATH_KINDS);
+}
+
+/** Adds what a VectorMap District sheet lacks. */
+function drawWalkingDetail(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
+  // 'darken' tints the sheet's white ground and leaves its ink.
+  context.save();
+  context.globalCompositeOperation = 'darken';
+  context.fillStyle = AREA_STYLES.accessLand.color;
+  fillShapes(context, scene.shapes.accessLand);
+  context.restore();
+
+  drawContours(context, scene, terrainLayers);
+  drawLines(context, scene, ['parkBoundary']);
+  drawLines(context, scene, PATH_KINDS);
+}
+
+/** Draws everything in a block but its labels. The canvas's context is left scaled to points. */
+export async function drawBaseMap(scene: BlockScene): Promise<Canvas> {
+  const { minX, minY, maxX, maxY } = getRangeBox(scene.range);
+  const canvas = createCanvas((maxX - minX) * PIXELS_PER_POINT, (maxY - minY) * PIXELS_PER_POINT);
+  const context = canvas.getContext('2d');
+  const terrainLayers = createTerrainLayers(scene);
+
+  context.fillStyle = FEATURE_COLORS.land;
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
+  drawVectorMap(context, scene, terrainLayers);
+
+  for (const product of SHEET_PRODUCTS) {
+    const sheets = scene.sheets.filter((sheet) => sheet.product === product);
+    if (sheets.length === 0) continue;
+
+    context.save();
+    clipToSheets(context, scene.range, sheets);
+    await drawSheets(context, scene.range, sheets);
+    if (product === 'vectorMapDistrict') drawWalkingDetail(context, scene, terrainLayers);
+    drawFieldImage(context, scene, terrainLayers.relief);
+    context.restore();
+  }
+
+  fadeOutsidePark(context, scene);
+  fadeMapEdge(context, scene);
+
+  return canvas;
+}

@@ -1,0 +1,81 @@
+import Flatbush from 'flatbush';
+import simplify from 'simplify-js';
+
+import { AREA_STYLES, LINE_STYLES, type AreaKind, type LineKind } from '@/constants/mapStyle';
+import { getBounds } from '@/domain/geo/bounds';
+import type { Bounds, Coordinate } from '@/domain/geo/types';
+import type { ParkSources } from '@/scripts/sources/types';
+
+import { projectToWorld, unprojectBox, type WorldBox, type WorldPoint } from '../worldPlane';
+import { classifyArea, classifyWay } from './classifyFeatures';
+import { createGridLines } from './gridLines';
+import { joinWaysByKey } from './joinWays';
+
+const SIMPLIFY_TOLERANCE_PT = 0.15;
+const FEATURE_STYLES = { ...AREA_STYLES, ...LINE_STYLES };
+
+export type FeatureKind = AreaKind | LineKind;
+
+/** parts holds one line, or the rings of one area. */
+export interface MapFeature<Point> {
+  kind: FeatureKind;
+  parts: Point[][];
+}
+
+export interface FeatureIndex {
+  /** The features visible at zoom that may reach box. They are not clipped, so a line's dashes fall alike in every box. */
+  findFeatures(
+    zoom: number,
+    box: WorldBox,
+    isIncluded?: (kind: FeatureKind) => boolean,
+  ): Iterable<MapFeature<WorldPoint>>;
+}
+
+function collectFeatures(sources: ParkSources, bounds: Bounds): MapFeature<Coordinate>[] {
+  const linesByKind = joinWaysByKey(sources.ways, (way) => classifyWay(way.tags));
+  linesByKind.set('gridLine', createGridLines(bounds));
+  linesByKind.set('parkBoundary', sources.parkBoundary);
+
+  const features: MapFeature<Coordinate>[] = sources.accessLand.map((parts) => ({ kind: 'accessLand', parts }));
+
+  for (const { tags, rings } of sources.areas) {
+    const kind = classifyArea(tags);
+    if (kind) features.push({ kind, parts: rings });
+  }
+
+  for (const [kind, lines] of linesByKind) {
+    for (const line of lines) features.push({ kind, parts: [line] });
+  }
+
+  return features;
+}
+
+export function createFeatureIndex(sources: ParkSources, bounds: Bounds): FeatureIndex {
+  const features = collectFeatures(sources, bounds);
+  const index = new Flatbush(features.length);
+
+  for (const { parts } of features) {
+    const { west, south, east, north } = getBounds(parts.length === 1 ? parts[0] : parts.flat());
+    index.add(west, south, east, north);
+  }
+  index.finish();
+
+  return {
+    *findFeatures(zoom, box, isIncluded = () => true) {
+      const { west, south, east, north } = unprojectBox(box, zoom);
+
+      for (const featureIndex of index.search(west, south, east, north)) {
+        const { kind, parts } = features[featureIndex];
+        if (zoom < FEATURE_STYLES[kind].minZoom || !isIncluded(kind)) continue;
+
+        yield { kind, parts: parts.map((part) => projectPart(part, zoom)) };
+      }
+    },
+  };
+}
+
+function projectPart(part: Coordinate[], zoom: number): WorldPoint[] {
+  const points = part.map((coordinate) => projectToWorld(coordinate, zoom));
+
+  return simplify(points, SIMPLIFY_TOLERANCE_PT);
+}

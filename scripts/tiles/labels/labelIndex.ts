@@ -1,0 +1,42 @@
+import RBush from 'rbush';
+
+import { createCenteredBox, expandBox, type WorldBox, type WorldPoint } from '../worldPlane';
+import type { Label } from './types';
+
+/** The labels placed so far at one zoom. */
+export interface LabelIndex {
+  labels: Label[];
+  /** Whether a label with key is within distancePt of point along both axes. */
+  hasRepeat(key: string, point: WorldPoint, distancePt: number): boolean;
+  /** Adds the first of candidates that is allowed and is clearancePt from every label. Returns it, if there is one. */
+  addFirstFitting(candidates: Label[], clearancePt: number): Label | undefined;
+}
+
+export function createLabelIndex(isAllowed: (label: Label) => boolean): LabelIndex {
+  const labels: Label[] = [];
+  const occupiedBoxes = new RBush<WorldBox>();
+  const centersByKey = new Map<string, RBush<WorldBox>>();
+
+  function addLabel(label: Label): void {
+    const centers = centersByKey.get(label.key) ?? new RBush<WorldBox>();
+
+    centersByKey.set(label.key, centers.insert(createCenteredBox(label.center, 0, 0)));
+    for (const box of label.boxes) occupiedBoxes.insert(box);
+    labels.push(label);
+  }
+
+  return {
+    labels,
+
+    hasRepeat: (key, point, distancePt) =>
+      centersByKey.get(key)?.collides(createCenteredBox(point, 2 * distancePt, 2 * distancePt)) ?? false,
+
+    addFirstFitting(candidates, clearancePt) {
+      const isClear = (box: WorldBox) => !occupiedBoxes.collides(expandBox(box, clearancePt));
+      const label = candidates.find((candidate) => candidate.boxes.every(isClear) && isAllowed(candidate));
+      if (label) addLabel(label);
+
+      return label;
+    },
+  };
+}

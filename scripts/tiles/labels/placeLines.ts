@@ -1,0 +1,66 @@
+import { LINE_STYLES } from '@/constants/mapStyle';
+
+import { expandBox, projectToWorld } from '../worldPlane';
+import { measureTextWidthPt } from './fonts';
+import type { NamedLine, NumberedRoad } from './labelSources';
+import { scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
+import { findStraightStretch, layOutCurvedText, resampleLine, smoothLine } from './lineLayout';
+import type { PlacementContext } from './placementContext';
+import { getNameKey } from './pointFeatures';
+import { layOutText } from './pointLayout';
+
+/** A position is tried at every so many samples of a line. */
+const SAMPLE_STRIDE = 3;
+const CLEARANCE_PT = 10;
+/** Lets a line label graze a road or path, but not lie across one. */
+const MAX_MEAN_LINE_COST = 0.12;
+/** The smoothing window as a multiple of the text's offset: text on its line must follow it exactly. */
+const SMOOTHING_FACTOR = 4;
+
+const ROAD_NUMBER_MIN_ZOOMS = { motorway: 11, aRoad: 11, bRoad: 13 };
+const ROAD_NUMBER_REPEAT_DISTANCE_PT = 380;
+const ROAD_NUMBER_CLEARANCE_PT = 16;
+const ROAD_NUMBER_PADDING_PT = { x: 2.5, y: 1.5 };
+/** Keeps a road number away from the junctions at the ends of its road. */
+const ROAD_END_SAMPLE_COUNT = 12;
+
+export function placeLineNames({ zoom, index, occupancy }: PlacementContext, line: NamedLine, rule: LineRule): void {
+  if (zoom < rule.minZoom) return;
+
+  const key = getNameKey(line.name);
+  const style = scaleTextStyle(rule.style, zoom);
+  const widthPt = measureTextWidthPt(line.name, style);
+  const offsetsPt = rule.offsetPt === 0 ? [0] : [rule.offsetPt, -rule.offsetPt];
+  const points = line.coordinates.map((coordinate) => projectToWorld(coordinate, zoom));
+  const samples = smoothLine(points, rule.offsetPt * SMOOTHING_FACTOR);
+
+  for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLE_STRIDE) {
+    if (index.hasRepeat(key, samples[startIndex], rule.repeatDistancePt)) continue;
+
+    const stretch = findStraightStretch(samples, startIndex, widthPt);
+    if (!stretch) continue;
+
+    const candidates = offsetsPt
+      .flatMap((offsetPt) => layOutCurvedText(key, line.name, style, stretch, offsetPt) ?? [])
+      .filter(({ boxes }) => occupancy.getMeanCost(boxes) <= MAX_MEAN_LINE_COST);
+
+    index.addFirstFitting(candidates, CLEARANCE_PT);
+  }
+}
+
+export function placeRoadNumbers({ zoom, index }: PlacementContext, { kind, name, coordinates }: NumberedRoad): void {
+  if (zoom < ROAD_NUMBER_MIN_ZOOMS[kind]) return;
+
+  const [, fill] = LINE_STYLES[kind].strokes;
+  const samples = resampleLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)));
+
+  for (const center of samples.slice(ROAD_END_SAMPLE_COUNT, -ROAD_END_SAMPLE_COUNT)) {
+    if (index.hasRepeat(name, center, ROAD_NUMBER_REPEAT_DISTANCE_PT)) continue;
+
+    const label = layOutText(name, [{ text: name, style: TEXT_STYLES.roadNumber }], center);
+    const box = expandBox(label.boxes[0], ROAD_NUMBER_PADDING_PT.y);
+    const plateBox = { ...box, minX: box.minX - ROAD_NUMBER_PADDING_PT.x, maxX: box.maxX + ROAD_NUMBER_PADDING_PT.x };
+
+    index.addFirstFitting([{ ...label, boxes: [plateBox], plateColor: fill.color }], ROAD_NUMBER_CLEARANCE_PT);
+  }
+}

@@ -1,0 +1,159 @@
+import { getBounds } from '@/domain/geo/bounds';
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Bounds, Coordinate } from '@/domain/geo/types';
+import type { CarPark, Summit } from '@/domain/park/types';
+import { normaliseText } from '@/domain/search/normaliseText';
+import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
+import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
+import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
+import type { OsmArea, OsmPoint, ParkSources } from '@/scripts/sources/types';
+
+import { findInteriorPoint } from './interiorPoint';
+import { POINT_KINDS, type PointKind } from './labelStyles';
+
+/** OpenStreetMap and OS Open Names put one village or moor up to this far apart. */
+const DUPLICATE_DISTANCE_M = 2000;
+const FACILITY_RADIUS_M = 900;
+/** A settlement this near the park's boundary is a way in for walkers, and outranks a larger one farther away. */
+const GATEWAY_DISTANCE_M = 5000;
+const GATEWAY_WEIGHT = 4;
+
+/** The app's own records that the map shows, so that the two agree. */
+export interface MapRecords {
+  summits: Summit[];
+  carParks: CarPark[];
+}
+
+export interface PointFeature {
+  kind: PointKind;
+  point: Coordinate;
+  name?: string;
+  heightM?: number;
+  /** The extent of an area, which is named only at the zooms where it is large enough. */
+  bounds?: Bounds;
+  isInPark: boolean;
+}
+
+type SourceFeature = Omit<PointFeature, 'isInPark'>;
+type KindsByValue = Partial<Record<string, PointKind>>;
+
+const OSM_PLACE_KINDS: KindsByValue = {
+  city: 'town',
+  town: 'town',
+  village: 'village',
+  hamlet: 'hamlet',
+  suburb: 'hamlet',
+  locality: 'locality',
+  farm: 'farm',
+  isolated_dwelling: 'farm',
+};
+
+const OSM_AMENITY_KINDS: KindsByValue = { pub: 'pub', toilets: 'toilets', cafe: 'cafe' };
+
+const OPEN_NAMES_KINDS: KindsByValue = {
+  City: 'town',
+  Town: 'town',
+  Village: 'village',
+  Hamlet: 'hamlet',
+  'Hill Or Mountain': 'landform',
+  'Cliff Or Slope': 'landform',
+  'Other Landform': 'landform',
+  'Other Landcover': 'locality',
+  Valley: 'landform',
+  Waterfall: 'landform',
+  'Woodland Or Forest': 'wood',
+};
+
+/** The regions have no boundaries, so each name is placed on open ground within its region. */
+const REGIONS: SourceFeature[] = [
+  { kind: 'region', name: 'DARK PEAK', point: [-1.8, 53.485] },
+  { kind: 'region', name: 'WHITE PEAK', point: [-1.79, 53.165] },
+];
+
+function readOsmPoint({ point, tags }: OsmPoint): SourceFeature[] {
+  const { name, place = '', amenity = '', access = '' } = tags;
+  if (tags.railway === 'station') return [{ kind: 'station', point }];
+  if (tags.natural === 'peak' && name) return [{ kind: 'peak', point, name, heightM: Number(tags.ele) || undefined }];
+
+  const kind = OSM_PLACE_KINDS[place] ?? OSM_AMENITY_KINDS[amenity];
+
+  return kind && !['no', 'private', 'customers'].includes(access) ? [{ kind, point, name }] : [];
+}
+
+function readLake({ rings, tags }: OsmArea): SourceFeature[] {
+  if (tags.natural !== 'water' || tags.name === undefined || ['river', 'canal'].includes(tags.water ?? '')) return [];
+
+  return [{ kind: 'water', name: tags.name, point: findInteriorPoint(rings), bounds: getBounds(rings.flat()) }];
+}
+
+function readFeatures(sources: ParkSources, { summits, carParks }: MapRecords): SourceFeature[] {
+  return [
+    ...REGIONS,
+    ...summits.map(({ name, point, heightM }): SourceFeature => ({ kind: 'ethel', name, point, heightM })),
+    ...carParks.map(({ operator, point }): SourceFeature => ({
+      kind: operator === 'other' ? 'carPark' : 'mainCarPark',
+      point,
+    })),
+    ...sources.points.flatMap(readOsmPoint),
+    ...sources.areas.flatMap(readLake),
+    ...sources.namedPlaces.flatMap(({ name, localType, point }) => {
+      const kind = OPEN_NAMES_KINDS[localType];
+
+      return kind ? [{ kind, name, point }] : [];
+    }),
+  ];
+}
+
+export function getNameKey(name: string): string {
+  return normaliseText(name).replaceAll(' ', '');
+}
+
+function isFacility({ kind }: SourceFeature): boolean {
+  return Object.values(OSM_AMENITY_KINDS).includes(kind);
+}
+
+function compareKinds(first: SourceFeature, second: SourceFeature): number {
+  return POINT_KINDS.indexOf(first.kind) - POINT_KINDS.indexOf(second.kind);
+}
+
+/** Of nearby features with one name, keeps that of the highest priority. Two pubs may share a name. */
+function removeRepeatedNames(features: SourceFeature[]): SourceFeature[] {
+  const isPlaceName = (feature: SourceFeature) => feature.name !== undefined && !isFacility(feature);
+  const placeNames = features
+    .filter(isPlaceName)
+    .sort(compareKinds)
+    .map((feature) => ({ ...feature, nameKey: getNameKey(feature.name ?? '') }));
+
+  return [
+    ...removeNearDuplicates(placeNames, DUPLICATE_DISTANCE_M, ({ nameKey }) => nameKey),
+    ...features.filter((feature) => !isPlaceName(feature)),
+  ];
+}
+
+/** Orders the features of one kind. The sources have no populations, so a settlement ranks by its facilities. */
+function getImportance(
+  { kind, point, heightM, bounds, isInPark }: PointFeature,
+  facilities: PointIndex<SourceFeature>,
+  boundaryVertices: PointIndex<{ point: Coordinate }>,
+): number {
+  if (kind === 'town' || kind === 'village') {
+    const isGateway = isInPark || boundaryVertices.findNearest(point, GATEWAY_DISTANCE_M) !== undefined;
+
+    return facilities.findWithin(point, FACILITY_RADIUS_M).length * (isGateway ? GATEWAY_WEIGHT : 1);
+  }
+
+  return bounds ? getDistanceM([bounds.west, bounds.south], [bounds.east, bounds.north]) : (heightM ?? 0);
+}
+
+/** Every feature that may get a symbol or a horizontal name, in order of priority. */
+export function collectPointFeatures(sources: ParkSources, records: MapRecords): PointFeature[] {
+  const features = removeRepeatedNames(readFeatures(sources, records));
+  const park = createPolygonIndex([sources.parkBoundary]);
+  const facilities = createPointIndex(features.filter(isFacility));
+  const boundaryVertices = createPointIndex(sources.parkBoundary.flat().map((point) => ({ point })));
+
+  return features
+    .map((feature) => ({ ...feature, isInPark: park.containsPoint(feature.point) }))
+    .map((feature) => ({ ...feature, importance: getImportance(feature, facilities, boundaryVertices) }))
+    .sort((first, second) => compareKinds(first, second) || second.importance - first.importance);
+}
