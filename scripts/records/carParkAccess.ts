@@ -1,4 +1,4 @@
-import type { PointIndex } from '@/scripts/sources/pointIndex';
+import type { PointIndex } from '@/domain/geo/pointIndex';
 import type { OsmPoint } from '@/scripts/sources/types';
 
 const PUBLIC_ACCESS_VALUES = ['yes', 'public', 'permissive', 'designated'];

@@ -3,7 +3,7 @@ import { roundCoordinate } from '@/domain/geo/line';
 import type { CarPark } from '@/domain/park/types';
 import type { BuildStage } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
-import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { OsmPoint, OsmTags } from '@/scripts/sources/types';
 import { CAR_PARKS_DATASET } from '@/services/parkDatasets';
 

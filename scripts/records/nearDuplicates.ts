@@ -1,5 +1,5 @@
 import type { Coordinate } from '@/domain/geo/types';
-import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 
 /** Drops each item that is within radiusM of an earlier, retained item with the same key. */
 export function removeNearDuplicates<Item extends { point: Coordinate }>(

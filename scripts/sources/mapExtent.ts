@@ -8,7 +8,6 @@ import type { TerrainGrid } from './types';
 
 /** Lets relief and contours be interpolated right up to the map's edge. */
 const MARGIN_M = 1000;
-const TERRAIN_CELL_SIZE_M = 50;
 
 const MAP_CORNERS = [MAP_BOUNDS.west, MAP_BOUNDS.east].flatMap((longitude) =>
   [MAP_BOUNDS.south, MAP_BOUNDS.north].map((latitude) => projectToGrid([longitude, latitude])),
@@ -45,14 +44,14 @@ export function isGridTileOnMap(filePath: string, tileSizeM: number): boolean {
 }
 
 /** A grid that covers the map and its margin, with every height NaN. */
-export function createEmptyTerrain(): TerrainGrid {
-  const columnCount = (EAST_M - WEST_M) / TERRAIN_CELL_SIZE_M;
-  const rowCount = (NORTH_M - SOUTH_M) / TERRAIN_CELL_SIZE_M;
+export function createEmptyTerrain(cellSizeM: number): TerrainGrid {
+  const columnCount = (EAST_M - WEST_M) / cellSizeM;
+  const rowCount = (NORTH_M - SOUTH_M) / cellSizeM;
 
   return {
     westEastingM: WEST_M,
     northNorthingM: NORTH_M,
-    cellSizeM: TERRAIN_CELL_SIZE_M,
+    cellSizeM,
     columnCount,
     rowCount,
     heightsM: new Float32Array(columnCount * rowCount).fill(NaN),

@@ -5,6 +5,7 @@ import type { Dated, TerrainGrid } from './types';
 import { readZipEntries, type ZipEntry } from './zipEntries';
 
 const TILE_SIZE_M = 10_000;
+const CELL_SIZE_M = 50;
 
 /** Parses the Esri ASCII grid in one tile's archive: "key value" header lines, then rows from north to south. */
 function parseTile({ name, content }: ZipEntry): TerrainGrid {
@@ -65,7 +66,7 @@ function assertComplete({ heightsM, columnCount, cellSizeM, westEastingM, northN
 
 /** Reads OS Terrain 50, an archive of one archive for each 10 km tile. */
 export async function readTerrain50(archivePath: string): Promise<Dated<TerrainGrid>> {
-  const terrain = createEmptyTerrain();
+  const terrain = createEmptyTerrain(CELL_SIZE_M);
   const isSelected = (name: string) => /\.zip$/i.test(name) && isGridTileOnMap(name, TILE_SIZE_M);
   let date = null;
 

@@ -1,7 +1,7 @@
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { createPointIndex } from '../pointIndex';
 import type { NodeChain } from './wayJoining';
 
 /** A missing member way is bridged by a straight line up to this length. */

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
-import type { Coordinate } from '@/domain/geo/types';
+import { projectLatitude, projectLongitude } from './planar';
+import type { Coordinate } from './types';
 
 export interface PointIndex<Item> {
   /** The items within radiusM of point, nearest first. */
