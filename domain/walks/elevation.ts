@@ -1,6 +1,6 @@
 import { getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
 
-import { getHeightM, type HeightGrid } from './heightGrid';
+import { getHeightM, isAtStructure, type HeightGrid } from './heightGrid';
 
 const SAMPLE_SPACING_M = 25;
 /** The number of samples on each side that are averaged with a sample. */
@@ -9,7 +9,7 @@ const SMOOTHING_RADIUS = 2;
  * A level path along a steep valley side crosses the grid's cells obliquely, so its sampled height oscillates.
  * A rise or fall smaller than this is treated as that noise.
  */
-const MIN_HEIGHT_CHANGE_M = 5;
+const MIN_HEIGHT_CHANGE_M = 10;
 
 export interface HeightProfile {
   lengthM: number;
@@ -20,14 +20,7 @@ export interface HeightProfile {
 }
 
 export function createHeightProfile(line: MeasuredLine, grid: HeightGrid): HeightProfile {
-  const intervalCount = Math.max(1, Math.round(line.lengthM / SAMPLE_SPACING_M));
-  const sampledHeightsM: number[] = [];
-
-  for (let index = 0; index <= intervalCount; index++) {
-    sampledHeightsM.push(getHeightM(grid, getCoordinateAtDistance(line, (line.lengthM * index) / intervalCount)));
-  }
-
-  const heightsM = smoothHeights(sampledHeightsM);
+  const heightsM = smoothHeights(sampleHeights(line, grid));
 
   return {
     lengthM: line.lengthM,
@@ -35,6 +28,23 @@ export function createHeightProfile(line: MeasuredLine, grid: HeightGrid): Heigh
     minHeightM: heightsM.reduce((lowestM, heightM) => Math.min(lowestM, heightM)),
     maxHeightM: heightsM.reduce((highestM, heightM) => Math.max(highestM, heightM)),
   };
+}
+
+/** Through a tunnel or over a bridge, the heights are interpolated between the ground at its two ends. */
+function sampleHeights(line: MeasuredLine, grid: HeightGrid): number[] {
+  const lastIndex = Math.max(1, Math.round(line.lengthM / SAMPLE_SPACING_M));
+  const heightsM = [getHeightM(grid, line.coordinates[0])];
+
+  for (let index = 1; index <= lastIndex; index++) {
+    const point = getCoordinateAtDistance(line, (line.lengthM * index) / lastIndex);
+    if (index < lastIndex && isAtStructure(grid, point)) continue;
+
+    const previousIndex = heightsM.length - 1;
+    const stepM = (getHeightM(grid, point) - heightsM[previousIndex]) / (index - previousIndex);
+    while (heightsM.length <= index) heightsM.push(heightsM[heightsM.length - 1] + stepM);
+  }
+
+  return heightsM;
 }
 
 /** A moving average whose window narrows towards each end, so that the end heights are unchanged. */

@@ -1,9 +1,9 @@
 import { measureLine } from '@/domain/geo/line';
 import { projectLatitude } from '@/domain/geo/planar';
 import { createHeightProfile, getAscentM, getProfileHeightM, type HeightProfile } from '@/domain/walks/elevation';
-import { createHeightGrid } from '@/domain/walks/heightGrid';
+import { createHeightGrid, flagStructure } from '@/domain/walks/heightGrid';
 import { createOutlinePath, createProfileScale, getGridlineHeightsM } from '@/domain/walks/profileChart';
-import { createPoints } from '@/test/support/coordinates';
+import { createPoint, createPoints } from '@/test/support/coordinates';
 
 /** Rises by 1 m in every 20 m northwards. */
 const SLOPE_GRID = createHeightGrid(([, latitude]) => projectLatitude(latitude) / 20, 5000);
@@ -27,6 +27,28 @@ describe('createHeightProfile', () => {
     const profile = createSlopeProfile([0, 0], [0, 0]);
 
     expect(profile.heightsM).toEqual([profile.minHeightM, profile.minHeightM]);
+  });
+});
+
+describe('a ridge with a tunnel through it', () => {
+  const ridgeY = projectLatitude(createPoint(0, 0)[1]);
+  // 100 m above the plain, and 1.2 km wide.
+  const grid = createHeightGrid(
+    ([, latitude]) => (Math.abs(projectLatitude(latitude) - ridgeY) < 600 ? 300 : 200),
+    250,
+  );
+  flagStructure(grid, createPoints([0, -1000], [0, 1000]));
+
+  function getCrossingAscentM(eastM: number): number {
+    return getAscentM(createHeightProfile(measureLine(createPoints([eastM, -2000], [eastM, 2000])), grid));
+  }
+
+  it('adds no ascent to a route through the tunnel', () => {
+    expect(getCrossingAscentM(0)).toBe(0);
+  });
+
+  it('adds its height to a route beside the tunnel', () => {
+    expect(getCrossingAscentM(300)).toBeCloseTo(100, 0);
   });
 });
 

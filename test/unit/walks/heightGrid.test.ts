@@ -43,7 +43,7 @@ describe('decodeHeightGrid', () => {
   it('returns a view of the bytes', () => {
     const bytes = encodeHeightGrid(grid);
 
-    expect(decodeHeightGrid(bytes).heightsDm.buffer).toBe(bytes.buffer);
+    expect(decodeHeightGrid(bytes).nodeValues.buffer).toBe(bytes.buffer);
   });
 
   it('decodes bytes at an unaligned offset', () => {
