@@ -3,6 +3,7 @@ import type { Coordinate, LineString } from '@/domain/geo/types';
 import type { BadgeRoute } from '@/domain/walks/types';
 
 import { mergeIntervals } from './intervals';
+import type { NetworkLine } from './lineNetwork';
 import { getWalkedFraction } from './lineProgress';
 import type { BadgeRouteProgress, EventLine, LineProgress } from './types';
 
@@ -31,6 +32,11 @@ export function applyEventLine(route: BadgeRoute, eventLines: readonly EventLine
   const eventLine = eventLines.find(({ badgeRouteId }) => badgeRouteId === route.id);
 
   return eventLine ? { ...route, geometry: eventLine.geometry, lengthM: eventLine.lengthM } : route;
+}
+
+/** Omits an event that has no line yet. */
+export function listBadgeLines(routes: readonly BadgeRoute[]): NetworkLine[] {
+  return routes.flatMap(({ id, geometry, lengthM }) => (geometry ? { id, geometry, lengthM } : []));
 }
 
 export function getBadgeRouteProgress(

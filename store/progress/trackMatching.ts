@@ -1,6 +1,6 @@
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit } from '@/domain/park/types';
-import { applyEventLine } from '@/domain/progress/badgeRoutes';
+import { applyEventLine, listBadgeLines } from '@/domain/progress/badgeRoutes';
 import { encodeTrackPart, findTrackParts, getRecordingChecksum } from '@/domain/progress/compactTrack';
 import { getPotentialGainM } from '@/domain/progress/coverage';
 import { createTrackSections, matchLines } from '@/domain/progress/lineMatcher';
@@ -31,8 +31,7 @@ export async function loadMatchTargets(parkData: ParkData, eventLines: readonly 
   const badgeRoutes = (await parkData.loadDataset(BADGE_ROUTES_DATASET)).map((route) =>
     applyEventLine(route, eventLines),
   );
-  const badgeLines = badgeRoutes.flatMap(({ id, geometry, lengthM }) => (geometry ? { id, geometry, lengthM } : []));
-  const badgeRouteNetwork = await indexLines(badgeLines);
+  const badgeRouteNetwork = await indexLines(listBadgeLines(badgeRoutes));
 
   const rightsOfWay = await parkData.loadDataset(RIGHTS_OF_WAY_DATASET);
   const rightOfWayNetwork = await indexLines(rightsOfWay);

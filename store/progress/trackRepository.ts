@@ -68,7 +68,9 @@ export async function openTrackRepository({ services, records }: StoreContext): 
     mayHaveUnmatchedTracks = false;
     if (!hasChanges) return false;
 
-    await records.writeRecord(WALKED_RECORD, serializeResults(results, targets.version));
+    // Results that list a track whose write failed would stop the next launch from importing that walk again.
+    if (await records.flushWrites())
+      await records.writeRecord(WALKED_RECORD, serializeResults(results, targets.version));
     hasChanges = false;
     return true;
   }
