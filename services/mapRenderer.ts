@@ -54,7 +54,9 @@ export interface MapLineProps {
 
 export interface MapMarkerProps {
   point: Coordinate;
-  /** One view, centred on point. It stays upright when the map rotates, and handles its own presses. */
+  /** The part of the view that lies on point. Defaults to its centre. */
+  anchor?: 'center' | 'bottom';
+  /** One view. It stays upright when the map rotates, and handles its own presses. */
   children: ReactElement;
 }
 

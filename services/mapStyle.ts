@@ -3,10 +3,11 @@ import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { TILE_SIZE_PT } from '@/domain/park/paths';
 import type { ParkManifest } from '@/domain/park/types';
 
-import type { LineLevel, ZoomScaled } from './mapRenderer';
+import type { LineLevel } from './mapRenderer';
 
 const LINE_LEVELS: LineLevel[] = ['network', 'casing', 'route', 'overlay', 'symbols'];
 
+export const CHEVRON_IMAGE_ID = 'chevron';
 export const CHEVRON_SPACING_PT = 70;
 
 interface MapStyleOptions {
@@ -21,10 +22,6 @@ interface MapStyleOptions {
 /** The id of the hidden style layer below which the lines of a level are inserted. */
 export function getLevelAnchorId(level: LineLevel): string {
   return `${level}-anchor`;
-}
-
-export function createZoomExpression(value: ZoomScaled): number | ['interpolate', ['linear'], ['zoom'], ...number[]] {
-  return typeof value === 'number' ? value : ['interpolate', ['linear'], ['zoom'], ...value.flat()];
 }
 
 /** A style with no glyphs, sprites or hosted sources, so that the renderer has nothing to request. */

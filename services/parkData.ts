@@ -21,6 +21,10 @@ export function defineJsonDataset<Value>(fileName: string): ParkDataset<Value> {
   return { fileName, encoding: 'text', decode: (text) => JSON.parse(text) as Value };
 }
 
+export function defineBinaryDataset<Value>(fileName: string, decode: (bytes: Uint8Array) => Value): ParkDataset<Value> {
+  return { fileName, encoding: 'binary', decode };
+}
+
 export function createParkData(files: ParkFiles): ParkData {
   const cache = new Map<ParkDataset<unknown>, Promise<unknown>>();
 

@@ -5,13 +5,19 @@ import type { LocationPermission } from '@/services/locationProvider';
 
 import type { StoreContext } from './storeContext';
 
+export const FIRST_FIX_TIMEOUT_MS = 20_000;
+
 /** The user's position while the app is in the foreground, walking or not. */
 interface PositionState {
   permission: LocationPermission;
   fix: LocationFix | null;
+  /** True while location is allowed and the app is in the foreground. */
+  isWatching: boolean;
   /** Also called on each return to the foreground, because the permission can change in iOS Settings. */
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<LocationPermission>;
+  /** Requests permission if needed, then waits for a fix. */
+  locateUser(): Promise<LocationFix | 'denied' | 'timeout'>;
 }
 
 export type PositionStore = StoreApi<PositionState>;
@@ -20,12 +26,13 @@ export function isLocationAllowed(permission: LocationPermission): boolean {
   return permission === 'granted' || permission === 'imprecise';
 }
 
-export function createPositionStore({ services: { location, lifecycle } }: StoreContext): PositionStore {
+export function createPositionStore({ services: { location, lifecycle, clock } }: StoreContext): PositionStore {
   let stopWatching: (() => void) | null = null;
 
-  const store = createStore<PositionState>(() => ({
+  const store: PositionStore = createStore<PositionState>((_set, get) => ({
     permission: 'undetermined',
     fix: null,
+    isWatching: false,
 
     async refreshPermission() {
       applyPermission(await location.getPermission());
@@ -36,13 +43,33 @@ export function createPositionStore({ services: { location, lifecycle } }: Store
       applyPermission(permission);
       return permission;
     },
+
+    async locateUser() {
+      if (!isLocationAllowed(await get().requestPermission())) return 'denied';
+
+      return get().fix ?? waitForFix();
+    },
   }));
 
-  function applyPermission(permission: LocationPermission): void {
-    const isAllowed = isLocationAllowed(permission);
-    store.setState(isAllowed ? { permission } : { permission, fix: null });
+  function waitForFix(): Promise<LocationFix | 'timeout'> {
+    return new Promise((resolve) => {
+      const cancelTimer = clock.startTimer(() => finishWaiting('timeout'), FIRST_FIX_TIMEOUT_MS);
+      const unsubscribe = store.subscribe(({ fix }) => fix && finishWaiting(fix));
 
-    if (isAllowed && lifecycle.isInForeground()) {
+      function finishWaiting(result: LocationFix | 'timeout'): void {
+        cancelTimer();
+        unsubscribe();
+        resolve(result);
+      }
+    });
+  }
+
+  function applyPermission(permission: LocationPermission): void {
+    const isWatching = isLocationAllowed(permission) && lifecycle.isInForeground();
+    // A fix kept from before the app was suspended would show the user somewhere they have since left.
+    store.setState(({ fix }) => ({ permission, isWatching, fix: isWatching ? fix : null }));
+
+    if (isWatching) {
       stopWatching ??= location.watchPosition((fix) => store.setState({ fix }));
     } else {
       stopWatching?.();

@@ -1,5 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+
 import { RADII, SHADOWS, SIZES } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,19 +14,24 @@ interface RoundButtonProps {
   /** 'floating' is for use over a map, 'flat' for use on a sheet or card. */
   variant?: 'floating' | 'flat';
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, variant = 'floating', isDisabled }: RoundButtonProps) {
+export function RoundButton({ icon, label, onPress, variant = 'floating', isDisabled, isBusy }: RoundButtonProps) {
   const styles = useStyles();
+  const colors = useColors();
+  const color = variant === 'floating' ? 'accent' : 'text';
 
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={24} color={variant === 'floating' ? 'accent' : 'text'} />
+      {isBusy ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} size={24} color={color} />}
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -18,12 +18,12 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, hasBackButton }: ScreenHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       {hasBackButton && (
-        <Touchable aria-label="Back" onPress={() => navigation.goBack()} style={styles.backButton}>
+        <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
           <Icon name="chevron-back" size={22} color="accent" />
         </Touchable>
       )}

@@ -33,3 +33,15 @@ export function formatDuration(durationS: number): string {
 
   return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')}`;
 }
+
+/** "2027-01-09" */
+export function formatIsoDate(instant: Instant): string {
+  return formatInParkTime(instant, 'yyyy-MM-dd');
+}
+
+/** Formats an ISO year, month or date as "2027", "Jan 2027" or "9 Jan 2027". */
+export function formatPartialDate(isoDate: string): string {
+  const patterns = ['yyyy', 'MMM yyyy', 'd MMM yyyy'];
+
+  return formatInParkTime(isoDate, patterns[isoDate.split('-').length - 1]);
+}

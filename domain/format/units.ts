@@ -12,7 +12,8 @@ export const METRES_PER_FOOT = 0.3048;
 const LENGTH_UNITS = { metric: { unit: 'km', sizeM: 1000 }, imperial: { unit: 'mi', sizeM: METRES_PER_MILE } };
 const HEIGHT_UNITS = { metric: { unit: 'm', sizeM: 1 }, imperial: { unit: 'ft', sizeM: METRES_PER_FOOT } };
 
-function formatInteger(value: number): string {
+/** "2,481" */
+export function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 

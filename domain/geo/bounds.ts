@@ -19,3 +19,8 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
 
   return bounds;
 }
+
+/** The point of bounds that is nearest to a coordinate. */
+export function clampToBounds([longitude, latitude]: Coordinate, { west, south, east, north }: Bounds): Coordinate {
+  return [Math.min(east, Math.max(west, longitude)), Math.min(north, Math.max(south, latitude))];
+}

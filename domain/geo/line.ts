@@ -82,3 +82,13 @@ export function simplifyLine<Point extends readonly [number, number, ...number[]
 export function roundCoordinate([longitude, latitude]: Coordinate): Coordinate {
   return [Math.round(longitude * 1e6) / 1e6, Math.round(latitude * 1e6) / 1e6];
 }
+
+export function areCoordinatesEqual(first: Coordinate, second: Coordinate): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
+export function removeRepeatedVertices(coordinates: readonly Coordinate[]): Coordinate[] {
+  return coordinates.filter(
+    (coordinate, index) => index === 0 || !areCoordinatesEqual(coordinate, coordinates[index - 1]),
+  );
+}

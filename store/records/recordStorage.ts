@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
+import { createTaskQueue } from '@/store/taskQueue';
 
 import { decodeRecord, encodeRecord, type DecodeErrorCode, type RecordType } from './recordType';
 
@@ -42,14 +43,8 @@ export function createRecordStorage(storage: KeyValueStorage, clock: Clock): Rec
   const failedWrites = new Map<string, string | null>();
   /** Keys whose stored value is unreadable and has not been moved to a quarantine key yet. */
   const protectedKeys = new Set<string>();
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueOperation = createTaskQueue();
   let cancelRetry: (() => void) | null = null;
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
 
   async function quarantineValue(key: string): Promise<void> {
     const text = await storage.getItem(key);

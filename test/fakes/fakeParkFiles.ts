@@ -1,6 +1,8 @@
 import type { ParkManifest } from '@/domain/park/types';
 import type { ParkFiles } from '@/services/parkData';
 import * as datasets from '@/services/parkDatasets';
+import { createPathGraphBytes } from '@/test/support/pathGraphs';
+import { FLAT_HEIGHT_GRID_BYTES } from '@/test/support/routes';
 
 export const TEST_MANIFEST: ParkManifest = {
   version: 'test-1',
@@ -17,6 +19,8 @@ const EMPTY_PARK = {
   [datasets.FEATURES_DATASET.fileName]: [],
   [datasets.RIGHTS_OF_WAY_DATASET.fileName]: [],
   [datasets.BADGE_ROUTES_DATASET.fileName]: [],
+  [datasets.HEIGHT_GRID_DATASET.fileName]: FLAT_HEIGHT_GRID_BYTES,
+  [datasets.PATH_GRAPH_DATASET.fileName]: createPathGraphBytes(),
 };
 
 /** An empty park in memory, with the given files added. A file's content is bytes, text, or a value to store as JSON. */

@@ -1,0 +1,16 @@
+import type { FallbackProps } from 'react-error-boundary';
+
+import { EmptyView } from '@/components/ui/EmptyView';
+
+/** The stores live outside React, so a walk keeps recording and warning while this shows. */
+export function CrashView({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <EmptyView
+      icon="construct-outline"
+      tone="danger"
+      title="Something went wrong"
+      message="Nothing has been lost. A walk in progress is still being recorded, and will still warn you off route."
+      action={{ label: 'Reopen Gritstone', onPress: resetErrorBoundary }}
+    />
+  );
+}

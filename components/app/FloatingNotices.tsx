@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+
+import { StorageNotice } from './StorageNotice';
+import { ToastView } from './ToastView';
+
+/** Clears the tab bar and a screen's main buttons. */
+const BOTTOM_OFFSET_PT = 80;
+
+/** Notices that can appear on any screen. They are at the foot, where they cannot hide an off-route warning. */
+export function FloatingNotices() {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.stack, { bottom: Math.max(insets.bottom, SPACING.lg) + BOTTOM_OFFSET_PT }]}>
+      <ToastView />
+      <StorageNotice />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

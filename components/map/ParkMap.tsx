@@ -1,0 +1,116 @@
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { MAP_COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import type { MapCamera } from '@/domain/geo/camera';
+import { CHEVRON_IMAGE_PATH, TILE_PATH_TEMPLATE } from '@/domain/park/paths';
+import { useServices } from '@/hooks/useAppStore';
+import { useParkManifest } from '@/hooks/useParkManifest';
+import { useIsDarkMode } from '@/hooks/useTheme';
+import type { MapViewProps } from '@/services/mapRenderer';
+import { createMapStyleJson } from '@/services/mapStyle';
+
+import { MapAttribution } from './MapAttribution';
+import type { CameraTarget, MapController } from './mapController';
+import { ScaleBar } from './ScaleBar';
+import { StatusBarScrim } from './StatusBarScrim';
+
+/** The strip above bottomInset that the attribution and the scale bar occupy. */
+export const MAP_FOOTER_HEIGHT = 40;
+
+interface ParkMapProps extends Pick<MapViewProps, 'onPress' | 'children'> {
+  controller: MapController;
+  /** Read once, at the first layout. */
+  initialTarget: CameraTarget;
+  topInset?: number;
+  bottomInset?: number;
+  gestures?: MapViewProps['gestures'];
+  isMuted?: boolean;
+  /** Called for every frame in which the user's own gesture moves the camera. */
+  onUserGesture?: () => void;
+  /** Covers the map, beneath its attribution and buttons. */
+  overlay?: ReactNode;
+  /** Round buttons, stacked at the bottom right. */
+  buttons?: ReactNode;
+}
+
+/** The bundled map, filling its parent, with its attribution and scale bar. */
+export function ParkMap(props: ParkMapProps) {
+  const { controller, topInset = 0, bottomInset = 0, gestures = 'panAndZoom', isMuted = false } = props;
+  const { viewport, attachView, getCameraForTarget } = controller;
+  const { mapRenderer, parkData } = useServices();
+  const { tiles: tileZooms } = useParkManifest();
+  const isDimmed = useIsDarkMode();
+  const [initialCamera, setInitialCamera] = useState<MapCamera | null>(null);
+
+  const styleJson = useMemo(
+    () => createMapStyleJson({ tileUriTemplate: parkData.getUri(TILE_PATH_TEMPLATE), tileZooms, isDimmed, isMuted }),
+    [parkData, tileZooms, isDimmed, isMuted],
+  );
+
+  useLayoutEffect(() => viewport.setState({ topInset, bottomInset }), [viewport, topInset, bottomInset]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen reports no size.
+    if (layout.height === 0) return;
+
+    viewport.setState({ size: { width: layout.width, height: layout.height } });
+    if (initialCamera) return;
+
+    const camera = getCameraForTarget(props.initialTarget);
+    viewport.setState({ camera });
+    setInitialCamera(camera);
+  }
+
+  function handleCameraChange(camera: MapCamera, isUserGesture: boolean): void {
+    viewport.setState({ camera });
+    if (isUserGesture) props.onUserGesture?.();
+  }
+
+  return (
+    <View testID="park-map" style={styles.map} onLayout={handleLayout}>
+      {initialCamera && (
+        <mapRenderer.View
+          ref={attachView}
+          styleJson={styleJson}
+          chevronImageUri={parkData.getUri(CHEVRON_IMAGE_PATH)}
+          initialCamera={initialCamera}
+          gestures={gestures}
+          logoBottomPt={bottomInset + MAP_FOOTER_HEIGHT}
+          onCameraChange={handleCameraChange}
+          onPress={props.onPress}
+        >
+          {props.children}
+        </mapRenderer.View>
+      )}
+      <StatusBarScrim />
+      {props.overlay}
+      <View style={[styles.footer, { bottom: bottomInset }]}>
+        <MapAttribution />
+        <ScaleBar viewport={viewport} />
+      </View>
+      <View style={[styles.buttons, { bottom: bottomInset + MAP_FOOTER_HEIGHT }]}>{props.buttons}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: MAP_COLORS.land },
+  footer: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingBottom: 6,
+    pointerEvents: 'box-none',
+  },
+  buttons: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    alignItems: 'flex-end',
+    gap: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  centerCameraInInsets,
+  fitCameraToBounds,
+  getCoordinateAtScreenPoint,
+  MIN_CAMERA_ZOOM,
+  type EdgeInsets,
+  type MapCamera,
+  type ScreenPoint,
+  type ViewSize,
+} from '@/domain/geo/camera';
+import type { Bounds, Coordinate } from '@/domain/geo/types';
+import type { MapViewHandle } from '@/services/mapRenderer';
+
+const CAMERA_ANIMATION_MS = 500;
+/** Keeps a fitted line, and the pins at its ends, clear of the edges. */
+const FIT_MARGIN_PT = 32;
+
+/** Bounds to fit north up, or a point to centre. An omitted zoom or heading stays as it is. */
+export type CameraTarget = { bounds: Bounds } | { center: Coordinate; zoom?: number; headingDeg?: number };
+
+export interface MapViewport {
+  camera: MapCamera;
+  size: ViewSize;
+  /** The heights covered by controls at the top and by a sheet at the bottom. */
+  topInset: number;
+  bottomInset: number;
+}
+
+/** Drives one ParkMap without rendering its screen again. */
+export interface MapController {
+  /** Changes on every frame of a camera move: select a coarse value from it with zustand's useStore. */
+  viewport: StoreApi<MapViewport>;
+  /** The camera that shows target in the area between the insets. */
+  getCameraForTarget(target: CameraTarget): MapCamera;
+  showTarget(target: CameraTarget, durationMs?: number, easing?: 'ease' | 'linear'): void;
+  /** Jumps to a camera, ignoring the insets. */
+  setCamera(camera: MapCamera): void;
+  getCoordinateAt(screenPoint: ScreenPoint): Coordinate;
+  getVisibleCenter(): Coordinate;
+  attachView(view: MapViewHandle | null): void;
+}
+
+function createMapController(): MapController {
+  const viewport = createStore<MapViewport>(() => ({
+    camera: { center: [0, 0], zoom: MIN_CAMERA_ZOOM, headingDeg: 0 },
+    size: { width: 0, height: 0 },
+    topInset: 0,
+    bottomInset: 0,
+  }));
+  let view: MapViewHandle | null = null;
+  /** A target that was requested before the view mounted. */
+  let pendingTarget: CameraTarget | null = null;
+
+  function getInsets(marginPt: number): EdgeInsets {
+    const { topInset, bottomInset } = viewport.getState();
+
+    return { top: topInset + marginPt, right: marginPt, bottom: bottomInset + marginPt, left: marginPt };
+  }
+
+  function getCameraForTarget(target: CameraTarget): MapCamera {
+    const { camera, size } = viewport.getState();
+    if ('bounds' in target) return fitCameraToBounds(target.bounds, size, getInsets(FIT_MARGIN_PT));
+
+    const { center, zoom = camera.zoom, headingDeg = camera.headingDeg } = target;
+    return centerCameraInInsets({ center, zoom, headingDeg }, getInsets(0));
+  }
+
+  function getCoordinateAt(screenPoint: ScreenPoint): Coordinate {
+    const { camera, size } = viewport.getState();
+
+    return getCoordinateAtScreenPoint(screenPoint, camera, size);
+  }
+
+  return {
+    viewport,
+    getCameraForTarget,
+    getCoordinateAt,
+
+    showTarget(target, durationMs = CAMERA_ANIMATION_MS, easing = 'ease') {
+      if (view) view.moveCamera(getCameraForTarget(target), durationMs, easing);
+      else pendingTarget = target;
+    },
+
+    setCamera(camera) {
+      viewport.setState({ camera });
+      view?.moveCamera(camera, 0);
+    },
+
+    getVisibleCenter() {
+      const { size, topInset, bottomInset } = viewport.getState();
+
+      return getCoordinateAt({ x: size.width / 2, y: (size.height + topInset - bottomInset) / 2 });
+    },
+
+    attachView(attachedView) {
+      view = attachedView;
+      if (!view || !pendingTarget) return;
+
+      view.moveCamera(getCameraForTarget(pendingTarget), 0);
+      pendingTarget = null;
+    },
+  };
+}
+
+export function useMapController(): MapController {
+  const [controller] = useState(createMapController);
+
+  return controller;
+}

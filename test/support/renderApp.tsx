@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/app/App';
+import { navigationRef } from '@/app/navigation/RootNavigator';
+import type { RootParamList } from '@/hooks/useAppNavigation';
+import type { StoreServices } from '@/services/services';
+import type { AppStores } from '@/store/appStores';
+import { fakeMapRenderer } from '@/test/fakes/fakeMapRenderer';
+import { launchStores } from '@/test/fakes/launchStores';
+
+import { flushPromises } from './flushPromises';
+
+export const MAP_LAYOUT = { x: 0, y: 0, width: 393, height: 760 };
+
+/** Launches the whole app on services, and waits for its first screen. */
+export async function renderApp(services: StoreServices): Promise<AppStores> {
+  const stores = await launchStores(services);
+
+  render(
+    <SafeAreaProvider>
+      <App environment={{ services: { ...services, mapRenderer: fakeMapRenderer }, stores }} />
+    </SafeAreaProvider>,
+  );
+  await settleApp();
+
+  return stores;
+}
+
+/** Runs action and the work that it starts, and lays out each map, which Jest does not. */
+export async function settleApp(action?: () => unknown): Promise<void> {
+  await act(async () => {
+    await action?.();
+    await flushPromises();
+  });
+
+  for (const map of screen.queryAllByTestId('park-map'))
+    fireEvent(map, 'layout', { nativeEvent: { layout: MAP_LAYOUT } });
+  await act(flushPromises);
+}
+
+export function openScreen<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]): Promise<void> {
+  return settleApp(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
+}
+
+/** Presses the last control whose accessible name is, or matches, name. */
+export async function pressControl(name: string | RegExp): Promise<void> {
+  const controls = screen.getAllByRole(/^(button|tab|checkbox|radio|link)$/, { name });
+
+  fireEvent.press(controls[controls.length - 1]);
+  await settleApp();
+}
