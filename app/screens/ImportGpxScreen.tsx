@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+
+import { GpxPreviewView } from '@/components/routes/GpxPreviewView';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { LoadingView } from '@/components/ui/LoadingView';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { GPX_ERROR_TEXTS } from '@/domain/gpx/gpxErrors';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useAppStore } from '@/hooks/useAppStore';
+
+export function ImportGpxScreen({ navigation }: ScreenProps<'ImportGpx'>) {
+  const { currentImport, pickFile, clearImport } = useAppStore('gpxImport', (state) => state);
+
+  useEffect(() => clearImport, [clearImport]);
+
+  function showSavedRoute(routeId: string): void {
+    if (navigation.isFocused()) navigation.replace('WalkDetail', { routeId });
+  }
+
+  if (currentImport?.status === 'ready') return <GpxPreviewView preview={currentImport} onSaved={showSavedRoute} />;
+
+  return (
+    <ScrollScreen title="Import GPX" hasBackButton>
+      {currentImport?.status === 'reading' && <LoadingView message={`Reading ${currentImport.fileName}…`} />}
+      {currentImport?.status === 'failed' && (
+        <EmptyView
+          icon="document-text-outline"
+          tone="danger"
+          title={GPX_ERROR_TEXTS[currentImport.errorCode].title}
+          message={GPX_ERROR_TEXTS[currentImport.errorCode].help}
+          action={{ label: 'Choose another file', onPress: pickFile }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
