@@ -1,0 +1,7 @@
+import './panel/panel.css';
+
+import { showPhoneFrame, shouldShowPhoneFrame } from './panel/phoneFrame';
+import { startApp } from './startApp';
+
+if (shouldShowPhoneFrame()) showPhoneFrame();
+else startApp();

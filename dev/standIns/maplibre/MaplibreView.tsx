@@ -1,0 +1,117 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { LngLat, Map as MaplibreMap } from 'maplibre-gl';
+import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+
+import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@/domain/geo/camera';
+import type { MapViewProps } from '@/services/mapRenderer';
+import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
+
+/** The mounted maps, so that browser automation can wait for their tiles. */
+export const mountedMaps = new Set<MaplibreMap>();
+
+const MapContext = createContext<MaplibreMap | null>(null);
+
+export function useMaplibreMap(): MaplibreMap {
+  const map = use(MapContext);
+  if (!map) throw new Error('A map line or marker was rendered outside MaplibreView');
+
+  return map;
+}
+
+export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, children, ...props }: MapViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const mapRef = useRef<MaplibreMap>(null);
+  const cameraRef = useRef(props.initialCamera);
+  const [loadedMap, setLoadedMap] = useState<MaplibreMap | null>(null);
+
+  const reportCameraChange = useEffectEvent(props.onCameraChange);
+  const reportPress = useEffectEvent((point: MapCamera['center']) => props.onPress?.(point));
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera(camera, duration, easing) {
+        cameraRef.current = camera;
+        const linearEasing = easing === 'linear' && { easing: (fraction: number) => fraction };
+        mapRef.current?.easeTo({ ...convertCamera(camera), duration, ...linearEasing });
+      },
+    }),
+    [],
+  );
+
+  // A new style creates a new map, so that its children add their layers again.
+  useEffect(() => {
+    const map = createMap(containerRef.current!, styleJson, cameraRef.current);
+
+    map.on('move', ({ originalEvent }) => {
+      cameraRef.current = { center: map.getCenter().toArray(), zoom: map.getZoom(), headingDeg: map.getBearing() };
+      reportCameraChange(cameraRef.current, originalEvent !== undefined);
+    });
+    map.on('click', ({ originalEvent, lngLat }) => {
+      if (originalEvent.target === map.getCanvas()) reportPress(lngLat.toArray());
+    });
+    map.once('style.load', async () => {
+      const image = await map.loadImage(chevronImageUri);
+      if (!mountedMaps.has(map)) return;
+
+      map.addImage(CHEVRON_IMAGE_ID, image.data, { pixelRatio: 3 });
+      setLoadedMap(map);
+    });
+
+    mapRef.current = map;
+    mountedMaps.add(map);
+
+    return () => {
+      mountedMaps.delete(map);
+      mapRef.current = null;
+      setLoadedMap(null);
+      map.remove();
+    };
+  }, [styleJson, chevronImageUri]);
+
+  useEffect(() => {
+    if (loadedMap) enableGestures(loadedMap, gestures);
+  }, [loadedMap, gestures]);
+
+  return (
+    <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+      {loadedMap && <MapContext value={loadedMap}>{children}</MapContext>}
+    </div>
+  );
+}
+
+function convertCamera({ center, zoom, headingDeg }: MapCamera) {
+  return { center, zoom, bearing: headingDeg };
+}
+
+function createMap(container: HTMLElement, styleJson: string, camera: MapCamera): MaplibreMap {
+  return new MaplibreMap({
+    container,
+    style: JSON.parse(styleJson),
+    ...convertCamera(camera),
+    maxPitch: 0,
+    attributionControl: false,
+    // Mapbox's maxBounds limits the centre, where MapLibre's limits the whole view.
+    transformConstrain: (center, zoom) => ({
+      center: LngLat.convert(clampToBounds(center.toArray(), MAP_BOUNDS)),
+      zoom: Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom)),
+    }),
+  });
+}
+
+function enableGestures(map: MaplibreMap, gestures: MapViewProps['gestures']): void {
+  for (const handler of [map.dragPan, map.scrollZoom, map.doubleClickZoom, map.touchZoomRotate, map.keyboard]) {
+    if (gestures === 'none') handler.disable();
+    else handler.enable();
+  }
+
+  if (gestures === 'all') {
+    map.dragRotate.enable();
+    map.touchZoomRotate.enableRotation();
+  } else {
+    map.dragRotate.disable();
+    map.touchZoomRotate.disableRotation();
+  }
+}
