@@ -17,8 +17,8 @@ import { TILE_SIZE_PX } from './worldPlane';
 /** The next effort level doubles the encoding time and saves 2% of the size. */
 const WEBP_EFFORT = 2;
 
-const MAP_TILE_SET = { getPath: getTilePath, quality: 84 };
-const THUMBNAIL_TILE_SET = { getPath: getThumbnailTilePath, quality: 70 };
+const MAP_TILE_SET = { getPath: getTilePath, quality: 76 };
+const THUMBNAIL_TILE_SET = { getPath: getThumbnailTilePath, quality: 60 };
 
 export interface BlockJob {
   scene: BlockScene;
