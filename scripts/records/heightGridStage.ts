@@ -1,23 +1,30 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createHeightGrid, encodeHeightGrid } from '@/domain/walks/heightGrid';
+import { createHeightGrid, encodeHeightGrid, flagStructure } from '@/domain/walks/heightGrid';
 import type { BuildStage } from '@/scripts/build/types';
 import { projectToGrid } from '@/scripts/sources/gridProjection';
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
+import type { OsmWay } from '@/scripts/sources/types';
 import { HEIGHT_GRID_DATASET } from '@/services/parkDatasets';
+
+function isTunnelOrBridge({ tags: { highway, tunnel, bridge = 'no' } }: OsmWay): boolean {
+  return highway !== undefined && (tunnel === 'yes' || bridge !== 'no');
+}
 
 export const heightGridStage: BuildStage = {
   name: 'heightGrid',
   dependencies: [],
   outputs: [HEIGHT_GRID_DATASET.fileName],
   async run({ loadSources, outputDirectory }) {
-    const { terrain } = await loadSources();
+    const { terrain, ways } = await loadSources();
     const heightGrid = createHeightGrid((point) => {
       const { eastingM, northingM } = projectToGrid(point);
 
       return sampleTerrainM(terrain, eastingM, northingM);
     });
+
+    for (const way of ways.filter(isTunnelOrBridge)) flagStructure(heightGrid, way.coordinates);
 
     await writeFile(path.join(outputDirectory, HEIGHT_GRID_DATASET.fileName), encodeHeightGrid(heightGrid));
   },
