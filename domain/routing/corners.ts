@@ -1,15 +1,14 @@
-import { getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
+import { areCoordinatesEqual, getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import { getBearingChangeDeg, getBearingDeg } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { isJunction, type PathGraph } from './pathGraph';
-import { isSameCoordinate } from './pathLeg';
+import { findNearbyEdges, isJunction, type PathGraph } from './pathGraph';
 
 /** Bearings are taken over this distance either side of a vertex, so that a kink in the mapping is no turn. */
 export const BEARING_SPAN_M = 20;
 export const MIN_TURN_ANGLE_DEG = 30;
-export const JUNCTION_RADIUS_M = 20;
+const JUNCTION_RADIUS_M = 20;
 
 /** A line's vertex this close to one of the graph is that vertex: coordinates are rounded to about 0.1 m. */
 const SAME_VERTEX_DISTANCE_M = 0.2;
@@ -49,55 +48,62 @@ export function findCorners(line: MeasuredLine, graph: PathGraph): Corner[] {
   const corners: Corner[] = [];
 
   line.vertexDistancesM.forEach((distanceAlongM, index) => {
-    if (distanceAlongM < END_MARGIN_M || distanceAlongM > line.lengthM - END_MARGIN_M) return;
+    const isInterior = distanceAlongM >= END_MARGIN_M && distanceAlongM <= line.lengthM - END_MARGIN_M;
+    const corner = isInterior && findCorner(line, graph, index);
 
-    const angleDeg = getTurnAngleDeg(line, distanceAlongM, distanceAlongM);
-
-    if (isSpurTip(line, index, Math.abs(angleDeg))) {
-      corners.push({ index, distanceAlongM, angleDeg, junctionNode: null });
-    } else if (Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG) {
-      const junctionNode = findJunctionNode(graph, line.coordinates[index]);
-      if (junctionNode !== null) corners.push({ index, distanceAlongM, angleDeg, junctionNode });
-    }
+    if (corner) corners.push(corner);
   });
 
   return corners;
 }
 
-function isSpurTip(line: MeasuredLine, index: number, unsignedAngleDeg: number): boolean {
-  const { coordinates, vertexDistancesM } = line;
-  const distanceAlongM = vertexDistancesM[index];
+function findCorner(line: MeasuredLine, graph: PathGraph, index: number): Corner | null {
+  const distanceAlongM = line.vertexDistancesM[index];
+  const angleDeg = getTurnAngleDeg(line, distanceAlongM, distanceAlongM);
+  const spurTip = { index, distanceAlongM, angleDeg, junctionNode: null };
 
-  const isLongEnough = distanceAlongM - vertexDistancesM[index - 1] >= MIN_SPUR_LENGTH_M;
-  if (isLongEnough && isSameCoordinate(coordinates[index - 1], coordinates[index + 1])) return true;
-  if (unsignedAngleDeg >= RETRACE_ANGLE_DEG) return true;
-  if (unsignedAngleDeg < MIN_RECORDED_TIP_ANGLE_DEG) return false;
+  if (Math.abs(angleDeg) >= RETRACE_ANGLE_DEG || isShortSpurTip(line, index)) return spurTip;
+  if (Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG) return null;
 
-  const wideAngleDeg = getTurnAngleDeg(line, distanceAlongM, distanceAlongM, RECORDED_RETRACE_SPAN_M);
+  const { isGraphVertex, junctionNode, junctionDistanceM } = findNearbyVertices(graph, line.coordinates[index]);
+  if (!isGraphVertex && isRecordedSpurTip(line, spurTip)) return spurTip;
 
-  return Math.abs(wideAngleDeg) >= RECORDED_RETRACE_ANGLE_DEG;
+  // A line that shares a path's vertices also has one at each junction where it turns, so this is only a bend.
+  const isPathBend = isGraphVertex && junctionDistanceM > SAME_VERTEX_DISTANCE_M;
+
+  return junctionNode === null || isPathBend ? null : { index, distanceAlongM, angleDeg, junctionNode };
 }
 
-/**
- * The nearest junction within JUNCTION_RADIUS_M. A point that is one of a path's own bends has none: a line that
- * follows the mapping so exactly has a vertex of its own at each junction where it turns.
- */
-function findJunctionNode(graph: PathGraph, point: Coordinate): number | null {
+/** A spur shorter than BEARING_SPAN_M does not show in the angle at its tip. */
+function isShortSpurTip({ coordinates, vertexDistancesM }: MeasuredLine, index: number): boolean {
+  const lengthM = vertexDistancesM[index] - vertexDistancesM[index - 1];
+
+  return lengthM >= MIN_SPUR_LENGTH_M && areCoordinatesEqual(coordinates[index - 1], coordinates[index + 1]);
+}
+
+function isRecordedSpurTip(line: MeasuredLine, { distanceAlongM, angleDeg }: Corner): boolean {
+  return (
+    Math.abs(angleDeg) >= MIN_RECORDED_TIP_ANGLE_DEG &&
+    Math.abs(getTurnAngleDeg(line, distanceAlongM, distanceAlongM, RECORDED_RETRACE_SPAN_M)) >=
+      RECORDED_RETRACE_ANGLE_DEG
+  );
+}
+
+/** The nearest junction within JUNCTION_RADIUS_M of point, and whether point is itself a vertex of the graph. */
+function findNearbyVertices(graph: PathGraph, point: Coordinate) {
   const x = projectLongitude(point[0]);
   const y = projectLatitude(point[1]);
-  const getVertexDistanceM = (vertex: number) => Math.hypot(graph.vertexXs[vertex] - x, graph.vertexYs[vertex] - y);
 
   let junctionNode: number | null = null;
   let junctionDistanceM = JUNCTION_RADIUS_M;
   let isGraphVertex = false;
 
-  const radiusM = JUNCTION_RADIUS_M;
-  for (const edgeIndex of graph.edgeTree.search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)) {
+  for (const edgeIndex of findNearbyEdges(graph, x, y, JUNCTION_RADIUS_M)) {
     const firstVertex = graph.edgeVertexOffsets[edgeIndex];
     const lastVertex = graph.edgeVertexOffsets[edgeIndex + 1] - 1;
 
     for (let vertex = firstVertex; vertex <= lastVertex; vertex++) {
-      const distanceM = getVertexDistanceM(vertex);
+      const distanceM = Math.hypot(graph.vertexXs[vertex] - x, graph.vertexYs[vertex] - y);
       if (distanceM <= SAME_VERTEX_DISTANCE_M) isGraphVertex = true;
       if (distanceM > junctionDistanceM || (vertex !== firstVertex && vertex !== lastVertex)) continue;
 
@@ -109,5 +115,5 @@ function findJunctionNode(graph: PathGraph, point: Coordinate): number | null {
     }
   }
 
-  return isGraphVertex && junctionDistanceM > SAME_VERTEX_DISTANCE_M ? null : junctionNode;
+  return { isGraphVertex, junctionNode, junctionDistanceM };
 }

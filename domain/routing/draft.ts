@@ -1,10 +1,9 @@
 import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
-import { createLineString, measureLine, roundCoordinate } from '@/domain/geo/line';
+import { areCoordinatesEqual, createLineString, measureLine, roundCoordinate } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RouteAnalysis, RouteLine, VertexRange } from '@/domain/walks/types';
 
-import { isSameCoordinate } from './pathLeg';
 import { JOIN_TOLERANCE_M, joinSections, splitIntoSections } from './routeSections';
 import { getStrokeTolerances } from './snapTolerances';
 import { resampleLine } from './strokeMatching';
@@ -76,7 +75,7 @@ export function appendStep(draft: Draft, legs: readonly RouteLine[]): Draft {
 
   // Joining removes an overshoot, which moves the end of the previous step back to the last vertex that remains.
   const firstChangedIndex = previousCoordinates.findIndex(
-    (coordinate, index) => index > lastIndex || !isSameCoordinate(coordinate, coordinates[index]),
+    (coordinate, index) => index > lastIndex || !areCoordinatesEqual(coordinate, coordinates[index]),
   );
   if (firstChangedIndex === -1 && coordinates.length === previousCoordinates.length) return draft;
 

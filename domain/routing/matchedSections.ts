@@ -1,4 +1,5 @@
 import { simplifyLine } from '@/domain/geo/line';
+import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findLeastCostLeg } from './leastCostLeg';
@@ -8,7 +9,11 @@ import { findNearestPathPosition, getPositionCoordinate, type PathPosition } fro
 import type { RouteSection, SnapFailure } from './routeSections';
 import { SNAP_RADIUS_M, type StrokeTolerances } from './snapTolerances';
 import { appendWithoutSpur } from './spurs';
-import type { SampleMatch } from './strokeMatching';
+import { isPathMatch, type PathMatch, type SampleMatch } from './strokeMatching';
+
+/** A stroke turns back where two samples this many intervals apart are closer than TURN_BACK_CHORD_IN_RADII. */
+const TURN_BACK_INTERVAL_COUNT = 4;
+const TURN_BACK_CHORD_IN_RADII = 0.8;
 
 /** Converts the matches of a stroke's samples to alternating on-path and off-path sections. */
 export function createMatchedSections(
@@ -16,26 +21,19 @@ export function createMatchedSections(
   matches: SampleMatch[],
   tolerances: StrokeTolerances,
 ): RouteSection[] {
-  const runs = groupMatches(matches);
+  const runs = groupMatches(groupMatches(matches).flatMap(unmatchDistantRun));
 
   return runs.map((run, runIndex) => {
-    const firstPosition = run[0].position;
-    if (firstPosition)
-      return { coordinates: getPathCoordinates(graph, firstPosition, run, tolerances), isOffPath: false };
+    if (run.every(isPathMatch))
+      return { coordinates: getPathCoordinates(graph, run, tolerances.radiusM), isOffPath: false };
 
-    const samples = run.map((match) => match.sample);
-    const from = run[0].previous?.position;
-    const to = runs[runIndex + 1]?.[0].position;
-    const points = [
-      ...(from ? [getPositionCoordinate(from)] : []),
-      ...samples,
-      ...(to ? [getPositionCoordinate(to)] : []),
-    ];
+    const from = runs[runIndex - 1]?.at(-1)?.position ?? null;
+    const to = runs[runIndex + 1]?.[0].position ?? null;
+    const points = run.map((match) => match.sample);
+    if (from) points.unshift(getPositionCoordinate(from));
+    if (to) points.push(getPositionCoordinate(to));
 
-    let failure: SnapFailure = 'noPath';
-    if (from && to && samples.every((sample) => findNearestPathPosition(graph, sample, SNAP_RADIUS_M))) {
-      failure = findLeastCostLeg(graph, from, to) ? 'detour' : 'noConnection';
-    }
+    const failure = findFailure(graph, points, from, to);
 
     return { coordinates: simplifyLine(points, tolerances.simplificationM), isOffPath: true, failure };
   });
@@ -44,39 +42,69 @@ export function createMatchedSections(
 function groupMatches(matches: SampleMatch[]): SampleMatch[][] {
   const runs: SampleMatch[][] = [];
 
-  for (const match of matches) {
-    const continuesRun = match.previous && (match.previous.position === null) === (match.position === null);
-
-    if (continuesRun) runs[runs.length - 1].push(match);
-    else runs.push([match]);
-  }
+  matches.forEach((match, index) => {
+    if (index === 0 || isPathMatch(match) !== isPathMatch(matches[index - 1])) runs.push([]);
+    runs[runs.length - 1].push(match);
+  });
 
   return runs;
 }
 
-function getPathCoordinates(
+/** A stroke on a zoomed-out map may stray beyond SNAP_RADIUS_M, but it snaps only to paths that it came that close to. */
+function unmatchDistantRun(run: SampleMatch[]): SampleMatch[] {
+  const isNearPath = run.some(({ position }) => position && position.distanceM <= SNAP_RADIUS_M);
+
+  return isNearPath ? run : run.map((match) => ({ ...match, position: null }));
+}
+
+function findFailure(
   graph: PathGraph,
-  start: PathPosition,
-  run: SampleMatch[],
-  tolerances: StrokeTolerances,
-): Coordinate[] {
-  const legs: PathLeg[] = [];
+  points: Coordinate[],
+  from: PathPosition | null,
+  to: PathPosition | null,
+): SnapFailure {
+  if (!from || !to || !points.every((point) => findNearestPathPosition(graph, point, SNAP_RADIUS_M))) return 'noPath';
+
+  return findLeastCostLeg(graph, from, to) ? 'detour' : 'noConnection';
+}
+
+function getPathCoordinates(graph: PathGraph, run: PathMatch[], radiusM: number): Coordinate[] {
+  const legs: (PathLeg & { startIndex: number })[] = [];
 
   // Steps that continue along the same arc become one leg, so that the samples add no vertices to the line.
-  for (const { position, arcs } of run.slice(1)) {
-    const to = position as PathPosition;
-    const lastLeg: PathLeg | undefined = legs[legs.length - 1];
+  for (let index = 1; index < run.length; index++) {
+    const { position, arcs } = run[index];
+    const lastLeg = legs.at(-1);
 
-    if (lastLeg && lastLeg.arcs[lastLeg.arcs.length - 1] === arcs[0]) {
+    if (lastLeg && lastLeg.arcs.at(-1) === arcs[0]) {
       lastLeg.arcs.push(...arcs.slice(1));
-      lastLeg.to = to;
+      lastLeg.to = position;
     } else {
-      legs.push({ from: lastLeg?.to ?? start, to, arcs: [...arcs] });
+      legs.push({ from: run[index - 1].position, to: position, arcs: [...arcs], startIndex: index - 1 });
     }
   }
 
-  const coordinates = [getPositionCoordinate(start)];
-  for (const leg of legs) appendWithoutSpur(coordinates, getLegCoordinates(graph, leg), tolerances.radiusM);
+  const coordinates = [getPositionCoordinate(run[0].position)];
+  for (const leg of legs) {
+    // A spur was meant only if the stroke also turns back, and for further than a finger slips.
+    const maxSpurLengthM = doesStrokeTurnBack(run, leg.startIndex, radiusM) ? radiusM / 2 : Infinity;
+
+    appendWithoutSpur(coordinates, getLegCoordinates(graph, leg), maxSpurLengthM);
+  }
 
   return coordinates;
+}
+
+/** Whether the stroke turns back at or near the sample with sampleIndex. */
+function doesStrokeTurnBack(run: SampleMatch[], sampleIndex: number, radiusM: number): boolean {
+  const nearbyMatches = run.slice(
+    Math.max(0, sampleIndex - TURN_BACK_INTERVAL_COUNT),
+    sampleIndex + TURN_BACK_INTERVAL_COUNT + 1,
+  );
+
+  return nearbyMatches
+    .slice(TURN_BACK_INTERVAL_COUNT)
+    .some(
+      ({ sample }, index) => getDistanceM(nearbyMatches[index].sample, sample) < TURN_BACK_CHORD_IN_RADII * radiusM,
+    );
 }

@@ -140,6 +140,11 @@ export function getNodeName(graph: PathGraph, nodeIndex: number): string | null 
   return getName(graph, graph.nodeNameIndexes[nodeIndex]);
 }
 
+/** Every edge within radiusM of a planar point, and some others whose bounding boxes are. */
+export function findNearbyEdges(graph: PathGraph, x: number, y: number, radiusM: number): number[] {
+  return graph.edgeTree.search(x - radiusM, y - radiusM, x + radiusM, y + radiusM);
+}
+
 export function isJunction({ nodeArcOffsets }: Pick<PathGraph, 'nodeArcOffsets'>, nodeIndex: number): boolean {
   return nodeArcOffsets[nodeIndex + 1] - nodeArcOffsets[nodeIndex] >= 3;
 }

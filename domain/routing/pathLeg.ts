@@ -1,4 +1,4 @@
-import { roundCoordinate } from '@/domain/geo/line';
+import { areCoordinatesEqual, roundCoordinate } from '@/domain/geo/line';
 import { unprojectPoint } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
@@ -11,10 +11,6 @@ export interface PathLeg {
   to: PathPosition;
   /** In order of travel. The first contains from and the last contains to. */
   arcs: number[];
-}
-
-export function isSameCoordinate(first: Coordinate, second: Coordinate): boolean {
-  return first[0] === second[0] && first[1] === second[1];
 }
 
 function getVertexCoordinate({ vertexXs, vertexYs }: PathGraph, vertexIndex: number): Coordinate {
@@ -33,7 +29,7 @@ export function getLegCoordinates(graph: PathGraph, { from, to, arcs }: PathLeg)
   const coordinates = [getPositionCoordinate(from)];
 
   function appendCoordinate(coordinate: Coordinate): void {
-    if (!isSameCoordinate(coordinate, coordinates[coordinates.length - 1])) coordinates.push(coordinate);
+    if (!areCoordinatesEqual(coordinate, coordinates[coordinates.length - 1])) coordinates.push(coordinate);
   }
 
   arcs.forEach((arc, arcIndex) => {

@@ -2,7 +2,7 @@ import { roundCoordinate } from '@/domain/geo/line';
 import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
-import type { PathGraph } from './pathGraph';
+import { findNearbyEdges, type PathGraph } from './pathGraph';
 
 /** The point of an edge that is nearest to a query point. */
 export interface PathPosition {
@@ -27,8 +27,7 @@ export function findPathPositions(graph: PathGraph, point: Coordinate, radiusM: 
   const x = projectLongitude(point[0]);
   const y = projectLatitude(point[1]);
 
-  return graph.edgeTree
-    .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
+  return findNearbyEdges(graph, x, y, radiusM)
     .map((edgeIndex) => projectOntoEdge(graph, edgeIndex, x, y))
     .filter((position) => position.distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM);

@@ -1,7 +1,6 @@
+import { areCoordinatesEqual } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
-
-import { isSameCoordinate } from './pathLeg';
 
 /** Allows for the rounding of coordinates to about 0.1 m. */
 const COLLINEAR_TOLERANCE_M = 0.2;
@@ -40,8 +39,8 @@ export function appendWithoutSpur(line: Coordinate[], addition: readonly Coordin
 
     tip = overlapEnd.point;
     spurLengthM += overlapEnd.lengthM;
-    if (isSameCoordinate(tip, line[previousIndex])) previousIndex--;
-    if (isSameCoordinate(tip, addition[nextIndex])) nextIndex++;
+    if (areCoordinatesEqual(tip, line[previousIndex])) previousIndex--;
+    if (areCoordinatesEqual(tip, addition[nextIndex])) nextIndex++;
   }
 
   const isShortSpur = spurLengthM <= maxSpurLengthM;

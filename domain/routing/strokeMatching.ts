@@ -1,4 +1,4 @@
-import { getCoordinateAtDistance, measureLine } from '@/domain/geo/line';
+import { getCoordinateAtDistance, measureLine, simplifyLine } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findPathTo, startSearch } from './graphSearch';
@@ -15,7 +15,7 @@ import { JOIN_TOLERANCE_M } from './routeSections';
 const SAMPLES_PER_RADIUS = 2;
 
 /** The penalty for each metre of stroke that lies at the full radius from its match. It grows with the square. */
-const DEVIATION_COST_FACTOR = 10;
+const DEVIATION_COST_FACTOR = 8;
 
 /** Far above the cost of any path within the radius, so that the line leaves the paths only when it must. */
 const OFF_PATH_COST_FACTOR = 60;
@@ -38,7 +38,11 @@ export interface SampleMatch {
   previous: SampleMatch | null;
 }
 
-type PathMatch = SampleMatch & { position: PathPosition };
+export type PathMatch = SampleMatch & { position: PathPosition };
+
+export function isPathMatch(match: SampleMatch): match is PathMatch {
+  return match.position !== null;
+}
 
 export function resampleLine(coordinates: readonly Coordinate[], maxIntervalM: number): Coordinate[] {
   const line = measureLine(coordinates);
@@ -49,11 +53,25 @@ export function resampleLine(coordinates: readonly Coordinate[], maxIntervalM: n
   );
 }
 
+/** Includes the stroke's corners, so that the match reaches the very tip of a spur. */
+function sampleStroke(stroke: Coordinate[], radiusM: number): Coordinate[] {
+  const samples = [stroke[0]];
+  let startIndex = 0;
+
+  for (const corner of simplifyLine(stroke, radiusM).slice(1)) {
+    const endIndex = stroke.indexOf(corner, startIndex + 1);
+    samples.push(...resampleLine(stroke.slice(startIndex, endIndex + 1), radiusM / SAMPLES_PER_RADIUS).slice(1));
+    startIndex = endIndex;
+  }
+
+  return samples;
+}
+
 /** Returns the best match of each sample. Yields after each sample, so that the caller can pause a long stroke. */
 export function* matchStroke(graph: PathGraph, stroke: Coordinate[], radiusM: number): Generator<void, SampleMatch[]> {
   let matches: SampleMatch[] = [];
 
-  for (const sample of resampleLine(stroke, radiusM / SAMPLES_PER_RADIUS)) {
+  for (const sample of sampleStroke(stroke, radiusM)) {
     const candidates = findPathPositions(graph, sample, radiusM).slice(0, MAX_CANDIDATE_COUNT);
 
     matches =
@@ -98,7 +116,7 @@ function extendMatches(
   radiusM: number,
 ): SampleMatch[] {
   const maxAddedCost = MAX_STEP_COST_IN_RADII * radiusM;
-  const sources = previousMatches.filter((match): match is PathMatch => match.position !== null);
+  const sources = previousMatches.filter(isPathMatch);
   const offPathMatch = previousMatches.find((match) => match.position === null);
   const search = startSearch(graph, sources, { maxAddedCost });
 

@@ -1,9 +1,7 @@
-import Flatbush from 'flatbush';
-
 import { getCoordinateAtDistance, measureLine, type MeasuredLine } from '@/domain/geo/line';
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
-import type { Coordinate } from '@/domain/geo/types';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Feature } from '@/domain/park/types';
+import { filterNearBounds } from '@/domain/walks/nearBounds';
 import type { RouteLine, Turn, TurnDirection } from '@/domain/walks/types';
 
 import { BEARING_SPAN_M, findCorners, getTurnAngleDeg, MIN_TURN_ANGLE_DEG, type Corner } from './corners';
@@ -23,11 +21,10 @@ const MAX_CROSSING_OFFSET_M = 12;
 const FEATURE_RADIUS_M = 15;
 const WAY_RADIUS_M = 10;
 
-const featureTrees = new WeakMap<readonly Feature[], Flatbush>();
-
 /** The turns of any line, snapped or not, in walking order. */
 export function findTurns(routeLine: RouteLine, graph: PathGraph, features: readonly Feature[]): Turn[] {
   const line = measureLine(routeLine.geometry.coordinates);
+  const featureIndex = createPointIndex(filterNearBounds(features, line.coordinates, FEATURE_RADIUS_M));
   const offPathStartIndexes = new Set(routeLine.offPathRanges.map(([startIndex]) => startIndex));
 
   return groupCorners(findCorners(line, graph)).map((corners): Turn => {
@@ -40,7 +37,7 @@ export function findTurns(routeLine: RouteLine, graph: PathGraph, features: read
       direction,
       secondSide,
       spotName: getNodeName(graph, junctionNode),
-      feature: findNearestFeature(features, line.coordinates[index]),
+      feature: featureIndex.findNearest(line.coordinates[index], FEATURE_RADIUS_M) ?? null,
       arrivalWay: findWay(graph, line, corners[0].distanceAlongM - BEARING_SPAN_M),
       departureWay: findWay(graph, line, lastCorner.distanceAlongM + BEARING_SPAN_M),
       isLeavingPaths: offPathStartIndexes.has(lastCorner.index),
@@ -55,7 +52,7 @@ function groupCorners(corners: Corner[]): Corner[][] {
   const groups: Corner[][] = [];
 
   for (const corner of corners) {
-    const group: Corner[] | undefined = groups[groups.length - 1];
+    const group = groups.at(-1);
     const isNear = group && corner.distanceAlongM - group[0].distanceAlongM <= CORNER_GROUP_LENGTH_M;
 
     if (isNear && (corner.junctionNode === null) === (group[0].junctionNode === null)) group.push(corner);
@@ -105,20 +102,4 @@ function findWay(graph: PathGraph, line: MeasuredLine, distanceAlongM: number): 
   const position = findNearestPathPosition(graph, getCoordinateAtDistance(line, distanceAlongM), WAY_RADIUS_M);
 
   return position && getEdgeWay(graph, position.edgeIndex);
-}
-
-function findNearestFeature(features: readonly Feature[], [longitude, latitude]: Coordinate): Feature | null {
-  if (features.length === 0) return null;
-
-  let tree = featureTrees.get(features);
-  if (!tree) {
-    tree = new Flatbush(features.length);
-    for (const { point } of features) tree.add(projectLongitude(point[0]), projectLatitude(point[1]));
-    tree.finish();
-    featureTrees.set(features, tree);
-  }
-
-  const [featureIndex] = tree.neighbors(projectLongitude(longitude), projectLatitude(latitude), 1, FEATURE_RADIUS_M);
-
-  return features[featureIndex] ?? null;
 }

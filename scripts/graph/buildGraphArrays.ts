@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 
 import { roundCoordinate } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Coordinate } from '@/domain/geo/types';
 import { isJunction, type PathGraphArrays } from '@/domain/routing/pathGraph';
 import { getDrawingCostFactor, WAY_KINDS, type WayKind } from '@/domain/routing/ways';
@@ -79,25 +80,18 @@ function buildTopology(edges: readonly SourceEdge[]) {
     arcStartNodes,
     nodeArcs: Uint32Array.from(nodes.flatMap((node) => node.arcs)),
     nodeArcOffsets: createOffsets(nodes.map((node) => node.arcs.length)),
-    nodeXs: nodes.map((node) => projectLongitude(node.point[0])),
-    nodeYs: nodes.map((node) => projectLatitude(node.point[1])),
+    nodePoints: nodes.map((node) => node.point),
   };
 }
 
 /** One name for each node, empty unless it is a junction at a spot. */
 function findNodeNames(topology: ReturnType<typeof buildTopology>, spots: readonly NamedSpot[]): string[] {
-  const { nodeXs, nodeYs } = topology;
-  if (spots.length === 0) return nodeXs.map(() => '');
+  const { nodePoints } = topology;
+  const spotIndex = createPointIndex(spots);
 
-  const spotTree = new Flatbush(spots.length);
-  for (const { point } of spots) spotTree.add(projectLongitude(point[0]), projectLatitude(point[1]));
-  spotTree.finish();
-
-  return nodeXs.map((x, node) => {
-    const spotIndexes = isJunction(topology, node) ? spotTree.neighbors(x, nodeYs[node], 1, SPOT_RADIUS_M) : [];
-
-    return spotIndexes.length > 0 ? spots[spotIndexes[0]].name : '';
-  });
+  return nodePoints.map(
+    (point, node) => (isJunction(topology, node) && spotIndex.findNearest(point, SPOT_RADIUS_M)?.name) || '',
+  );
 }
 
 function buildNameTable(edgeNames: readonly string[], nodeNames: readonly string[]) {
@@ -118,7 +112,7 @@ export function buildGraphArrays(edges: readonly SourceEdge[], spots: readonly N
 
   const geometry = buildGeometry(edges);
   const topology = buildTopology(edges);
-  const { nodeXs, nodeYs, ...adjacency } = topology;
+  const { nodePoints, ...adjacency } = topology;
   const edgeCosts = Float32Array.from(
     edges,
     ({ kind, isRightOfWay }, index) => geometry.edgeLengthsM[index] * getDrawingCostFactor(kind, isRightOfWay),
@@ -131,6 +125,6 @@ export function buildGraphArrays(edges: readonly SourceEdge[], spots: readonly N
     ...buildNameTable(edgeNames, findNodeNames(topology, spots)),
     edgeCosts,
     edgeKindIndexes: Uint8Array.from(edges, (edge) => WAY_KINDS.indexOf(edge.kind)),
-    landmarkCosts: computeLandmarkCosts({ ...adjacency, edgeCosts }, nodeXs, nodeYs),
+    landmarkCosts: computeLandmarkCosts({ ...adjacency, edgeCosts }, nodePoints),
   };
 }

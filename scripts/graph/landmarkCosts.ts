@@ -1,3 +1,5 @@
+import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import type { Coordinate } from '@/domain/geo/types';
 import { findAllNodeCosts, startSearch, type SearchableGraph } from '@/domain/routing/graphSearch';
 import { LANDMARK_COST_UNIT, LANDMARK_COUNT, UNREACHABLE_LANDMARK_COST } from '@/domain/routing/landmarks';
 
@@ -31,7 +33,9 @@ function findCostsFromNode(graph: SearchableGraph, node: number): Float64Array {
 }
 
 /** Takes as landmarks the outermost nodes of the largest component, in LANDMARK_COUNT evenly spaced directions. */
-export function computeLandmarkCosts(graph: SearchableGraph, nodeXs: number[], nodeYs: number[]): Uint16Array {
+export function computeLandmarkCosts(graph: SearchableGraph, nodePoints: readonly Coordinate[]): Uint16Array {
+  const nodeXs = nodePoints.map((point) => projectLongitude(point[0]));
+  const nodeYs = nodePoints.map((point) => projectLatitude(point[1]));
   const landmarkCosts = new Uint16Array(nodeXs.length * LANDMARK_COUNT).fill(UNREACHABLE_LANDMARK_COST);
   const nodes = findLargestComponent(graph);
 
