@@ -6,7 +6,7 @@ import type { Random } from '@/test/support/random';
 import type { LandCover } from './landCover';
 import { ALL_SETTLEMENTS, CAR_PARKS, locateWaypoints, ROUTED_ITINERARIES, WAYPOINTS } from './landmarks';
 import { createMesh, scatterPoints, triangulatePoints } from './mesh';
-import { pickItem } from './noise';
+import { pickItem, pickPointNear } from './noise';
 import {
   convertFromKilometres,
   getSeparationM,
@@ -25,6 +25,7 @@ const ANCHOR_SPACING_M = 12;
 const LANE_JUNCTION_SPACING_M = 3000;
 const FARM_SPACING_M = 1250;
 const STREET_JUNCTION_SPACING_M = 230;
+const RADIAL_STREET_COUNT = 10;
 const MAX_LANE_MOOR_CROSSING_M = 2500;
 /** The fraction of neighbouring farms that a path joins. */
 const FIELD_PATH_PROBABILITY = 0.55;
@@ -33,7 +34,7 @@ const createRoadStyle = (tags: OsmTags): WayStyle => ({ tags, steepGradient: 0.0
 const createPathStyle = (tags: OsmTags): WayStyle => ({ tags, steepGradient: 0.3, newEdgeCostFactor: 1.3 });
 
 const LANE = createRoadStyle({ highway: 'unclassified' });
-const STREET = createPathStyle({ highway: 'residential' });
+const STREET: WayStyle = { tags: { highway: 'residential' }, steepGradient: 0.2, newEdgeCostFactor: 2 };
 const FOOTPATH = createPathStyle({ highway: 'path', designation: 'public_footpath' });
 const BRIDLEWAY = createPathStyle({ highway: 'bridleway', designation: 'public_bridleway' });
 const TRACK = createPathStyle({ highway: 'track' });
@@ -73,6 +74,12 @@ function addLanes(network: WayNetwork, places: Point[], cover: LandCover): void 
 }
 
 function addStreets(network: WayNetwork, junctions: Point[], random: Random): void {
+  for (const settlement of ALL_SETTLEMENTS) {
+    for (let index = 0; index < RADIAL_STREET_COUNT; index++) {
+      network.addRoute([settlement, pickPointNear(random, settlement, settlement.radiusM)], STREET);
+    }
+  }
+
   for (const [from, to] of triangulatePoints(junctions)) {
     const isInOneSettlement = getSeparationM(from, to) < 2 * STREET_JUNCTION_SPACING_M;
     if (isInOneSettlement && random() < 0.6) network.addRoute([from, to], STREET);

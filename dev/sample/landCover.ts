@@ -18,7 +18,7 @@ import { RESERVOIRS, type SketchPosition } from './sketch';
 
 /* Each kind of cover is a field that is positive where the cover is. The weights only set how the map looks. */
 
-const RESERVOIR_HALF_WIDTH_M = 240;
+const RESERVOIR_HALF_WIDTH_M = 190;
 /** Water keeps this far from every waypoint and car park. */
 const DRY_RADIUS_M = 90;
 const MOOR_EDGE_HEIGHT_M = 385;
@@ -31,14 +31,21 @@ export interface LandCover {
   isMoor(point: Point): boolean;
 }
 
-function createReservoirField(terrain: TerrainGrid, centreLine: SketchPosition[], dryDistancesM: Field): Field {
+function createReservoirField(
+  terrain: TerrainGrid,
+  centreLine: SketchPosition[],
+  dryDistancesM: Field,
+  random: Random,
+): Field {
+  const getShoreNoise = createNoise(random, 700, 2);
   const field = new Float32Array(terrain.heightsM.length).fill(-RESERVOIR_HALF_WIDTH_M);
 
   for (const point of resampleLine(centreLine.map(convertFromKilometres), terrain.cellSizeM)) {
     const levelM = getHeightM(terrain, point);
 
     visitCellsNear(terrain, point, 2 * RESERVOIR_HALF_WIDTH_M, (index, distanceM) => {
-      const shoreDistanceM = RESERVOIR_HALF_WIDTH_M - distanceM - 5 * (terrain.heightsM[index] - levelM);
+      const halfWidthM = RESERVOIR_HALF_WIDTH_M * (1 + 0.45 * getShoreNoise(getCellCentre(terrain, index)));
+      const shoreDistanceM = halfWidthM - distanceM - 4 * Math.max(0, terrain.heightsM[index] - levelM);
       field[index] = Math.max(field[index], Math.min(shoreDistanceM, dryDistancesM[index] - DRY_RADIUS_M));
     });
   }
@@ -74,7 +81,7 @@ function createMoorField(terrain: TerrainGrid, random: Random): Field {
 
 /** Woods grow in scattered patches, and more readily beside streams. */
 function createWoodField(terrain: TerrainGrid, streams: TaggedLine[], random: Random): Field {
-  const streamReachM = 260;
+  const streamReachM = 230;
   const getPatchNoise = createNoise(random, 1100, 3);
   const getRegionNoise = createNoise(random, 7000);
   const streamDistancesM = createDistanceField(
@@ -86,7 +93,7 @@ function createWoodField(terrain: TerrainGrid, streams: TaggedLine[], random: Ra
   return createField(terrain, (centre, index) => {
     const streamScore = 1 - streamDistancesM[index] / streamReachM;
 
-    return getPatchNoise(centre) + 0.3 * getRegionNoise(centre) + 0.65 * streamScore - 0.98;
+    return getPatchNoise(centre) + 0.3 * getRegionNoise(centre) + 0.85 * streamScore - 0.95;
   });
 }
 
@@ -94,7 +101,7 @@ export function createLandCover(terrain: TerrainGrid, streams: TaggedLine[], ran
   const dryDistancesM = createDistanceField(terrain, [...WAYPOINTS, ...CAR_PARKS], 2 * RESERVOIR_HALF_WIDTH_M);
   const reservoirs = Object.entries(RESERVOIRS).map(([name, centreLine]) => ({
     name,
-    field: createReservoirField(terrain, centreLine, dryDistancesM),
+    field: createReservoirField(terrain, centreLine, dryDistancesM, random),
   }));
   const builtUpField = createBuiltUpField(terrain, random);
   const moorField = createMoorField(terrain, random);

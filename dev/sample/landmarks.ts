@@ -17,11 +17,13 @@ import {
   type Point,
   type SpotHeight,
 } from './plane';
-import { RIVERS, SETTLEMENTS, type SketchSpotHeight } from './sketch';
+import { HIGH_GROUND, RIVERS, SETTLEMENTS, type SketchSpotHeight } from './sketch';
 
 /* The authored facts of data/ and of the sketch, as points on the sample's plane. */
 
 const RIVER_POINT_SPACING_M = 400;
+/** The sketch is too rough to keep its rivers off the hills that stand right beside them. */
+const MIN_RIVER_SUMMIT_DISTANCE_M = 400;
 const TRAILHEAD_VILLAGE_RADIUS_M = 260;
 const MAX_VILLAGE_HEIGHT_M = 330;
 const SHARED_CAR_PARK_RADIUS_M = 250;
@@ -48,20 +50,24 @@ export const WAYPOINTS = [...ROUTED_ITINERARIES, ...BOUNDARY_WALK_STAGES, LIMEST
 
 export const SUMMITS = ETHELS.map((summit) => ({ ...summit, ...convertToPoint(summit.point) }));
 
+export const RIDGE_POINTS = HIGH_GROUND.map(convertSpotHeight);
+
 export const STARTS = Object.values(TRAILHEADS).map((trailhead) => ({
   ...trailhead,
   ...convertToPoint(getWaypointCoordinate(trailhead)),
 }));
 
-export const RIVER_POINTS = Object.entries(RIVERS).flatMap(([name, course]) =>
-  listPairs(course.map(convertSpotHeight)).flatMap(([from, to]) =>
-    listStepFractions(from, to, RIVER_POINT_SPACING_M).map((fraction) => ({
-      ...interpolatePoint(from, to, fraction),
-      heightM: from.heightM + (to.heightM - from.heightM) * fraction,
-      name,
-    })),
-  ),
-);
+export const RIVER_POINTS = Object.entries(RIVERS)
+  .flatMap(([name, course]) =>
+    listPairs(course.map(convertSpotHeight)).flatMap(([from, to]) =>
+      listStepFractions(from, to, RIVER_POINT_SPACING_M).map((fraction) => ({
+        ...interpolatePoint(from, to, fraction),
+        heightM: from.heightM + (to.heightM - from.heightM) * fraction,
+        name,
+      })),
+    ),
+  )
+  .filter((point) => !isNearAny(SUMMITS, point, MIN_RIVER_SUMMIT_DISTANCE_M));
 
 const OPERATED_CAR_PARK_POINTS = OPERATED_CAR_PARKS.map(({ name, point }) => ({ name, ...convertToPoint(point) }));
 const UNSERVED_STARTS = STARTS.filter((start) => !isNearAny(OPERATED_CAR_PARK_POINTS, start, SHARED_CAR_PARK_RADIUS_M));

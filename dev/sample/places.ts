@@ -14,6 +14,8 @@ const BARRIER_PROBABILITIES = { farmland: 0.07, moor: 0.015 };
 const BARRIER_KINDS = ['stile', 'stile', 'gate', 'gate', 'kissing_gate'];
 const PUB_RADIUS_M = 250;
 const PUB_SIGNS = ['Packhorse', 'Millstone', 'Drovers', 'Curlew', 'Mountain Hare', 'Fleece', 'Miners Arms', 'Plough'];
+/** Excludes a waypoint that is only described, such as "Upper Booth lane". */
+const PROPER_NAME_PATTERN = /(^| )[A-Z]\S*$/;
 const POSTCODE_UNITS = ['AA', 'AB', 'WH', 'ZA'];
 
 interface TaggedPoint {
@@ -29,11 +31,14 @@ function createBarriers(ways: TaggedLine[], cover: LandCover, random: Random): T
     .map((point) => ({ point, tags: { barrier: pickItem(random, BARRIER_KINDS) } }));
 }
 
-function createPubs(ways: TaggedLine[], random: Random): TaggedPoint[] {
-  const roadPoints = ways.filter(isRoad).flatMap((road) => road.points);
+function createPubs(ways: TaggedLine[], cover: LandCover, random: Random): TaggedPoint[] {
+  const streetCorners = ways
+    .filter(isRoad)
+    .map((road) => road.points[0])
+    .filter(cover.isBuiltUp);
 
   return ALL_SETTLEMENTS.map((settlement) => ({
-    point: findNearest(roadPoints, pickPointNear(random, settlement, PUB_RADIUS_M)),
+    point: findNearest(streetCorners, pickPointNear(random, settlement, PUB_RADIUS_M)),
     tags: { amenity: 'pub', name: `The ${pickItem(random, PUB_SIGNS)}` },
   }));
 }
@@ -42,7 +47,7 @@ function createPubs(ways: TaggedLine[], random: Random): TaggedPoint[] {
 export function createPoints(ways: TaggedLine[], cover: LandCover, random: Random): OsmPoint[] {
   const carParks = CAR_PARKS.map((point) => ({ point, tags: { amenity: 'parking', access: 'yes', name: point.name } }));
 
-  return [...carParks, ...createPubs(ways, random), ...createBarriers(ways, cover, random)].map(
+  return [...carParks, ...createPubs(ways, cover, random), ...createBarriers(ways, cover, random)].map(
     ({ point, tags }, index) => ({ id: `n${index + 1}`, point: convertToCoordinate(point), tags }),
   );
 }
@@ -60,7 +65,7 @@ export function createNamedPlaces(): NamedPlace[] {
   return [
     ...ALL_SETTLEMENTS.map((place) => createPlace(place, place.radiusM >= MIN_TOWN_RADIUS_M ? 'Town' : 'Village')),
     ...[...landmarks.values()]
-      .filter(({ name }) => !usedNames.has(name))
+      .filter(({ name }) => !usedNames.has(name) && PROPER_NAME_PATTERN.test(name))
       .map((place) => createPlace(place, 'Other Landcover')),
   ];
 }

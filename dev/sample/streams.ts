@@ -8,8 +8,8 @@ import { findNearest, getSeparationM, type Point, smoothLine, type TaggedLine } 
 import { getCellCentre } from './raster';
 
 const MOORLAND_HEIGHT_M = 330;
-const MOORLAND_STREAM_CATCHMENT_KM2 = 0.3;
-const STREAM_CATCHMENT_KM2 = 1;
+const MOORLAND_STREAM_CATCHMENT_KM2 = 0.22;
+const STREAM_CATCHMENT_KM2 = 0.6;
 const RIVER_CATCHMENT_KM2 = 14;
 const RIVER_NAME_RADIUS_M = 700;
 

@@ -3,22 +3,25 @@ import type { TerrainGrid } from '@/scripts/sources/types';
 import type { Random } from '@/test/support/random';
 
 import { computeDrainage } from './drainage';
-import { ALL_SETTLEMENTS, RIVER_POINTS, STARTS, SUMMITS } from './landmarks';
+import { ALL_SETTLEMENTS, RIDGE_POINTS, RIVER_POINTS, STARTS, SUMMITS } from './landmarks';
 import { createNoise, createWarp } from './noise';
 import { findNearest, getSeparationM, type Point, type SpotHeight } from './plane';
 import { createDistanceField, createField, getHeightM, visitCellsNear } from './raster';
 
 const SURFACE_CELL_SIZE_M = 250;
 const CELL_SIZE_M = 100;
-/** A river has a spot height every few hundred metres, so a summit needs more weight to raise a whole hill. */
-const SUMMIT_WEIGHT = 9;
-const EROSION_ROUND_COUNT = 4;
-const EROSION_RATE = 0.55;
-const SUMMIT_FIT_RADIUS_M = 1300;
-/** The least gradient at which the ground falls away from a summit. */
-const SUMMIT_GRADIENT = 0.04;
+/** A river has a spot height every few hundred metres, so a top needs more weight to raise a whole hill. */
+const TOP_WEIGHT = 12;
+const VALLEY_HALF_WIDTH_M = 1200;
+const SUMMIT_RADIUS_M = 900;
+const EROSION_ROUND_COUNT = 3;
+const EROSION_RATE = 1.8;
+/** A larger river cuts no faster, since the sketch already gives its height. */
+const MAX_ERODING_CATCHMENT_KM2 = 3;
 
-export function createTerrainGrid(
+const VALLEY_POINTS = [...RIVER_POINTS, ...STARTS, ...ALL_SETTLEMENTS];
+
+function createTerrainGrid(
   cellSizeM: number,
   getCellHeightM: (centre: Point, cellIndex: number) => number,
 ): TerrainGrid {
@@ -31,10 +34,7 @@ export function createTerrainGrid(
 function interpolateSurface(): TerrainGrid {
   const weighSpots = (spots: SpotHeight[], weight: number) =>
     spots.map(({ x, y, heightM }) => ({ x, y, heightM, weight }));
-  const spots = [
-    ...weighSpots(SUMMITS, SUMMIT_WEIGHT),
-    ...weighSpots([...RIVER_POINTS, ...STARTS, ...ALL_SETTLEMENTS], 1),
-  ];
+  const spots = [...weighSpots([...SUMMITS, ...RIDGE_POINTS], TOP_WEIGHT), ...weighSpots(VALLEY_POINTS, 1)];
 
   return createTerrainGrid(SURFACE_CELL_SIZE_M, ({ x, y }) => {
     let weightSum = 0;
@@ -51,18 +51,23 @@ function interpolateSurface(): TerrainGrid {
   });
 }
 
-/** Adds rolling ground between the rivers, where the spot heights alone would leave a plain. */
+/** Adds rolling ground between the rivers, and lowers the uplands around each summit so that it stands out. */
 function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
-  const fadeDistanceM = 1600;
   const warp = createWarp(random, 1800, 110);
-  const getHillNoise = createNoise(random, 4200, 5);
-  const valleyPoints = [...RIVER_POINTS, ...STARTS, ...ALL_SETTLEMENTS];
-  const valleyDistancesM = createDistanceField(createEmptyTerrain(CELL_SIZE_M), valleyPoints, fadeDistanceM);
+  const getHillNoise = createNoise(random, 2600, 4);
+  const grid = createEmptyTerrain(CELL_SIZE_M);
+  const valleyDistancesM = createDistanceField(grid, VALLEY_POINTS, VALLEY_HALF_WIDTH_M);
+  const summitDistancesM = createDistanceField(grid, SUMMITS, SUMMIT_RADIUS_M);
+  const easeOut = (fraction: number) => fraction * (2 - fraction);
 
-  return createTerrainGrid(CELL_SIZE_M, (centre, cellIndex) => {
-    const hillFraction = Math.sin((valleyDistancesM[cellIndex] / fadeDistanceM) * (Math.PI / 2));
+  return createTerrainGrid(CELL_SIZE_M, (centre, index) => {
+    const surfaceM = getHeightM(surface, warp(centre));
+    // Raises ground below 250 m and lowers ground above it.
+    const offsetM = Math.max(-55, Math.min(55, 0.5 * (250 - surfaceM))) + 24 * getHillNoise(centre);
+    const freedom =
+      easeOut(valleyDistancesM[index] / VALLEY_HALF_WIDTH_M) * easeOut(summitDistancesM[index] / SUMMIT_RADIUS_M);
 
-    return getHeightM(surface, warp(centre)) + hillFraction * (45 + 30 * getHillNoise(centre));
+    return surfaceM + offsetM * freedom;
   });
 }
 
@@ -72,7 +77,7 @@ function erodeValleys(terrain: TerrainGrid): void {
   const { receiverIndexes, upstreamOrder, catchmentsKm2 } = computeDrainage(terrain);
 
   for (const index of upstreamOrder) {
-    const power = EROSION_RATE * Math.sqrt(Math.min(catchmentsKm2[index], 3) * 10);
+    const power = EROSION_RATE * Math.sqrt(Math.min(catchmentsKm2[index], MAX_ERODING_CATCHMENT_KM2));
     heightsM[index] = (heightsM[index] + power * heightsM[receiverIndexes[index]]) / (1 + power);
   }
 }
@@ -90,31 +95,26 @@ function smoothSlopes({ heightsM, columnCount }: TerrainGrid): void {
   }
 }
 
-/** Gives a summit its true height, and makes it the top of its hill. */
+/** Restores a summit's true height, without moving its neighbours or damming a river. */
 function fitSummit(terrain: TerrainGrid, summit: SpotHeight): void {
   const otherSpots = [...SUMMITS.filter((other) => other !== summit), ...RIVER_POINTS];
-  const radiusM = Math.min(SUMMIT_FIT_RADIUS_M, getSeparationM(summit, findNearest(otherSpots, summit)));
+  const radiusM = Math.min(SUMMIT_RADIUS_M, getSeparationM(summit, findNearest(otherSpots, summit)));
   const errorM = summit.heightM - getHeightM(terrain, summit);
 
   visitCellsNear(terrain, summit, radiusM, (cellIndex, distanceM) => {
-    const weight = (1 + Math.cos((Math.PI * distanceM) / radiusM)) / 2;
-    const raisedM = terrain.heightsM[cellIndex] + errorM * weight;
-    const excessM = Math.max(0, raisedM - (summit.heightM - distanceM * SUMMIT_GRADIENT));
-
-    terrain.heightsM[cellIndex] = raisedM - excessM * Math.min(1.3, 2 * weight);
+    terrain.heightsM[cellIndex] += (errorM * (1 + Math.cos((Math.PI * distanceM) / radiusM))) / 2;
   });
 }
 
-/** Terrain through the heights of the summits, the starts and the sketched rivers. */
+/** Terrain through the heights of the summits, the starts and the sketch. */
 export function createSampleTerrain(random: Random): TerrainGrid {
   const terrain = addHills(interpolateSurface(), random);
 
   for (let round = 0; round < EROSION_ROUND_COUNT; round++) {
-    SUMMITS.forEach((summit) => fitSummit(terrain, summit));
     erodeValleys(terrain);
     smoothSlopes(terrain);
+    SUMMITS.forEach((summit) => fitSummit(terrain, summit));
   }
-  SUMMITS.forEach((summit) => fitSummit(terrain, summit));
 
   return terrain;
 }
