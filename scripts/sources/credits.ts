@@ -1,3 +1,6 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { ETHELS_CREDIT } from '@/data/ethels';
 import type { SourceCredit } from '@/domain/park/types';
 
@@ -25,16 +28,25 @@ const GEONAMES_CREDIT: SourceCredit = {
   attribution: 'Station names from GeoNames, CC BY 4.0 (geonames.org).',
 };
 
-export interface OrdnanceSurveyDates {
-  terrain: string | null;
-  openNames: string | null;
-  codePoint: string | null;
+export interface CreditedSources {
+  directory: string;
+  extracts: OsmExtract[];
+  dates: Record<'terrain' | 'openNames' | 'codePoint', string | null>;
+  hasRasterSheets: boolean;
 }
 
 function formatCopyright(publisher: string, holder: string, date: string | null): string {
   const year = date ? ` ${date.slice(0, 4)}` : '';
 
   return `Contains ${publisher} data © ${holder} copyright and database right${year}.`;
+}
+
+/** An archive compiled from several releases is dated by the latest. The directory's README lists all their years. */
+function readStatedCopyright(directory: string): string | undefined {
+  const readmePath = path.join(directory, 'README.md');
+  if (!existsSync(readmePath)) return undefined;
+
+  return /Contains OS data © Crown copyright and database right [\d, ]+\./.exec(readFileSync(readmePath, 'utf8'))?.[0];
 }
 
 /**
@@ -52,12 +64,16 @@ function findMergedCredits(extracts: OsmExtract[]): SourceCredit[] {
   ];
 }
 
-export function createCredits(extracts: OsmExtract[], dates: OrdnanceSurveyDates): SourceCredit[] {
+export function createCredits({ directory, extracts, dates, hasRasterSheets }: CreditedSources): SourceCredit[] {
   const [oldestOsmDate = null] = extracts.flatMap((extract) => extract.date ?? []).sort();
+  const openNamesCopyright = readStatedCopyright(directory) ?? formatCopyright('OS', 'Crown', dates.openNames);
 
   return [
     { name: 'OS Terrain 50', date: dates.terrain, attribution: formatCopyright('OS', 'Crown', dates.terrain) },
-    { name: 'OS Open Names', date: dates.openNames, attribution: formatCopyright('OS', 'Crown', dates.openNames) },
+    { name: 'OS Open Names', date: dates.openNames, attribution: openNamesCopyright },
+    ...(hasRasterSheets
+      ? [{ name: 'OS raster map', date: null, attribution: formatCopyright('OS', 'Crown', null) }]
+      : []),
     {
       name: 'Code-Point Open',
       date: dates.codePoint,

@@ -58,6 +58,9 @@ export async function loadSources(directory: string): Promise<ParkSources> {
   const extracts: OsmExtract[] = [];
   for (const extractPath of extractPaths) extracts.push(await readSource(extractPath, readOsmExtract));
 
+  const rasterSheetPaths = filePaths.filter((filePath) => /\.tiff?$/i.test(filePath));
+  const dates = { terrain: terrain.date, openNames: openNames.date, codePoint: codePoint.date };
+
   return {
     ...mergeExtracts(extracts),
     terrain: terrain.content,
@@ -65,7 +68,7 @@ export async function loadSources(directory: string): Promise<ParkSources> {
     postcodes: codePoint.content,
     parkBoundary,
     accessLand,
-    rasterSheetPaths: filePaths.filter((filePath) => /\.tiff?$/i.test(filePath)),
-    credits: createCredits(extracts, { terrain: terrain.date, openNames: openNames.date, codePoint: codePoint.date }),
+    rasterSheetPaths,
+    credits: createCredits({ directory, extracts, dates, hasRasterSheets: rasterSheetPaths.length > 0 }),
   };
 }
