@@ -77,7 +77,7 @@ function sortByTime(points: readonly TrackPoint[]): readonly TrackPoint[] {
   return points;
 }
 
-function isOnMap(point: TrackPoint): boolean {
+export function isOnMap(point: TrackPoint): boolean {
   const { west, south, east, north } = MAP_BOUNDS;
 
   return point[0] >= west && point[0] <= east && point[1] >= south && point[1] <= north;

@@ -1,4 +1,5 @@
 import type { ImportedWorkout, Workout } from '@/domain/progress/types';
+import { isOnMap } from '@/domain/progress/walkedRuns';
 import { createWorkoutRecording, isOnFoot } from '@/domain/progress/workouts';
 import { yieldToInterface } from '@/services/yieldToInterface';
 import type { ProgressStore } from '@/store/progress/progressStore';
@@ -30,6 +31,7 @@ export async function importWorkouts({ services, records }: StoreContext, option
   /** Loaded with the first walk, so that a read that finds nothing new loads nothing. */
   let workoutsByUuid: Map<string, ImportedWorkout> | null = null;
   let unsavedCount = 0;
+  let hasAddedRecordings = false;
 
   async function loadImportedWorkouts(): Promise<Map<string, ImportedWorkout>> {
     const stored = (await records.readRecord(IMPORTED_WORKOUTS_RECORD)) ?? [];
@@ -41,7 +43,12 @@ export async function importWorkouts({ services, records }: StoreContext, option
     const { healthUuid, sessionId, startedAt, sourceName } = workout;
     const hasRoute = workout.trackPoints.length > 0;
     const isCounted = sessionId !== null && options.isSessionCounted(sessionId);
-    if (hasRoute && !isCounted) await addRecording(createWorkoutRecording(workout));
+
+    // Most walks are far from the park, and must not make each launch load the rights of way.
+    if (!isCounted && workout.trackPoints.some(isOnMap)) {
+      await addRecording(createWorkoutRecording(workout));
+      hasAddedRecordings = true;
+    }
 
     workoutsByUuid ??= await loadImportedWorkouts();
     const processed = hasRoute || workoutsByUuid.get(healthUuid)?.processed === true;
@@ -72,7 +79,7 @@ export async function importWorkouts({ services, records }: StoreContext, option
   async function saveCheckpoint(): Promise<void> {
     if (workoutsByUuid && unsavedCount > 0) {
       const workouts = [...workoutsByUuid.values()];
-      await updateDetails();
+      if (hasAddedRecordings) await updateDetails();
       await records.writeRecord(IMPORTED_WORKOUTS_RECORD, workouts);
 
       changes.walkCount = workouts.length;

@@ -85,9 +85,10 @@ describe('stored progress', () => {
     },
   );
 
-  it('holds no track of a walk outside the map', async () => {
+  it('is neither loaded nor added to for a walk outside the map', async () => {
     const app = await launchWithWorkouts(PARK, createWorkout(createPoints([0, 100_000], [0, 101_000])));
 
+    expect(app.stores.progress.getState().details).toBeNull();
     expect(listTrackKeys(app)).toEqual([]);
   });
 
