@@ -43,9 +43,9 @@ export function WalksScreen() {
 
   return (
     <View style={styles.layer}>
-      <View aria-hidden={searchText !== null} style={styles.layer}>
+      <View aria-hidden={searchText !== null} collapsable={false} style={styles.layer}>
         {/* The map stays mounted under the list, so that it keeps its camera. */}
-        <View aria-hidden={!isMapShown} style={styles.layer}>
+        <View aria-hidden={!isMapShown} collapsable={false} style={styles.layer}>
           <WalksMap controller={controller} routes={routes} topInset={topInset} onOpenRoute={openRoute} />
         </View>
         {isMapShown && routes.length === 0 && <NoMatchesBanner top={topInset} />}

@@ -6,12 +6,13 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { Place } from '@/domain/search/types';
 import { formatSelection } from '@/domain/walks/wording';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { SearchBarButton } from './SearchBarButton';
-import { SearchResults } from './SearchResults';
+import { SEARCH_FAILURE_MESSAGE, SearchResults } from './SearchResults';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -28,6 +29,7 @@ interface PlaceSearchBarProps {
 /** The search field at the top of its parent. While it is open, its results float over a scrim that fills the parent. */
 export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, children }: PlaceSearchBarProps) {
   const styles = useStyles();
+  const { placeSearch } = useServices();
   const top = useMapControlsTop();
   const selection = useAppStore('referencePoint', (state) => state.selection);
   const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
@@ -45,10 +47,13 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
     onSelect(place);
   }
 
-  function selectFirstPlace(): void {
-    if (query === '') closeSearch();
-    else if (result?.query === query && result.places.length > 0) selectPlace(result.places[0]);
-  }
+  // It searches again, because result can still be that of an earlier query.
+  const { runAction: selectFirstPlace } = useAsyncAction(async () => {
+    if (query === '') return closeSearch();
+
+    const [place] = await placeSearch.search(query);
+    if (place) selectPlace(place);
+  }, SEARCH_FAILURE_MESSAGE);
 
   function clearSearch(): void {
     clearSelection();
@@ -68,7 +73,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
             isFloating={isOverMap}
             onFocus={() => onChangeText(text ?? selection?.name ?? '')}
             onChangeText={onChangeText}
-            onSubmitEditing={selectFirstPlace}
+            onSubmitEditing={() => selectFirstPlace()}
             onClear={clearSearch}
           />
         </View>

@@ -10,6 +10,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SearchResult } from '@/hooks/usePlaceSearch';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+export const SEARCH_FAILURE_MESSAGE = 'Search didn’t work';
+
 const PLACE_ICONS: Record<PlaceKind, IconName> = {
   settlement: 'home',
   hill: 'triangle',
@@ -75,7 +77,7 @@ function SearchHints() {
 }
 
 function NoResults({ hasFailed }: { hasFailed: boolean }) {
-  const title = hasFailed ? 'Search didn’t work' : 'No places found';
+  const title = hasFailed ? SEARCH_FAILURE_MESSAGE : 'No places found';
   useAnnouncement(title);
 
   return hasFailed ? (

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { sortRoutesByDistance, type SortedRoute } from '@/domain/walks/sortRoutes';
@@ -26,7 +26,7 @@ interface WalkListProps {
 }
 
 /** The routes, nearest to the reference point first. It fills its parent. */
-export function WalkList({ routes, topInset, onOpenRoute }: WalkListProps) {
+export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }: WalkListProps) {
   const styles = useStyles();
   const referencePoint = useReferencePoint();
   const selection = useAppStore('referencePoint', (state) => state.selection);
@@ -40,7 +40,9 @@ export function WalkList({ routes, topInset, onOpenRoute }: WalkListProps) {
   return (
     <View style={[styles.screen, { paddingTop: topInset }]}>
       {routes.length === 0 ? (
-        <NoMatchesView />
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <NoMatchesView />
+        </ScrollView>
       ) : (
         <FlashList
           ref={listRef}
@@ -58,10 +60,11 @@ export function WalkList({ routes, topInset, onOpenRoute }: WalkListProps) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   content: { paddingBottom: VIEW_TOGGLE_CLEARANCE },
+  emptyContent: { flexGrow: 1, paddingBottom: VIEW_TOGGLE_CLEARANCE },
   item: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
 }));

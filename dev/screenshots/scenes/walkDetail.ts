@@ -1,0 +1,70 @@
+import type { AppDriver } from '@/dev/browser/appDriver';
+import type { Scene } from '@/dev/screenshots/scene';
+import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
+
+const WALK_ID = 'mam-tor-great-ridge';
+const LONGEST_NAME = 'Sunday morning loop over the ridge with the dog and the kids';
+
+async function expandSheet(app: AppDriver): Promise<void> {
+  await app.findText('Ascent').hover();
+  await app.page.mouse.down();
+  await app.page.mouse.move(200, 20, { steps: 10 });
+  await app.page.mouse.up();
+}
+
+export const SCENES: Scene[] = [
+  {
+    name: 'walk-detail-circular',
+    isMain: true,
+    devOptions: { position: NAMED_POSITIONS.Bakewell },
+    async playScene(app, captureScreen) {
+      await app.openScreen('WalkDetail', { routeId: WALK_ID });
+      await app.waitForText('Directions');
+      await captureScreen('walk-detail');
+
+      await app.page.getByRole('slider', { name: 'Elevation profile' }).click();
+      await captureScreen('walk-detail-cursor');
+
+      await expandSheet(app);
+      await captureScreen('walk-detail-expanded');
+
+      await app.findText('About this walk').evaluate((heading) => heading.scrollIntoView());
+      await captureScreen('walk-detail-about');
+
+      await app.findText('Not checked on foot').scrollIntoViewIfNeeded();
+      await captureScreen('walk-detail-features');
+    },
+  },
+  {
+    name: 'walk-detail-linear',
+    async playScene(app, captureScreen) {
+      await app.runInApp(({ stores, services, openScreen }) => {
+        services.connectivity.isConnected = false;
+        openScreen('WalkDetail', { routeId: stores.park.getState().walks.find(({ kind }) => kind === 'stage')?.id });
+      });
+      await app.waitForText('Directions');
+      await captureScreen('walk-detail-linear');
+
+      await app.pressControl('Reverse direction');
+      await app.waitForText('Reversed');
+      await app.pressControl(/^Drive to/);
+      await captureScreen('walk-detail-offline');
+    },
+  },
+  {
+    name: 'walk-detail-own-route',
+    isMain: true,
+    async playScene(app, captureScreen) {
+      await app.runInApp(async ({ stores, openScreen }, name) => {
+        const { walks } = stores.park.getState();
+        const line = walks.find(({ offPathRanges }) => offPathRanges.length > 0) ?? walks[0];
+        const route = await stores.userRoutes.getState().saveRoute({ name, source: 'drawn', line });
+        openScreen('WalkDetail', { routeId: route.id });
+      }, LONGEST_NAME);
+      await captureScreen('walk-detail-own-route');
+
+      await app.pressControl('Delete');
+      await captureScreen('walk-detail-delete');
+    },
+  },
+];

@@ -1,0 +1,220 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '@/app/navigation/RootNavigator';
+import { MAP_FOOTER_HEIGHT } from '@/components/map/ParkMap';
+import { ETHELS } from '@/data/ethels';
+import { getScreenPoint } from '@/domain/geo/camera';
+import { createLineString } from '@/domain/geo/line';
+import { getDistanceM } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
+import { CAR_PARKS_DATASET, FEATURES_DATASET, SUMMITS_DATASET, WALKS_DATASET } from '@/services/parkDatasets';
+import { FakeMapMarker, FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
+import { createFakeServices } from '@/test/fakes/fakeServices';
+import { createPoint, createPoints } from '@/test/support/coordinates';
+import { MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { createCarPark, createFeature, createWalk } from '@/test/support/routes';
+
+const [ETHEL] = ETHELS;
+
+/** 4 km due north, the last 500 m of it off path. */
+const WALK = createWalk({
+  geometry: createLineString(createPoints([0, 0], [0, 3500], [0, 4000])),
+  offPathRanges: [[1, 2]],
+  summitIds: [ETHEL.id],
+});
+
+const PARK_FILES = {
+  [WALKS_DATASET.fileName]: [WALK],
+  [SUMMITS_DATASET.fileName]: [ETHEL],
+  [CAR_PARKS_DATASET.fileName]: [
+    createCarPark(0, 0, { name: 'Mam Nick', operator: 'NT', point: [-1.8, 53.279] }),
+    createCarPark(300, 4000, { name: 'Moor top' }),
+    createCarPark(0, 2000, { name: 'Halfway' }),
+  ],
+  [FEATURES_DATASET.fileName]: [
+    createFeature('pub', 20, 3000, 'The Anchor'),
+    createFeature('gate', 0, 1000),
+    createFeature('gate', 0, 1400),
+    createFeature('stile', 0, 500),
+  ],
+};
+
+async function renderWalk(parkFiles = PARK_FILES) {
+  const services = createFakeServices(createFakeParkFiles(parkFiles));
+  const stores = await renderApp(services);
+  await openScreen('WalkDetail', { routeId: WALK.id });
+
+  return { services, stores };
+}
+
+async function renderUserRoute() {
+  const stores = await renderApp(createFakeServices());
+  await settleApp(() => stores.userRoutes.getState().saveRoute({ name: 'Ridge loop', source: 'drawn', line: WALK }));
+  const routeId = stores.userRoutes.getState().routes[0].id;
+  await pressControl('List');
+  await pressControl(/Ridge loop/);
+
+  return { stores, routeId };
+}
+
+function getMarkerPoint(label: string): Coordinate {
+  const markers = screen.UNSAFE_getAllByType(FakeMapMarker);
+
+  return markers.find((marker) => marker.findAllByProps({ 'aria-label': label }).length > 0)?.props.point;
+}
+
+describe('car parks', () => {
+  it.each([
+    ['row', /^Mam Nick/],
+    ['sign on the map', 'Drive to Mam Nick'],
+  ])('acceptance check 11: tapping a car park’s %s opens driving directions in Apple Maps', async (_, controlName) => {
+    const { services } = await renderWalk();
+
+    await pressControl(controlName);
+
+    expect(services.linkOpener.openedUrls).toEqual(['http://maps.apple.com/?daddr=53.279,-1.8&dirflg=d']);
+  });
+
+  it('shows "Needs a connection" and opens nothing when offline', async () => {
+    const { services } = await renderWalk();
+    services.connectivity.isConnected = false;
+
+    await pressControl(/^Mam Nick/);
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(services.linkOpener.openedUrls).toEqual([]);
+  });
+
+  it('lists only those near either end, with their operator', async () => {
+    await renderWalk();
+
+    const details = screen.getAllByText(/from the (start|finish)$/).map((text) => text.props.children);
+
+    expect(details).toEqual(['National Trust · 110 m from the start', '300 m from the finish']);
+  });
+
+  it('says when there is none', async () => {
+    await renderWalk({ ...PARK_FILES, [CAR_PARKS_DATASET.fileName]: [] });
+
+    expect(screen.getByText('No car park mapped')).toBeOnTheScreen();
+  });
+});
+
+describe('a bundled walk', () => {
+  it('fits its line above the sheet', async () => {
+    await renderWalk();
+    const { initialCamera, logoBottomPt } = screen.UNSAFE_getAllByType(FakeMapView)[1].props;
+
+    const southernEnd = getScreenPoint(WALK.startPt, initialCamera, MAP_LAYOUT);
+
+    expect(southernEnd.y).toBeLessThan(MAP_LAYOUT.height - logoBottomPt + MAP_FOOTER_HEIGHT);
+  });
+
+  it('lists stiles, gates and pubs in walking order, with a run of gates collapsed', async () => {
+    await renderWalk();
+
+    const titles = screen.getAllByText(/^(Stile|Gate|\d+ gates|The Anchor)$/).map((text) => text.props.children);
+
+    expect(titles).toEqual(['Stile', '2 gates', 'The Anchor']);
+  });
+
+  it('gives the length of its off-path legs', async () => {
+    await renderWalk();
+
+    expect(screen.getByText('500 m off path')).toBeOnTheScreen();
+  });
+
+  it('says that it has not been checked on foot', async () => {
+    await renderWalk();
+
+    expect(screen.getByText('Not checked on foot')).toBeOnTheScreen();
+  });
+
+  it('moves a dot on the map with the profile’s cursor', async () => {
+    await renderWalk();
+
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(getDistanceM(getMarkerPoint('Point on the elevation profile'), createPoint(0, 400))).toBeLessThan(1);
+  });
+
+  it('swaps its start and finish when reversed', async () => {
+    await renderWalk();
+
+    await pressControl('Reverse direction');
+
+    expect([getMarkerPoint('Start'), getMarkerPoint('Finish')]).toEqual([WALK.endPt, WALK.startPt]);
+  });
+
+  it('opens the page of an Ethel that it climbs', async () => {
+    await renderWalk();
+
+    await pressControl(/Not climbed yet/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Ethel', params: { summitId: ETHEL.id } });
+  });
+
+  it('shows no metric figure when miles and feet are chosen', async () => {
+    const { stores } = await renderWalk();
+
+    await settleApp(() => stores.settings.getState().updateSettings({ units: 'imperial' }));
+
+    expect(screen.getByText('2.5 mi')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/\d k?m\b/, { includeHiddenElements: true })).toHaveLength(0);
+  });
+
+  it('cannot be edited, renamed or deleted', async () => {
+    await renderWalk();
+
+    expect(screen.queryAllByRole('button', { name: /^(Edit|Rename|Delete)$/ })).toHaveLength(0);
+  });
+});
+
+describe('a user route', () => {
+  it('opens in Draw Route with Edit', async () => {
+    const { routeId } = await renderUserRoute();
+
+    await pressControl('Edit');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'DrawRoute', params: { editedRouteId: routeId } });
+  });
+
+  it('shows its new name after Rename', async () => {
+    await renderUserRoute();
+
+    await pressControl('Rename');
+    fireEvent.changeText(screen.getByDisplayValue('Ridge loop'), 'Evening loop');
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Evening loop' })).toBeOnTheScreen();
+  });
+
+  it('is kept when its deletion is cancelled', async () => {
+    const { stores } = await renderUserRoute();
+
+    await pressControl('Delete');
+    await pressControl('Cancel');
+
+    expect(stores.userRoutes.getState().routes).toHaveLength(1);
+  });
+
+  it('leaves the list when its deletion is confirmed', async () => {
+    await renderUserRoute();
+
+    await pressControl('Delete');
+    await pressControl('Delete route');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Walks');
+    expect(screen.queryByText('Ridge loop')).toBeNull();
+  });
+
+  it('offers a way back when it no longer exists', async () => {
+    await renderApp(createFakeServices());
+    await openScreen('WalkDetail', { routeId: 'deleted' });
+
+    await pressControl('Go back');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Walks');
+  });
+});
