@@ -1,4 +1,5 @@
 import './panel/panel.css';
+import './standIns/phoneLook.css';
 
 import { showPhoneFrame, shouldShowPhoneFrame } from './panel/phoneFrame';
 import { startApp } from './startApp';

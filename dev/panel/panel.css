@@ -1,18 +1,3 @@
-/* A phone draws no focus ring around a text field, and no scroll bars. */
-input:focus {
-  outline: none;
-}
-#root * {
-  scrollbar-width: none;
-}
-/* A marker's own view decides whether it takes presses. */
-.maplibregl-marker {
-  pointer-events: none;
-}
-:where(.maplibregl-marker) > * {
-  pointer-events: auto;
-}
-
 .workbench {
   color-scheme: light dark;
   box-sizing: border-box;

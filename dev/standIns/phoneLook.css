@@ -1,0 +1,36 @@
+/* A phone draws no focus ring around a text field, and no scroll bars. */
+input:focus {
+  outline: none;
+}
+#root * {
+  scrollbar-width: none;
+}
+/* A marker's own view decides whether it takes presses. */
+.maplibregl-marker {
+  pointer-events: none;
+}
+:where(.maplibregl-marker) > * {
+  pointer-events: auto;
+}
+
+/* The iOS switch, in place of the Android-style one that react-native-web draws. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px 0 !important;
+    background: #fff !important;
+    box-shadow: 0 2px 4px rgb(0 0 0 / 20%) !important;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
