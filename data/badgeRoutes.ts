@@ -1,253 +1,9 @@
 import { METRES_PER_MILE } from '@/domain/format/units';
 
 import { TRAILHEADS } from './walks/trailheads';
-import type { WalkDefinition } from './walks/types';
+import type { EventDefinition, WalkDefinition } from './walks/types';
 
-export interface StageDefinition extends WalkDefinition {
-  stageNumber: number;
-}
-
-export interface EventDefinition extends WalkDefinition {
-  publishedLengthM: number;
-}
-
-export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
-  {
-    id: 'boundary-walk-1',
-    stageNumber: 1,
-    name: 'Buxton to Peak Forest',
-    description: 'From Buxton to Peak Forest.',
-    start: TRAILHEADS.buxton,
-    waypoints: [],
-    finish: TRAILHEADS.peakForest,
-  },
-  {
-    id: 'boundary-walk-2',
-    stageNumber: 2,
-    name: 'Peak Forest to Hayfield',
-    description: 'From Peak Forest to Hayfield.',
-    start: TRAILHEADS.peakForest,
-    waypoints: [],
-    finish: TRAILHEADS.hayfield,
-  },
-  {
-    id: 'boundary-walk-3',
-    stageNumber: 3,
-    name: 'Hayfield to Old Glossop',
-    description: 'From Hayfield to Old Glossop.',
-    start: TRAILHEADS.hayfield,
-    waypoints: [],
-    finish: TRAILHEADS.oldGlossop,
-  },
-  {
-    id: 'boundary-walk-4',
-    stageNumber: 4,
-    name: 'Old Glossop to Greenfield',
-    description: 'From Old Glossop to Greenfield.',
-    start: TRAILHEADS.oldGlossop,
-    waypoints: [],
-    finish: TRAILHEADS.doveStone,
-  },
-  {
-    id: 'boundary-walk-5',
-    stageNumber: 5,
-    name: 'Greenfield to Marsden',
-    description: 'From Greenfield to Marsden.',
-    start: TRAILHEADS.doveStone,
-    waypoints: [],
-    finish: TRAILHEADS.marsden,
-  },
-  {
-    id: 'boundary-walk-6',
-    stageNumber: 6,
-    name: 'Marsden to Holme',
-    description: 'From Marsden to Holme.',
-    start: TRAILHEADS.marsden,
-    waypoints: [],
-    finish: TRAILHEADS.holme,
-  },
-  {
-    id: 'boundary-walk-7',
-    stageNumber: 7,
-    name: 'Holme to Langsett',
-    description: 'From Holme to Langsett.',
-    start: TRAILHEADS.holme,
-    waypoints: [],
-    finish: TRAILHEADS.langsett,
-  },
-  {
-    id: 'boundary-walk-8',
-    stageNumber: 8,
-    name: 'Langsett to Low Bradfield',
-    description: 'From Langsett to Low Bradfield.',
-    start: TRAILHEADS.langsett,
-    waypoints: [],
-    finish: TRAILHEADS.lowBradfield,
-  },
-  {
-    id: 'boundary-walk-9',
-    stageNumber: 9,
-    name: 'Low Bradfield to Ringinglow',
-    description: 'From Low Bradfield to Ringinglow.',
-    start: TRAILHEADS.lowBradfield,
-    waypoints: [],
-    finish: TRAILHEADS.ringinglow,
-  },
-  {
-    id: 'boundary-walk-10',
-    stageNumber: 10,
-    name: 'Ringinglow to Millthorpe',
-    description: 'From Ringinglow to Millthorpe.',
-    start: TRAILHEADS.ringinglow,
-    waypoints: [],
-    finish: TRAILHEADS.millthorpe,
-  },
-  {
-    id: 'boundary-walk-11',
-    stageNumber: 11,
-    name: 'Millthorpe to Beeley',
-    description: 'From Millthorpe to Beeley.',
-    start: TRAILHEADS.millthorpe,
-    waypoints: [],
-    finish: TRAILHEADS.beeley,
-  },
-  {
-    id: 'boundary-walk-12',
-    stageNumber: 12,
-    name: 'Beeley to Winster',
-    description: 'From Beeley to Winster.',
-    start: TRAILHEADS.beeley,
-    waypoints: [],
-    finish: TRAILHEADS.winster,
-  },
-  {
-    id: 'boundary-walk-13',
-    stageNumber: 13,
-    name: 'Winster to Roystone Grange',
-    description: 'From Winster to Roystone Grange.',
-    start: TRAILHEADS.winster,
-    waypoints: [],
-    finish: TRAILHEADS.roystoneGrange,
-  },
-  {
-    id: 'boundary-walk-14',
-    stageNumber: 14,
-    name: 'Roystone Grange to Thorpe',
-    description: 'From Roystone Grange to Thorpe.',
-    start: TRAILHEADS.roystoneGrange,
-    waypoints: [],
-    finish: TRAILHEADS.thorpe,
-  },
-  {
-    id: 'boundary-walk-15',
-    stageNumber: 15,
-    name: 'Thorpe to Waterfall',
-    description: 'From Thorpe to Waterfall.',
-    start: TRAILHEADS.thorpe,
-    waypoints: [],
-    finish: TRAILHEADS.waterfall,
-  },
-  {
-    id: 'boundary-walk-16',
-    stageNumber: 16,
-    name: 'Waterfall to Tittesworth',
-    description: 'From Waterfall to Tittesworth.',
-    start: TRAILHEADS.waterfall,
-    waypoints: [],
-    finish: TRAILHEADS.tittesworth,
-  },
-  {
-    id: 'boundary-walk-17',
-    stageNumber: 17,
-    name: 'Tittesworth to Wildboarclough',
-    description: 'From Tittesworth to Wildboarclough.',
-    start: TRAILHEADS.tittesworth,
-    waypoints: [],
-    finish: TRAILHEADS.wildboarclough,
-  },
-  {
-    id: 'boundary-walk-18',
-    stageNumber: 18,
-    name: 'Wildboarclough to Bollington',
-    description: 'From Wildboarclough to Bollington.',
-    start: TRAILHEADS.wildboarclough,
-    waypoints: [],
-    finish: TRAILHEADS.bollington,
-  },
-  {
-    id: 'boundary-walk-19',
-    stageNumber: 19,
-    name: 'Bollington to Whaley Bridge',
-    description: 'From Bollington to Whaley Bridge.',
-    start: TRAILHEADS.bollington,
-    waypoints: [],
-    finish: TRAILHEADS.whaleyBridge,
-  },
-  {
-    id: 'boundary-walk-20',
-    stageNumber: 20,
-    name: 'Whaley Bridge to Buxton',
-    description: 'From Whaley Bridge to Buxton.',
-    start: TRAILHEADS.whaleyBridge,
-    waypoints: [],
-    finish: TRAILHEADS.buxton,
-  },
-];
-
-export const LIMESTONE_WAY: WalkDefinition = {
-  id: 'limestone-way',
-  name: 'Limestone Way',
-  description: 'From Castleton to Rocester.',
-  start: TRAILHEADS.castleton,
-  waypoints: [
-    { name: 'Miller’s Dale', gridReference: 'SK 1410 7330' },
-    { name: 'Monyash', gridReference: 'SK 1498 6656' },
-    { name: 'Youlgreave', gridReference: 'SK 2090 6400' },
-    { name: 'Bonsall', gridReference: 'SK 2790 5830' },
-    { name: 'Tissington', gridReference: 'SK 1760 5230' },
-  ],
-  finish: TRAILHEADS.rocester,
-};
-
-export const CHECKPOINT_EVENTS: EventDefinition[] = [
-  {
-    id: 'white-peak-walk',
-    name: 'White Peak Walk',
-    description: 'From Monyash.',
-    publishedLengthM: Math.round(26 * METRES_PER_MILE),
-    start: TRAILHEADS.monyash,
-    waypoints: [
-      { name: 'Flagg', gridReference: 'SK 1350 6850' },
-      { name: 'Waterloo Hotel', gridReference: 'SK 1325 7140' },
-      { name: 'Brushfield', gridReference: 'SK 1600 7140' },
-      { name: 'Monsal viaduct', gridReference: 'SK 1826 7160' },
-      { name: 'Bakewell', gridReference: 'SK 2225 6900' },
-      { name: 'Calton Lees', gridReference: 'SK 2570 6820' },
-      { name: 'Rowsley', gridReference: 'SK 2560 6590' },
-      { name: 'Birchover', gridReference: 'SK 2380 6220' },
-      { name: 'Harthill Moor', gridReference: 'SK 2200 6280' },
-      { name: 'Long Rake', gridReference: 'SK 1900 6440' },
-    ],
-  },
-  {
-    id: 'grindleford-gallop',
-    name: 'Grindleford Gallop',
-    description: 'From Grindleford.',
-    publishedLengthM: Math.round(21 * METRES_PER_MILE),
-    start: TRAILHEADS.grindleford,
-    waypoints: [
-      { name: 'Froggatt', gridReference: 'SK 2440 7610' },
-      { name: 'Eyam', gridReference: 'SK 2200 7640' },
-      { name: 'Longstone Moor', gridReference: 'SK 1950 7350' },
-      { name: 'Great Longstone', gridReference: 'SK 2000 7180' },
-      { name: 'Hassop Station', gridReference: 'SK 2175 7055' },
-      { name: 'Edensor', gridReference: 'SK 2510 6990' },
-      { name: 'Baslow', gridReference: 'SK 2580 7210' },
-      { name: 'Baslow Edge', gridReference: 'SK 2600 7430' },
-      { name: 'Froggatt Edge', gridReference: 'SK 2490 7640' },
-    ],
-  },
-];
+export { BOUNDARY_WALK_STAGES } from './walks/boundaryWalk';
 
 export const BOUNDARY_WALK_ID = 'boundary-walk';
 
@@ -257,6 +13,73 @@ export const BOUNDARY_WALK = {
   description:
     'A circuit of the whole National Park, clockwise from Buxton and never far from its boundary. It is divided into 20 stages, and each has a badge of its own.',
 };
+
+/** Its line comes from its OpenStreetMap relation, without the spur to Matlock. */
+export const LIMESTONE_WAY: WalkDefinition = {
+  id: 'limestone-way',
+  name: 'Limestone Way',
+  description:
+    'A waymarked trail down the length of the White Peak, from Castleton to Rocester in the Dove valley. It passes through Miller’s Dale, Monyash, Youlgreave and Tissington.',
+  start: TRAILHEADS.castleton,
+  waypoints: [
+    { name: 'Miller’s Dale', gridReference: 'SK 1409 7330' },
+    { name: 'Monyash', gridReference: 'SK 1498 6655' },
+    { name: 'Youlgreave', gridReference: 'SK 2089 6400' },
+    { name: 'Bonsall', gridReference: 'SK 2727 5834' },
+    { name: 'Parwich', gridReference: 'SK 1888 5440' },
+    { name: 'Tissington', gridReference: 'SK 1764 5225' },
+    { name: 'Thorpe', gridReference: 'SK 1564 5012' },
+  ],
+  finish: TRAILHEADS.rocester,
+};
+
+/** Events with no published line. The waypoints are the checkpoints that participants' reports name. */
+export const CHECKPOINT_EVENTS: EventDefinition[] = [
+  {
+    id: 'white-peak-walk',
+    name: 'White Peak Walk',
+    publishedLengthM: Math.round(26 * METRES_PER_MILE),
+    description:
+      'A circular challenge walk from Monyash. Its checkpoints lead by Flagg and Brushfield to the Monsal viaduct and Bakewell, and back by Calton Lees, Rowsley and Harthill Moor.',
+    start: TRAILHEADS.monyash,
+    waypoints: [
+      { name: 'Flagg', gridReference: 'SK 1344 6853' },
+      { name: 'Waterloo Hotel', gridReference: 'SK 1321 7140' },
+      { name: 'Brushfield', gridReference: 'SK 1591 7150' },
+      { name: 'Monsal viaduct', gridReference: 'SK 1817 7163' },
+      { name: 'Bakewell', gridReference: 'SK 2224 6900' },
+      { name: 'Calton Lees', gridReference: 'SK 2572 6822' },
+      { name: 'Rowsley', gridReference: 'SK 2556 6587' },
+      { name: 'Stanton Moor', gridReference: 'SK 2474 6300' },
+      { name: 'Harthill Moor', gridReference: 'SK 2229 6265' },
+      { name: 'Long Rake', gridReference: 'SK 1929 6447' },
+    ],
+  },
+  {
+    id: 'grindleford-gallop',
+    name: 'Grindleford Gallop',
+    publishedLengthM: Math.round(21 * METRES_PER_MILE),
+    description:
+      'A circular event for runners and walkers from Grindleford. It goes out by Eyam and Longstone Moor to the Monsal Trail, and returns through Chatsworth and along the edges above Baslow and Froggatt.',
+    start: TRAILHEADS.grindleford,
+    waypoints: [
+      { name: 'Froggatt', gridReference: 'SK 2440 7614' },
+      { name: 'Riley Graves', gridReference: 'SK 2299 7636' },
+      { name: 'Eyam', gridReference: 'SK 2200 7641' },
+      { name: 'Tideswell Lane', gridReference: 'SK 2021 7655' },
+      { name: 'Longstone Moor', gridReference: 'SK 1946 7351' },
+      { name: 'Great Longstone', gridReference: 'SK 1993 7180' },
+      { name: 'Monsal Trail', gridReference: 'SK 2019 7113' },
+      { name: 'Hassop Station', gridReference: 'SK 2175 7056' },
+      { name: 'Bakewell golf course', gridReference: 'SK 2257 6915' },
+      { name: 'Edensor', gridReference: 'SK 2506 6993' },
+      { name: 'Chatsworth', gridReference: 'SK 2574 7049' },
+      { name: 'Baslow', gridReference: 'SK 2585 7217' },
+      { name: 'Baslow Edge', gridReference: 'SK 2616 7409' },
+      { name: 'Froggatt Edge', gridReference: 'SK 2487 7655' },
+    ],
+  },
+];
 
 /** Too few of its checkpoints are published to route a line through them. */
 export const CHATSWORTH_CHALLENGE = {

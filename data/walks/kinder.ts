@@ -72,6 +72,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
       'Pass Kinder Reservoir and climb William Clough, the way of the Mass Trespass. The Pennine Way follows the western edge to Kinder Downfall and Kinder Low, and the track from Edale Cross leads home.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
+      { name: 'Kinder Road', gridReference: 'SK 0510 8738' },
       { name: 'Kinder Reservoir', gridReference: 'SK 0559 8841' },
       { name: 'William Clough', gridReference: 'SK 0610 8939' },
       { name: 'Sandy Heys', gridReference: 'SK 0709 8931' },
@@ -100,12 +101,14 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'kinder-reservoir',
     name: 'Kinder Reservoir',
     description:
-      'A short circuit of the reservoir that lies beneath Kinder’s western edge. The path crosses the foot of William Clough and the River Kinder before returning down the valley.',
+      'A circuit of the reservoir that lies beneath Kinder’s western edge. The path crosses the foot of William Clough and the River Kinder before returning down the valley.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
+      { name: 'Kinder Road', gridReference: 'SK 0510 8738' },
       { name: 'White Brow', gridReference: 'SK 0559 8841' },
       { name: 'River Kinder', gridReference: 'SK 0660 8835' },
       { name: 'Broad Clough', gridReference: 'SK 0629 8757' },
+      { name: 'Hill Houses', gridReference: 'SK 0530 8729' },
     ],
   },
   {
@@ -134,5 +137,54 @@ export const KINDER_WALKS: WalkDefinition[] = [
       { name: 'Featherbed Top', summitId: '3634', isOffPath: true },
       { name: 'Featherbed Moss', gridReference: 'SK 0872 9256', isOffPath: true },
     ],
+  },
+  {
+    id: 'chinley-churn',
+    name: 'Chinley Churn and Cracken Edge',
+    description:
+      'Climb from Chinley to the old quarry terraces of Cracken Edge and the top of Chinley Churn. A bridleway leads back down the western side of the hill.',
+    start: TRAILHEADS.chinley,
+    waypoints: [
+      { name: 'Cracken Edge', gridReference: 'SK 0369 8356' },
+      { name: 'Cracken Edge', gridReference: 'SK 0367 8425' },
+      { name: 'Chinley Churn', summitId: '5628', isOffPath: true },
+      { name: 'Chinley Moor', gridReference: 'SK 0350 8429', isOffPath: true },
+      { name: 'Throstle Bank', gridReference: 'SK 0294 8340' },
+    ],
+  },
+  {
+    id: 'cown-edge',
+    name: 'Cown Edge from Rowarth',
+    description:
+      'A steady climb from Rowarth to the rocks of Cown Edge, above Glossop. Return along Coombes Edge and down the length of the ridge.',
+    start: TRAILHEADS.rowarth,
+    waypoints: [
+      { name: 'Rowarth fields', gridReference: 'SK 0152 9075' },
+      { name: 'Cown Edge Rocks', gridReference: 'SK 0205 9178' },
+      { name: 'Cown Edge', summitId: '16531' },
+      { name: 'Monk’s Road', gridReference: 'SK 0209 9224' },
+      { name: 'Coombes Edge', gridReference: 'SK 0190 9179' },
+      { name: 'Cown Edge ridge', gridReference: 'SK 0143 9111' },
+    ],
+  },
+  {
+    id: 'edale-crowden',
+    name: 'The Pennine Way from Edale to Crowden',
+    description:
+      'The first day of the Pennine Way, over both Kinder Scout and Bleaklow. It is long and exposed, and the Snake Pass is the only road across the high ground. Arrange a way back from Crowden.',
+    start: TRAILHEADS.edale,
+    waypoints: [
+      { name: 'Pennine Way', gridReference: 'SK 1160 8577' },
+      { name: 'Jacob’s Ladder', gridReference: 'SK 0865 8624' },
+      { name: 'Kinder Low', gridReference: 'SK 0791 8708' },
+      { name: 'Kinder Downfall', gridReference: 'SK 0829 8889' },
+      { name: 'Mill Hill', summitId: '3635' },
+      { name: 'Snake Pass', gridReference: 'SK 0881 9295' },
+      { name: 'Hern Clough', gridReference: 'SK 0969 9489' },
+      { name: 'Bleaklow Head', summitId: '2808', isSpur: true },
+      { name: 'Clough Edge', gridReference: 'SK 0662 9703' },
+      { name: 'Torside dam', gridReference: 'SK 0556 9834' },
+    ],
+    finish: TRAILHEADS.crowden,
   },
 ];

@@ -21,6 +21,8 @@ interface WaypointFlags {
   isOffPath?: boolean;
   /** The walk leaves here by the way it arrived. */
   isSpur?: boolean;
+  /** The sources lack this permissive summit's concession path, so the off-path legs around it trace that path. */
+  hasUnmappedConcessionPath?: boolean;
 }
 
 export type Waypoint = (NamedPosition | SummitPosition) & WaypointFlags;
@@ -37,4 +39,12 @@ export interface WalkDefinition extends Itinerary {
   id: string;
   name: string;
   description: string;
+}
+
+export interface StageDefinition extends WalkDefinition {
+  stageNumber: number;
+}
+
+export interface EventDefinition extends WalkDefinition {
+  publishedLengthM: number;
 }

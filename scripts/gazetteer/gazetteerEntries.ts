@@ -3,7 +3,7 @@ import { roundCoordinate } from '@/domain/geo/line';
 import type { GazetteerEntry } from '@/domain/search/types';
 import type { Walk } from '@/domain/walks/types';
 import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
-import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { Rings } from '@/scripts/sources/types';
 

@@ -3,7 +3,7 @@ import { formatGridReference } from '@/domain/geo/nationalGrid';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import { getSearchWords, removeStopWords } from '@/domain/search/searchWords';
-import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 
 import { PLACE_TYPES, type PlaceCandidate } from './placeCandidates';
 

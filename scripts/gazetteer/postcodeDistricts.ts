@@ -1,6 +1,6 @@
 import { roundCoordinate } from '@/domain/geo/line';
 import type { PostcodeDistrict, PostcodeDistricts } from '@/domain/search/types';
-import { createPointIndex } from '@/scripts/sources/pointIndex';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Postcode } from '@/scripts/sources/types';
 
 import { getCentralPoint } from './centralPoint';

@@ -13,7 +13,7 @@ const WAY_TOLERANCE_M = 3;
 const ACCESS_LAND_MARGIN_M = 15;
 /** Built-up areas are often mapped on each side of a road, but not across it. */
 const SETTLEMENT_MARGIN_M = 30;
-const CONCESSION_RADIUS_M = 1000;
+export const CONCESSION_RADIUS_M = 1000;
 export const RIVER_HALF_WIDTH_M = 5;
 
 const BUILT_UP_LAND_USES = ['residential', 'retail', 'commercial'];

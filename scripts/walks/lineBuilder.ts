@@ -1,5 +1,4 @@
-import type { EventDefinition } from '@/data/badgeRoutes';
-import type { WalkDefinition } from '@/data/walks/types';
+import type { EventDefinition, WalkDefinition } from '@/data/walks/types';
 import { interpolateCoordinate, measureLine } from '@/domain/geo/line';
 import type { RouteLine } from '@/domain/walks/types';
 import type { StageContext } from '@/scripts/build/types';

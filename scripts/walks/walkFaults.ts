@@ -6,7 +6,7 @@ import type { Summit } from '@/domain/park/types';
 import { findSummitsOnLine } from '@/domain/progress/summits';
 import type { RouteLine } from '@/domain/walks/types';
 
-import { type GroundIndex, RIVER_HALF_WIDTH_M } from './groundIndex';
+import { CONCESSION_RADIUS_M, type GroundIndex, RIVER_HALF_WIDTH_M } from './groundIndex';
 import { type LineSample, sampleLine } from './lineSamples';
 import { WAYPOINT_RADIUS_M } from './walkRouter';
 import type { ResolvedWaypoint } from './waypoints';
@@ -15,7 +15,7 @@ import { getWayStatus, type WayStatus } from './wayStatus';
 const MIN_SPUR_LENGTH_M = 50;
 const MAX_RURAL_A_ROAD_M = 500;
 /** Allows for the short gaps in the recorded rights, at bridges, farmyards and car park entrances. */
-const MAX_NO_RECORDED_RIGHT_M = 150;
+const MAX_NO_RECORDED_RIGHT_M = 250;
 const SUMMIT_APPROACH_M = 50;
 const MAX_OFF_PATH_SLOPE_DEG = 30;
 
@@ -82,7 +82,12 @@ function findOffPathFaults({ line, waypoints }: RoutedWalk, ground: GroundIndex)
   );
 
   function isSummitApproach(point: Coordinate): boolean {
-    return waypoints.some((waypoint) => waypoint.isSummit && getDistanceM(waypoint.point, point) <= SUMMIT_APPROACH_M);
+    return waypoints.some((waypoint) => {
+      const isConcession = waypoint.hasUnmappedConcessionPath && ground.isNearPermissiveSummit(point);
+      const approachM = isConcession ? CONCESSION_RADIUS_M : SUMMIT_APPROACH_M;
+
+      return waypoint.isSummit && getDistanceM(waypoint.point, point) <= approachM;
+    });
   }
 
   function checkSamples(label: string, isFaulty: (sample: LineSample) => boolean): string[] {

@@ -19,9 +19,9 @@ const COST_FACTORS: Record<WayStatus, number> = {
   permitted: 1.1,
   minorRoad: 1.5,
   busyRoad: 3,
-  ruralARoad: 8,
+  ruralARoad: 6,
   // Finite, because the recorded rights have short gaps, such as a bridge between two public footpaths.
-  noRecordedRight: 12,
+  noRecordedRight: 7,
 };
 
 /** Returns the preferred way between two points, or null when either is far from any way or none connects them. */

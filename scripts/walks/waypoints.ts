@@ -10,6 +10,7 @@ export interface ResolvedWaypoint {
   /** The leg that arrives here is a straight line over open ground. */
   isOffPath: boolean;
   isSpur: boolean;
+  hasUnmappedConcessionPath: boolean;
 }
 
 /** Every position of an itinerary in walking order, from its start to its finish. */
@@ -20,6 +21,7 @@ export function resolveItinerary({ start, waypoints, finish = start }: Itinerary
     isSummit: 'summitId' in waypoint,
     isOffPath: waypoint.isOffPath ?? false,
     isSpur: waypoint.isSpur ?? false,
+    hasUnmappedConcessionPath: waypoint.hasUnmappedConcessionPath ?? false,
   }));
 }
 
