@@ -6,6 +6,7 @@ import { lock } from 'proper-lockfile';
 
 import { MANIFEST_DATASET } from '@/services/parkDatasets';
 
+import type { BuildOptions } from './buildPlan';
 import { BUILD_REPORT_FILE_NAME, type BuildReport, readBuildReport } from './buildReport';
 import { createManifest } from './manifest';
 import { createStagedParkFiles } from './stagedFiles';
@@ -34,19 +35,22 @@ function replaceOutputs(outputs: string[], stagingDirectory: string, outputDirec
 
 /**
  * Moves the outputs of newRecords into outputDirectory, with a new manifest and report, and removes any output that
- * those stages no longer create. Concurrent builds exclude each other only here.
+ * no stage creates any longer. Concurrent builds exclude each other only here.
  */
 export async function publishOutputs(
   newRecords: BuildReport,
   stagingDirectory: string,
-  outputDirectory: string,
+  { stages, outputDirectory }: BuildOptions,
 ): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   const releaseLock = await lock(outputDirectory, { retries: LOCK_RETRIES });
 
   try {
     const previousReport = readBuildReport(outputDirectory);
-    const report = { ...previousReport, ...newRecords };
+    const listedRecords = Object.entries(previousReport).filter(([name]) =>
+      stages.some((stage) => stage.name === name),
+    );
+    const report = { ...Object.fromEntries(listedRecords), ...newRecords };
     const manifest = await createManifest(report, createStagedParkFiles(stagingDirectory, outputDirectory));
     await writeJsonDataset(stagingDirectory, MANIFEST_DATASET, manifest);
     await writeFile(path.join(stagingDirectory, BUILD_REPORT_FILE_NAME), JSON.stringify(report, null, 2));

@@ -17,7 +17,7 @@ async function executePlan(plan: PlannedStage[], options: BuildOptions): Promise
   reporter.startBuild(sources.description, stageNames);
 
   try {
-    await publishOutputs(await runStages(plan, stagingDirectory, options), stagingDirectory, outputDirectory);
+    await publishOutputs(await runStages(plan, stagingDirectory, options), stagingDirectory, options);
   } finally {
     reporter.stopProgress();
     await rm(stagingDirectory, { recursive: true, force: true });

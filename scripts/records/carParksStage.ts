@@ -4,7 +4,7 @@ import type { CarPark } from '@/domain/park/types';
 import type { BuildStage } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import { createPointIndex } from '@/domain/geo/pointIndex';
-import type { OsmPoint, OsmTags } from '@/scripts/sources/types';
+import type { OsmPoint } from '@/scripts/sources/types';
 import { CAR_PARKS_DATASET } from '@/services/parkDatasets';
 
 import { isPublicCarPark } from './carParkAccess';
@@ -20,12 +20,6 @@ function parseOperator(text: string): CarPark['operator'] {
   if (/national trust/i.test(text)) return 'NT';
 
   return /national park|\bPDNPA?\b|peak park/i.test(text) ? 'NP' : 'other';
-}
-
-function getOperator(tags: OsmTags, tableRow: OperatedCarPark | undefined): CarPark['operator'] {
-  if (tags.operator) return parseOperator(tags.operator);
-
-  return tableRow?.operator ?? parseOperator(tags.name ?? '');
 }
 
 /** The public car parks. A row of table applies to the nearest mapped car park; unmatchedRows have none in range. */
@@ -44,13 +38,13 @@ export function createCarParks(
   function convertCarPark(mappedCarPark: OsmPoint): CarPark[] {
     const { id, point, tags } = mappedCarPark;
     const tableRow = tableRows.get(mappedCarPark);
-    const operator = getOperator(tags, tableRow);
+    const operator = tags.operator ? parseOperator(tags.operator) : (tableRow?.operator ?? 'other');
 
     // Walkers are the customers of the National Trust and the National Park.
     const isForWalkers = operator !== 'other' && tags.access === 'customers';
     if (!isForWalkers && !isPublicCarPark(mappedCarPark, pubIndex)) return [];
 
-    const name = formatCarParkName(tags.name) ?? formatCarParkName(tableRow?.name) ?? labelCarPark(point);
+    const name = formatCarParkName(tableRow?.name ?? tags.name) ?? labelCarPark(point);
     return [{ id, name, operator, point: roundCoordinate(point) }];
   }
 

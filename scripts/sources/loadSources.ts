@@ -44,7 +44,6 @@ async function readSource<Content>(filePath: string, read: (filePath: string) =>
 export async function loadSources(directory: string): Promise<ParkSources> {
   const parkBoundary = await readSource(path.join(directory, SOURCE_PATHS.parkBoundary), readParkBoundary);
   const accessLand = await readSource(path.join(directory, SOURCE_PATHS.accessLand), readAccessLand);
-  const terrain = await readSource(path.join(directory, SOURCE_PATHS.terrain), readTerrain50);
   const openNames = await readSource(path.join(directory, SOURCE_PATHS.openNames), readOpenNames);
   const codePoint = await readSource(path.join(directory, SOURCE_PATHS.codePoint), readCodePoint);
 
@@ -58,6 +57,7 @@ export async function loadSources(directory: string): Promise<ParkSources> {
   const extracts: OsmExtract[] = [];
   for (const extractPath of extractPaths) extracts.push(await readSource(extractPath, readOsmExtract));
 
+  const terrain = await readSource(path.join(directory, SOURCE_PATHS.terrain), readTerrain50);
   const rasterSheetPaths = filePaths.filter((filePath) => /\.tiff?$/i.test(filePath));
   const dates = { terrain: terrain.date, openNames: openNames.date, codePoint: codePoint.date };
 

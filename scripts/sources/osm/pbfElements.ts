@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
 import type { TransformCallback } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
@@ -60,8 +59,11 @@ class PbfParser extends OSMTransform {
 /** Streams a file's elements to visitElement, holding only a few decoded blocks in memory. */
 export async function readPbfElements(filePath: string, visitElement: (element: PbfElement) => void): Promise<void> {
   const parser = new PbfParser({ withTags: true }, { readableHighWaterMark: 1 });
+  const file = createReadStream(filePath).on('error', (error) => parser.destroy(error));
 
-  await pipeline(createReadStream(filePath), parser, async (blocks: AsyncIterable<PbfElement[]>) => {
-    for await (const block of blocks) block.forEach(visitElement);
-  });
+  try {
+    for await (const block of file.pipe(parser) as AsyncIterable<PbfElement[]>) block.forEach(visitElement);
+  } finally {
+    file.destroy();
+  }
 }
