@@ -34,12 +34,11 @@ export const FEATURE_COLORS = {
   roadCasing: '#8F897E',
   streetCasing: '#B3ADA2',
   railway: '#4C4E52',
-  tree: '#93BF7C',
 };
 
 const areaStyles = {
   builtUp: { color: '#ECE8E1', minZoom: 8 },
-  parkland: { color: '#E0EFCF', minZoom: 11 },
+  parkland: { color: '#D6EAC0', minZoom: 11 },
   accessLand: { color: '#FBF1CF', outline: { color: '#F3DBA2', widthPt: 1.6 }, minZoom: 8 },
   rock: { color: '#DEDAD6', minZoom: 10 },
   wetland: { color: '#D5EAE2', minZoom: 12 },

@@ -1,5 +1,6 @@
 /* The map's point symbols as SVG path data, which the tile renderer and the map key both draw. */
 
+import { FEATURE_COLORS } from './mapStyle';
 import { MAP_COLORS } from './theme';
 
 /** Every symbol fits a square of this size, centred on the origin. */
@@ -13,6 +14,7 @@ export interface SymbolPart {
 }
 
 const WHITE = '#FFFFFF';
+const STATION_COLOR = '#C9302C';
 export const SUMMIT_COLOR = '#54341C';
 export const REFRESHMENT_COLOR = '#9A5410';
 
@@ -38,6 +40,8 @@ function createWhiteLine(path: string, widthPt: number): SymbolPart {
 const mapSymbols = {
   ethel: createOutlinedShape('M0-6.4L6 4H-6z', SUMMIT_COLOR),
   peak: createOutlinedShape(createCirclePath(0, 0, 2), SUMMIT_COLOR),
+  settlement: [{ path: createCirclePath(0, 0, 3.2), fill: WHITE, stroke: { color: MAP_COLORS.text, widthPt: 1.8 } }],
+  trail: createOutlinedShape('M0-4L4 0 0 4-4 0z', FEATURE_COLORS.rightOfWay),
   carPark: [
     ...createOutlinedShape(ROUNDED_SQUARE, MAP_COLORS.parking),
     createWhiteLine('M-2.1 3.9V-3.8H.7a2.4 2.4 0 0 1 0 4.8H-2.1', 1.7),
@@ -56,14 +60,14 @@ const mapSymbols = {
     createWhiteLine('M-5.2-2.3l1.3 4.6 1.4-4 1.4 4L.2-2.3M5.1-1.7a2 2.4 0 1 0 0 3.4', 1.15),
   ],
   station: [
-    ...createOutlinedShape(createCirclePath(0, 0, 7), '#C9302C'),
+    ...createOutlinedShape(createCirclePath(0, 0, 7), STATION_COLOR),
     {
       path: 'M-1.7-4.3h3.4a1.5 1.5 0 0 1 1.5 1.5v4a1.4 1.4 0 0 1-1.4 1.4h-3.6a1.4 1.4 0 0 1-1.4-1.4v-4a1.5 1.5 0 0 1 1.5-1.5z',
       fill: WHITE,
     },
     {
       path: `M-2.2-2.9h4.4v2.3h-4.4z${createCirclePath(-1.5, 1, 0.65)}${createCirclePath(1.5, 1, 0.65)}`,
-      fill: '#C9302C',
+      fill: STATION_COLOR,
     },
     createWhiteLine('M-1.4 2.8l-1 1.6M1.4 2.8l1 1.6', 0.9),
   ],
@@ -73,8 +77,7 @@ export type SymbolKind = keyof typeof mapSymbols;
 export const MAP_SYMBOLS: Record<SymbolKind, SymbolPart[]> = mapSymbols;
 
 /** The outline of a tree, repeated across woods. */
-export const TREE_PATH = `${createCirclePath(0, -1, 2.1)}M0 1.1v2.2`;
-export const TREE_STROKE_WIDTH_PT = 0.7;
+export const TREE = { path: `${createCirclePath(0, -1, 2.1)}M0 1.1v2.2`, stroke: { color: '#93BF7C', widthPt: 0.7 } };
 
 /** Points right, and fits inside a route line. */
 export const CHEVRON = { path: 'M-.9-1.7L.9 0-.9 1.7', stroke: { color: WHITE, widthPt: 1.3 } };

@@ -1,7 +1,6 @@
 import { createCanvas, DOMMatrix, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { FEATURE_COLORS } from '@/constants/mapStyle';
-import { TREE_PATH, TREE_STROKE_WIDTH_PT } from '@/constants/mapSymbols';
+import { TREE } from '@/constants/mapSymbols';
 
 import type { BlockScene } from '../blockScene';
 import { PIXELS_PER_POINT } from '../worldPlane';
@@ -22,11 +21,11 @@ export function drawTrees(context: SKRSContext2D, { range, shapes }: BlockScene)
 
   const patternCanvas = createCanvas(PATTERN_SIZE_PT * PIXELS_PER_POINT, PATTERN_SIZE_PT * PIXELS_PER_POINT);
   const patternContext = patternCanvas.getContext('2d');
-  setStroke(patternContext, { color: FEATURE_COLORS.tree, widthPt: TREE_STROKE_WIDTH_PT });
+  setStroke(patternContext, TREE.stroke);
 
   for (const { x, y } of TREE_POSITIONS_PT) {
     patternContext.setTransform(new DOMMatrix().scale(PIXELS_PER_POINT).translate(x, y));
-    patternContext.stroke(new Path2D(TREE_PATH));
+    patternContext.stroke(new Path2D(TREE.path));
   }
 
   const pattern = context.createPattern(patternCanvas, 'repeat');
