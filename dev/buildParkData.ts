@@ -22,7 +22,7 @@ const SAMPLE_SOURCES: SourceProvider = {
   description: 'the sample sources',
   isSample: true,
   getFingerprint: () => hashCode(['dev/sample/createSampleSources.ts']),
-  loadSources: async () => createSampleSources(),
+  loadSources: async (reportProgress) => createSampleSources(reportProgress),
 };
 
 export interface ParkDataOptions {

@@ -51,12 +51,17 @@ function createParkBoundary(random: Random): Rings {
 }
 
 /** An invented Peak District around the real summits and waypoints. It is the same on every call. */
-export function createSampleSources(): ParkSources {
+export function createSampleSources(reportProgress?: (fraction: number) => void): ParkSources {
   const random = createRandom(SEED);
   const terrain = createSampleTerrain(random);
+  reportProgress?.(0.3);
+
   const streams = traceStreams(terrain, computeDrainage(terrain), random);
   const cover = createLandCover(terrain, streams, random);
+  reportProgress?.(0.5);
+
   const highways = createHighways(terrain, cover, random);
+  reportProgress?.(0.9);
 
   return {
     points: createPoints(highways.ways, cover, random),

@@ -34,5 +34,10 @@ export function createDirectorySources(directory: string): SourceProvider {
     return hashValue([files, await hashCode(['scripts/sources/loadSources.ts'])]);
   }
 
-  return { description: directory, isSample: false, getFingerprint, loadSources: () => loadSources(directory) };
+  return {
+    description: directory,
+    isSample: false,
+    getFingerprint,
+    loadSources: (reportProgress) => loadSources(directory, reportProgress),
+  };
 }

@@ -27,7 +27,7 @@ export async function runStages(
     const warnings: string[] = [];
 
     await stage.run({
-      loadSources: () => (sourcesPromise ??= sources.loadSources()),
+      loadSources: (reportProgress) => (sourcesPromise ??= sources.loadSources(reportProgress)),
       isSample: sources.isSample,
       tileZooms,
       parkData: createParkData(createStagedParkFiles(stagingDirectory, outputDirectory)),

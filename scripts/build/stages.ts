@@ -10,12 +10,12 @@ import { tilesStage } from '@/scripts/tiles/tilesStage';
 import { badgeRoutesStage } from '@/scripts/walks/badgeRoutesStage';
 import { walksStage } from '@/scripts/walks/walksStage';
 
-import { creditsStage } from './manifest';
+import { sourcesStage } from './sourcesStage';
 import type { ListedStage } from './types';
 
 /** Each stage comes after its dependencies. Tiles take longest, so their workers start first. */
 export const STAGES: ListedStage[] = [
-  { ...creditsStage, entryPaths: ['scripts/build/manifest.ts'] },
+  { ...sourcesStage, entryPaths: ['scripts/build/sourcesStage.ts'] },
   { ...summitsStage, entryPaths: ['scripts/records/summitsStage.ts'] },
   { ...featuresStage, entryPaths: ['scripts/records/featuresStage.ts'] },
   { ...carParksStage, entryPaths: ['scripts/records/carParksStage.ts'] },

@@ -3,8 +3,8 @@ import type { ParkSources } from '@/scripts/sources/types';
 import type { ParkData } from '@/services/parkData';
 
 export interface StageContext {
-  /** Parses the sources on the first call of a build. */
-  loadSources(): Promise<ParkSources>;
+  /** Parses the sources on the first call of a build, and only that call reports progress. */
+  loadSources(reportProgress?: (fraction: number) => void): Promise<ParkSources>;
   isSample: boolean;
   tileZooms: ParkManifest['tiles'];
   /** Reads the outputs of the stage's dependencies, as the app does. */
@@ -39,7 +39,7 @@ export interface SourceProvider {
   isSample: boolean;
   /** Changes whenever the result of loadSources may change. */
   getFingerprint(): Promise<string>;
-  loadSources(): Promise<ParkSources>;
+  loadSources(reportProgress?: (fraction: number) => void): Promise<ParkSources>;
 }
 
 export interface BuildReporter {

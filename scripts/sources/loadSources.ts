@@ -15,6 +15,7 @@ import { readTerrain50 } from './terrain50';
 import type { ParkSources } from './types';
 
 const SOURCE_FILE_PATTERN = /\.(osm\.pbf|zip|geojson|tiff?)$/i;
+const NON_OSM_FILE_COUNT = 5;
 
 /** The sorted paths of the files under directory that the readers may use. */
 export async function listSourceFiles(directory: string): Promise<string[]> {
@@ -30,34 +31,44 @@ function createMissingSourceError(filePath: string): Error {
   return new Error(`Source ${filePath} is missing. Run "npm run data:download" to fetch it.`);
 }
 
-async function readSource<Content>(filePath: string, read: (filePath: string) => Promise<Content>): Promise<Content> {
-  if (!existsSync(filePath)) throw createMissingSourceError(filePath);
-
-  try {
-    return await read(filePath);
-  } catch (cause) {
-    throw new Error(`Source ${filePath} cannot be read: ${getErrorMessage(cause)}`, { cause });
-  }
-}
-
 /** Reads a directory laid out as SOURCE_PATHS. A way or area that crosses the edge of the map is kept whole. */
-export async function loadSources(directory: string): Promise<ParkSources> {
-  const parkBoundary = await readSource(path.join(directory, SOURCE_PATHS.parkBoundary), readParkBoundary);
-  const accessLand = await readSource(path.join(directory, SOURCE_PATHS.accessLand), readAccessLand);
-  const openNames = await readSource(path.join(directory, SOURCE_PATHS.openNames), readOpenNames);
-  const codePoint = await readSource(path.join(directory, SOURCE_PATHS.codePoint), readCodePoint);
-
+export async function loadSources(
+  directory: string,
+  reportProgress?: (fraction: number) => void,
+): Promise<ParkSources> {
   const filePaths = await listSourceFiles(directory);
   const extractPaths = filePaths.filter((filePath) => /\.osm\.pbf$/i.test(filePath));
-  if (extractPaths.length === 0) {
-    throw createMissingSourceError(path.join(directory, SOURCE_PATHS.osmDirectory, '*.osm.pbf'));
+  let readFileCount = 0;
+
+  async function readSource<Content>(
+    sourcePath: string,
+    read: (filePath: string) => Promise<Content>,
+  ): Promise<Content> {
+    const filePath = path.resolve(directory, sourcePath);
+    if (!existsSync(filePath)) throw createMissingSourceError(filePath);
+    reportProgress?.(readFileCount++ / (NON_OSM_FILE_COUNT + extractPaths.length));
+
+    try {
+      return await read(filePath);
+    } catch (cause) {
+      throw new Error(`Source ${filePath} cannot be read: ${getErrorMessage(cause)}`, { cause });
+    }
   }
+
+  if (extractPaths.length === 0) {
+    throw createMissingSourceError(path.resolve(directory, SOURCE_PATHS.osmDirectory, '*.osm.pbf'));
+  }
+
+  const parkBoundary = await readSource(SOURCE_PATHS.parkBoundary, readParkBoundary);
+  const accessLand = await readSource(SOURCE_PATHS.accessLand, readAccessLand);
+  const openNames = await readSource(SOURCE_PATHS.openNames, readOpenNames);
+  const codePoint = await readSource(SOURCE_PATHS.codePoint, readCodePoint);
 
   // One at a time, so that only one extract's node table is in memory.
   const extracts: OsmExtract[] = [];
   for (const extractPath of extractPaths) extracts.push(await readSource(extractPath, readOsmExtract));
 
-  const terrain = await readSource(path.join(directory, SOURCE_PATHS.terrain), readTerrain50);
+  const terrain = await readSource(SOURCE_PATHS.terrain, readTerrain50);
   const rasterSheetPaths = filePaths.filter((filePath) => /\.tiff?$/i.test(filePath));
   const dates = { terrain: terrain.date, openNames: openNames.date, codePoint: codePoint.date };
 

@@ -6,8 +6,8 @@ import path from 'node:path';
 import type { ParkManifest } from '@/domain/park/types';
 import type { BuildOptions } from '@/scripts/build/buildPlan';
 import { BUILD_REPORT_FILE_NAME } from '@/scripts/build/buildReport';
-import { creditsStage } from '@/scripts/build/manifest';
 import { runBuild } from '@/scripts/build/runBuild';
+import { sourcesStage } from '@/scripts/build/sourcesStage';
 import type { ListedStage, SourceProvider, StageContext } from '@/scripts/build/types';
 import type { ParkSources } from '@/scripts/sources/types';
 import { defineJsonDataset } from '@/services/parkData';
@@ -97,7 +97,7 @@ const readOutputs = () => readdirSync(outputDirectory).map((fileName) => [fileNa
 
 describe('a first build', () => {
   it('writes a manifest with the zooms and the credits', async () => {
-    await build({ stages: [{ ...creditsStage, entryPaths: [] }] });
+    await build({ stages: [{ ...sourcesStage, entryPaths: [] }] });
 
     expect(readManifest()).toEqual({
       version: expect.any(String),
