@@ -6,6 +6,7 @@ import { GPX_ERROR_TEXTS, type GpxErrorCode } from '@/domain/gpx/gpxErrors';
 import { readGpxFile } from '@/services/gpxFile';
 
 import { useAppStore, useServices } from './useAppStore';
+import { useAsyncAction } from './useAsyncAction';
 import { useUnits } from './useUnits';
 
 export interface EventLineImport {
@@ -27,7 +28,6 @@ export function useEventLineImport(badgeRouteId: string): EventLineImport {
   const units = useUnits();
   const importEventLine = useAppStore('progress', (state) => state.importEventLine);
   const showToast = useAppStore('toast', (state) => state.showToast);
-  const [isImporting, setIsImporting] = useState(false);
   const [error, setError] = useState<Wording | null>(null);
 
   async function importPickedFile(): Promise<void> {
@@ -43,11 +43,7 @@ export function useEventLineImport(badgeRouteId: string): EventLineImport {
     showToast('Route added. Your past walks count towards it.', 'success');
   }
 
-  async function startImport(): Promise<void> {
-    setIsImporting(true);
-    await importPickedFile().catch(() => setError(describeGpxError('openFailed')));
-    setIsImporting(false);
-  }
+  const { runAction, isRunning } = useAsyncAction(importPickedFile, 'Couldn’t import this file. Try again.');
 
-  return { isImporting, error, startImport, dismissError: () => setError(null) };
+  return { isImporting: isRunning, error, startImport: runAction, dismissError: () => setError(null) };
 }

@@ -45,6 +45,7 @@ export function EthelMapScreen() {
         initialTarget={{ bounds: getBounds(entries.map(({ summit }) => summit.point)) }}
         topInset={insets.top}
         bottomInset={panelHeight}
+        isMuted
         onPress={selectNearestEthel}
         buttons={<LocationButton controller={controller} />}
       >

@@ -9,15 +9,18 @@ import { SPACING } from '@/constants/theme';
 
 export const SHEET_BADGE_SIZE = 128;
 
-const COLLAPSED_HEIGHT_FRACTION = 0.46;
+const COLLAPSED_HEIGHT_FRACTION = 0.43;
 /** How much of the badge is above the sheet's top edge. */
-const BADGE_OVERHANG = 60;
+const BADGE_OVERHANG = 40;
 
-/** The insets of a map under a BadgeSheet. */
+/** The insets of a map under a BadgeSheet. They include the badge, so that it covers neither the line nor the attribution. */
 export function useBadgeSheetInsets(): { topInset: number; bottomInset: number } {
   const { height } = useWindowDimensions();
 
-  return { topInset: useSafeAreaInsets().top, bottomInset: Math.round(height * COLLAPSED_HEIGHT_FRACTION) };
+  return {
+    topInset: useSafeAreaInsets().top,
+    bottomInset: Math.round(height * COLLAPSED_HEIGHT_FRACTION) + BADGE_OVERHANG,
+  };
 }
 
 interface BadgeSheetProps {
@@ -37,7 +40,7 @@ export function BadgeSheet({ badge, title, subtitle, tag, children }: BadgeSheet
 
   return (
     <>
-      <MapSheet collapsedHeight={bottomInset} animatedPosition={sheetTop} handleStyle={styles.handle}>
+      <MapSheet collapsedHeight={bottomInset - BADGE_OVERHANG} animatedPosition={sheetTop} handleStyle={styles.handle}>
         <View style={styles.header}>
           <AppText variant="title" role="heading" isCentered>
             {title}
@@ -57,6 +60,6 @@ export function BadgeSheet({ badge, title, subtitle, tag, children }: BadgeSheet
 const styles = StyleSheet.create({
   handle: { height: SHEET_BADGE_SIZE - BADGE_OVERHANG + SPACING.md },
   badge: { position: 'absolute', top: 0, alignSelf: 'center', pointerEvents: 'none' },
-  header: { alignItems: 'center' },
+  header: { alignItems: 'center', marginBottom: -SPACING.xs },
   subtitle: { marginTop: 2, marginBottom: SPACING.sm },
 });

@@ -16,7 +16,7 @@ export const STATUS_LABELS: Record<EthelStatus, string> = {
 };
 
 const ACCESS_WORDING: Record<SummitAccess, Wording> = {
-  accessLand: { title: 'Open access land', message: 'You may leave the path here, unless signs say it is closed.' },
+  accessLand: { title: 'Open access land', message: 'You may leave the path here. Follow any signs.' },
   nearRightOfWay: {
     title: 'Beside a public path',
     message: 'A right of way passes close to the top. The land around it is not open access.',
@@ -104,7 +104,7 @@ export function describeClosestApproach(
 export function describeEthels(totalCount: number, units: UnitSystem): Wording {
   return {
     title: `${totalCount} hills, ${totalCount} badges`,
-    message: `The Ethels are the Peak District’s tops. Walk to within ${formatDistance(SUMMIT_RADIUS_M, units)} of one to earn a badge drawn from its own contours.`,
+    message: `The Ethels are the tops of the Peak District. Walk to within ${formatDistance(SUMMIT_RADIUS_M, units)} of one to earn its badge.`,
   };
 }
 

@@ -14,6 +14,7 @@ import { getCenteredViewBox, ProgressArc } from '../ProgressArc';
 const RING = { outerRadius: 26, width: 5 };
 /** Appended to a hex colour: 20% opacity. */
 const TRACK_ALPHA = '33';
+const SHORT_NAMES: Partial<Record<Region, string>> = { 'South West Peak': 'South West' };
 
 interface RegionRingProps {
   region: Region;
@@ -47,7 +48,7 @@ export function RegionRing({ region, counts: { earned, total }, isSelected, onPr
         </AppText>
       </View>
       <AppText variant="footnote" color={isSelected ? 'accent' : 'textSecondary'} isCentered style={styles.name}>
-        {region}
+        {SHORT_NAMES[region] ?? region}
       </AppText>
     </Touchable>
   );
@@ -65,5 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
   selectedButton: { backgroundColor: colors.accentSubtle },
   ring: { alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute', fontFamily: FONTS.bold, letterSpacing: -0.2 },
-  name: { minWidth: 72, letterSpacing: -0.2 },
+  name: { minWidth: 76, letterSpacing: -0.2 },
 }));

@@ -44,7 +44,7 @@ export function AscentList({ summit, recordedAscents }: AscentListProps) {
           <ActivityIndicator aria-label="Loading your ascents" color={colors.accent} style={styles.padded} />
         )}
         {recordedAscents !== null && ascents.length === 0 && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" style={styles.emptyText}>
             None yet. A walk that passes within {formatDistance(SUMMIT_RADIUS_M, units)} of the top counts, whether you
             record it here or in any app that saves to Apple Health.
           </AppText>
@@ -113,4 +113,5 @@ function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitN
 
 const styles = StyleSheet.create({
   padded: { padding: SPACING.md },
+  emptyText: { marginBottom: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { formatDate, formatIsoDate } from '@/domain/format/time';
 import type { Summit } from '@/domain/park/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { LogAscentErrorCode } from '@/store/loggedAscentsStore';
 
 import { Calendar } from './Calendar';
@@ -21,7 +22,7 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
   const logAscent = useAppStore('loggedAscents', (state) => state.logAscent);
   const [date, setDate] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const { runAction, isRunning } = useAsyncAction(saveAscent, 'Couldn’t log this ascent. Try again.');
   useAnnouncement(errorMessage);
 
   function selectDate(selectedDate: string): void {
@@ -33,10 +34,7 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
   async function saveAscent(): Promise<void> {
     if (date === null) return;
 
-    setIsSaving(true);
     const result = await logAscent({ summitId: summit.id, date });
-    setIsSaving(false);
-
     if (result.ok) onClose();
     else setErrorMessage(ERROR_MESSAGES[result.errorCode]);
   }
@@ -55,8 +53,8 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
       <PillButton
         label={date === null ? 'Choose a day' : `Log ${formatDate(date)}`}
         isDisabled={date === null}
-        isBusy={isSaving}
-        onPress={saveAscent}
+        isBusy={isRunning}
+        onPress={runAction}
       />
     </ModalSheet>
   );

@@ -26,8 +26,8 @@ export function SummitCircle({ point }: { point: Coordinate }) {
       shape={shape}
       level="route"
       color={MAP_COLORS.route}
-      widthPt={2.5}
-      casingWidthPt={5}
+      widthPt={2}
+      casingWidthPt={3.5}
       fillColor={SUMMIT_CIRCLE_FILL}
     />
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { MapController } from '@/components/map/mapController';
 import { MapMarker } from '@/components/map/mapElements';
 import { Touchable } from '@/components/ui/Touchable';
+import { ETHEL_STATUSES } from '@/domain/badges/ethelEntries';
 import { STATUS_LABELS } from '@/domain/badges/ethelWording';
 import type { EthelEntry } from '@/domain/badges/types';
 
@@ -24,7 +25,12 @@ function getMarkerSize(zoom: number): number {
 export const EthelMarkers = memo(function EthelMarkers({ entries, controller, onSelect }: EthelMarkersProps) {
   const size = useStore(controller.viewport, ({ camera }) => getMarkerSize(camera.zoom));
 
-  return entries.map(({ summit, status }) => (
+  // Later markers are drawn on top.
+  const orderedEntries = [...ETHEL_STATUSES]
+    .reverse()
+    .flatMap((status) => entries.filter((entry) => entry.status === status));
+
+  return orderedEntries.map(({ summit, status }) => (
     <MapMarker key={summit.id} point={summit.point}>
       <Touchable aria-label={`${summit.name}, ${STATUS_LABELS[status]}`} onPress={() => onSelect(summit.id)}>
         <EthelSymbol summit={summit} status={status} size={size} />

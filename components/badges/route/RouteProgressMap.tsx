@@ -18,14 +18,11 @@ import { useBadgeSheetInsets } from '../BadgeSheet';
 export const MISSING_LINE_STYLE = { color: MAP_COLORS.text, widthPt: 2.5, dashPattern: [1.6, 1.4] as [number, number] };
 
 const DEFAULT_AREA_ZOOM = 10;
-/** Extends the fitted bounds southwards, so that the badge on the sheet's edge does not cover the line. */
-const SOUTH_MARGIN_FRACTION = 0.2;
 
 function getCameraTarget(geometry: LineString | null): CameraTarget {
   if (!geometry) return { center: DEFAULT_ROUTE_AREA.center, zoom: DEFAULT_AREA_ZOOM };
 
-  const bounds = getBounds(geometry.coordinates);
-  return { bounds: { ...bounds, south: bounds.south - (bounds.north - bounds.south) * SOUTH_MARGIN_FRACTION } };
+  return { bounds: getBounds(geometry.coordinates) };
 }
 
 /** A badge's line: solid where it is walked and dashed where it is not. */
