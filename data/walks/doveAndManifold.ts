@@ -6,7 +6,7 @@ export const DOVE_AND_MANIFOLD_WALKS: WalkDefinition[] = [
     id: 'dovedale-milldale',
     name: 'Dovedale and Milldale',
     description:
-      'Cross the Stepping Stones and follow the River Dove through its gorge, past Ilam Rock and Dove Holes, to Milldale. Return over the fields by Stanshope and Castern to Ilam.',
+      'Follow the River Dove through its gorge, past the Stepping Stones, Lover’s Leap and Tissington Spires, to Milldale. Return over the fields by Stanshope and Castern to Ilam.',
     start: TRAILHEADS.dovedale,
     waypoints: [
       { name: 'Stepping Stones', gridReference: 'SK 1514 5138' },
@@ -124,7 +124,7 @@ export const DOVE_AND_MANIFOLD_WALKS: WalkDefinition[] = [
     id: 'alstonefield-milldale',
     name: 'Alstonefield and Milldale',
     description:
-      'Drop steeply down Gipsy Bank to the River Dove, and follow it downstream to the hamlet of Milldale. A field path climbs back to the church.',
+      'Drop steeply down Gipsy Bank to the River Dove, and follow it downstream to the hamlet of Milldale. A field path climbs back to the village.',
     start: TRAILHEADS.alstonefield,
     waypoints: [
       { name: 'Gipsy Bank', gridReference: 'SK 1409 5664' },

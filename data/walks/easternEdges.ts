@@ -37,7 +37,7 @@ export const EASTERN_EDGES_WALKS: WalkDefinition[] = [
     id: 'higger-tor-carl-wark',
     name: 'Higger Tor and Carl Wark',
     description:
-      'Follow the top of Millstone Edge and cross Over Owler Tor to the flat top of Higger Tor. Return over the hill fort of Carl Wark and down beside Burbage Brook.',
+      'Follow the top of Millstone Edge and cross Over Owler Tor to the flat top of Higger Tor. Return past Carl Wark and down beside Burbage Brook.',
     start: TRAILHEADS.surpriseView,
     waypoints: [
       { name: 'Millstone Edge', gridReference: 'SK 2485 8040' },
@@ -70,8 +70,9 @@ export const EASTERN_EDGES_WALKS: WalkDefinition[] = [
     waypoints: [
       { name: 'Burbage Bridge', gridReference: 'SK 2618 8053' },
       { name: 'Burbage Brook', gridReference: 'SK 2574 7999' },
-      { name: 'Padley Gorge', gridReference: 'SK 2535 7937' },
-      { name: 'Yarncliff Wood', gridReference: 'SK 2546 7904' },
+      { name: 'Padley Gorge', gridReference: 'SK 2530 7933' },
+      { name: 'Upper Padley', gridReference: 'SK 2521 7890' },
+      { name: 'Yarncliff Wood', gridReference: 'SK 2542 7885' },
       { name: 'Longshaw Pond', gridReference: 'SK 2609 7958' },
       { name: 'Longshaw Lodge', gridReference: 'SK 2643 7997' },
     ],

@@ -38,7 +38,7 @@ export const GOYT_AND_CHESHIRE_WALKS: WalkDefinition[] = [
     id: 'combs-moss',
     name: 'Combs Moss and Black Edge',
     description:
-      'Climb to the hill fort of Castle Naze and follow the rim of Combs Moss. The circuit takes in Black Edge and Combs Head before dropping back to the village.',
+      'Climb to Castle Naze and follow the rim of Combs Moss. The circuit takes in Black Edge and Combs Head before dropping back to the village.',
     start: TRAILHEADS.combs,
     waypoints: [
       { name: 'Castle Naze', gridReference: 'SK 0526 7848' },

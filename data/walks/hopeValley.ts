@@ -68,13 +68,13 @@ export const HOPE_VALLEY_WALKS: WalkDefinition[] = [
     id: 'eldon-hill-bradwell-moor',
     name: 'Eldon Hill and Bradwell Moor',
     description:
-      'Two grassy tops on the limestone plateau above Peak Forest. Eldon Hill comes first, then the Limestone Way leads south over Old Moor. Both summits are reached over open ground.',
+      'Two grassy tops on the limestone plateau above Peak Forest, each reached over open ground. Keep to the line on Eldon Hill, which has a quarry on one side and an open pothole on the other. The Limestone Way then leads south over Old Moor.',
     start: TRAILHEADS.peakForest,
     waypoints: [
       { name: 'Old Dam', gridReference: 'SK 1157 7968' },
-      { name: 'Eldon Lane', gridReference: 'SK 1202 8039' },
+      { name: 'Conies Dale', gridReference: 'SK 1220 8065' },
       { name: 'Eldon Hill', summitId: '19812', isOffPath: true },
-      { name: 'Eldon Hill east side', gridReference: 'SK 1224 8105', isOffPath: true },
+      { name: 'Eldon Hill path', gridReference: 'SK 1224 8105', isOffPath: true },
       { name: 'Old Moor', gridReference: 'SK 1348 8120' },
       { name: 'Limestone Way', gridReference: 'SK 1311 8024' },
       { name: 'Bradwell Moor', summitId: '16495', isOffPath: true },

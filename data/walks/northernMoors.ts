@@ -91,7 +91,7 @@ export const NORTHERN_MOORS_WALKS: WalkDefinition[] = [
     id: 'dove-stone-reservoir',
     name: 'Dove Stone Reservoir',
     description:
-      'A level circuit of the reservoir on its shore tracks, with gritstone edges above on the east and south. It crosses the Yeoman Hey dam at the far end.',
+      'A short circuit of the reservoir, with gritstone edges above on the east and south. It crosses the Yeoman Hey dam at the far end.',
     start: TRAILHEADS.doveStone,
     waypoints: [
       { name: 'Chew Brook', gridReference: 'SE 0191 0315' },
@@ -203,7 +203,7 @@ export const NORTHERN_MOORS_WALKS: WalkDefinition[] = [
     id: 'cut-gate-outer-edge',
     name: 'Cut Gate and Outer Edge',
     description:
-      'The Cut Gate bridleway climbs along Mickleden Edge to the watershed above the Derwent. Turn north-west over Outer Edge, and follow the Little Don back down to Langsett.',
+      'The Cut Gate bridleway climbs along Mickleden Edge to the watershed above the Derwent. Turn north-west over Outer Edge, and come back to Langsett by Hordron Clough.',
     start: TRAILHEADS.langsettBarn,
     waypoints: [
       { name: 'Brookhouse Bridge', gridReference: 'SE 1979 0058' },

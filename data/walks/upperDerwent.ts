@@ -87,7 +87,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'crook-hill',
     name: 'Crook Hill',
     description:
-      'Climb to Lockerbrook and follow the ridge between the two arms of Ladybower to the twin tops of Crook Hill. Drop to the shore and return along the valley.',
+      'Climb to Lockerbrook and follow the ridge between the two arms of Ladybower to the top of Crook Hill. Drop to the shore and return along the valley.',
     start: TRAILHEADS.fairholmes,
     waypoints: [
       { name: 'Lockerbrook', gridReference: 'SK 1646 8942' },

@@ -208,10 +208,10 @@ export const WYE_AND_LATHKILL_WALKS: WalkDefinition[] = [
     id: 'bakewell-chatsworth',
     name: 'Bakewell to Baslow through Chatsworth',
     description:
-      'Climb through Manners Wood and cross Calton Pastures to Edensor. Cross the Derwent below Chatsworth House, and follow the park north to Baslow. Arrange a way back from there.',
+      'Climb through the woods above Bakewell and cross Calton Pastures to Edensor. Cross the Derwent below Chatsworth House, and follow the park north to Baslow. Arrange a way back from there.',
     start: TRAILHEADS.bakewellStation,
     waypoints: [
-      { name: 'Manners Wood', gridReference: 'SK 2289 6874' },
+      { name: 'Bakewell golf course', gridReference: 'SK 2289 6874' },
       { name: 'Calton Pastures', gridReference: 'SK 2381 6877' },
       { name: 'Edensor', gridReference: 'SK 2500 6987' },
       { name: 'Paine’s Bridge', gridReference: 'SK 2570 7016' },
@@ -238,7 +238,7 @@ export const WYE_AND_LATHKILL_WALKS: WalkDefinition[] = [
     id: 'deep-dale-magpie-mine',
     name: 'Deep Dale and Magpie Mine',
     description:
-      'Climb the dry valley of Deep Dale to the plateau and the chimneys of Magpie Mine. Return through Sheldon and down the edge of Great Shacklow Wood.',
+      'Climb the dry valley of Deep Dale to the plateau and the remains of Magpie Mine. Return through Sheldon and down the edge of Great Shacklow Wood.',
     start: TRAILHEADS.whiteLodge,
     waypoints: [
       { name: 'Deep Dale', gridReference: 'SK 1627 6966' },

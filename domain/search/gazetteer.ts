@@ -1,6 +1,7 @@
 import { getNameTerms, getSearchWords, removeStopWords } from './searchWords';
 import {
   createTermIndex,
+  findExactMatches,
   findFuzzyMatches,
   findPrefixMatches,
   keepLowestCost,
@@ -10,7 +11,7 @@ import {
 import type { Gazetteer, GazetteerEntry, Place } from './types';
 
 /** For a match word by word, which is weaker than one on the whole name or its start. */
-const SEPARATE_WORDS_COST = 3.5;
+const SEPARATE_WORDS_COST = 2.75;
 const DESCRIPTION_WORD_COST = 1;
 
 /** What people append to a place's name, as in "Castleton Derbyshire UK". */
@@ -29,19 +30,25 @@ export function createGazetteer(entries: GazetteerEntry[]): Gazetteer {
   };
 }
 
-/** The best matches first. Typos are considered only when text matches nothing as typed. */
+/** The best matches first. */
 export function findNamedPlaces(gazetteer: Gazetteer, text: string, maxResultCount: number): Place[] {
+  return rankMatches(gazetteer, matchText(gazetteer, text), text).slice(0, maxResultCount);
+}
+
+/** Tries ever looser readings of text, and stops at the first that matches anything. */
+function matchText(gazetteer: Gazetteer, text: string): MatchCosts {
   const [textBeforeComma] = text.split(',');
   const queries = [...new Set([text, textBeforeComma])].map(getQueryWords).filter((words) => words.length > 0);
 
   for (const matchTerm of [findPrefixMatches, findFuzzyMatches]) {
     for (const words of queries) {
       const costs = matchQuery(gazetteer, words, matchTerm);
-      if (costs.size > 0) return rankMatches(gazetteer, costs).slice(0, maxResultCount);
+      if (costs.size > 0) return costs;
     }
   }
 
-  return [];
+  // A whole name followed by one unknown word, as in "win hill summit".
+  return findExactMatches(gazetteer.names, getQueryWords(text).slice(0, -1).join(''));
 }
 
 function getQueryWords(text: string): string[] {
@@ -88,12 +95,17 @@ function matchEveryWord(gazetteer: Gazetteer, words: string[], matchTerm: TermMa
   return totalCosts;
 }
 
-/** Of two equally good matches, the shorter name is the closer to what was typed. */
-function rankMatches({ places, rankCosts }: Gazetteer, costs: MatchCosts): Place[] {
-  const matches: { place: Place; cost: number }[] = [];
-  costs.forEach((cost, placeIndex) => matches.push({ place: places[placeIndex], cost: cost + rankCosts[placeIndex] }));
+/** Of two equally good matches, the name nearer in length to text is first: it tells "Bole Hill" from "Bolehill". */
+function rankMatches({ places, rankCosts }: Gazetteer, costs: MatchCosts, text: string): Place[] {
+  const matches: { place: Place; cost: number; lengthDifference: number }[] = [];
+
+  costs.forEach((matchCost, placeIndex) => {
+    const place = places[placeIndex];
+    const lengthDifference = Math.abs(place.name.length - text.length);
+    matches.push({ place, cost: matchCost + rankCosts[placeIndex], lengthDifference });
+  });
 
   return matches
-    .sort((first, second) => first.cost - second.cost || first.place.name.length - second.place.name.length)
+    .sort((first, second) => first.cost - second.cost || first.lengthDifference - second.lengthDifference)
     .map((match) => match.place);
 }

@@ -7,7 +7,7 @@ export type MatchCosts = Map<number, number>;
 
 export type TermMatcher = (index: TermIndex, queryTerm: string) => MatchCosts;
 
-const PREFIX_COST = 3;
+const PREFIX_COST = 1.5;
 const TYPO_COST = 3;
 
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
@@ -29,6 +29,12 @@ export function createTermIndex(termsByPlace: string[][]): TermIndex {
 
 export function keepLowestCost(costs: MatchCosts, placeIndex: number, cost: number): void {
   if (cost < (costs.get(placeIndex) ?? Infinity)) costs.set(placeIndex, cost);
+}
+
+export function findExactMatches({ terms, placeIndexes }: TermIndex, queryTerm: string): MatchCosts {
+  const index = findLowerBound(terms, queryTerm);
+
+  return new Map(terms[index] === queryTerm ? placeIndexes[index].map((placeIndex) => [placeIndex, 0]) : []);
 }
 
 /** The places with a term that equals or starts with queryTerm. */

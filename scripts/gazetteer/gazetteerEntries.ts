@@ -12,27 +12,38 @@ import { describePlaces, getNameKey, isTownOrCity } from './placeDescriptions';
 
 /** Exceeds the rankCost of every place type, so that of two equal matches the one in the park is first. */
 const OUTSIDE_PARK_COST = 3;
-/** For the Ethels and landmarks outside the boundary, and the towns just outside it, such as Buxton. */
+/** For the Ethels and landmarks outside the boundary, and other places just outside it, such as Hayfield. */
 const PARK_FRINGE_COST = 1;
-const GATEWAY_DISTANCE_M = 5000;
-const WALK_RANK_COST = 1.5;
+/** After the hill or dale that a walk is named for. */
+const WALK_RANK_COST = 2.1;
+
+const FRINGE_WIDTH_M = 1000;
+/** Takes in the towns that serve the park, such as Buxton and Leek. Car parks farther out are not listed. */
+const GATEWAY_WIDTH_M = 5000;
 
 /** Sources put the name of a moor, dale or reservoir at different points of it. */
 const LANDSCAPE_DUPLICATE_RADIUS_M = 2500;
-const FACILITY_DUPLICATE_RADIUS_M = 300;
+/** A village's unnamed car parks all take its name. */
+const FACILITY_DUPLICATE_RADIUS_M = 900;
 
 export function createPlaceEntries(candidates: PlaceCandidate[], parkBoundary: Rings): GazetteerEntry[] {
   const park = createPolygonIndex([parkBoundary]);
   const boundaryVertices = createPointIndex(parkBoundary.flat().map((point) => ({ point })));
 
+  function isNearPark({ point }: PlaceCandidate, widthM: number): boolean {
+    return park.containsPoint(point) || boundaryVertices.findNearest(point, widthM) !== undefined;
+  }
+
   function getLocationCost(place: PlaceCandidate): number {
     if (park.containsPoint(place.point)) return 0;
 
-    const isGatewayTown = isTownOrCity(place) && boundaryVertices.findNearest(place.point, GATEWAY_DISTANCE_M);
-    return isGatewayTown || place.isAuthored ? PARK_FRINGE_COST : OUTSIDE_PARK_COST;
+    const isOnFringe = place.isAuthored || isNearPark(place, isTownOrCity(place) ? GATEWAY_WIDTH_M : FRINGE_WIDTH_M);
+    return isOnFringe ? PARK_FRINGE_COST : OUTSIDE_PARK_COST;
   }
 
-  const places = mergeDuplicates(candidates);
+  const places = mergeDuplicates(candidates).filter(
+    (place) => place.kind !== 'carPark' || isNearPark(place, GATEWAY_WIDTH_M),
+  );
   const descriptions = describePlaces(places, park.containsPoint);
 
   return places.map((place, index) => {

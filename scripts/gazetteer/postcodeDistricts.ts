@@ -1,13 +1,13 @@
 import { roundCoordinate } from '@/domain/geo/line';
 import type { PostcodeDistrict, PostcodeDistricts } from '@/domain/search/types';
-import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Postcode } from '@/scripts/sources/types';
 
 import { getCentralPoint } from './centralPoint';
 import type { PlaceCandidate } from './placeCandidates';
+import { createSettlementIndex } from './placeDescriptions';
 
 export function createPostcodeDistricts(postcodes: Postcode[], candidates: PlaceCandidate[]): PostcodeDistricts {
-  const settlements = createPointIndex(candidates.filter((candidate) => candidate.kind === 'settlement'));
+  const settlements = createSettlementIndex(candidates);
   const postcodesByOutwardCode: Record<string, Postcode[]> = {};
 
   for (const postcode of postcodes) {

@@ -1,12 +1,13 @@
 import type { EventDefinition, WalkDefinition } from '@/data/walks/types';
 import { interpolateCoordinate, measureLine } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
 import type { RouteLine } from '@/domain/walks/types';
 import type { StageContext } from '@/scripts/build/types';
 import { PATH_GRAPH_DATASET, SUMMITS_DATASET } from '@/services/parkDatasets';
 
-import { createGroundIndex, type GroundSources } from './groundIndex';
+import { createGroundIndex, type GroundIndex, type GroundSources } from './groundIndex';
 import { findHikingRouteLine } from './hikingRouteLine';
-import { createRouteLine, routeWaypoints } from './routeWaypoints';
+import { linkSections, routeWaypoints } from './routeWaypoints';
 import { findWalkFaults, type RoutedWalk } from './walkFaults';
 import { createWalkRouter } from './walkRouter';
 import { resolveItinerary } from './waypoints';
@@ -61,13 +62,23 @@ export async function createLineBuilder(context: LineBuilderContext): Promise<Li
       if (!coordinates)
         return reportOmission(definition, [`no hiking route named "${routeName}" joins its start and finish`]);
 
-      // A gap in the relation becomes a straight segment with no way beneath it.
-      return createRouteLine(
-        coordinates,
-        (start, end) => !ground.findHighwayTags(interpolateCoordinate(start, end, 0.5)),
-      );
+      return linkSections(splitAtGaps(coordinates, ground));
     },
   };
+}
+
+/** A gap between a relation's members is a segment with no way beneath it. */
+function splitAtGaps(coordinates: Coordinate[], ground: GroundIndex): Coordinate[][] {
+  const sections = [[coordinates[0]]];
+
+  for (let index = 1; index < coordinates.length; index++) {
+    const midpoint = interpolateCoordinate(coordinates[index - 1], coordinates[index], 0.5);
+    if (!ground.findHighwayTags(midpoint)) sections.push([]);
+
+    sections[sections.length - 1].push(coordinates[index]);
+  }
+
+  return sections;
 }
 
 function findLengthFaults({ geometry }: RouteLine, publishedLengthM: number): string[] {

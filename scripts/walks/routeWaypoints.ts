@@ -1,8 +1,9 @@
-import { createLineString, roundCoordinate } from '@/domain/geo/line';
+import { roundCoordinate } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
+import { joinSections } from '@/domain/routing/routeSections';
 import { appendWithoutSpur } from '@/domain/routing/spurs';
-import type { RouteLine, VertexRange } from '@/domain/walks/types';
+import type { RouteLine } from '@/domain/walks/types';
 
 import { WAYPOINT_RADIUS_M, type WalkRouter } from './walkRouter';
 import type { ResolvedWaypoint } from './waypoints';
@@ -12,7 +13,7 @@ const SUMMIT_LINK_THRESHOLD_M = 15;
 
 export type RoutingResult = { ok: true; line: RouteLine } | { ok: false; fault: string };
 
-/** Consecutive legs along ways, or a single point on open ground. A straight line joins each section to the next. */
+/** Consecutive legs along ways, or a single point on open ground. */
 type Section = Coordinate[];
 
 export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRouter): RoutingResult {
@@ -29,7 +30,7 @@ export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRout
     sections.push(...joinAtWaypoint(arrivingSection, from, departingSection));
   }
 
-  return { ok: true, line: joinSections(sections) };
+  return { ok: true, line: linkSections(sections) };
 }
 
 /** arriving or departing is undefined where that leg is off path. */
@@ -55,27 +56,7 @@ function joinAtWaypoint(
   return [arriving, openGroundSection, departing].filter((section) => section !== undefined);
 }
 
-function joinSections(sections: Section[]): RouteLine {
-  const coordinates = sections.flat();
-  const sectionEnds = new Set(sections.map((section) => section.at(-1)));
-
-  return createRouteLine(coordinates, (segmentStart) => sectionEnds.has(segmentStart));
-}
-
-/** Consecutive off-path segments share one range. */
-export function createRouteLine(
-  coordinates: Coordinate[],
-  isOffPath: (segmentStart: Coordinate, segmentEnd: Coordinate) => boolean,
-): RouteLine {
-  const offPathRanges: VertexRange[] = [];
-
-  for (let index = 0; index < coordinates.length - 1; index++) {
-    if (!isOffPath(coordinates[index], coordinates[index + 1])) continue;
-
-    const lastRange = offPathRanges.at(-1);
-    if (lastRange?.[1] === index) lastRange[1] = index + 1;
-    else offPathRanges.push([index, index + 1]);
-  }
-
-  return { geometry: createLineString(coordinates), offPathRanges };
+/** Joins each section to the next with a straight, off-path link. */
+export function linkSections(sections: Section[]): RouteLine {
+  return joinSections(sections.map((coordinates) => ({ coordinates, isOffPath: coordinates.length === 1 })));
 }

@@ -4,6 +4,7 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit } from '@/domain/park/types';
 import { findSummitsOnLine } from '@/domain/progress/summits';
+import { splitIntoSections } from '@/domain/routing/routeSections';
 import type { RouteLine } from '@/domain/walks/types';
 
 import { CONCESSION_RADIUS_M, type GroundIndex, RIVER_HALF_WIDTH_M } from './groundIndex';
@@ -55,11 +56,14 @@ function findSpurFaults({ line, waypoints }: RoutedWalk): string[] {
     .map((tip) => `accidental spur to ${formatPosition(tip)}`);
 }
 
-function findWayFaults({ geometry, offPathRanges }: RouteLine, ground: GroundIndex): string[] {
-  const sectionStarts = [0, ...offPathRanges.map(([, endIndex]) => endIndex)];
-  const samples = sectionStarts
-    .map((startIndex, index) => geometry.coordinates.slice(startIndex, (offPathRanges[index]?.[0] ?? Infinity) + 1))
-    .flatMap((section) => sampleLine(section, SAMPLE_SPACING_M));
+function sampleSections(line: RouteLine, { isOffPath }: { isOffPath: boolean }): LineSample[] {
+  return splitIntoSections(line)
+    .filter((section) => section.isOffPath === isOffPath)
+    .flatMap((section) => sampleLine(section.coordinates, SAMPLE_SPACING_M));
+}
+
+function findWayFaults(line: RouteLine, ground: GroundIndex): string[] {
+  const samples = sampleSections(line, { isOffPath: false });
   const statuses = samples.map(({ point }) => getWayStatus(ground, point));
 
   function checkLength(status: WayStatus, maxLengthM: number, label: string): string[] {
@@ -77,9 +81,7 @@ function findWayFaults({ geometry, offPathRanges }: RouteLine, ground: GroundInd
 }
 
 function findOffPathFaults({ line, waypoints }: RoutedWalk, ground: GroundIndex): string[] {
-  const samples = line.offPathRanges.flatMap(([startIndex, endIndex]) =>
-    sampleLine(line.geometry.coordinates.slice(startIndex, endIndex + 1), SAMPLE_SPACING_M),
-  );
+  const samples = sampleSections(line, { isOffPath: true });
 
   function isSummitApproach(point: Coordinate): boolean {
     return waypoints.some((waypoint) => {
