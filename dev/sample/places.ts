@@ -10,7 +10,7 @@ import { RESERVOIRS } from './sketch';
 
 const MIN_TOWN_RADIUS_M = 650;
 /** For each vertex of a path; they are about 70 m apart. */
-const BARRIER_PROBABILITIES = { farmland: 0.07, moor: 0.015 };
+const BARRIER_PROBABILITIES = { farmland: 0.12, moor: 0.03 };
 const BARRIER_KINDS = ['stile', 'stile', 'gate', 'gate', 'kissing_gate'];
 const PUB_RADIUS_M = 250;
 const PUB_SIGNS = ['Packhorse', 'Millstone', 'Drovers', 'Curlew', 'Mountain Hare', 'Fleece', 'Miners Arms', 'Plough'];

@@ -4,8 +4,8 @@ import type { Random } from '@/test/support/random';
 
 import { computeDrainage } from './drainage';
 import { ALL_SETTLEMENTS, RIDGE_POINTS, RIVER_POINTS, STARTS, SUMMITS } from './landmarks';
-import { createNoise, createWarp } from './noise';
-import { findNearest, getSeparationM, type Point, type SpotHeight } from './plane';
+import { createNoise, createWarp, pickPointNear } from './noise';
+import { findNearest, getSeparationM, type Point, resampleLine, type SpotHeight } from './plane';
 import { createDistanceField, createField, getHeightM, visitCellsNear } from './raster';
 
 const SURFACE_CELL_SIZE_M = 250;
@@ -14,6 +14,7 @@ const CELL_SIZE_M = 100;
 const TOP_WEIGHT = 12;
 const VALLEY_HALF_WIDTH_M = 1200;
 const SUMMIT_RADIUS_M = 900;
+const SPUR_HALF_WIDTH_M = 500;
 const EROSION_ROUND_COUNT = 3;
 const EROSION_RATE = 1.8;
 /** A larger river cuts no faster, since the sketch already gives its height. */
@@ -51,6 +52,13 @@ function interpolateSurface(): TerrainGrid {
   });
 }
 
+/** Points along two spurs that leave the summit in random directions, which give each hill its own shape. */
+function createSpurs(summit: Point, random: Random): Point[] {
+  const pickSpurEnd = () => pickPointNear(random, summit, 1.5 * SUMMIT_RADIUS_M);
+
+  return resampleLine([pickSpurEnd(), summit, pickSpurEnd()], CELL_SIZE_M);
+}
+
 /** Adds rolling ground between the rivers, and lowers the uplands around each summit so that it stands out. */
 function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
   const warp = createWarp(random, 1800, 110);
@@ -58,16 +66,19 @@ function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
   const grid = createEmptyTerrain(CELL_SIZE_M);
   const valleyDistancesM = createDistanceField(grid, VALLEY_POINTS, VALLEY_HALF_WIDTH_M);
   const summitDistancesM = createDistanceField(grid, SUMMITS, SUMMIT_RADIUS_M);
+  const spurPoints = SUMMITS.flatMap((summit) => createSpurs(summit, random));
+  const spurDistancesM = createDistanceField(grid, spurPoints, SPUR_HALF_WIDTH_M);
   const easeOut = (fraction: number) => fraction * (2 - fraction);
 
   return createTerrainGrid(CELL_SIZE_M, (centre, index) => {
     const surfaceM = getHeightM(surface, warp(centre));
     // Raises ground below 250 m and lowers ground above it.
     const offsetM = Math.max(-55, Math.min(55, 0.5 * (250 - surfaceM))) + 24 * getHillNoise(centre);
-    const freedom =
-      easeOut(valleyDistancesM[index] / VALLEY_HALF_WIDTH_M) * easeOut(summitDistancesM[index] / SUMMIT_RADIUS_M);
+    const valleyFactor = easeOut(valleyDistancesM[index] / VALLEY_HALF_WIDTH_M);
+    const summitFactor = easeOut(summitDistancesM[index] / SUMMIT_RADIUS_M);
+    const spurFactor = 0.2 + 0.8 * easeOut(spurDistancesM[index] / SPUR_HALF_WIDTH_M);
 
-    return surfaceM + offsetM * freedom;
+    return surfaceM + offsetM * valleyFactor * summitFactor * spurFactor;
   });
 }
 
