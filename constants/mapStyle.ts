@@ -38,10 +38,10 @@ export const FEATURE_COLORS = {
 
 const areaStyles = {
   builtUp: { color: '#ECE8E1', minZoom: 8 },
-  parkland: { color: '#D6EAC0', minZoom: 11 },
+  parkland: { color: '#DAECC6', minZoom: 11 },
   accessLand: { color: '#FBF1CF', outline: { color: '#F3DBA2', widthPt: 1.6 }, minZoom: 8 },
   rock: { color: '#DEDAD6', minZoom: 10 },
-  wetland: { color: '#D5EAE2', minZoom: 12 },
+  wetland: { color: 'rgba(165, 211, 239, 0.16)', minZoom: 13 },
   wood: { color: '#C3DFAE', outline: { color: '#A9CE92', widthPt: 0.5 }, minZoom: 8 },
   water: { color: FEATURE_COLORS.water, outline: { color: FEATURE_COLORS.stream, widthPt: 0.8 }, minZoom: 8 },
   building: { color: '#C4B7A8', minZoom: 13 },

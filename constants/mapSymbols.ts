@@ -76,8 +76,15 @@ const mapSymbols = {
 export type SymbolKind = keyof typeof mapSymbols;
 export const MAP_SYMBOLS: Record<SymbolKind, SymbolPart[]> = mapSymbols;
 
-/** The outline of a tree, repeated across woods. */
-export const TREE = { path: `${createCirclePath(0, -1, 2.1)}M0 1.1v2.2`, stroke: { color: '#93BF7C', widthPt: 0.7 } };
+/** The glyphs repeated across an area: a tree, and a tuft of rushes. */
+export const AREA_PATTERNS = {
+  wood: { path: `${createCirclePath(0, -1, 2.1)}M0 1.1v2.2`, stroke: { color: '#93BF7C', widthPt: 0.7 }, minZoom: 14 },
+  wetland: {
+    path: 'M-3 1.5h6M0 1.5v-3.4M-1.2 1.5l-1-2.4M1.2 1.5l1-2.4',
+    stroke: { color: '#6FA9C9', widthPt: 0.6 },
+    minZoom: 13,
+  },
+};
 
 /** Points right, and fits inside a route line. */
 export const CHEVRON = { path: 'M-.9-1.7L.9 0-.9 1.7', stroke: { color: WHITE, widthPt: 1.3 } };

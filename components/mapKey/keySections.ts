@@ -1,10 +1,10 @@
 import { AREA_STYLES, LINE_STYLES, type AreaStyle, type LineKind, type StrokeStyle } from '@/constants/mapStyle';
-import type { SymbolKind } from '@/constants/mapSymbols';
+import { AREA_PATTERNS, CHEVRON, MAP_SYMBOLS, type SymbolKind, type SymbolPart } from '@/constants/mapSymbols';
 import { MAP_COLORS } from '@/constants/theme';
 
 export type Swatch =
-  | { type: 'line'; strokes: StrokeStyle[]; marker?: 'chevron' | 'trail' }
-  | { type: 'area'; style: AreaStyle; hasTrees?: boolean }
+  | { type: 'line'; strokes: StrokeStyle[]; marker?: SymbolPart[] }
+  | { type: 'area'; style: AreaStyle; pattern?: SymbolPart }
   | { type: 'symbol'; symbol: SymbolKind }
   | { type: 'buildings' | 'contours' | 'relief' | 'grid' };
 
@@ -49,7 +49,7 @@ export const KEY_SECTIONS: KeySection[] = [
       {
         title: 'Named trail',
         description: 'Diamonds mark longer routes, such as the Pennine Way and the Monsal Trail.',
-        swatch: { type: 'line', strokes: LINE_STYLES.footpath.strokes, marker: 'trail' },
+        swatch: { type: 'line', strokes: LINE_STYLES.footpath.strokes, marker: MAP_SYMBOLS.trail },
       },
       {
         title: 'Other path',
@@ -70,7 +70,7 @@ export const KEY_SECTIONS: KeySection[] = [
       {
         title: 'Route',
         description: 'The arrows show which way to walk.',
-        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, 5.5), marker: 'chevron' },
+        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, 5.5), marker: [CHEVRON] },
       },
       {
         title: 'Already walked',
@@ -131,13 +131,13 @@ export const KEY_SECTIONS: KeySection[] = [
     title: 'Land and water',
     layout: 'grid',
     entries: [
-      { title: 'Wood', swatch: { type: 'area', style: AREA_STYLES.wood, hasTrees: true } },
+      { title: 'Wood', swatch: { type: 'area', style: AREA_STYLES.wood, pattern: AREA_PATTERNS.wood } },
       { title: 'Parkland', swatch: { type: 'area', style: AREA_STYLES.parkland } },
       { title: 'Rock or quarry', swatch: { type: 'area', style: AREA_STYLES.rock } },
       { title: 'Open water', swatch: { type: 'area', style: AREA_STYLES.water } },
       { title: 'River or canal', swatch: createLineSwatch('river') },
       { title: 'Stream', swatch: createLineSwatch('namedStream') },
-      { title: 'Marsh', swatch: { type: 'area', style: AREA_STYLES.wetland } },
+      { title: 'Marsh', swatch: { type: 'area', style: AREA_STYLES.wetland, pattern: AREA_PATTERNS.wetland } },
       { title: 'National Park boundary', swatch: createLineSwatch('parkBoundary') },
       { title: 'National Grid, 1 km squares', swatch: { type: 'grid' } },
     ],

@@ -11,14 +11,14 @@ import {
   type AreaStyle,
   type StrokeStyle,
 } from '@/constants/mapStyle';
-import { CHEVRON, MAP_SYMBOLS, TREE, type SymbolPart } from '@/constants/mapSymbols';
+import type { SymbolPart } from '@/constants/mapSymbols';
 
 const GROUND_PATH = 'M-50-20h100v40h-100z';
 /** A wave that is level at each of MARKER_POSITIONS. */
 const LINE_PATH = 'M-52 0q13-7 26 0t26 0 26 0 26 0';
 const MARKER_POSITIONS = ['-13 3.5', '13 -3.5'];
 const AREA_PATH = 'M-21 2C-23-7-13-12-4-10S9-13 17-9 23 5 15 9 3 8-5 11-19 10-21 2z';
-const TREE_POSITIONS = ['-12 -2', '-4 4', '3 -4', '12 1'];
+const PATTERN_POSITIONS = ['-12 -2', '-4 4', '3 -4', '12 1'];
 const STREET_PATH = 'M-50 0h100';
 const BUILDINGS_PATH = 'M-21-11h9v7h-9zM-9-9h6v5h-6zM1-13h6v4h7v5H1zM-15 4h13v5h-13zM2 4h6v8H2zM12 4h8v6h-8z';
 const GRID_PATH = 'M-50-9h100M-50 9h100M-27-20v40M-9-20v40M9-20v40M27-20v40';
@@ -67,23 +67,21 @@ function RepeatedSymbol({ parts, positions }: { parts: SymbolPart[]; positions: 
   ));
 }
 
-export function LineDrawing({ strokes, marker }: { strokes: StrokeStyle[]; marker?: 'chevron' | 'trail' }) {
+export function LineDrawing({ strokes, marker }: { strokes: StrokeStyle[]; marker?: SymbolPart[] }) {
   return (
     <>
       <Strokes path={LINE_PATH} strokes={strokes} />
-      {marker && (
-        <RepeatedSymbol parts={marker === 'trail' ? MAP_SYMBOLS.trail : [CHEVRON]} positions={MARKER_POSITIONS} />
-      )}
+      {marker && <RepeatedSymbol parts={marker} positions={MARKER_POSITIONS} />}
     </>
   );
 }
 
-export function AreaDrawing({ style: { color, outline }, hasTrees }: { style: AreaStyle; hasTrees?: boolean }) {
+export function AreaDrawing({ style: { color, outline }, pattern }: { style: AreaStyle; pattern?: SymbolPart }) {
   return (
     <>
       {outline && <Stroke path={AREA_PATH} stroke={{ ...outline, widthPt: 2 * outline.widthPt }} />}
       <Path d={AREA_PATH} fill={color} />
-      {hasTrees && <RepeatedSymbol parts={[TREE]} positions={TREE_POSITIONS} />}
+      {pattern && <RepeatedSymbol parts={[pattern]} positions={PATTERN_POSITIONS} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function getTilePath(zoom: number, x: number, y: number): string {
 }
 
 /** Thumbnail tiles have no labels or symbols. They exist at each zoom of the map up to this one. */
-export const MAX_THUMBNAIL_ZOOM = 13;
+export const MAX_THUMBNAIL_ZOOM = 12;
 
 export function getThumbnailTilePath(zoom: number, x: number, y: number): string {
   return `thumbnails/${zoom}/${x}/${y}.webp`;

@@ -11,7 +11,7 @@ import type { ParkManifest } from './types';
 /** The space left around the route, as a fraction of the thumbnail's shorter side. */
 const PADDING_FRACTION = 0.12;
 /** A short route is not enlarged beyond this multiple of the top zoom's scale, at which tiles start to blur. */
-const MAX_TILE_MAGNIFICATION = 1.5;
+const MAX_TILE_MAGNIFICATION = 2;
 /** Longer lines are sampled, so that the cost of a thumbnail is independent of the size of a recorded track. */
 const MAX_LINE_POINT_COUNT = 1500;
 const SIMPLIFY_TOLERANCE_PT = 0.4;

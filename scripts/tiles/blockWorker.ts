@@ -7,41 +7,33 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
 import { getThumbnailTilePath, getTilePath, MAX_THUMBNAIL_ZOOM } from '@/domain/park/paths';
-import type { TileAddress } from '@/domain/park/tileGrid';
 
 import type { BlockScene } from './blockScene';
 import { drawBaseMap } from './draw/drawBaseMap';
 import { drawLabels } from './draw/drawLabels';
+import type { PlannedTile } from './tilePlan';
 import { TILE_SIZE_PX } from './worldPlane';
 
 /** The next effort level doubles the encoding time and saves 2% of the size. */
 const WEBP_EFFORT = 2;
 
-const MAP_TILE_SET = { getPath: getTilePath, quality: 76 };
-const THUMBNAIL_TILE_SET = { getPath: getThumbnailTilePath, quality: 60 };
+const THUMBNAIL_QUALITY = 65;
 
 export interface BlockJob {
   scene: BlockScene;
   /** The tiles of the block to write. */
-  tiles: TileAddress[];
+  tiles: PlannedTile[];
   outputDirectory: string;
 }
 
-async function writeTiles(
-  context: SKRSContext2D,
-  job: BlockJob,
-  { getPath, quality }: typeof MAP_TILE_SET,
-): Promise<void> {
-  const { minX, minY } = job.scene.range;
+export async function renderBlock({ scene, tiles, outputDirectory }: BlockJob): Promise<void> {
+  const context = (await drawBaseMap(scene)).getContext('2d');
 
-  for (const { zoom, x, y } of job.tiles) {
-    const filePath = path.join(job.outputDirectory, getPath(zoom, x, y));
-    const { data, width, height } = context.getImageData(
-      (x - minX) * TILE_SIZE_PX,
-      (y - minY) * TILE_SIZE_PX,
-      TILE_SIZE_PX,
-      TILE_SIZE_PX,
-    );
+  async function writeTile({ zoom, x, y, quality }: PlannedTile, getPath: typeof getTilePath): Promise<void> {
+    const filePath = path.join(outputDirectory, getPath(zoom, x, y));
+    const left = (x - scene.range.minX) * TILE_SIZE_PX;
+    const top = (y - scene.range.minY) * TILE_SIZE_PX;
+    const { data, width, height } = context.getImageData(left, top, TILE_SIZE_PX, TILE_SIZE_PX);
 
     await mkdir(path.dirname(filePath), { recursive: true });
     await sharp(data, { raw: { width, height, channels: 4 } })
@@ -49,12 +41,11 @@ async function writeTiles(
       .webp({ quality, effort: WEBP_EFFORT })
       .toFile(filePath);
   }
-}
 
-export async function renderBlock(job: BlockJob): Promise<void> {
-  const context = (await drawBaseMap(job.scene)).getContext('2d');
-  if (job.scene.range.zoom <= MAX_THUMBNAIL_ZOOM) await writeTiles(context, job, THUMBNAIL_TILE_SET);
+  if (scene.range.zoom <= MAX_THUMBNAIL_ZOOM) {
+    for (const tile of tiles) await writeTile({ ...tile, quality: THUMBNAIL_QUALITY }, getThumbnailTilePath);
+  }
 
-  drawLabels(context, job.scene);
-  await writeTiles(context, job, MAP_TILE_SET);
+  drawLabels(context, scene);
+  for (const tile of tiles) await writeTile(tile, getTilePath);
 }

@@ -2,13 +2,14 @@ import { availableParallelism } from 'node:os';
 
 import { Piscina } from 'piscina';
 
-import type { TileAddress } from '@/domain/park/tileGrid';
 import type { StageContext } from '@/scripts/build/types';
 
 import { createBlockScene, type MapModel } from './blockScene';
 import type { BlockJob } from './blockWorker';
+import { groupByKeys } from './groupByKeys';
 import { placeLabels } from './labels/placeLabels';
 import { groupIntoBlocks } from './tileBlocks';
+import type { PlannedTile } from './tilePlan';
 
 /** Limits memory: each thread holds about 250 MB of canvases. */
 const MAX_THREAD_COUNT = 4;
@@ -16,11 +17,11 @@ const MAX_THREAD_COUNT = 4;
 const JOBS_PER_THREAD = 2;
 
 /** Creates each job on demand, so that only the scenes being drawn are in memory. */
-function* generateJobs(model: MapModel, tiles: TileAddress[], outputDirectory: string): Generator<BlockJob> {
-  for (const zoom of new Set(tiles.map((tile) => tile.zoom))) {
+function* generateJobs(model: MapModel, tiles: PlannedTile[], outputDirectory: string): Generator<BlockJob> {
+  for (const [zoom, zoomTiles] of groupByKeys(tiles, (tile) => [tile.zoom])) {
     const labels = placeLabels(model, zoom);
 
-    for (const block of groupIntoBlocks(tiles.filter((tile) => tile.zoom === zoom))) {
+    for (const block of groupIntoBlocks(zoomTiles)) {
       yield { scene: createBlockScene(model, block.range, labels), tiles: block.tiles, outputDirectory };
     }
   }
@@ -29,7 +30,7 @@ function* generateJobs(model: MapModel, tiles: TileAddress[], outputDirectory: s
 /** Writes tiles, and their label-free thumbnail versions, below outputDirectory. */
 export async function renderTiles(
   model: MapModel,
-  tiles: TileAddress[],
+  tiles: PlannedTile[],
   outputDirectory: string,
   { abortSignal, reportProgress }: Partial<Pick<StageContext, 'abortSignal' | 'reportProgress'>> = {},
 ): Promise<void> {

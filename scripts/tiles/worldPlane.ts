@@ -5,7 +5,7 @@ import type { BBox } from 'rbush';
 import { projectToMercator, unprojectFromMercator, type ScreenPoint } from '@/domain/geo/camera';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import { TILE_SIZE_PT } from '@/domain/park/paths';
-import type { TileRange } from '@/domain/park/tileGrid';
+import type { TileAddress, TileRange } from '@/domain/park/tileGrid';
 
 export const PIXELS_PER_POINT = 2;
 export const TILE_SIZE_PX = TILE_SIZE_PT * PIXELS_PER_POINT;
@@ -47,6 +47,10 @@ export function getRangeBox({ minX, minY, maxX, maxY }: TileRange): WorldBox {
     maxX: (maxX + 1) * TILE_SIZE_PT,
     maxY: (maxY + 1) * TILE_SIZE_PT,
   };
+}
+
+export function getTileBox({ zoom, x, y }: TileAddress): WorldBox {
+  return getRangeBox({ zoom, minX: x, minY: y, maxX: x, maxY: y });
 }
 
 export function createCenteredBox({ x, y }: WorldPoint, width: number, height: number): WorldBox {

@@ -1,7 +1,5 @@
 import { CONTOUR_INTERVAL_M, INDEX_CONTOUR_INTERVAL_M } from '@/constants/mapStyle';
 
-const EDGE_FADE_WIDTH_PT = 36;
-
 /** How the map is generalised at one tile zoom. */
 export interface ZoomStyle {
   /** Multiplies line widths and dash lengths. */
@@ -32,9 +30,4 @@ export function getZoomStyle(zoom: number): ZoomStyle {
   if (!style) throw new RangeError(`zoom ${zoom} is not one of ${Object.keys(ZOOM_STYLES).join(', ')}`);
 
   return style;
-}
-
-/** The width of the band inside the map's bounds in which it fades out. */
-export function getEdgeFadeWidthPt(zoom: number): number {
-  return EDGE_FADE_WIDTH_PT * getZoomStyle(zoom).lineScale;
 }

@@ -6,26 +6,38 @@ import type { BlockScene } from '../blockScene';
 import { SHEET_PRODUCTS } from '../rasterSheets';
 import { getRangeBox, PIXELS_PER_POINT } from '../worldPlane';
 import { fadeMapEdge, fadeOutsidePark } from './drawMapEdge';
+import { drawPattern } from './drawPatterns';
 import { drawAreas, drawLines, fillShapes } from './drawShapes';
 import { clipToSheets, drawSheets } from './drawSheets';
 import { createTerrainLayers, drawContours, drawFieldImage, type TerrainLayers } from './drawTerrain';
-import { drawTrees } from './drawTrees';
 
 const ROAD_KINDS: LineKind[] = ['track', 'driveway', 'street', 'lane', 'throughLane', 'bRoad', 'aRoad', 'motorway'];
-const PATH_KINDS: LineKind[] = ['otherPath', 'footpath', 'bridleway'];
+
+/** Keeps the dense network of rights of way from hiding the relief when zoomed out. */
+const RIGHT_OF_WAY_OPACITIES: Partial<Record<number, number>> = { 11: 0.55, 12: 0.85 };
+
+function drawRightsOfWay(context: SKRSContext2D, scene: BlockScene): void {
+  context.save();
+  context.globalAlpha = RIGHT_OF_WAY_OPACITIES[scene.range.zoom] ?? 1;
+  drawLines(context, scene, ['footpath', 'bridleway']);
+  context.restore();
+}
 
 function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
   drawFieldImage(context, scene, terrainLayers.lowland);
   drawAreas(context, scene, ['builtUp', 'parkland', 'accessLand', 'rock', 'wetland', 'wood']);
-  drawTrees(context, scene);
+  drawPattern(context, scene, 'wetland');
+  drawPattern(context, scene, 'wood');
   drawFieldImage(context, scene, terrainLayers.relief);
   drawContours(context, scene, terrainLayers);
   drawLines(context, scene, ['stream', 'namedStream', 'river']);
   drawAreas(context, scene, ['water', 'building']);
   drawLines(context, scene, ['gridLine', 'parkBoundary']);
+  // Roads cover the paths that are their pavements.
+  drawLines(context, scene, ['otherPath']);
   drawLines(context, scene, ROAD_KINDS);
   drawLines(context, scene, ['railwayTunnel', 'railway']);
-  drawLines(context, scene, PATH_KINDS);
+  drawRightsOfWay(context, scene);
 }
 
 /** Adds what a VectorMap District sheet lacks. */
@@ -39,7 +51,8 @@ function drawWalkingDetail(context: SKRSContext2D, scene: BlockScene, terrainLay
 
   drawContours(context, scene, terrainLayers);
   drawLines(context, scene, ['parkBoundary']);
-  drawLines(context, scene, PATH_KINDS);
+  drawLines(context, scene, ['otherPath', 'track']);
+  drawRightsOfWay(context, scene);
 }
 
 /** Draws everything in a block but its labels. The canvas's context is left scaled to points. */

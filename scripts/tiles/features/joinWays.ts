@@ -1,23 +1,11 @@
 import type { Coordinate } from '@/domain/geo/types';
 import type { OsmWay } from '@/scripts/sources/types';
 
+import { groupByKeys } from '../groupByKeys';
+
 /** Groups ways by each of their keys, and joins each group's ways end to end into as few lines as it finds. */
 export function joinWaysByKey<Key>(ways: readonly OsmWay[], getKeys: (way: OsmWay) => Key[]): Map<Key, Coordinate[][]> {
-  return new Map([...groupWays(ways, getKeys)].map(([key, group]) => [key, joinWays(group)]));
-}
-
-export function groupWays<Key>(ways: readonly OsmWay[], getKeys: (way: OsmWay) => Key[]): Map<Key, OsmWay[]> {
-  const groups = new Map<Key, OsmWay[]>();
-
-  for (const way of ways) {
-    for (const key of getKeys(way)) {
-      const group = groups.get(key);
-      if (group) group.push(way);
-      else groups.set(key, [way]);
-    }
-  }
-
-  return groups;
+  return new Map([...groupByKeys(ways, getKeys)].map(([key, group]) => [key, joinWays(group)]));
 }
 
 function getEndNodeIds({ nodeIds }: OsmWay): number[] {
@@ -25,7 +13,7 @@ function getEndNodeIds({ nodeIds }: OsmWay): number[] {
 }
 
 function joinWays(ways: OsmWay[]): Coordinate[][] {
-  const waysByEndNodeId = groupWays(ways, getEndNodeIds);
+  const waysByEndNodeId = groupByKeys(ways, getEndNodeIds);
   const unusedWays = new Set(ways);
 
   function extendLine(line: Coordinate[], lastNodeId: number): Coordinate[] {

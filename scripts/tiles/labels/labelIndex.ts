@@ -8,7 +8,9 @@ export interface LabelIndex {
   labels: Label[];
   /** Whether a label with key is within distancePt of point along both axes. */
   hasRepeat(key: string, point: WorldPoint, distancePt: number): boolean;
-  /** Adds the first of candidates that is allowed and is clearancePt from every label. Returns it, if there is one. */
+  /** Whether label is allowed, and is at least clearancePt from every placed label. */
+  canAddLabel(label: Label, clearancePt: number): boolean;
+  /** Adds and returns the first of candidates that can be added, if there is one. */
   addFirstFitting(candidates: Label[], clearancePt: number): Label | undefined;
 }
 
@@ -25,15 +27,19 @@ export function createLabelIndex(isAllowed: (label: Label) => boolean): LabelInd
     labels.push(label);
   }
 
+  function canAddLabel(label: Label, clearancePt: number): boolean {
+    return label.boxes.every((box) => !occupiedBoxes.collides(expandBox(box, clearancePt))) && isAllowed(label);
+  }
+
   return {
     labels,
+    canAddLabel,
 
     hasRepeat: (key, point, distancePt) =>
       centersByKey.get(key)?.collides(createCenteredBox(point, 2 * distancePt, 2 * distancePt)) ?? false,
 
     addFirstFitting(candidates, clearancePt) {
-      const isClear = (box: WorldBox) => !occupiedBoxes.collides(expandBox(box, clearancePt));
-      const label = candidates.find((candidate) => candidate.boxes.every(isClear) && isAllowed(candidate));
+      const label = candidates.find((candidate) => canAddLabel(candidate, clearancePt));
       if (label) addLabel(label);
 
       return label;

@@ -3,7 +3,8 @@ import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { OsmHikingRoute, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
 
 import { classifyWay } from '../features/classifyFeatures';
-import { groupWays, joinWaysByKey } from '../features/joinWays';
+import { joinWaysByKey } from '../features/joinWays';
+import { groupByKeys } from '../groupByKeys';
 import { sampleHeightField, traceContours } from '../heightField';
 import { projectBounds, unprojectFromWorld } from '../worldPlane';
 import type { NamedLineKind } from './labelStyles';
@@ -62,7 +63,7 @@ function collectIndexContours(terrain: TerrainGrid, bounds: Bounds): NamedLine[]
 }
 
 export function collectLabelSources(sources: ParkSources, records: MapRecords, bounds: Bounds): LabelSources {
-  const waysByKind = groupWays(sources.ways, ({ tags }) => classifyWay(tags));
+  const waysByKind = groupByKeys(sources.ways, ({ tags }) => classifyWay(tags));
   const listWays = (...kinds: LineKind[]) => kinds.flatMap((kind) => waysByKind.get(kind) ?? []);
 
   return {

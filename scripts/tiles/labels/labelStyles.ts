@@ -14,6 +14,7 @@ export const TEXT_STYLES = {
   village: { font: '600SemiBold', sizePt: 14, color: MAP_COLORS.text },
   hamlet: { font: '500Medium', sizePt: 12, color: '#33372F' },
   farm: { font: '500Medium', sizePt: 10.5, color: '#4D5148' },
+  landmark: { font: '600SemiBold_Italic', sizePt: 12, color: '#3F4438' },
   landform: { font: '500Medium_Italic', sizePt: 11.5, color: '#4B5044' },
   wood: { font: '500Medium_Italic', sizePt: 10.5, color: '#38642C' },
   water: { font: '500Medium_Italic', sizePt: 11.5, color: WATER_TEXT_COLOR },
@@ -35,22 +36,45 @@ export function scaleTextStyle(style: TextStyle, zoom: number): TextStyle {
   return { ...style, sizePt: Math.max(MIN_TEXT_SIZE_PT, style.sizePt * (TEXT_SCALES[zoom] ?? 1)) };
 }
 
+export interface NameRule {
+  style: TextStyle;
+  minZoom: number;
+  maxZoom?: number;
+  /** The space kept around the name at minZoom and at each following zoom, to thin names out. */
+  clearancesPt?: number[];
+  /** How many of the most important features are candidates at minZoom and at each following zoom. */
+  maxCounts?: number[];
+}
+
 export interface PointRule {
   symbol?: { kind: SymbolKind; minZoom: number };
-  /** clearancesPt is the space kept around the name at minZoom and each following zoom, to thin names out. */
-  name?: { style: TextStyle; minZoom: number; clearancesPt?: number[] };
+  /** Marks the named point at zooms where a name is kilometres long. It is drawn only with its name. */
+  overviewSymbol?: { kind: SymbolKind; maxZoom: number };
+  name?: NameRule;
   /** Shows the feature one zoom later outside the park. */
   isParkFirst?: boolean;
 }
 
 // prettier-ignore
 const pointRules = {
-  ethel:       { symbol: { kind: 'ethel', minZoom: 11 }, name: { style: TEXT_STYLES.ethel, minZoom: 11 } },
-  region:      { name: { style: TEXT_STYLES.region, minZoom: 9 } },
-  town:        { name: { style: TEXT_STYLES.town, minZoom: 8, clearancesPt: [22, 18, 24, 12] } },
-  village:     { name: { style: TEXT_STYLES.village, minZoom: 10, clearancesPt: [13, 15, 6] }, isParkFirst: true },
+  ethel: {
+    symbol: { kind: 'ethel', minZoom: 11 },
+    overviewSymbol: { kind: 'ethel', maxZoom: 10 },
+    name: { style: TEXT_STYLES.ethel, minZoom: 10, clearancesPt: [14], maxCounts: [45] },
+  },
+  town: {
+    overviewSymbol: { kind: 'settlement', maxZoom: 11 },
+    name: { style: TEXT_STYLES.town, minZoom: 8, clearancesPt: [16, 14, 18, 10], maxCounts: [8, 14] },
+  },
+  village: {
+    overviewSymbol: { kind: 'settlement', maxZoom: 11 },
+    name: { style: TEXT_STYLES.village, minZoom: 9, clearancesPt: [10, 10, 13, 6], maxCounts: [3, 24, 80] },
+    isParkFirst: true,
+  },
+  region:      { name: { style: TEXT_STYLES.region, minZoom: 9, maxZoom: 10 } },
   station:     { symbol: { kind: 'station', minZoom: 12 } },
   water:       { name: { style: TEXT_STYLES.water, minZoom: 11, clearancesPt: [8, 4] } },
+  landmark:    { name: { style: TEXT_STYLES.landmark, minZoom: 12, clearancesPt: [8, 4] } },
   hamlet:      { name: { style: TEXT_STYLES.hamlet, minZoom: 12, clearancesPt: [22, 6] }, isParkFirst: true },
   mainCarPark: { symbol: { kind: 'carPark', minZoom: 13 } },
   pub:         { symbol: { kind: 'pub', minZoom: 13 }, name: { style: TEXT_STYLES.refreshment, minZoom: 15 }, isParkFirst: true },

@@ -14,6 +14,7 @@ const LINE_COSTS: Partial<Record<FeatureKind, number>> = {
   throughLane: 2,
   lane: 2,
   river: 2,
+  water: 2,
   railway: 2,
   track: 1,
   street: 1,
@@ -42,8 +43,11 @@ export function createLineOccupancy(features: FeatureIndex, zoom: number, extent
   }
 
   for (const { kind, parts } of features.findFeatures(zoom, extent, (kind) => kind in LINE_COSTS)) {
-    const [line] = parts;
-    for (let index = 1; index < line.length; index++) markSegment(line[index - 1], line[index], LINE_COSTS[kind] ?? 0);
+    const cost = LINE_COSTS[kind] ?? 0;
+
+    for (const line of parts) {
+      for (let index = 1; index < line.length; index++) markSegment(line[index - 1], line[index], cost);
+    }
   }
 
   return {

@@ -1,6 +1,6 @@
 import type { MapModel } from '../blockScene';
 import { LINE_RULES, type NamedLineKind, type PointKind } from './labelStyles';
-import { placeLineNames, placeRoadNumbers } from './placeLines';
+import { placeLineNames, placeRoadNumbers, placeTrailSymbols } from './placeLines';
 import { createPlacementContext } from './placementContext';
 import { placeName, placeSymbol } from './placePoints';
 import type { PointFeature } from './pointFeatures';
@@ -28,14 +28,15 @@ export function placeLabels(model: MapModel, zoom: number): Label[] {
   }
 
   placeSymbols('ethel', 'station');
-  placeNames('region', 'town', 'village');
+  placeNames('town', 'village', 'region');
   placeNames('ethel');
   placeSymbols('mainCarPark', 'pub', 'carPark', 'toilets', 'cafe', 'peak');
-  placeNames('water', 'hamlet', 'pub', 'peak');
+  placeNames('water', 'landmark', 'hamlet', 'pub', 'peak');
   for (const road of numberedRoads) placeRoadNumbers(context, road);
   placeLines('river', 'trail');
   placeNames('landform', 'locality', 'farm', 'wood');
   placeLines('stream', 'road', 'contour');
+  for (const trail of lines.trail) placeTrailSymbols(context, trail);
 
   return context.index.labels;
 }

@@ -1,13 +1,14 @@
 import { LINE_STYLES } from '@/constants/mapStyle';
 
 import { expandBox, projectToWorld } from '../worldPlane';
+import { getZoomStyle } from '../zoomStyles';
 import { measureTextWidthPt } from './fonts';
 import type { NamedLine, NumberedRoad } from './labelSources';
-import { scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
+import { LINE_RULES, scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
 import { findStraightStretch, layOutCurvedText, resampleLine, smoothLine } from './lineLayout';
 import type { PlacementContext } from './placementContext';
 import { getNameKey } from './pointFeatures';
-import { layOutText } from './pointLayout';
+import { layOutSymbol, layOutText } from './pointLayout';
 
 /** A position is tried at every so many samples of a line. */
 const SAMPLE_STRIDE = 3;
@@ -17,12 +18,15 @@ const MAX_MEAN_LINE_COST = 0.12;
 /** The smoothing window as a multiple of the text's offset: text on its line must follow it exactly. */
 const SMOOTHING_FACTOR = 4;
 
-const ROAD_NUMBER_MIN_ZOOMS = { motorway: 11, aRoad: 11, bRoad: 13 };
+const ROAD_NUMBER_MIN_ZOOMS = { motorway: 11, aRoad: 12, bRoad: 13 };
 const ROAD_NUMBER_REPEAT_DISTANCE_PT = 380;
 const ROAD_NUMBER_CLEARANCE_PT = 16;
 const ROAD_NUMBER_PADDING_PT = { x: 2.5, y: 1.5 };
 /** Keeps a road number away from the junctions at the ends of its road. */
 const ROAD_END_SAMPLE_COUNT = 12;
+
+const TRAIL_SYMBOL_SPACING_PT = 48;
+const TRAIL_SYMBOL_CLEARANCE_PT = 2;
 
 export function placeLineNames({ zoom, index, occupancy }: PlacementContext, line: NamedLine, rule: LineRule): void {
   if (zoom < rule.minZoom) return;
@@ -62,5 +66,15 @@ export function placeRoadNumbers({ zoom, index }: PlacementContext, { kind, name
     const plateBox = { ...box, minX: box.minX - ROAD_NUMBER_PADDING_PT.x, maxX: box.maxX + ROAD_NUMBER_PADDING_PT.x };
 
     index.addFirstFitting([{ ...label, boxes: [plateBox], plateColor: fill.color }], ROAD_NUMBER_CLEARANCE_PT);
+  }
+}
+
+export function placeTrailSymbols({ zoom, index }: PlacementContext, { coordinates }: NamedLine): void {
+  if (zoom < LINE_RULES.trail.minZoom) return;
+
+  for (const center of resampleLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)))) {
+    if (index.hasRepeat('trail', center, TRAIL_SYMBOL_SPACING_PT)) continue;
+
+    index.addFirstFitting([layOutSymbol('trail', center, getZoomStyle(zoom).symbolScale)], TRAIL_SYMBOL_CLEARANCE_PT);
   }
 }

@@ -1,29 +1,36 @@
+import type { SymbolKind } from '@/constants/mapSymbols';
 import { formatHeight } from '@/domain/format/units';
 
-import { createCenteredBox, expandBox, projectBounds, projectToWorld, type WorldBox } from '../worldPlane';
+import { createCenteredBox, expandBox, projectBounds, projectToWorld, type WorldPoint } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
-import { POINT_RULES, scaleTextStyle, TEXT_STYLES } from './labelStyles';
+import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule } from './labelStyles';
 import type { PlacementContext } from './placementContext';
 import { getNameKey, type PointFeature } from './pointFeatures';
 import { layOutSymbol, layOutText, layOutTextAround, listNearbyPoints, wrapName, type TextLine } from './pointLayout';
 import type { Label, TextLabel } from './types';
 
 const MIN_HEIGHT_ZOOM = 13;
-const MAX_REGION_ZOOM = 10;
 const MIN_NAMED_AREA_SIZE_PT = 36;
 
+const SYMBOL_CLEARANCE_PT = 0.5;
 const FACILITY_REPEAT_DISTANCES_PT = { inPark: 44, outsidePark: 100 };
 /** A facility's symbol moves this far if its position is taken. A summit's never moves. */
-const FACILITY_OFFSET_PT = 11;
+const FACILITY_OFFSET_PT = 13;
 
 const NAME_CLEARANCE_PT = 2;
 const NAME_REPEAT_DISTANCE_PT = 140;
-/** The gaps at which a name is tried beside its point, after the position centred on it. */
-const NAME_GAPS_PT = [4, 14];
-/** Below this zoom a name is several kilometres long, so it would mislead if it moved sideways from its point. */
-const MIN_SIDEWAYS_NAME_ZOOM = 12;
-/** The mean line cost that each step down the order of preference must save. */
-const POSITION_RANK_COST = 0.025;
+/** Just over NAME_CLEARANCE_PT, so that a symbol does not displace its own name. */
+const SYMBOL_NAME_GAP_PT = 2.1;
+/** The gaps at which a name with no symbol is tried beside its point, after the position centred on it. */
+const POINT_NAME_GAPS_PT = [4, 14];
+/** The mean line cost that each step down the order of preferred positions must save. */
+const POSITION_RANK_COST = 0.03;
+
+interface NameText {
+  key: string;
+  lines: TextLine[];
+  clearancePt: number;
+}
 
 function getMinZoom({ kind, isInPark }: PointFeature, ruleMinZoom: number): number {
   return POINT_RULES[kind].isParkFirst && !isInPark ? ruleMinZoom + 1 : ruleMinZoom;
@@ -41,14 +48,54 @@ export function placeSymbol({ zoom, index }: PlacementContext, feature: PointFea
   const centers = isSummit ? [point] : listNearbyPoints(point, FACILITY_OFFSET_PT);
   const candidates = centers.map((center) => layOutSymbol(symbol.kind, center, getZoomStyle(zoom).symbolScale));
 
-  return index.addFirstFitting(candidates, 0.5);
+  return index.addFirstFitting(candidates, SYMBOL_CLEARANCE_PT);
 }
 
-function isNamedAtZoom({ kind, bounds }: PointFeature, zoom: number): boolean {
-  if (kind === 'region') return zoom <= MAX_REGION_ZOOM;
-  if (!bounds) return true;
+/** candidates are in order of preference, but one that hides fewer lines may overtake. */
+function placeBestText({ index, occupancy }: PlacementContext, candidates: TextLabel[], clearancePt: number): boolean {
+  const sortedCandidates = candidates
+    .map((label, rank) => ({ label, cost: occupancy.getMeanCost(label.boxes) + rank * POSITION_RANK_COST }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ label }) => label);
 
-  const { minX, minY, maxX, maxY } = projectBounds(bounds, zoom);
+  return index.addFirstFitting(sortedCandidates, clearancePt) !== undefined;
+}
+
+function placeBesideSymbol(context: PlacementContext, { key, lines, clearancePt }: NameText, symbol: Label): boolean {
+  return placeBestText(
+    context,
+    layOutTextAround(key, lines, expandBox(symbol.boxes[0], SYMBOL_NAME_GAP_PT)),
+    clearancePt,
+  );
+}
+
+/** Places both the name and a symbol, or neither. */
+function placeWithSymbol(context: PlacementContext, name: NameText, point: WorldPoint, kind: SymbolKind): void {
+  const symbol = layOutSymbol(kind, point, getZoomStyle(context.zoom).symbolScale);
+
+  if (context.index.canAddLabel(symbol, NAME_CLEARANCE_PT) && placeBesideSymbol(context, name, symbol)) {
+    context.index.addFirstFitting([symbol], SYMBOL_CLEARANCE_PT);
+  }
+}
+
+function placeNearPoint(context: PlacementContext, { key, lines, clearancePt }: NameText, point: WorldPoint): void {
+  if (context.index.hasRepeat(key, point, NAME_REPEAT_DISTANCE_PT)) return;
+
+  const { lineScale } = getZoomStyle(context.zoom);
+  const displacedTexts = POINT_NAME_GAPS_PT.flatMap((gapPt) =>
+    layOutTextAround(key, lines, expandBox(createCenteredBox(point, 0, 0), gapPt * lineScale)),
+  );
+
+  placeBestText(context, [layOutText(key, lines, point), ...displacedTexts], clearancePt);
+}
+
+function isNamedAtZoom(feature: PointFeature, rule: NameRule, zoom: number): boolean {
+  const zoomStep = zoom - getMinZoom(feature, rule.minZoom);
+  if (zoomStep < 0 || zoom > (rule.maxZoom ?? Infinity)) return false;
+  if (feature.rank >= (rule.maxCounts?.at(zoomStep) ?? Infinity)) return false;
+  if (!feature.bounds) return true;
+
+  const { minX, minY, maxX, maxY } = projectBounds(feature.bounds, zoom);
 
   return Math.hypot(maxX - minX, maxY - minY) >= MIN_NAMED_AREA_SIZE_PT;
 }
@@ -59,57 +106,27 @@ function getHeightLines({ heightM }: PointFeature, zoom: number): TextLine[] {
   return [{ text: formatHeight(heightM, 'metric'), style: scaleTextStyle(TEXT_STYLES.height, zoom) }];
 }
 
-/** Moves candidates that hide fewer lines ahead of more preferred positions. */
-function sortByCost({ occupancy }: PlacementContext, candidates: TextLabel[]): TextLabel[] {
-  return candidates
-    .map((label, rank) => ({ label, cost: occupancy.getMeanCost(label.boxes) + rank * POSITION_RANK_COST }))
-    .sort((first, second) => first.cost - second.cost)
-    .map(({ label }) => label);
-}
-
-function placeBesideSymbol(
-  context: PlacementContext,
-  key: string,
-  lines: TextLine[],
-  symbolBox: WorldBox,
-): Label | undefined {
-  const candidates = layOutTextAround(key, lines, expandBox(symbolBox, NAME_CLEARANCE_PT + 0.1));
-
-  return context.index.addFirstFitting(sortByCost(context, candidates), NAME_CLEARANCE_PT);
-}
-
-/** A feature that has a symbol is named only beside it. */
+/** A feature whose symbol found no room gets no name. A summit whose name finds none gets its height alone. */
 export function placeName(context: PlacementContext, feature: PointFeature, placedSymbol: Label | undefined): void {
-  const { zoom, index } = context;
-  const rule = POINT_RULES[feature.kind];
-  if (!rule.name || feature.name === undefined || (rule.symbol && !placedSymbol)) return;
-
-  const minZoom = getMinZoom(feature, rule.name.minZoom);
-  if (zoom < minZoom || !isNamedAtZoom(feature, zoom)) return;
-
-  const key = getNameKey(feature.name);
-  const style = scaleTextStyle(rule.name.style, zoom);
-  const heightLines = getHeightLines(feature, zoom);
-  const lines = [...wrapName(feature.name).map((text) => ({ text, style })), ...heightLines];
-
-  if (placedSymbol) {
-    const label = placeBesideSymbol(context, key, lines, placedSymbol.boxes[0]);
-    if (!label && heightLines.length > 0) placeBesideSymbol(context, key, heightLines, placedSymbol.boxes[0]);
-    return;
-  }
+  const { zoom } = context;
+  const { name: rule, symbol, overviewSymbol } = POINT_RULES[feature.kind];
+  if (!rule || feature.name === undefined || !isNamedAtZoom(feature, rule, zoom)) return;
 
   const point = projectToWorld(feature.point, zoom);
-  if (index.hasRepeat(key, point, NAME_REPEAT_DISTANCE_PT)) return;
+  const style = scaleTextStyle(rule.style, zoom);
+  const heightLines = getHeightLines(feature, zoom);
+  const name = {
+    key: getNameKey(feature.name),
+    lines: [...wrapName(feature.name).map((text) => ({ text, style })), ...heightLines],
+    clearancePt: rule.clearancesPt?.at(zoom - getMinZoom(feature, rule.minZoom)) ?? NAME_CLEARANCE_PT,
+  };
 
-  const candidates = [
-    layOutText(key, lines, point),
-    ...NAME_GAPS_PT.map((gapPt) => 2 * gapPt * getZoomStyle(zoom).lineScale).flatMap((sizePt) =>
-      layOutTextAround(key, lines, createCenteredBox(point, sizePt, sizePt)),
-    ),
-  ].filter(({ center }) => zoom >= MIN_SIDEWAYS_NAME_ZOOM || Math.abs(center.x - point.x) < 1);
-
-  index.addFirstFitting(
-    sortByCost(context, candidates),
-    rule.name.clearancesPt?.at(zoom - minZoom) ?? NAME_CLEARANCE_PT,
-  );
+  if (placedSymbol) {
+    const isPlaced = placeBesideSymbol(context, name, placedSymbol);
+    if (!isPlaced && heightLines.length > 0) placeBesideSymbol(context, { ...name, lines: heightLines }, placedSymbol);
+  } else if (overviewSymbol && zoom <= overviewSymbol.maxZoom) {
+    placeWithSymbol(context, name, point, overviewSymbol.kind);
+  } else if (!symbol) {
+    placeNearPoint(context, name, point);
+  }
 }

@@ -1,7 +1,6 @@
 import type { MapModel } from '../blockScene';
 import { findSheets, type SheetProduct } from '../rasterSheets';
-import { containsBox, expandBox, projectBounds } from '../worldPlane';
-import { getEdgeFadeWidthPt } from '../zoomStyles';
+import { containsBox, projectBounds } from '../worldPlane';
 import { createLabelIndex, type LabelIndex } from './labelIndex';
 import { createLineOccupancy, type LineOccupancy } from './lineOccupancy';
 import type { Label } from './types';
@@ -24,12 +23,11 @@ function isMissingFromSheet(label: Label, product: SheetProduct): boolean {
 
 export function createPlacementContext({ bounds, features, sheets }: MapModel, zoom: number): PlacementContext {
   const extent = projectBounds(bounds, zoom);
-  const labelExtent = expandBox(extent, -getEdgeFadeWidthPt(zoom) / 2);
 
   const isAllowed = (label: Label) =>
     label.boxes.every(
       (box) =>
-        containsBox(labelExtent, box) &&
+        containsBox(extent, box) &&
         findSheets(sheets, zoom, box).every(({ product }) => isMissingFromSheet(label, product)),
     );
 

@@ -9,19 +9,19 @@ import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { OsmArea, OsmPoint, ParkSources } from '@/scripts/sources/types';
 
 import { findInteriorPoint } from './interiorPoint';
-import { POINT_KINDS, type PointKind } from './labelStyles';
+import { POINT_KINDS, POINT_RULES, type PointKind } from './labelStyles';
 
 /** OpenStreetMap and OS Open Names put one village or moor up to this far apart. */
 const DUPLICATE_DISTANCE_M = 2000;
 const FACILITY_RADIUS_M = 900;
-/** A settlement this near the park's boundary is a way in for walkers, and outranks a larger one farther away. */
-const GATEWAY_DISTANCE_M = 5000;
-const GATEWAY_WEIGHT = 4;
+/** Beyond this distance from the park, a settlement's importance to walkers falls in inverse proportion. */
+const NEAR_PARK_DISTANCE_M = 1000;
 
 /** The app's own records that the map shows, so that the two agree. */
 export interface MapRecords {
   summits: Summit[];
   carParks: CarPark[];
+  landmarks: { name: string; point: Coordinate }[];
 }
 
 export interface PointFeature {
@@ -32,9 +32,11 @@ export interface PointFeature {
   /** The extent of an area, which is named only at the zooms where it is large enough. */
   bounds?: Bounds;
   isInPark: boolean;
+  /** 0 for the most important feature of its kind. A park-first kind is ranked apart inside and outside the park. */
+  rank: number;
 }
 
-type SourceFeature = Omit<PointFeature, 'isInPark'>;
+type SourceFeature = Omit<PointFeature, 'isInPark' | 'rank'>;
 type KindsByValue = Partial<Record<string, PointKind>>;
 
 const OSM_PLACE_KINDS: KindsByValue = {
@@ -86,7 +88,7 @@ function readLake({ rings, tags }: OsmArea): SourceFeature[] {
   return [{ kind: 'water', name: tags.name, point: findInteriorPoint(rings), bounds: getBounds(rings.flat()) }];
 }
 
-function readFeatures(sources: ParkSources, { summits, carParks }: MapRecords): SourceFeature[] {
+function readFeatures(sources: ParkSources, { summits, carParks, landmarks }: MapRecords): SourceFeature[] {
   return [
     ...REGIONS,
     ...summits.map(({ name, point, heightM }): SourceFeature => ({ kind: 'ethel', name, point, heightM })),
@@ -94,6 +96,7 @@ function readFeatures(sources: ParkSources, { summits, carParks }: MapRecords): 
       kind: operator === 'other' ? 'carPark' : 'mainCarPark',
       point,
     })),
+    ...landmarks.map(({ name, point }): SourceFeature => ({ kind: 'landmark', name, point })),
     ...sources.points.flatMap(readOsmPoint),
     ...sources.areas.flatMap(readLake),
     ...sources.namedPlaces.flatMap(({ name, localType, point }) => {
@@ -132,14 +135,15 @@ function removeRepeatedNames(features: SourceFeature[]): SourceFeature[] {
 
 /** Orders the features of one kind. The sources have no populations, so a settlement ranks by its facilities. */
 function getImportance(
-  { kind, point, heightM, bounds, isInPark }: PointFeature,
+  { kind, point, heightM, bounds, isInPark }: Omit<PointFeature, 'rank'>,
   facilities: PointIndex<SourceFeature>,
   boundaryVertices: PointIndex<{ point: Coordinate }>,
 ): number {
   if (kind === 'town' || kind === 'village') {
-    const isGateway = isInPark || boundaryVertices.findNearest(point, GATEWAY_DISTANCE_M) !== undefined;
+    const nearestVertex = isInPark ? undefined : boundaryVertices.findNearest(point, Infinity);
+    const parkDistanceM = nearestVertex ? getDistanceM(point, nearestVertex.point) : 0;
 
-    return facilities.findWithin(point, FACILITY_RADIUS_M).length * (isGateway ? GATEWAY_WEIGHT : 1);
+    return facilities.findWithin(point, FACILITY_RADIUS_M).length / Math.max(1, parkDistanceM / NEAR_PARK_DISTANCE_M);
   }
 
   return bounds ? getDistanceM([bounds.west, bounds.south], [bounds.east, bounds.north]) : (heightM ?? 0);
@@ -152,8 +156,17 @@ export function collectPointFeatures(sources: ParkSources, records: MapRecords):
   const facilities = createPointIndex(features.filter(isFacility));
   const boundaryVertices = createPointIndex(sources.parkBoundary.flat().map((point) => ({ point })));
 
-  return features
+  const sortedFeatures = features
     .map((feature) => ({ ...feature, isInPark: park.containsPoint(feature.point) }))
     .map((feature) => ({ ...feature, importance: getImportance(feature, facilities, boundaryVertices) }))
     .sort((first, second) => compareKinds(first, second) || second.importance - first.importance);
+  const countsByGroup = new Map<string, number>();
+
+  return sortedFeatures.map((feature) => {
+    const group = POINT_RULES[feature.kind].isParkFirst ? `${feature.kind} ${feature.isInPark}` : feature.kind;
+    const rank = countsByGroup.get(group) ?? 0;
+    countsByGroup.set(group, rank + 1);
+
+    return { ...feature, rank };
+  });
 }

@@ -7,7 +7,7 @@ import type { SymbolLabel, TextLabel, TextStyle } from './types';
 const MAX_LINE_LENGTH = 16;
 
 /** Symbols that do not fill their square. */
-const SYMBOL_SIZES_PT: Partial<Record<SymbolKind, number>> = { ethel: 14, peak: 6 };
+const SYMBOL_SIZES_PT: Partial<Record<SymbolKind, number>> = { ethel: 14, peak: 6, settlement: 9, trail: 10 };
 
 /** In order of preference: above, below, right, left, then the corners. */
 const DIRECTIONS = [
@@ -27,7 +27,8 @@ export interface TextLine {
 }
 
 /** Breaks a long name in two, at the space nearest its middle. */
-export function wrapName(name: string): string[] {
+export function wrapName(sourceName: string): string[] {
+  const name = sourceName.trim().replace(/\s+/g, ' ');
   const spaceIndexes = [...name.matchAll(/ /g)].map((match) => match.index);
   if (name.length <= MAX_LINE_LENGTH || spaceIndexes.length === 0) return [name];
 

@@ -2,7 +2,7 @@ import type { SymbolKind } from '@/constants/mapSymbols';
 
 import type { WorldBox, WorldPoint } from '../worldPlane';
 
-export type FontName = '500Medium' | '500Medium_Italic' | '600SemiBold' | '700Bold';
+export type FontName = '500Medium' | '500Medium_Italic' | '600SemiBold' | '600SemiBold_Italic' | '700Bold';
 
 export interface TextStyle {
   font: FontName;

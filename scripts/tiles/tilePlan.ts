@@ -1,0 +1,60 @@
+import Flatbush from 'flatbush';
+
+import { getBounds } from '@/domain/geo/bounds';
+import { offsetCoordinate } from '@/domain/geo/spherical';
+import type { Bounds } from '@/domain/geo/types';
+import { getTileRange, listTiles, type TileAddress } from '@/domain/park/tileGrid';
+import type { ParkManifest } from '@/domain/park/types';
+import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
+import type { Rings } from '@/scripts/sources/types';
+
+import { getTileBox, unprojectBox } from './worldPlane';
+
+const PARK_MARGIN_M = 2000;
+
+/** WebP qualities. They keep the park data within its size limit by spending least on the towns around the park. */
+const QUALITIES = { overview: 82, nearPark: 74, farFromPark: 45, detail: 58 };
+const MAX_OVERVIEW_ZOOM = 12;
+
+export interface PlannedTile extends TileAddress {
+  quality: number;
+}
+
+/** Returns a test of whether a tile covers any of the park or of PARK_MARGIN_M around it. */
+function createNearParkTest(parkBoundary: Rings): (tile: TileAddress) => boolean {
+  const park = createPolygonIndex([parkBoundary]);
+  const edges = parkBoundary.flatMap((ring) => ring.slice(1).map((end, index) => getBounds([ring[index], end])));
+  const edgeIndex = new Flatbush(edges.length);
+
+  for (const { west, south, east, north } of edges) edgeIndex.add(west, south, east, north);
+  edgeIndex.finish();
+
+  return (tile) => {
+    const { west, south, east, north } = unprojectBox(getTileBox(tile), tile.zoom);
+    const southWest = offsetCoordinate([west, south], PARK_MARGIN_M * Math.SQRT2, 225);
+    const northEast = offsetCoordinate([east, north], PARK_MARGIN_M * Math.SQRT2, 45);
+
+    return park.containsPoint(southWest) || edgeIndex.search(...southWest, ...northEast).length > 0;
+  };
+}
+
+/** Every tile of bounds from minZoom to maxZoom, and those near the park at detailZoom. */
+export function planTiles(
+  bounds: Bounds,
+  { minZoom, maxZoom, detailZoom }: ParkManifest['tiles'],
+  parkBoundary: Rings,
+): PlannedTile[] {
+  const isNearPark = createNearParkTest(parkBoundary);
+  const zooms = Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
+  const baseTiles = zooms.flatMap((zoom) => listTiles(getTileRange(bounds, zoom)));
+  const detailTiles = detailZoom === null ? [] : listTiles(getTileRange(bounds, detailZoom)).filter(isNearPark);
+
+  function getQuality(tile: TileAddress): number {
+    if (tile.zoom <= MAX_OVERVIEW_ZOOM) return QUALITIES.overview;
+    if (tile.zoom === detailZoom) return QUALITIES.detail;
+
+    return isNearPark(tile) ? QUALITIES.nearPark : QUALITIES.farFromPark;
+  }
+
+  return [...baseTiles, ...detailTiles].map((tile) => ({ ...tile, quality: getQuality(tile) }));
+}
