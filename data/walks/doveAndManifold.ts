@@ -68,7 +68,7 @@ export const DOVE_AND_MANIFOLD_WALKS: WalkDefinition[] = [
       'Follow the old railway to Ecton and climb past the copper mines to the top of Ecton Hill. Descend by the Sugarloaf to Wetton Mill, and return up the valley.',
     start: TRAILHEADS.hulmeEnd,
     waypoints: [
-      { name: 'Manifold Way', gridReference: 'SK 0989 5867' },
+      { name: 'Manifold Way', gridReference: 'SK 0979 5873' },
       { name: 'Ecton', gridReference: 'SK 0972 5831' },
       { name: 'Ecton Hill', summitId: '16590', isSpur: true },
       { name: 'Sugarloaf', gridReference: 'SK 0982 5683' },

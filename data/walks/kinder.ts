@@ -128,7 +128,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'mill-hill-featherbed-top',
     name: 'Mill Hill and Featherbed Top',
     description:
-      'Start high and follow the Pennine Way across the moss to Mill Hill, opposite the north-west corner of Kinder. On the way back, cross pathless ground to Featherbed Top, which has nothing to mark it.',
+      'Start high and follow the Pennine Way across the moss to Mill Hill, opposite the north-west corner of Kinder. On the way back, cross pathless ground to Featherbed Top, which has nothing to mark it. Keep it for a clear day.',
     start: TRAILHEADS.snakeSummit,
     waypoints: [
       { name: 'Glead Hill', gridReference: 'SK 0739 9159' },

@@ -25,7 +25,7 @@ export const NORTHERN_MOORS_WALKS: WalkDefinition[] = [
     id: 'higher-shelf-stones',
     name: 'Higher Shelf Stones',
     description:
-      'The shortest way onto Bleaklow, from the top of the Snake Pass. Follow the Pennine Way along Devil’s Dike and up Hern Clough, then turn south to the trig point at Higher Shelf Stones.',
+      'The shortest way onto Bleaklow, from the top of the Snake Pass. Follow the Pennine Way up Hern Clough, then turn south to the trig point at Higher Shelf Stones. Though short, it crosses high moor where it is easy to get lost in mist.',
     start: TRAILHEADS.snakeSummit,
     waypoints: [
       { name: 'Devil’s Dike', gridReference: 'SK 0949 9385' },

@@ -32,6 +32,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
       { name: 'Slippery Stones', gridReference: 'SK 1694 9515' },
       { name: 'King’s Tree', gridReference: 'SK 1671 9380' },
       { name: 'Birchinlee', gridReference: 'SK 1662 9149' },
+      { name: 'Derwent dam', gridReference: 'SK 1698 9010' },
     ],
   },
   {
@@ -62,6 +63,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
       { name: 'Alport Castles', gridReference: 'SK 1419 9154' },
       { name: 'Ditch Clough', gridReference: 'SK 1469 9235' },
       { name: 'Birchinlee', gridReference: 'SK 1662 9149' },
+      { name: 'Derwent dam', gridReference: 'SK 1698 9010' },
     ],
   },
   {

@@ -12,7 +12,7 @@ import { describePlaces, getNameKey, isTownOrCity } from './placeDescriptions';
 
 /** Exceeds the rankCost of every place type, so that of two equal matches the one in the park is first. */
 const OUTSIDE_PARK_COST = 3;
-/** For the Ethels and landmarks outside the boundary, and other places just outside it, such as Hayfield. */
+/** For places just outside the boundary, such as Hayfield. */
 const PARK_FRINGE_COST = 1;
 /** After the hill or dale that a walk is named for. */
 const WALK_RANK_COST = 2.1;
@@ -35,9 +35,9 @@ export function createPlaceEntries(candidates: PlaceCandidate[], parkBoundary: R
   }
 
   function getLocationCost(place: PlaceCandidate): number {
-    if (park.containsPoint(place.point)) return 0;
+    if (place.isAuthored || park.containsPoint(place.point)) return 0;
 
-    const isOnFringe = place.isAuthored || isNearPark(place, isTownOrCity(place) ? GATEWAY_WIDTH_M : FRINGE_WIDTH_M);
+    const isOnFringe = isNearPark(place, isTownOrCity(place) ? GATEWAY_WIDTH_M : FRINGE_WIDTH_M);
     return isOnFringe ? PARK_FRINGE_COST : OUTSIDE_PARK_COST;
   }
 

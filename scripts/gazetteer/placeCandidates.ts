@@ -19,7 +19,7 @@ export interface PlaceCandidate extends PlaceType {
   name: string;
   alternativeNames?: string[];
   point: Coordinate;
-  /** True for an Ethel or a listed landmark. */
+  /** True for an Ethel or a listed landmark, which ranks as in the park wherever it is. */
   isAuthored?: boolean;
 }
 
