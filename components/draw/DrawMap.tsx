@@ -15,15 +15,13 @@ import { canReturnToStart, canSaveDraft } from '@/domain/routing/draft';
 import type { DraftActions } from '@/hooks/useDraft';
 import type { DraftEntry } from '@/store/draftStore';
 
+import { DRAWING_ZOOM } from './cameraMoves';
 import { Crosshair } from './Crosshair';
 import { DraftLayer } from './DraftLayer';
 import { DrawHint } from './DrawHint';
 import { DrawingSurface } from './DrawingSurface';
 import { SnapFailureNotice } from './SnapFailureNotice';
 import { ZoomButtons } from './ZoomButtons';
-
-/** About 6 m a point: every path shows, and a fingertip can pick one out. */
-const DRAWING_ZOOM = 13;
 
 /** The map continues beneath the panel's rounded corners. */
 const BOTTOM_INSET = RADII.sheet;

@@ -8,6 +8,9 @@ import {
   type ViewSize,
 } from '@/domain/geo/camera';
 
+/** About 6 m a point: every path shows, and a fingertip can pick one out. */
+export const DRAWING_ZOOM = 13;
+
 export function clampZoom(zoom: number): number {
   return Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom));
 }

@@ -62,14 +62,12 @@ function getDepartureText(turn: TurnDescription, hasLandmark: boolean): string {
   if (!departureWay) return turn.isLeavingPaths ? ' and leave the path' : '';
 
   const { name, kind } = departureWay;
-  if (name && name !== turn.spotName) {
-    const preposition = name === arrivalWay?.name ? 'to stay on' : 'onto';
+  const nameText = name && ROAD_NUMBER_PATTERN.test(name) ? `the ${name}` : name;
+  if (name && name !== arrivalWay?.name && name !== turn.spotName) return ` onto ${nameText}`;
 
-    return ` ${preposition} ${ROAD_NUMBER_PATTERN.test(name) ? `the ${name}` : name}`;
-  }
+  // A landmark identifies the junction, and the banner has room for little more.
+  if (hasLandmark) return '';
+  if (name) return ` to stay on ${nameText}`;
 
-  // "Onto the path" helps only when it tells the new way from the old, and nothing better marks the junction.
-  const isSameNoun = arrivalWay !== null && WAY_NOUNS[arrivalWay.kind] === WAY_NOUNS[kind];
-
-  return hasLandmark || isSameNoun ? '' : ` onto the ${WAY_NOUNS[kind]}`;
+  return arrivalWay && WAY_NOUNS[arrivalWay.kind] === WAY_NOUNS[kind] ? '' : ` onto the ${WAY_NOUNS[kind]}`;
 }

@@ -7,6 +7,9 @@ const SIGNPOSTED_NETWORKS = ['rwn', 'nwn'];
 /** The end of a relation's name that identifies a part of the trail, as in "Pennine Way (Edale to Crowden)". */
 const TRAIL_PART_PATTERN = /\s+(\(|-\s|Stage\s|Interim\s).*$/;
 
+/** Dropped to keep the turn banner short. */
+const PARK_NAME_PREFIX = 'Peak District ';
+
 /** Returns a function that gives the name of the trail along a segment of a way, in either direction. */
 export function createTrailNameLookup(hikingRoutes: readonly OsmHikingRoute[]) {
   const namesBySegment = new Map<string, string>();
@@ -15,7 +18,7 @@ export function createTrailNameLookup(hikingRoutes: readonly OsmHikingRoute[]) {
     for (const { tags, coordinates } of hikingRoutes) {
       if (tags.network !== network || !tags.name) continue;
 
-      const name = tags.name.replace(TRAIL_PART_PATTERN, '');
+      const name = tags.name.replace(TRAIL_PART_PATTERN, '').replace(PARK_NAME_PREFIX, '');
       for (let index = 1; index < coordinates.length; index++) {
         namesBySegment.set(`${coordinates[index - 1]} ${coordinates[index]}`, name);
         namesBySegment.set(`${coordinates[index]} ${coordinates[index - 1]}`, name);

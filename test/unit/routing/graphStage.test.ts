@@ -66,7 +66,7 @@ describe('the path graph', () => {
 
   it.each([
     ['Pennine Way (Edale to Crowden)', 'nwn', 'Pennine Way'],
-    ['Peak District Boundary Walk Stage 12', 'rwn', 'Peak District Boundary Walk'],
+    ['Peak District Boundary Walk Stage 12', 'rwn', 'Boundary Walk'],
     ['Edale Circular Walk', 'lwn', null],
   ])('gives an unnamed path on "%s" (%s) the name %j', (name, network, expectedName) => {
     const hikingRoutes = [{ id: 1, tags: { name, network }, coordinates: [...NORTH_PATH.coordinates].reverse() }];

@@ -1,0 +1,59 @@
+import { drawStroke } from '@/dev/browser/drawingDriver';
+import type { Scene } from '@/dev/screenshots/scene';
+import type { Coordinate } from '@/domain/geo/types';
+
+const MAP_CENTER: Coordinate = [-1.8245, 53.3768];
+const EDALE: Coordinate = [-1.8165, 53.3697];
+const GRINDSLOW_MOOR: Coordinate = [-1.8315, 53.3768];
+
+const GRINDSBROOK_STROKE: Coordinate[] = [
+  [-1.8171, 53.3711],
+  [-1.8176, 53.3732],
+  [-1.8193, 53.3753],
+  [-1.8206, 53.3785],
+  [-1.8226, 53.3799],
+  [-1.8272, 53.3814],
+  [-1.8311, 53.3822],
+  [-1.8345, 53.3826],
+  [-1.8378, 53.3822],
+];
+
+export const SCENES: Scene[] = [
+  {
+    name: 'draw',
+    isMain: true,
+    devOptions: { position: EDALE },
+    async playScene(app, captureScreen) {
+      await app.openScreen('DrawRoute', { center: MAP_CENTER });
+      await drawStroke(app, GRINDSBROOK_STROKE);
+      await app.waitForText('Return to start');
+
+      await app.pressControl('Snap on');
+      await drawStroke(app, [GRINDSLOW_MOOR]);
+      await captureScreen('draw');
+    },
+  },
+  {
+    name: 'draw-states',
+    devOptions: { position: EDALE },
+    async playScene(app, captureScreen) {
+      await app.openScreen('DrawRoute', { center: MAP_CENTER });
+      await drawStroke(app, GRINDSBROOK_STROKE, () => captureScreen('draw-trace'));
+
+      await drawStroke(app, [GRINDSLOW_MOOR]);
+      await app.waitForText('No path within 50 m');
+      await captureScreen('draw-no-path');
+
+      await app.pressControl('Undo');
+      await app.pressControl('Move the map');
+      await captureScreen('draw-crosshair');
+
+      await app.pressControl('Close');
+      await captureScreen('draw-discard');
+
+      await app.pressControl('Keep drawing');
+      await app.pressControl('Save');
+      await captureScreen('draw-name');
+    },
+  },
+];

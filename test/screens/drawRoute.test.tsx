@@ -1,0 +1,180 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { navigationRef } from '@/app/navigation/RootNavigator';
+import { getScreenPoint } from '@/domain/geo/camera';
+import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';
+import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
+import { createFakeServices } from '@/test/fakes/fakeServices';
+import { createPoint } from '@/test/support/coordinates';
+import { parseLine } from '@/test/support/lineText';
+import { createPathGraphBytes } from '@/test/support/pathGraphs';
+import { MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+
+/** 1.4 km along the path, and 1 km between its ends. */
+const PATH = '0,0 0,800 600,800';
+const PARK_FILES = { [PATH_GRAPH_DATASET.fileName]: createPathGraphBytes([parseLine(PATH)]) };
+
+const STROKE_TIMEOUT_MS = 10_000;
+
+async function openDrawRoute(services = createFakeServices(createFakeParkFiles(PARK_FILES))) {
+  const stores = await renderApp(services);
+  await openScreen('DrawRoute', { center: createPoint(0, 0) });
+
+  return { services, stores };
+}
+
+function getScreenPoints(line: string) {
+  const { initialCamera } = screen.UNSAFE_getAllByType(FakeMapView).slice(-1)[0].props;
+
+  return parseLine(line).map((point) => getScreenPoint(point, initialCamera, MAP_LAYOUT));
+}
+
+async function drawStroke(line: string): Promise<void> {
+  const points = getScreenPoints(line);
+
+  // The first event begins the gesture and activates it, and the others update it.
+  await settleApp(() => fireGestureHandler(getByGestureTestId('draw-stroke'), [points[0], ...points]));
+  await screen.findByLabelText('End of your route', {}, { timeout: STROKE_TIMEOUT_MS });
+}
+
+async function tapPoints(line: string): Promise<void> {
+  for (const point of getScreenPoints(line))
+    await settleApp(() => fireGestureHandler(getByGestureTestId('draw-tap'), [point]));
+}
+
+async function saveRoute(name: string): Promise<void> {
+  await pressControl('Save');
+  fireEvent.changeText(screen.getByLabelText('Route name'), name);
+  await pressControl('Save');
+}
+
+function getScreenNames(): string[] {
+  return navigationRef.getRootState().routes.map((route) => route.name);
+}
+
+it('acceptance check 4: follows the path between two taps with snapping on', async () => {
+  await openDrawRoute();
+
+  await tapPoints('0,0 600,800');
+
+  expect(screen.getByText('1.4 km')).toBeOnTheScreen();
+});
+
+it('acceptance check 4: draws straight between two taps with snapping off', async () => {
+  await openDrawRoute();
+
+  await pressControl('Snap on');
+  await tapPoints('0,0 600,800');
+
+  expect(screen.getByText('1.0 km')).toBeOnTheScreen();
+});
+
+it('removes a whole stroke with Undo, leaving nothing to save', async () => {
+  await openDrawRoute();
+  await drawStroke(PATH);
+
+  await pressControl('Undo');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('returns to the start', async () => {
+  await openDrawRoute();
+  await drawStroke(PATH);
+
+  await pressControl('Return to start');
+
+  expect(screen.getByText('2.8 km')).toBeOnTheScreen();
+});
+
+it('says why a leg did not snap', async () => {
+  await openDrawRoute();
+
+  await tapPoints('0,0 400,300');
+
+  expect(screen.getByText('No path within 50 m')).toBeOnTheScreen();
+});
+
+it('says what to do when the paths cannot be read', async () => {
+  await openDrawRoute(createFakeServices(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: new Uint8Array(8) })));
+
+  await tapPoints('0,0');
+
+  expect(screen.getByText(/Try again, or turn Snap off/)).toBeOnTheScreen();
+});
+
+it('draws a route with the crosshair and its accessibility actions, without a gesture', async () => {
+  await openDrawRoute();
+
+  await pressControl('Move the map');
+  await pressControl('Add point here');
+  fireEvent(screen.getByLabelText('Where the next point goes'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'north' },
+  });
+  await pressControl('Add point here');
+
+  expect(screen.getByText('0.3 km')).toBeOnTheScreen();
+});
+
+it('replaces itself with the page of the saved route', async () => {
+  await openDrawRoute();
+  await drawStroke(PATH);
+
+  await saveRoute('Ridge loop');
+
+  expect(getScreenNames()).toEqual(['Tabs', 'WalkDetail']);
+  expect(screen.getByText('Ridge loop')).toBeOnTheScreen();
+});
+
+it('returns to the page of an edited route', async () => {
+  const { stores } = await openDrawRoute();
+  await drawStroke(PATH);
+  await saveRoute('Ridge loop');
+  await openScreen('DrawRoute', { editedRouteId: stores.userRoutes.getState().routes[0].id });
+
+  await pressControl('Return to start');
+  await saveRoute('There and back');
+
+  expect(getScreenNames()).toEqual(['Tabs', 'WalkDetail']);
+  expect(stores.userRoutes.getState().routes).toMatchObject([{ name: 'There and back', circular: true }]);
+});
+
+it('closes without a question when nothing has been drawn', async () => {
+  await openDrawRoute();
+
+  await pressControl('Close');
+
+  expect(getScreenNames()).toEqual(['Tabs']);
+});
+
+it('keeps the drawing when the walker declines to discard it', async () => {
+  await openDrawRoute();
+  await drawStroke(PATH);
+
+  await pressControl('Close');
+  await pressControl('Keep drawing');
+
+  expect(screen.getByText('1.4 km')).toBeOnTheScreen();
+});
+
+it('closes once the walker confirms discarding', async () => {
+  await openDrawRoute();
+  await drawStroke(PATH);
+
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  expect(getScreenNames()).toEqual(['Tabs']);
+});
+
+it('shows the unfinished route after a restart', async () => {
+  const { services } = await openDrawRoute();
+  await drawStroke(PATH);
+  screen.unmount();
+
+  await openDrawRoute(services);
+
+  expect(screen.getByText('1.4 km')).toBeOnTheScreen();
+});
