@@ -1,7 +1,8 @@
-import { formatDistance } from '@/domain/format/units';
-import type { WatchArrow, WatchState } from '@/services/watchLink';
+import type { WatchState } from '@/services/watchLink';
+import { createWatchMessage, type WatchSymbol } from '@/services/watchMessage';
 
-const ARROW_SYMBOLS: Record<WatchArrow, string> = {
+/** Characters in place of the watch's SF Symbols. */
+const SYMBOL_CHARACTERS: Record<WatchSymbol, string> = {
   left: '←',
   'bear left': '↖',
   straight: '↑',
@@ -9,30 +10,32 @@ const ARROW_SYMBOLS: Record<WatchArrow, string> = {
   right: '→',
   'turn back': '↶',
   finish: '⚑',
+  idle: '▲',
+  paused: '‖',
+  finished: '✓',
+  offRoute: '⚠',
+  searching: '◎',
 };
 
+const STALE_DISPLAY = {
+  symbol: 'searching',
+  title: 'No update',
+  detail: 'Check your iPhone',
+  remainingText: null,
+} as const;
+
 export function WatchPreview({ state, isReachable }: { state: WatchState | null; isReachable: boolean }) {
-  const [symbol, title, detail] = describeWatchState(state, isReachable);
+  if (!state) return <div className="watch" />;
+
+  const isStale = !isReachable && state.phase === 'walking';
+  const { symbol, title, detail, remainingText } = isStale ? STALE_DISPLAY : createWatchMessage(state);
 
   return (
-    <div className={state?.offRoute && isReachable ? 'watch off-route' : 'watch'} aria-label="Apple Watch">
-      <span className="symbol">{symbol}</span>
+    <div className={symbol === 'offRoute' ? 'watch off-route' : 'watch'} aria-label="Apple Watch">
+      <span className="symbol">{SYMBOL_CHARACTERS[symbol]}</span>
       <strong>{title}</strong>
-      {detail}
+      <span>{detail}</span>
+      <small>{remainingText}</small>
     </div>
   );
-}
-
-function describeWatchState(
-  state: WatchState | null,
-  isReachable: boolean,
-): [symbol: string, title: string, detail: string] {
-  if (!state || state.phase === 'idle') return ['▲', 'No walk', 'Start one on your iPhone'];
-  if (state.phase === 'finished') return ['✓', 'Finished', 'The summary is on your iPhone'];
-  if (state.phase === 'paused') return ['‖', 'Paused', 'Resume on your iPhone'];
-  if (!isReachable) return ['?', 'No update', 'Check your iPhone'];
-  if (state.offRoute) return ['⚠', 'Off route', state.instruction];
-  if (state.distanceToTurnM === null || state.arrow === null) return ['⌖', 'Waiting', state.instruction];
-
-  return [ARROW_SYMBOLS[state.arrow], formatDistance(state.distanceToTurnM, state.units), state.instruction];
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/services/clock';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { createTaskQueue } from '@/store/taskQueue';
+import { createTaskQueue } from '@/services/taskQueue';
 
 import { decodeRecord, encodeRecord, type DecodeErrorCode, type RecordType } from './recordType';
 
