@@ -56,6 +56,8 @@ export interface MapMarkerProps {
   point: Coordinate;
   /** The part of the view that lies on point. Defaults to its centre. */
   anchor?: 'center' | 'bottom';
+  /** Lets presses through to whatever lies beneath it. */
+  isInert?: boolean;
   /** One view. It stays upright when the map rotates, and handles its own presses. */
   children: ReactElement;
 }

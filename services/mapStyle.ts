@@ -1,3 +1,4 @@
+import { TILE_DIMMING_COLOR } from '@/constants/mapStyle';
 import { MAP_COLORS } from '@/constants/theme';
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { TILE_SIZE_PT } from '@/domain/park/paths';
@@ -42,7 +43,7 @@ export function createMapStyleJson({ tileUriTemplate, tileZooms, isDimmed, isMut
       createColorLayer('land', MAP_COLORS.land, 1),
       ...Object.keys(sources).map((source) => ({ id: `${source}-tiles`, type: 'raster', source, paint: tilePaint })),
       createColorLayer('mute', '#FFFFFF', isMuted ? 0.45 : 0),
-      createColorLayer('dim', '#000000', isDimmed ? 0.22 : 0),
+      createColorLayer('dim', TILE_DIMMING_COLOR, isDimmed ? 1 : 0),
       ...LINE_LEVELS.map((level) => createColorLayer(getLevelAnchorId(level), '#000000', 0)),
     ],
   });

@@ -7,6 +7,7 @@ import { EthelMapScreen } from '@/app/screens/EthelMapScreen';
 import { EthelScreen } from '@/app/screens/EthelScreen';
 import { GuidanceScreen } from '@/app/screens/GuidanceScreen';
 import { ImportGpxScreen } from '@/app/screens/ImportGpxScreen';
+import { MapKeyScreen } from '@/app/screens/MapKeyScreen';
 import { PastWalksScreen } from '@/app/screens/PastWalksScreen';
 import { RouteBadgeScreen } from '@/app/screens/RouteBadgeScreen';
 import { SummaryScreen } from '@/app/screens/SummaryScreen';
@@ -18,8 +19,6 @@ import { useGuidanceAnnouncements } from '@/hooks/useGuidanceAnnouncements';
 import { useIsDarkMode } from '@/hooks/useTheme';
 
 import { TabNavigator } from './TabNavigator';
-
-const PendingScreen = () => null;
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -52,7 +51,7 @@ export function RootNavigator() {
         <Stack.Screen name="Ethel" component={EthelScreen} />
         <Stack.Screen name="EthelMap" component={EthelMapScreen} />
         <Stack.Screen name="RouteBadge" component={RouteBadgeScreen} />
-        <Stack.Screen name="MapKey" component={PendingScreen} />
+        <Stack.Screen name="MapKey" component={MapKeyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -47,14 +47,14 @@ export function MapPin({
   );
 
   return (
-    <MapMarker point={point}>
+    <MapMarker point={point} isInert={!onPress}>
       {onPress ? (
         <Touchable aria-label={label} onPress={() => onPress()} style={styles.touchTarget}>
           {hasHalo && <View style={[styles.halo, { backgroundColor: color }]} />}
           {disc}
         </Touchable>
       ) : (
-        <View accessible role="img" aria-label={label} style={[styles.touchTarget, styles.inert]}>
+        <View accessible role="img" aria-label={label} style={styles.touchTarget}>
           {disc}
         </View>
       )}
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   halo: { position: 'absolute', inset: -3, borderRadius: RADII.pill, opacity: 0.25 },
-  inert: { pointerEvents: 'none' },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,7 +17,7 @@ export function UserPositionMarker({ controller }: { controller: MapController }
   if (!point) return null;
 
   return (
-    <MapMarker point={point}>
+    <MapMarker point={point} isInert>
       <View accessible role="img" aria-label="Your position" style={styles.marker}>
         <View style={styles.halo} />
         <View style={styles.dot}>
@@ -44,7 +44,7 @@ function HeadingArrow({ controller }: { controller: MapController }) {
 }
 
 const styles = StyleSheet.create({
-  marker: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  marker: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',
     inset: 0,

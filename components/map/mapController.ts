@@ -15,8 +15,9 @@ import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { MapViewHandle } from '@/services/mapRenderer';
 
 const CAMERA_ANIMATION_MS = 500;
-/** Keeps a fitted line, and the pins at its ends, clear of the edges. */
-const FIT_MARGIN_PT = 32;
+/** Keeps a fitted line, and the pins at its ends, clear of the edges and of the attribution. */
+const FIT_MARGINS: EdgeInsets = { top: 28, right: 32, bottom: 52, left: 32 };
+const NO_MARGINS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Bounds to fit north up, or a point to centre. An omitted zoom or heading stays as it is. */
 export type CameraTarget = { bounds: Bounds } | { center: Coordinate; zoom?: number; headingDeg?: number };
@@ -54,18 +55,18 @@ function createMapController(): MapController {
   /** A target that was requested before the view mounted. */
   let pendingTarget: CameraTarget | null = null;
 
-  function getInsets(marginPt: number): EdgeInsets {
+  function getInsets(margins: EdgeInsets): EdgeInsets {
     const { topInset, bottomInset } = viewport.getState();
 
-    return { top: topInset + marginPt, right: marginPt, bottom: bottomInset + marginPt, left: marginPt };
+    return { ...margins, top: topInset + margins.top, bottom: bottomInset + margins.bottom };
   }
 
   function getCameraForTarget(target: CameraTarget): MapCamera {
     const { camera, size } = viewport.getState();
-    if ('bounds' in target) return fitCameraToBounds(target.bounds, size, getInsets(FIT_MARGIN_PT));
+    if ('bounds' in target) return fitCameraToBounds(target.bounds, size, getInsets(FIT_MARGINS));
 
     const { center, zoom = camera.zoom, headingDeg = camera.headingDeg } = target;
-    return centerCameraInInsets({ center, zoom, headingDeg }, getInsets(0));
+    return centerCameraInInsets({ center, zoom, headingDeg }, getInsets(NO_MARGINS));
   }
 
   function getCoordinateAt(screenPoint: ScreenPoint): Coordinate {

@@ -15,9 +15,11 @@ interface FilterChipProps {
   role?: 'checkbox' | 'radio' | 'button';
   /** Adds the shadow that separates it from a map. */
   isFloating?: boolean;
+  isCompact?: boolean;
 }
 
-export function FilterChip({ label, isSelected, onPress, icon, role = 'checkbox', isFloating }: FilterChipProps) {
+export function FilterChip(props: FilterChipProps) {
+  const { label, isSelected, onPress, icon, role = 'checkbox', isFloating, isCompact } = props;
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
   const displayedIcon = isSelected && role === 'checkbox' ? 'checkmark' : icon;
@@ -30,9 +32,16 @@ export function FilterChip({ label, isSelected, onPress, icon, role = 'checkbox'
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isFloating && styles.floatingChip, isSelected && styles.selectedChip]}>
-        {displayedIcon && <Icon name={displayedIcon} size={16} color={color} />}
-        <AppText variant="label" color={color}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isFloating && styles.floatingChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
+        {displayedIcon && <Icon name={displayedIcon} size={isCompact ? 15 : 16} color={color} />}
+        <AppText variant={isCompact ? 'captionStrong' : 'label'} color={color}>
           {label}
         </AppText>
       </View>
@@ -53,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactChip: { gap: SPACING.xs, paddingHorizontal: 10 },
   floatingChip: { borderColor: colors.surface, boxShadow: SHADOWS.floating },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -5,14 +5,6 @@ input:focus {
 #root * {
   scrollbar-width: none;
 }
-/* A marker's own view decides whether it takes presses. */
-.maplibregl-marker {
-  pointer-events: none;
-}
-:where(.maplibregl-marker) > * {
-  pointer-events: auto;
-}
-
 /* The iOS switch, in place of the Android-style one that react-native-web draws. */
 div:has(> input[role='switch']) {
   width: 51px !important;

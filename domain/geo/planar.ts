@@ -23,6 +23,10 @@ export function unprojectPoint(x: number, y: number): Coordinate {
   return [MAP_BOUNDS.west + x / METRES_PER_LONGITUDE_DEG, MAP_BOUNDS.south + y / METRES_PER_LATITUDE_DEG];
 }
 
+export function getPlanarDistanceM(from: Coordinate, to: Coordinate): number {
+  return Math.hypot((to[0] - from[0]) * METRES_PER_LONGITUDE_DEG, (to[1] - from[1]) * METRES_PER_LATITUDE_DEG);
+}
+
 /**
  * The position on a segment that is nearest to a point, from 0 (its start) to 1 (its end).
  * Both the point and the segment's end are relative to the segment's start.

@@ -6,7 +6,7 @@ import type { MapMarkerProps } from '@/services/mapRenderer';
 
 import { useMaplibreMap } from './MaplibreView';
 
-export function MaplibreMarker({ point, anchor, children }: MapMarkerProps) {
+export function MaplibreMarker({ point, anchor, isInert, children }: MapMarkerProps) {
   const map = useMaplibreMap();
   const [marker] = useState(() => new Marker({ element: createMarkerElement(), anchor }).setLngLat(point));
 
@@ -17,10 +17,14 @@ export function MaplibreMarker({ point, anchor, children }: MapMarkerProps) {
 
   useLayoutEffect(() => void marker.setLngLat(point), [marker, point]);
 
-  return createPortal(children, marker.getElement());
+  return createPortal(<div style={{ pointerEvents: isInert ? 'none' : 'auto' }}>{children}</div>, marker.getElement());
 }
 
 /** The child has the role and the label; without these, MapLibre would make the wrapper a button. */
 function createMarkerElement(): HTMLElement {
-  return Object.assign(document.createElement('div'), { role: 'presentation', ariaLabel: '' });
+  return Object.assign(document.createElement('div'), {
+    role: 'presentation',
+    ariaLabel: '',
+    style: 'pointer-events: none',
+  });
 }
