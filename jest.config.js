@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   'flatbush',
   'flatqueue',
   'geodesy',
+  'geotiff',
   'internmap',
   'is-network-error',
   'osm-pbf-parser-node',

@@ -1,14 +1,11 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import path from 'node:path';
 
 import pRetry from 'p-retry';
 
 import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
-
-/** Without these, Expo contacts its own servers, downloads DevTools and advertises itself over Bonjour. */
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+import { EXPO_CLI_PATH, OFFLINE_EXPO_ENVIRONMENT } from '@/scripts/ios/expoCli';
 
 export interface DevServer {
   url: string;
@@ -17,14 +14,8 @@ export interface DevServer {
 
 /** Serves the dev entry on the loopback interface. */
 export function spawnExpo(extraArguments: string[], stdio: StdioOptions): ChildProcess {
-  const command = [
-    path.join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli'),
-    'start',
-    'dev',
-    '--localhost',
-    ...extraArguments,
-  ];
-  const env = { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'development' as const };
+  const command = [EXPO_CLI_PATH, 'start', 'dev', '--localhost', ...extraArguments];
+  const env = { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'development' as const };
 
   return spawn(process.execPath, command, { cwd: PROJECT_DIRECTORY, env, stdio });
 }

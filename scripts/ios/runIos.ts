@@ -1,0 +1,24 @@
+import { execFileSync } from 'node:child_process';
+
+import { buildPhoneParkData } from '@/scripts/build/buildPark';
+import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
+import { runCommand } from '@/scripts/build/runCommand';
+
+/** A release build carries its JavaScript, so it works away from the Mac. Arguments to `npm run ios` replace these. */
+const DEFAULT_RUN_ARGUMENTS = ['--device', '--configuration', 'Release'];
+
+function runExpo(...expoArguments: string[]): void {
+  const env = { ...process.env, EXPO_NO_TELEMETRY: '1' };
+
+  execFileSync('npx', ['expo', ...expoArguments], { cwd: PROJECT_DIRECTORY, env, stdio: 'inherit' });
+}
+
+runCommand(async () => {
+  await buildPhoneParkData();
+  if (process.platform !== 'darwin')
+    throw new Error('The park data is ready, but building the app needs a Mac with Xcode.');
+
+  const runArguments = process.argv.slice(2);
+  runExpo('prebuild', '--platform', 'ios');
+  runExpo('run:ios', ...(runArguments.length > 0 ? runArguments : DEFAULT_RUN_ARGUMENTS));
+});

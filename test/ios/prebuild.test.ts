@@ -1,0 +1,109 @@
+import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+
+import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
+import { runExpo } from '@/test/support/runExpo';
+import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
+
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'constants', 'package.json', 'plugins', 'targets'];
+
+/** A copy, because prebuild replaces ios/ and edits package.json. */
+const directory = createTemporaryDirectory();
+
+function readOutput(pathSuffix: string): string {
+  const filePaths = ['ios', 'targets'].flatMap((root) =>
+    readdirSync(path.join(directory, root), { recursive: true, encoding: 'utf8' }).map((filePath) =>
+      path.join(root, filePath),
+    ),
+  );
+  const match = filePaths.find((filePath) => filePath.endsWith(pathSuffix));
+  if (!match) throw new Error(`prebuild wrote no file ending in ${pathSuffix}`);
+
+  return readFileSync(path.join(directory, match), 'utf8');
+}
+
+function readPropertyList(pathSuffix: string) {
+  return plist.parse(readOutput(pathSuffix));
+}
+
+beforeAll(() => {
+  for (const input of PREBUILD_INPUTS)
+    cpSync(path.join(PROJECT_DIRECTORY, input), path.join(directory, input), { recursive: true });
+  symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
+
+  const environment = { IOS_BUNDLE_IDENTIFIER: 'org.test.walks', APPLE_TEAM_ID: 'TEAM123456' };
+  runExpo(directory, ['prebuild', '--platform', 'ios', '--no-install'], environment);
+});
+
+describe('the iPhone app', () => {
+  it('takes its bundle identifier and team from the environment', () => {
+    expect(readOutput('project.pbxproj')).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?org.test.walks"?;/);
+    expect(readOutput('project.pbxproj')).toContain('DEVELOPMENT_TEAM = TEAM123456;');
+  });
+
+  it('is entitled to HealthKit and time-sensitive notifications only', () => {
+    expect(readPropertyList('Gritstone/Gritstone.entitlements')).toEqual({
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
+  it('runs in the background for location only', () => {
+    expect(readPropertyList('Gritstone/Info.plist').UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('describes exactly the permissions that it uses', () => {
+    const usageKeys = Object.keys(readPropertyList('Gritstone/Info.plist')).filter((key) =>
+      key.endsWith('UsageDescription'),
+    );
+
+    expect(usageKeys.sort()).toEqual([
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
+  });
+
+  it('opens GPX documents', () => {
+    const { CFBundleDocumentTypes } = readPropertyList('Gritstone/Info.plist');
+
+    expect(CFBundleDocumentTypes).toMatchObject([{ LSItemContentTypes: ['com.topografix.gpx'] }]);
+  });
+
+  it('declares no tracking and no collected data', () => {
+    const manifest = readPropertyList('Gritstone/PrivacyInfo.xcprivacy');
+
+    expect(manifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
+  });
+
+  it('copies the park data as a folder', () => {
+    expect(readOutput('project.pbxproj')).toMatch(
+      /\/\* park \*\/ = \{(?=.*lastKnownFileType = folder;).*generated\/park/,
+    );
+    expect(readOutput('project.pbxproj')).toContain('/* park in Resources */,');
+  });
+});
+
+describe('the watch app', () => {
+  it('is a watchOS target embedded in the iPhone app', () => {
+    expect(readOutput('project.pbxproj')).toContain('SDKROOT = watchos;');
+    expect(readOutput('project.pbxproj')).toContain('GritstoneWatch.app in Embed Watch Content');
+  });
+
+  it('is entitled to HealthKit', () => {
+    expect(readPropertyList('generated.entitlements')).toEqual({ 'com.apple.developer.healthkit': true });
+  });
+
+  it('can play haptics with the wrist down', () => {
+    expect(readPropertyList('watch/Info.plist')).toMatchObject({
+      WKBackgroundModes: ['workout-processing'],
+      UIBackgroundModes: ['audio'],
+    });
+  });
+
+  it('has an icon', () => {
+    expect(readOutput('watch/Assets.xcassets/AppIcon.appiconset/Contents.json')).toContain('1024x1024');
+  });
+});
