@@ -15,9 +15,9 @@ export interface ProgressDisplay {
 
 function createBarDisplay(taskNames: string[]): ProgressDisplay {
   const nameWidth = Math.max(...taskNames.map((name) => name.length));
-  const multiBar = new MultiBar({ format: '  {name} {bar} {percentage}% {duration}' }, Presets.shades_classic);
+  const multiBar = new MultiBar({ format: '  {name} {bar} {percentage}% {elapsed}' }, Presets.shades_classic);
   const bars: Record<string, SingleBar> = Object.fromEntries(
-    taskNames.map((name) => [name, multiBar.create(100, 0, { name: name.padEnd(nameWidth), duration: '' })]),
+    taskNames.map((name) => [name, multiBar.create(100, 0, { name: name.padEnd(nameWidth), elapsed: '' })]),
   );
 
   return {
@@ -29,7 +29,7 @@ function createBarDisplay(taskNames: string[]): ProgressDisplay {
       // A synchronous task blocks the timer that would redraw the bars.
       multiBar.update();
     },
-    finishTask: (taskName, durationMs) => bars[taskName].update(100, { duration: formatSeconds(durationMs) }),
+    finishTask: (taskName, durationMs) => bars[taskName].update(100, { elapsed: formatSeconds(durationMs) }),
     stop: () => multiBar.stop(),
   };
 }
