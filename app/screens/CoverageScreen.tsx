@@ -16,7 +16,7 @@ import { SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { getMetresPerPoint } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
-import { getWalkedBounds } from '@/domain/progress/coverage';
+import { getInitialView } from '@/domain/progress/coverageMap';
 import type { ProgressDetails } from '@/domain/progress/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -38,7 +38,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
   const controlsTop = useMapControlsTop();
   const windowHeight = useWindowDimensions().height;
   const findRightOfWay = useAppStore('progress', (state) => state.findRightOfWay);
-  const [initialBounds] = useState(() => getWalkedBounds(details.walkedRightsOfWay));
+  const [initialTarget] = useState(() => getInitialView(details.walkedRightsOfWay));
   const [preferredSheetHeight, setPreferredSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
   const [selected, setSelected] = useState<RightOfWay | null>(null);
 
@@ -54,7 +54,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
     <View style={styles.screen}>
       <ParkMap
         controller={controller}
-        initialTarget={{ bounds: initialBounds }}
+        initialTarget={initialTarget}
         topInset={controlsTop + SIZES.touchTarget}
         bottomInset={sheetHeight}
         isMuted

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { MapLine } from '@/components/map/mapElements';
 import { MAP_COLORS } from '@/constants/theme';
 import type { RightOfWay } from '@/domain/park/types';
-import { createNetworkShape, getWalkedParts, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverage';
+import { createNetworkShape, getWalkedParts, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverageMap';
 import type { LineProgress } from '@/domain/progress/types';
 import { useServices } from '@/hooks/useAppStore';
 import type { ZoomScaled } from '@/services/mapRenderer';
@@ -11,8 +11,8 @@ import type { ZoomScaled } from '@/services/mapRenderer';
 const UNWALKED_DASHES: [number, number] = [2.4, 1.4];
 
 const UNWALKED_WIDTH_PT: ZoomScaled = [
-  [8, 0.6],
-  [11, 1.3],
+  [8, 0.9],
+  [11, 1.1],
   [15, 2.8],
 ];
 const WALKED_WIDTH_PT: ZoomScaled = [
@@ -43,6 +43,7 @@ export function CoverageLines({ walkedRightsOfWay }: { walkedRightsOfWay: readon
         shape={parkData.getUri(RIGHTS_OF_WAY_SHAPE_PATH)}
         level="network"
         color={MAP_COLORS.muted}
+        opacity={0.8}
         widthPt={UNWALKED_WIDTH_PT}
         dashPattern={UNWALKED_DASHES}
       />
@@ -71,6 +72,14 @@ export function SelectedPathLines({ rightOfWay, progress }: { rightOfWay: RightO
         color={MAP_COLORS.route}
         opacity={0.25}
         widthPt={SELECTED_HALO_WIDTH_PT}
+      />
+      <MapLine
+        id="selected"
+        shape={rightOfWay.geometry}
+        level="overlay"
+        color={MAP_COLORS.route}
+        widthPt={SELECTED_WIDTH_PT / 2}
+        dashPattern={UNWALKED_DASHES}
       />
       <MapLine
         id="selected-walked"

@@ -28,12 +28,8 @@ export function HealthExplanationDialog({ onClose }: { onClose: () => void }) {
           title="Past walks count"
           subtitle="Walks, hikes and runs from any app earn badges and coverage. Allow both Workouts and Workout Routes."
         />
-        <InfoRow
-          icon="footsteps"
-          title="New walks are saved"
-          subtitle="Each becomes a hiking workout with its route."
-        />
-        <InfoRow icon="lock-closed" title="Private" subtitle="Gritstone sends nothing from your phone." />
+        <InfoRow icon="footsteps" title="New walks are saved" subtitle="As hiking workouts with a route." />
+        <InfoRow icon="lock-closed" title="Private" subtitle="Gritstone uploads nothing." />
       </View>
     </Dialog>
   );

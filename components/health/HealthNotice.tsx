@@ -28,7 +28,7 @@ export function HealthNotice() {
           icon="alert-circle"
           tone="danger"
           title="Couldn’t read Apple Health"
-          message="Your badges and coverage are kept as they were."
+          message="Your badges and coverage are kept."
           action={{ label: 'Try again', onPress: syncHealth }}
         />
       );

@@ -1,20 +1,11 @@
-import type { FeatureCollection } from 'geojson';
-
-import { getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
-import { createLineString, measureLine, sliceLine } from '@/domain/geo/line';
-import type { Bounds, LineString } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
 
-import { mergeIntervals } from './intervals';
 import type { LineMatch } from './lineMatcher';
 import { getUpdatedProgress } from './lineProgress';
 import type { Coverage, CoverageTotals, LineProgress } from './types';
 
 /** The share of a right of way at which all of it counts as walked. */
 export const RIGHT_OF_WAY_FRACTION = 0.8;
-
-/** Every right of way as GeoJSON in the park data, for the map to load by URI. */
-export const RIGHTS_OF_WAY_SHAPE_PATH = 'rights-of-way.geojson';
 
 type WalkedByRowId = ReadonlyMap<string, LineProgress>;
 
@@ -23,18 +14,25 @@ export function isWalked(rightOfWay: RightOfWay, walkedByRowId: WalkedByRowId): 
 }
 
 export function getCoverage(all: readonly RightOfWay[], walked: readonly RightOfWay[]): Coverage {
-  function getTotals(isIncluded: (rightOfWay: RightOfWay) => boolean): CoverageTotals {
-    const totalLengthM = sumLengthsM(all.filter(isIncluded));
-    const walkedLengthM = sumLengthsM(walked.filter(isIncluded));
-
-    return { walkedLengthM, totalLengthM, fraction: totalLengthM > 0 ? walkedLengthM / totalLengthM : 0 };
-  }
+  const totalM = sumLengthsByKind(all);
+  const walkedM = sumLengthsByKind(walked);
 
   return {
-    all: getTotals(() => true),
-    footpath: getTotals(({ kind }) => kind === 'footpath'),
-    bridleway: getTotals(({ kind }) => kind === 'bridleway'),
+    all: createTotals(walkedM.footpath + walkedM.bridleway, totalM.footpath + totalM.bridleway),
+    footpath: createTotals(walkedM.footpath, totalM.footpath),
+    bridleway: createTotals(walkedM.bridleway, totalM.bridleway),
   };
+}
+
+function sumLengthsByKind(rightsOfWay: readonly RightOfWay[]): Record<RightOfWay['kind'], number> {
+  const lengthsM = { footpath: 0, bridleway: 0 };
+  for (const { kind, lengthM } of rightsOfWay) lengthsM[kind] += lengthM;
+
+  return lengthsM;
+}
+
+function createTotals(walkedLengthM: number, totalLengthM: number): CoverageTotals {
+  return { walkedLengthM, totalLengthM, fraction: totalLengthM > 0 ? walkedLengthM / totalLengthM : 0 };
 }
 
 /** The length that coverage would gain from a walk with these matches. */
@@ -60,31 +58,4 @@ export function formatCoveragePercent(fraction: number): string {
 
 export function sumLengthsM(rightsOfWay: readonly RightOfWay[]): number {
   return rightsOfWay.reduce((sum, { lengthM }) => sum + lengthM, 0);
-}
-
-/** One feature for each line, so that the map can skip those outside a tile. */
-export function createNetworkShape(lines: readonly LineString[]): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: lines.map((geometry) => ({ type: 'Feature', properties: null, geometry })),
-  };
-}
-
-/** All of a right of way that counts as walked, and otherwise the parts that walks have matched. */
-export function getWalkedParts({ geometry }: RightOfWay, progress: LineProgress | undefined): LineString[] {
-  if (progress?.firstWalkedAt) return [geometry];
-
-  const line = measureLine(geometry.coordinates);
-  return mergeIntervals(progress?.intervals ?? []).map(([startM, endM]) =>
-    createLineString(sliceLine(line, startM, endM)),
-  );
-}
-
-/** The area of the walked lines' ends, which is close enough for a camera. The whole map when there are none. */
-export function getWalkedBounds(walked: readonly RightOfWay[]): Bounds {
-  if (walked.length === 0) return MAP_BOUNDS;
-
-  return getBounds(
-    walked.flatMap(({ geometry: { coordinates } }) => [coordinates[0], coordinates[coordinates.length - 1]]),
-  );
 }

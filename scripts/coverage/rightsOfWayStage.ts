@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createNetworkShape, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverage';
+import { createNetworkShape, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverageMap';
 import type { BuildStage } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';

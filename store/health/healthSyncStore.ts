@@ -5,10 +5,10 @@ import type { Session } from '@/domain/guidance/types';
 import { listBadges } from '@/domain/progress/badges';
 import { createSessionRecording } from '@/domain/progress/workouts';
 import type { HealthAccess } from '@/services/healthStore';
+import { createTaskQueue } from '@/services/taskQueue';
 import type { ProgressStore } from '@/store/progress/progressStore';
 import type { SessionStore } from '@/store/session/sessionStore';
 import type { StoreContext } from '@/store/storeContext';
-import { createTaskQueue } from '@/store/taskQueue';
 import type { ToastStore } from '@/store/toastStore';
 
 import {

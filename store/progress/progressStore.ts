@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
@@ -9,10 +9,10 @@ import { findNearestLine } from '@/domain/progress/lineNetwork';
 import { findEarnedBadges, getProgressDetails } from '@/domain/progress/matchResults';
 import type { BadgesByRefId, EarnedBadge, EventLine, ProgressDetails, Recording } from '@/domain/progress/types';
 import { BADGE_ROUTES_DATASET } from '@/services/parkDatasets';
+import { createTaskQueue } from '@/services/taskQueue';
 import type { ParkStore } from '@/store/parkStore';
 import type { SessionStore } from '@/store/session/sessionStore';
 import type { StoreContext } from '@/store/storeContext';
-import { createTaskQueue } from '@/store/taskQueue';
 
 import { observeReachedSummits } from './liveAwards';
 import { mergeProgressInputs, readProgressInputs } from './progressBackup';

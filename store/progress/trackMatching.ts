@@ -1,5 +1,5 @@
 import type { Coordinate } from '@/domain/geo/types';
-import type { Summit } from '@/domain/park/types';
+import type { RightOfWay, Summit } from '@/domain/park/types';
 import { applyEventLine, listBadgeLines } from '@/domain/progress/badgeRoutes';
 import { encodeTrackPart, findTrackParts, getRecordingChecksum } from '@/domain/progress/compactTrack';
 import { getPotentialGainM } from '@/domain/progress/coverage';
@@ -7,22 +7,28 @@ import { createTrackSections, matchLines } from '@/domain/progress/lineMatcher';
 import { createLineNetwork, createLineSections, type NetworkLine } from '@/domain/progress/lineNetwork';
 import { addTrackMatches, matchTrackPart, type MatchResults, type MatchTargets } from '@/domain/progress/matchResults';
 import type { EventLine, Recording, Track } from '@/domain/progress/types';
-import type { ParkData } from '@/services/parkData';
+import type { ParkData, ParkDataset } from '@/services/parkData';
 import {
   BADGE_ROUTES_DATASET,
   MANIFEST_DATASET,
   RIGHTS_OF_WAY_DATASET,
   SUMMITS_DATASET,
 } from '@/services/parkDatasets';
-import { yieldToInterface } from '@/services/yieldToInterface';
 
 import { mapInBatches } from './mapInBatches';
+import { parseRecordsInBatches } from './parseRecordsInBatches';
 
 /* The domain's matching, cut into batches that each take Hermes a few tens of milliseconds at most. */
 
 const LINES_PER_BATCH = 2000;
-const PARTS_PER_BATCH = 24;
+const PARTS_PER_BATCH = 12;
 const SECTIONS_PER_BATCH = 24;
+
+const BATCHED_RIGHTS_OF_WAY_DATASET: ParkDataset<Promise<RightOfWay[]>> = {
+  fileName: RIGHTS_OF_WAY_DATASET.fileName,
+  encoding: 'text',
+  decode: parseRecordsInBatches,
+};
 
 export async function loadMatchTargets(parkData: ParkData, eventLines: readonly EventLine[]): Promise<MatchTargets> {
   const manifest = await parkData.loadDataset(MANIFEST_DATASET);
@@ -33,7 +39,7 @@ export async function loadMatchTargets(parkData: ParkData, eventLines: readonly 
   );
   const badgeRouteNetwork = await indexLines(listBadgeLines(badgeRoutes));
 
-  const rightsOfWay = await parkData.loadDataset(RIGHTS_OF_WAY_DATASET);
+  const rightsOfWay = await parkData.loadDataset(BATCHED_RIGHTS_OF_WAY_DATASET);
   const rightOfWayNetwork = await indexLines(rightsOfWay);
 
   const version = [manifest.version, ...eventLines.map(({ id }) => id)].join('/');
@@ -41,11 +47,7 @@ export async function loadMatchTargets(parkData: ParkData, eventLines: readonly 
 }
 
 async function indexLines<Line extends NetworkLine>(lines: readonly Line[]) {
-  const isLarge = lines.length > LINES_PER_BATCH;
-
-  if (isLarge) await yieldToInterface();
   const sections = await mapInBatches(lines, LINES_PER_BATCH, createLineSections);
-  if (isLarge) await yieldToInterface();
 
   return createLineNetwork(sections.flat());
 }

@@ -1,5 +1,6 @@
 import type { AppDriver } from '@/dev/browser/appDriver';
 import type { Scene } from '@/dev/screenshots/scene';
+import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 
 const SAMPLE_WALK_COUNT = 30;
 
@@ -88,11 +89,6 @@ export const SCENES: Scene[] = [
       await openCoverage(app);
       await captureScreen('coverage');
 
-      await app.page.mouse.click(200, 280);
-      await app.waitForText(/^Public /);
-      await captureScreen('coverage-path');
-      await app.pressControl('Close');
-
       await app.runInApp(
         ({ services }) => void Object.assign(services.healthStore, { readDelayMs: 6000, isFailing: true }),
       );
@@ -113,6 +109,22 @@ export const SCENES: Scene[] = [
       await app.pressControl('Done');
       await openCoverage(app);
       await captureScreen('coverage-denied');
+    },
+  },
+  {
+    name: 'coverage-path',
+    devOptions: { position: NAMED_POSITIONS['Mam Tor'] },
+    async playScene(app, captureScreen) {
+      await app.runInApp(async ({ stores, addWorkouts }) => {
+        const walks = stores.park.getState().walks.filter(({ id }) => id === 'mam-tor-short');
+        await addWorkouts(walks.map(({ geometry }) => geometry.coordinates));
+        await stores.health.getState().acknowledgeFirstImport();
+      });
+      await openCoverage(app);
+      await app.waitForRendering();
+
+      await app.page.mouse.click(200, 250);
+      await captureScreen('coverage-path');
     },
   },
   {

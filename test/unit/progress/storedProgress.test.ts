@@ -104,7 +104,7 @@ describe('stored progress', () => {
     const largeKeys = [WALKED_RECORD.key, IMPORTED_WORKOUTS_RECORD.key, ...listTrackKeys(app)];
     expect(getEarnedIds(app)).toEqual(['route', 'summit']);
     expect(getItem.mock.calls.flat().filter((key) => largeKeys.includes(key))).toEqual([]);
-    expect(loadDataset).not.toHaveBeenCalledWith(RIGHTS_OF_WAY_DATASET);
+    expect(loadDataset.mock.calls.map(([{ fileName }]) => fileName)).not.toContain(RIGHTS_OF_WAY_DATASET.fileName);
   });
 });
 

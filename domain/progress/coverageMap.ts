@@ -1,0 +1,49 @@
+import type { FeatureCollection } from 'geojson';
+
+import { getBounds } from '@/domain/geo/bounds';
+import { createLineString, measureLine, sliceLine } from '@/domain/geo/line';
+import type { Bounds, Coordinate, LineString } from '@/domain/geo/types';
+import type { RightOfWay } from '@/domain/park/types';
+
+import { mergeIntervals } from './intervals';
+import type { LineProgress } from './types';
+
+/** Every right of way as GeoJSON in the park data, for the map to load by URI. */
+export const RIGHTS_OF_WAY_SHAPE_PATH = 'rights-of-way.geojson';
+
+/** As much of the park as a phone can show while the map still fills its width. */
+const PARK_OVERVIEW: { center: Coordinate; zoom: number } = { center: [-1.82, 53.29], zoom: 8.75 };
+/** Fitting a larger area than this would bring the edge of the map into view. */
+const MAX_FITTED_SPAN_DEG = { longitude: 0.3, latitude: 0.2 };
+
+/** One feature for each line, so that the map can skip those outside a tile. */
+export function createNetworkShape(lines: readonly LineString[]): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: lines.map((geometry) => ({ type: 'Feature', properties: null, geometry })),
+  };
+}
+
+/** All of a right of way that counts as walked, and otherwise the parts that walks have matched. */
+export function getWalkedParts({ geometry }: RightOfWay, progress: LineProgress | undefined): LineString[] {
+  if (progress?.firstWalkedAt) return [geometry];
+
+  const line = measureLine(geometry.coordinates);
+  return mergeIntervals(progress?.intervals ?? []).map(([startM, endM]) =>
+    createLineString(sliceLine(line, startM, endM)),
+  );
+}
+
+/** The area that the walker has covered, or the park when that is nothing or much of it. */
+export function getInitialView(walked: readonly RightOfWay[]): { bounds: Bounds } | typeof PARK_OVERVIEW {
+  if (walked.length === 0) return PARK_OVERVIEW;
+
+  const bounds = getBounds(
+    walked.flatMap(({ geometry: { coordinates } }) => [coordinates[0], coordinates[coordinates.length - 1]]),
+  );
+  const isLarge =
+    bounds.east - bounds.west > MAX_FITTED_SPAN_DEG.longitude ||
+    bounds.north - bounds.south > MAX_FITTED_SPAN_DEG.latitude;
+
+  return isLarge ? PARK_OVERVIEW : { bounds };
+}
