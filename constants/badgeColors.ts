@@ -30,6 +30,9 @@ export const ROUTE_RAMPS: Record<BadgeRoute['kind'], ColorRamp> = {
 /** The band whose colour stands for a whole ramp, in each colour scheme. */
 export const KEY_BAND_INDEXES = { light: 3, dark: 5 };
 
+/** Of a badge's radius. */
+export const RIM_WIDTH_FRACTION = 0.075;
+
 export const GOLD = { highlight: '#FBEBB0', base: '#DDB253', shade: '#A97A26' };
 
 export const ROUTE_LINE_COLOR = '#FFF3CF';

@@ -10,11 +10,13 @@ import { RouteStatusTag } from '@/components/badges/route/RouteStatusTag';
 import { StartRouteButton } from '@/components/badges/route/StartRouteButton';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { PillButton } from '@/components/ui/PillButton';
+import { Section } from '@/components/ui/Section';
 import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { findNextStage } from '@/domain/badges/routeProgress';
 import { describeLineSource, formatRouteDetails } from '@/domain/badges/routeWording';
@@ -69,6 +71,9 @@ export function RouteBadgeScreen({ route: { params } }: ScreenProps<'RouteBadge'
             <NoticeCard icon="download-outline" {...describeLineSource(entry)} />
           )}
           <RouteFacts entry={entry} nextStage={nextStage} />
+          <Section title="The route">
+            <AppText variant="paragraph">{route.description}</AppText>
+          </Section>
           {isEvent && hasLine && <EventLineControls entry={entry} lineImport={lineImport} />}
         </BadgeSheet>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, Text, View } from 'react-native';
 
-import { BADGE_SHADOW, GOLD, ON_BADGE_COLORS, type ColorRamp } from '@/constants/badgeColors';
+import { BADGE_SHADOW, GOLD, ON_BADGE_COLORS, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
 import { FONTS, RADII } from '@/constants/theme';
 import { BADGE_ART_SIZES_PX, getBadgeArtPath } from '@/domain/park/paths';
 import { useServices } from '@/hooks/useAppStore';
@@ -41,6 +41,7 @@ export function BadgeDisc({ refId, ramp, label, isEarned, size, hasShadow, child
   return (
     <View aria-hidden style={[styles.disc, circle, hasShadow && styles.shadow]}>
       <Image source={{ uri }} accessibilityIgnoresInvertColors style={[circle, !isEarned && styles.lockedArt]} />
+      {!isEarned && <View style={[styles.lockedRim, circle, { borderWidth: (size / 2) * RIM_WIDTH_FRACTION }]} />}
       {children}
       {size >= MIN_LABELLED_SIZE_PT && (
         <View style={[styles.pill, pillShape, isEarned ? { backgroundColor: ramp[0] } : styles.lockedPill]}>
@@ -65,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   shadow: { boxShadow: BADGE_SHADOW },
   // Locked art runs from black to white, so blending it with the surface suits both colour schemes.
   lockedArt: { opacity: 0.36 },
+  lockedRim: { position: 'absolute', borderColor: colors.sheetHandle },
   pill: { position: 'absolute', borderRadius: RADII.pill, borderColor: GOLD.base },
   lockedPill: { borderColor: colors.sheetHandle, backgroundColor: colors.surface },
   label: { color: ON_BADGE_COLORS.text, fontFamily: FONTS.bold },

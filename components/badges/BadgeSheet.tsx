@@ -12,6 +12,8 @@ export const SHEET_BADGE_SIZE = 128;
 const COLLAPSED_HEIGHT_FRACTION = 0.43;
 /** How much of the badge is above the sheet's top edge. */
 const BADGE_OVERHANG = 40;
+/** A longer title would wrap at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 /** The insets of a map under a BadgeSheet. They include the badge, so that it covers neither the line nor the attribution. */
 export function useBadgeSheetInsets(): { topInset: number; bottomInset: number } {
@@ -42,7 +44,7 @@ export function BadgeSheet({ badge, title, subtitle, tag, children }: BadgeSheet
     <>
       <MapSheet collapsedHeight={bottomInset - BADGE_OVERHANG} animatedPosition={sheetTop} handleStyle={styles.handle}>
         <View style={styles.header}>
-          <AppText variant="title" role="heading" isCentered>
+          <AppText variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading" isCentered>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCentered style={styles.subtitle}>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
-import { ROUTE_LINE_COLOR, ROUTE_RAMPS } from '@/constants/badgeColors';
+import { RIM_WIDTH_FRACTION, ROUTE_LINE_COLOR, ROUTE_RAMPS } from '@/constants/badgeColors';
+import { RADII } from '@/constants/theme';
 import { fitLineToBadge } from '@/domain/badges/badgeLine';
 import { formatRouteBadgeLabel } from '@/domain/badges/routeWording';
 import type { LineString } from '@/domain/geo/types';
@@ -16,7 +17,7 @@ import { getCenteredViewBox, ProgressArc } from './ProgressArc';
 
 /** The overlay's coordinates have their origin at the badge's centre. */
 const RADIUS = 100;
-const RIM_WIDTH = 7.5;
+const RIM_WIDTH = RADIUS * RIM_WIDTH_FRACTION;
 const LINE_WIDTH = 5;
 
 interface RouteBadgeProps extends BadgeAppearance {
@@ -35,6 +36,11 @@ export function RouteBadge({ route, walkedFraction = 0, ...appearance }: RouteBa
 
   return (
     <BadgeDisc refId={route.id} ramp={ramp} label={label} {...appearance}>
+      {!isEarned && (
+        <View
+          style={[styles.tint, { inset: (size / 2) * RIM_WIDTH_FRACTION, backgroundColor: colors.surfaceSecondary }]}
+        />
+      )}
       <View style={styles.overlay}>
         {route.geometry ? (
           <Svg width={size} height={size} viewBox={getCenteredViewBox(RADIUS)}>
@@ -60,7 +66,7 @@ function RouteShape({ geometry, color, casingColor }: { geometry: LineString; co
 
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Polyline points={pointList} stroke={casingColor} strokeWidth={LINE_WIDTH * 2} strokeOpacity={0.7} />
+      <Polyline points={pointList} stroke={casingColor} strokeWidth={LINE_WIDTH * 2} strokeOpacity={0.55} />
       <Polyline points={pointList} stroke={color} strokeWidth={LINE_WIDTH} />
       {[points[0], points[points.length - 1]].map(([x, y], index) => (
         <Circle key={index} cx={x} cy={y} r={6} fill={casingColor} stroke={color} strokeWidth={4} />
@@ -70,5 +76,7 @@ function RouteShape({ geometry, color, casingColor }: { geometry: LineString; co
 }
 
 const styles = StyleSheet.create({
+  // A route's ramp is darker than an Ethel's. This brings its greys to the same tone.
+  tint: { position: 'absolute', borderRadius: RADII.pill, opacity: 0.6 },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,6 +8,7 @@ import { formatCompassPoint } from '@/domain/format/text';
 import { formatDistance } from '@/domain/format/units';
 import { getBearingDeg } from '@/domain/geo/spherical';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useCompass } from '@/hooks/useCompass';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
@@ -34,16 +35,20 @@ export function SummitChip() {
 
   const { summit, distanceM } = ethel;
   const bearingDeg = getBearingDeg(position, summit.point);
-  const direction = `${formatDistance(distanceM, units)} ${formatCompassPoint(bearingDeg)}`;
+  const distance = formatDistance(distanceM, units);
+  const direction = formatCompassPoint(bearingDeg);
 
   return (
-    <View accessible aria-label={`${summit.name} summit, ${direction}`} style={styles.chip}>
+    <View accessible aria-label={`${summit.name} summit, ${distance} ${direction}`} style={styles.chip}>
       <EthelBadge summit={summit} isEarned={false} size={40} />
       <View style={styles.texts}>
         <AppText variant="caption" color="textSecondary">
           {summit.name}
         </AppText>
-        <AppText variant="cardTitle" isTabular>
+        <AppText variant="cardTitle">
+          <AppText variant="cardTitle" isTabular>
+            {distance}
+          </AppText>{' '}
           {direction}
         </AppText>
       </View>
@@ -55,6 +60,8 @@ export function SummitChip() {
 /** Points along bearingDeg on the ground, whichever way the phone is turned. */
 function BearingArrow({ bearingDeg }: { bearingDeg: number }) {
   const headingDeg = useAppStore('compass', (state) => state.headingDeg);
+  useCompass();
+
   if (headingDeg === null) return null;
 
   return (

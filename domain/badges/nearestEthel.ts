@@ -1,6 +1,7 @@
+import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { sortEthels, type LocatedEthel } from './ethelSorting';
+import type { LocatedEthel } from './ethelSorting';
 import type { EthelEntry } from './types';
 
 export const SUMMIT_CHIP_RADIUS_M = 300;
@@ -15,7 +16,14 @@ export function findNearestEthel(
   origin: Coordinate,
   radiusM = Infinity,
 ): LocatedEthel | null {
-  return sortEthels(entries, 'nearest', origin).find(({ distanceM }) => distanceM <= radiusM) ?? null;
+  let nearest: LocatedEthel | null = null;
+
+  for (const entry of entries) {
+    const distanceM = getDistanceM(origin, entry.summit.point);
+    if (distanceM <= (nearest?.distanceM ?? radiusM)) nearest = { ...entry, distanceM };
+  }
+
+  return nearest;
 }
 
 export function findNearestToClimb(entries: readonly EthelEntry[], origin: Coordinate): LocatedEthel | null {

@@ -76,7 +76,7 @@ export function describeLengthMismatch(
   const tolerance = formatWholePercent(EVENT_LENGTH_TOLERANCE);
 
   return {
-    title: 'This looks like a different route',
-    message: `The file is ${length} long and the event is about ${publishedLength}. They need to be within ${tolerance}.`,
+    title: 'Is this the right file?',
+    message: `The file is ${length} long and the event is about ${publishedLength}. A file must be within ${tolerance} of the event’s length.`,
   };
 }

@@ -23,7 +23,7 @@ const SUMMIT_CORRECTION_RADIUS_M = 140;
 /** Flattens ground above the summit, so that a higher neighbour does not take the palest bands. */
 const HIGHER_GROUND_SCALE = 0.1;
 /** In radii. A route's badge covers many kilometres, where unsmoothed contours are noise. */
-const ROUTE_SMOOTHING_OFFSETS = [-0.045, 0, 0.045];
+const ROUTE_SMOOTHING_OFFSETS = [-0.105, -0.035, 0.035, 0.105];
 
 function createTerrainSampler(terrain: TerrainGrid, center: Coordinate, radiusM: number): HeightSampler {
   const { eastingM, northingM } = getGridPosition(center);

@@ -1,17 +1,17 @@
 import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { GOLD, type ColorRamp } from '@/constants/badgeColors';
+import { GOLD, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
 
 import type { ContourBand } from './contourBands';
 
 /* Lengths in this file are in badge radii, from the badge's centre. The light comes from the north-west. */
 
-const RIM_INNER_RADIUS = 0.925;
+const RIM_INNER_RADIUS = 1 - RIM_WIDTH_FRACTION;
 const KEYLINE_WIDTH = 0.022;
 
 /** Translucent copies at these offsets make a soft shadow at a small fraction of the cost of a blur. */
-const SHADOW_OFFSETS = [0.004, 0.008, 0.012, 0.016, 0.021, 0.026, 0.032, 0.039];
-const SHADOW_OPACITY = 0.055;
+const SHADOW_OFFSETS = [0.006, 0.012, 0.019, 0.026, 0.034];
+const SHADOW_OPACITY = 0.085;
 const HIGHLIGHT_OFFSET = -0.007;
 const HIGHLIGHT_OPACITY = 0.7;
 

@@ -9,7 +9,7 @@ import { EthelSymbol } from './EthelSymbol';
 /** A second, larger marker over the selected one. It mounts last, so no neighbour covers it. */
 export function SelectedEthelMarker({ entry: { summit, status } }: { entry: EthelEntry }) {
   return (
-    <MapMarker point={summit.point}>
+    <MapMarker point={summit.point} isInert>
       <View aria-hidden style={styles.ring}>
         <EthelSymbol summit={summit} status={status} size={48} />
       </View>

@@ -30,7 +30,6 @@ export function RouteFacts({ entry, nextStage }: RouteFactsProps) {
           onPress={() => openWalk(nextStage)}
         />
       )}
-      <InfoRow icon="trail-sign" title="The route" subtitle={route.description} />
       {route.geometry && <InfoRow icon="git-branch" title={lineSource.title} subtitle={lineSource.message} />}
       {earnedAt === null && <InfoRow icon="ribbon" title="How to earn it" subtitle={ROUTE_BADGE_RULE} />}
       {route.kind === 'stage' && (

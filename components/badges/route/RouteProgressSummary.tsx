@@ -25,7 +25,7 @@ export function RouteProgressSummary({ entry: { route, fraction } }: { entry: Ro
           color={MAP_COLORS.route}
           widthPt={4}
         />
-        <KeyItem label={`${formatLength(route.lengthM * (1 - fraction), units)} not yet`} {...MISSING_LINE_STYLE} />
+        <KeyItem label={`${formatLength(route.lengthM * (1 - fraction), units)} to go`} {...MISSING_LINE_STYLE} />
       </View>
     </View>
   );
@@ -55,7 +55,7 @@ function KeyItem({ label, color, widthPt, dashPattern }: KeyItemProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm },
+  summary: { gap: SPACING.sm, marginTop: SPACING.xs },
   key: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
   keyItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

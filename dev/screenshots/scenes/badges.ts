@@ -9,8 +9,12 @@ const ALL_IDS = ETHELS.map(({ id }) => id);
 /** 40 of the 95, spread over every height and region. */
 const SPREAD_IDS = ALL_IDS.filter((_id, index) => (index * 40) % ALL_IDS.length < 40);
 
-function earnEthels(app: AppDriver, summitIds: string[]): Promise<void> {
-  return app.runInApp(({ addSummitWorkouts }, ids) => addSummitWorkouts(ids), summitIds);
+async function earnEthels(app: AppDriver, summitIds: string[]): Promise<void> {
+  await app.runInApp(async ({ addSummitWorkouts, stores }, ids) => {
+    await addSummitWorkouts(ids);
+    await stores.health.getState().acknowledgeFirstImport();
+    stores.toast.getState().hideToast();
+  }, summitIds);
 }
 
 async function logEthels(app: AppDriver, summitIds: string[]): Promise<void> {
@@ -40,7 +44,6 @@ export const SCENES: Scene[] = [
 
       await app.runInApp(({ services }) => services.healthStore.requestAccess());
       await earnEthels(app, SPREAD_IDS.slice(0, 1));
-      await app.pressControl('Got it');
       await captureScreen('badges-1');
 
       await earnEthels(app, SPREAD_IDS.slice(1));
@@ -132,7 +135,10 @@ export const SCENES: Scene[] = [
     name: 'summit-chip',
     async playScene(app, captureScreen) {
       await app.runInApp(async ({ stores }, summitId) => {
-        const [walk] = stores.park.getState().walks.filter(({ summitIds }) => summitIds[0] === summitId);
+        const [walk] = stores.park
+          .getState()
+          .walks.filter(({ summitIds }) => summitIds[0] === summitId)
+          .sort((first, second) => first.lengthM - second.lengthM);
         await stores.session.getState().startWalk(walk);
       }, MAM_TOR.id);
       await app.openScreen('Guidance');

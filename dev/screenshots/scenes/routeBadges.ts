@@ -18,6 +18,10 @@ async function walkRoute(app: AppDriver, badgeRouteId: string, vertexFraction = 
   const line = await getRouteLine(app, badgeRouteId);
 
   await app.runInApp(({ addWorkouts }, part) => addWorkouts([part]), line.slice(0, line.length * vertexFraction));
+  await app.runInApp(async ({ stores }) => {
+    await stores.health.getState().acknowledgeFirstImport();
+    stores.toast.getState().hideToast();
+  });
 }
 
 async function importLine(app: AppDriver, line: Coordinate[]): Promise<void> {
@@ -40,6 +44,10 @@ export const SCENES: Scene[] = [
       await walkRoute(app, 'boundary-walk-4', 0.6);
       await captureScreen('route-badges-stages');
 
+      await app.findControl(/Stage 4 /).hover();
+      await app.page.mouse.wheel(0, 300);
+      await captureScreen('route-badges-stage-grid');
+
       await app.pressControl(/Stage 4 /);
       await captureScreen('route-badge-stage');
 
@@ -61,7 +69,7 @@ export const SCENES: Scene[] = [
 
       await app.pressControl(/Grindleford Gallop/);
       await captureScreen('route-badge-earned');
-      await app.expandSheet('not yet');
+      await app.expandSheet('to go');
       await captureScreen('route-badge-expanded');
 
       await app.pressControl('Back');
@@ -69,7 +77,7 @@ export const SCENES: Scene[] = [
       await captureScreen('route-badge-no-line');
 
       await importLine(app, await getRouteLine(app, 'boundary-walk-1'));
-      await app.waitForText('a different route');
+      await app.waitForText('the right file');
       await captureScreen('route-badge-wrong-length');
 
       // Any line of about the right length stands in for the organiser's.
