@@ -14,6 +14,9 @@ import type { Gazetteer, GazetteerEntry, Place } from './types';
 const SEPARATE_WORDS_COST = 2.75;
 const DESCRIPTION_WORD_COST = 1;
 
+/** Enough to identify any place. Each misspelt word costs a scan of the terms. */
+const MAX_WORD_COUNT = 6;
+
 /** What people append to a place's name, as in "Castleton Derbyshire UK". */
 const REGION_SUFFIX =
   /( (in )?(the )?(derbyshire|derbys|staffordshire|staffs|cheshire|((south|west) )?yorkshire|greater manchester|peak district|national park|england|uk|united kingdom))+$/;
@@ -56,7 +59,7 @@ function getQueryWords(text: string): string[] {
 }
 
 function matchQuery(gazetteer: Gazetteer, words: string[], matchTerm: TermMatcher): MatchCosts {
-  const costs = matchEveryWord(gazetteer, removeStopWords(words), matchTerm);
+  const costs = matchEveryWord(gazetteer, removeStopWords(words).slice(0, MAX_WORD_COUNT), matchTerm);
 
   for (const term of getNameTerms(words)) {
     matchTerm(gazetteer.names, term).forEach((cost, placeIndex) => keepLowestCost(costs, placeIndex, cost));
