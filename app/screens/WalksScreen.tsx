@@ -26,6 +26,7 @@ export function WalksScreen() {
   const selectPlace = useAppStore('referencePoint', (state) => state.selectPlace);
   const [isMapShown, setIsMapShown] = useState(true);
   const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
   const chipsTop = useMapControlsTop() + SEARCH_BAR_HEIGHT;
   const topInset = chipsTop + FILTER_CHIPS_HEIGHT;
 
@@ -43,7 +44,7 @@ export function WalksScreen() {
 
   return (
     <View style={styles.layer}>
-      <View aria-hidden={searchText !== null} collapsable={false} style={styles.layer}>
+      <View aria-hidden={isSearching} collapsable={false} style={styles.layer}>
         {/* The map stays mounted under the list, so that it keeps its camera. */}
         <View aria-hidden={!isMapShown} collapsable={false} style={styles.layer}>
           <WalksMap controller={controller} routes={routes} topInset={topInset} onOpenRoute={openRoute} />
@@ -51,7 +52,7 @@ export function WalksScreen() {
         {isMapShown && routes.length === 0 && <NoMatchesBanner top={topInset} />}
         {!isMapShown && <WalkList routes={routes} topInset={topInset} onOpenRoute={openRoute} />}
         <FilterChips top={chipsTop} isOverMap={isMapShown} />
-        <ViewToggle isMapShown={isMapShown} onPress={() => setIsMapShown(!isMapShown)} />
+        {!isSearching && <ViewToggle isMapShown={isMapShown} onPress={() => setIsMapShown(!isMapShown)} />}
       </View>
       <PlaceSearchBar text={searchText} onChangeText={setSearchText} onSelect={showPlace} isOverMap={isMapShown}>
         <MoreFiltersButton matchCount={routes.length} isOverMap={isMapShown} />

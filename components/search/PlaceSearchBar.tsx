@@ -69,7 +69,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
             placeholder="Place, postcode or grid ref"
             value={text ?? (selection ? formatSelection(selection) : '')}
             maxLength={MAX_QUERY_LENGTH}
-            selectTextOnFocus
+            selectTextOnFocus={selection?.kind === 'place'}
             isFloating={isOverMap}
             onFocus={() => onChangeText(text ?? selection?.name ?? '')}
             onChangeText={onChangeText}
@@ -77,7 +77,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
             onClear={clearSearch}
           />
         </View>
-        {isOpen ? <SearchBarButton icon="close" label="Close search" isFloating onPress={closeSearch} /> : children}
+        {isOpen ? <SearchBarButton label="Cancel" isFloating onPress={closeSearch} /> : children}
       </View>
       {isOpen && <SearchResults result={result} onSelect={selectPlace} />}
     </KeyboardAvoidingView>

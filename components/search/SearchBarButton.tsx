@@ -10,8 +10,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 export const SEARCH_BAR_HEIGHT = 50;
 
 interface SearchBarButtonProps {
-  icon: IconName;
-  /** The accessible name. */
+  icon?: IconName;
+  /** The accessible name, which is shown when there is no icon. */
   label: string;
   badgeCount?: number;
   /** Adds the shadow that separates it from a map. */
@@ -19,13 +19,19 @@ interface SearchBarButtonProps {
   onPress: () => void;
 }
 
-/** The square button beside the search field. */
+/** The button beside the search field. */
 export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPress }: SearchBarButtonProps) {
   const styles = useStyles();
 
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, isFloating && styles.floating]}>
-      <Icon name={icon} size={22} />
+      {icon ? (
+        <Icon name={icon} size={22} />
+      ) : (
+        <AppText variant="bodyStrong" color="accent">
+          {label}
+        </AppText>
+      )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <AppText variant="footnote" color="onAccent" allowFontScaling={false} style={styles.badgeText}>
@@ -39,10 +45,11 @@ export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPre
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    width: SEARCH_BAR_HEIGHT,
+    minWidth: SEARCH_BAR_HEIGHT,
     height: SEARCH_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,

@@ -1,29 +1,24 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { RADII, SPACING } from '@/constants/theme';
 import { formatHeight, formatLength, METRES_PER_FOOT } from '@/domain/format/units';
 import { getProfileHeightM, type HeightProfile } from '@/domain/walks/elevation';
-import { createProfileScale, getGridlineHeightsM } from '@/domain/walks/profileChart';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { getGridlineHeightsM } from '@/domain/walks/profileChart';
 import { useUnits } from '@/hooks/useUnits';
 
+import { DISTANCE_AXIS_HEIGHT, HEIGHT_AXIS_WIDTH, ProfileAxes } from './ProfileAxes';
 import { ProfileChart } from './ProfileChart';
 import { ProfileScrubber } from './ProfileScrubber';
 
-const CHART_HEIGHT = 76;
+const CHART_HEIGHT = 72;
 const COMPACT_CHART_HEIGHT = 48;
-const AXIS_WIDTH = 46;
-const AXIS_LABEL_HEIGHT = 15;
-const READOUT_WIDTH = 124;
 
 interface ElevationProfileProps {
   /** null reserves the chart's space while the profile loads. */
   profile: HeightProfile | null;
   /** Marks the walker's distance along the route, and fades the part before it. */
   progressM?: number;
-  /** A lower chart with no height axis. */
+  /** A lower chart with no axes. */
   isCompact?: boolean;
   /** Adds a cursor that the user can move, from 0 at the start to 1 at the finish. */
   onCursorChange?: (fraction: number) => void;
@@ -32,11 +27,13 @@ interface ElevationProfileProps {
 export function ElevationProfile({ profile, ...props }: ElevationProfileProps) {
   const [width, setWidth] = useState(0);
   const height = props.isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT;
-  const chartWidth = Math.max(0, props.isCompact ? width : width - AXIS_WIDTH);
 
   return (
-    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {profile && <LabelledChart {...props} profile={profile} width={chartWidth} height={height} />}
+    <View
+      style={[{ height }, !props.isCompact && styles.axisMargins]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {profile && <LabelledChart {...props} profile={profile} width={width} height={height} />}
     </View>
   );
 }
@@ -48,11 +45,9 @@ interface LabelledChartProps extends ElevationProfileProps {
 }
 
 function LabelledChart({ profile, progressM, isCompact, onCursorChange, width, height }: LabelledChartProps) {
-  const styles = useStyles();
   const units = useUnits();
   const [cursorFraction, setCursorFraction] = useState<number | null>(null);
 
-  const { getX, getY } = createProfileScale(profile, { width, height });
   const gridlineHeightsM = isCompact ? [] : getGridlineHeightsM(profile, units === 'metric' ? 1 : METRES_PER_FOOT);
   const cursorM = cursorFraction === null ? null : cursorFraction * profile.lengthM;
   const valueText =
@@ -78,42 +73,11 @@ function LabelledChart({ profile, progressM, isCompact, onCursorChange, width, h
           {chart}
         </View>
       )}
-      {gridlineHeightsM.map((heightM) => (
-        <AppText
-          key={heightM}
-          variant="footnote"
-          color="textSecondary"
-          allowFontScaling={false}
-          aria-hidden
-          style={[styles.axisLabel, { left: width, top: getY(heightM) - AXIS_LABEL_HEIGHT / 2 }]}
-        >
-          {formatHeight(heightM, units)}
-        </AppText>
-      ))}
-      {cursorM !== null && (
-        <View aria-hidden style={[styles.readout, { left: getReadoutLeft(getX(cursorM), width) }]}>
-          <AppText variant="footnote" color="surface" allowFontScaling={false} isTabular isCentered>
-            {valueText}
-          </AppText>
-        </View>
-      )}
+      {!isCompact && <ProfileAxes {...{ profile, width, height, gridlineHeightsM, cursorM }} cursorText={valueText} />}
     </View>
   );
 }
 
-function getReadoutLeft(cursorX: number, chartWidth: number): number {
-  return Math.max(0, Math.min(chartWidth - READOUT_WIDTH, cursorX - READOUT_WIDTH / 2));
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  axisLabel: { position: 'absolute', width: AXIS_WIDTH, textAlign: 'right' },
-  readout: {
-    position: 'absolute',
-    top: -SPACING.lg,
-    width: READOUT_WIDTH,
-    paddingVertical: 2,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
-}));
+const styles = StyleSheet.create({
+  axisMargins: { marginRight: HEIGHT_AXIS_WIDTH, marginBottom: DISTANCE_AXIS_HEIGHT },
+});

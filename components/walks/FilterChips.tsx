@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FilterChip } from '@/components/ui/FilterChip';
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { useAppStore, useServices } from '@/hooks/useAppStore';
 
 /** The padding keeps the chips' shadows inside the scroll view, which clips them. */
 export const FILTER_CHIPS_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
+const NARROW_SCREEN_WIDTH = 375;
 
 const CHIPS = [
   { filterName: 'passesPub', label: 'Passes pub', icon: 'beer-outline' },
@@ -16,6 +17,7 @@ const CHIPS = [
 export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolean }) {
   const { haptics } = useServices();
   const { filters, updateFilters } = useAppStore('filters', (state) => state);
+  const gap = useWindowDimensions().width > NARROW_SCREEN_WIDTH ? SPACING.sm : SPACING.xs;
 
   return (
     <ScrollView
@@ -23,7 +25,7 @@ export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolea
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
       style={[styles.row, { top }]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { gap }]}
     >
       {CHIPS.map(({ filterName, label, icon }) => (
         <FilterChip
@@ -31,6 +33,7 @@ export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolea
           label={label}
           icon={icon}
           isSelected={filters[filterName]}
+          isCompact
           isFloating={isOverMap}
           onPress={() => {
             haptics.playHaptic('selection');
@@ -44,5 +47,5 @@ export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolea
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
-  content: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBarButton } from '@/components/search/SearchBarButton';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { PillButton } from '@/components/ui/PillButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format/text';
@@ -55,11 +55,18 @@ function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose
   return (
     <ModalSheet title="More filters" onClose={onClose}>
       <Section title="Length">
-        <SegmentedControl
-          options={LENGTH_BANDS.map((value) => ({ value, label: lengthLabels[value] }))}
-          value={filters.lengthBand}
-          onChange={(lengthBand) => updateFilters({ lengthBand })}
-        />
+        <View role="radiogroup" style={styles.lengthBands}>
+          {LENGTH_BANDS.map((lengthBand) => (
+            <FilterChip
+              key={lengthBand}
+              role="radio"
+              label={lengthLabels[lengthBand]}
+              isSelected={filters.lengthBand === lengthBand}
+              isCompact
+              onPress={() => updateFilters({ lengthBand })}
+            />
+          ))}
+        </View>
       </Section>
       <RowGroup>
         {SWITCHES.map(({ filterName, ...rowProps }) => (
@@ -85,7 +92,8 @@ function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.md },
-  clearButton: { flex: 2 },
-  showButton: { flex: 3 },
+  lengthBands: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  clearButton: { flexGrow: 1 },
+  showButton: { flexGrow: 2 },
 });

@@ -6,7 +6,10 @@ import { getProfileHeightM, type HeightProfile } from '@/domain/walks/elevation'
 import { createOutlinePath, createProfileScale } from '@/domain/walks/profileChart';
 import { useColors } from '@/hooks/useTheme';
 
-interface ProfileChartProps extends ViewSize {
+/** The canvas extends beyond each end of the chart, so that a dot there is not cut in half. */
+const OVERHANG = 6;
+
+export interface ProfileChartProps extends ViewSize {
   profile: HeightProfile;
   gridlineHeightsM: number[];
   progressM?: number;
@@ -18,6 +21,7 @@ export function ProfileChart({ profile, width, height, gridlineHeightsM, progres
   const gradientId = useId();
   const outlinePath = useMemo(() => createOutlinePath(profile, { width, height }), [profile, width, height]);
   const { getX, getY } = createProfileScale(profile, { width, height });
+  const canvasWidth = width + 2 * OVERHANG;
 
   function renderPosition(distanceAlongM: number, color: string) {
     const x = getX(distanceAlongM);
@@ -32,7 +36,12 @@ export function ProfileChart({ profile, width, height, gridlineHeightsM, progres
   }
 
   return (
-    <Svg width={width} height={height}>
+    <Svg
+      width={canvasWidth}
+      height={height}
+      viewBox={`${-OVERHANG} 0 ${canvasWidth} ${height}`}
+      style={{ marginHorizontal: -OVERHANG }}
+    >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colors.accent} stopOpacity={0.32} />

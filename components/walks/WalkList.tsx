@@ -65,6 +65,6 @@ export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }
 const useStyles = createThemedStyles((colors) => ({
   screen: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   content: { paddingBottom: VIEW_TOGGLE_CLEARANCE },
-  emptyContent: { flexGrow: 1, paddingBottom: VIEW_TOGGLE_CLEARANCE },
+  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingBottom: VIEW_TOGGLE_CLEARANCE },
   item: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
 }));

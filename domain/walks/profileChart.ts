@@ -47,13 +47,14 @@ export function createOutlinePath(profile: HeightProfile, size: ViewSize): strin
 
 /** The heights of the gridlines, which are round numbers in a unit of unitSizeM. */
 export function getGridlineHeightsM(profile: HeightProfile, unitSizeM: number): number[] {
-  const rangeM = getHeightRangeM(profile);
-  const step = GRIDLINE_STEPS.find((candidate) => candidate * unitSizeM * MAX_GRIDLINE_COUNT > rangeM);
-  if (step === undefined) return [];
+  const topM = profile.minHeightM + getHeightRangeM(profile);
+  const candidates = GRIDLINE_STEPS.map((step) => listMultiples(step * unitSizeM, profile.minHeightM, topM));
 
-  const stepM = step * unitSizeM;
-  const lowestM = Math.ceil(profile.minHeightM / stepM) * stepM;
-  const heightsM = Array.from({ length: MAX_GRIDLINE_COUNT }, (_, index) => lowestM + index * stepM);
+  return candidates.find((heightsM) => heightsM.length <= MAX_GRIDLINE_COUNT) ?? [];
+}
 
-  return heightsM.filter((heightM) => heightM <= profile.minHeightM + rangeM);
+function listMultiples(step: number, min: number, max: number): number[] {
+  const firstFactor = Math.ceil(min / step);
+
+  return Array.from({ length: Math.floor(max / step) - firstFactor + 1 }, (_, index) => (firstFactor + index) * step);
 }

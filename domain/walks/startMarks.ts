@@ -12,8 +12,8 @@ import { HOME_CAMERA } from './referencePoint';
 import type { ListedRoute } from './types';
 
 export const SHARED_START_RADIUS_M = 50;
-/** The least distance between two marks on the screen: one touch target. */
-export const MARK_SPACING_PT = 44;
+/** The least distance between two marks on the screen: a touch target, and a gap in which the map shows. */
+export const MARK_SPACING_PT = 56;
 /** Marks regroup only when the zoom crosses a multiple of this, and not in every frame of a pinch. */
 const ZOOM_STEP = 0.25;
 /** 128 points of longitude. */

@@ -25,6 +25,8 @@ import {
 
 /** Something nearer than this is described as "here" or "at", with no distance. */
 const NEGLIGIBLE_DISTANCE_M = 50;
+/** A shorter distance along a route could be rounded to "0.0". */
+const START_AREA_LENGTH_M = 100;
 
 const OPERATOR_NAMES = { NT: 'National Trust', NP: 'National Park', other: null };
 const SOURCE_NAMES = { drawn: 'Drawn by you', gpx: 'Imported' };
@@ -73,10 +75,10 @@ export function formatGradeFormula(units: UnitSystem): string {
 }
 
 export function formatTimeFormula(units: UnitSystem): string {
-  const hourlyLength = formatLength(WALKING_SPEED_M_PER_HOUR, units);
+  const { value, unit } = getLengthMeasurement(WALKING_SPEED_M_PER_HOUR, units);
   const ascentPerMinute = formatHeight(CLIMBING_SPEED_M_PER_MINUTE, units);
 
-  return `At ${hourlyLength} an hour, plus a minute for each ${ascentPerMinute} of ascent.`;
+  return `Walking at ${Number(value)} ${unit} an hour, plus one minute for each ${ascentPerMinute} of ascent.`;
 }
 
 /** "National Trust · 120 m from the start" */
@@ -87,6 +89,10 @@ export function formatCarParkDetails({ carPark, distanceM, routeEnd }: RouteCarP
       : `${formatDistance(distanceM, units)} from the ${routeEnd}`;
 
   return joinDetails(OPERATOR_NAMES[carPark.operator], position);
+}
+
+export function formatDistanceAlong(distanceAlongM: number, units: UnitSystem): string {
+  return distanceAlongM < START_AREA_LENGTH_M ? 'Start' : formatLength(distanceAlongM, units);
 }
 
 export function describeFeatureRun(

@@ -11,7 +11,7 @@ export function CursorMarker({ geometry, fraction }: { geometry: LineString; fra
   const line = useMemo(() => measureLine(geometry.coordinates), [geometry]);
 
   return (
-    <MapMarker point={getCoordinateAtDistance(line, fraction * line.lengthM)}>
+    <MapMarker point={getCoordinateAtDistance(line, fraction * line.lengthM)} isInert>
       <View accessible role="img" aria-label="Point on the elevation profile" style={styles.dot} />
     </MapMarker>
   );
@@ -26,6 +26,5 @@ const styles = StyleSheet.create({
     borderColor: MAP_COLORS.casing,
     backgroundColor: MAP_COLORS.text,
     boxShadow: SHADOWS.floating,
-    pointerEvents: 'none',
   },
 });

@@ -3,11 +3,10 @@ import { useMemo } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Section } from '@/components/ui/Section';
-import { formatLength } from '@/domain/format/units';
 import { createIndexedLine } from '@/domain/geo/indexedLine';
 import { collapseGateRuns, findRouteFeatures, type FeatureRun } from '@/domain/walks/routeFeatures';
 import type { Route } from '@/domain/walks/types';
-import { describeFeatureRun, formatBarrierCounts } from '@/domain/walks/wording';
+import { describeFeatureRun, formatBarrierCounts, formatDistanceAlong } from '@/domain/walks/wording';
 import { useParkDataset } from '@/hooks/useParkDataset';
 import { useUnits } from '@/hooks/useUnits';
 import { FEATURES_DATASET } from '@/services/parkDatasets';
@@ -45,7 +44,7 @@ function FeatureRow({ run }: { run: FeatureRun }) {
       subtitle={detail}
       trailing={
         <AppText variant="captionStrong" color="textSecondary" isTabular>
-          {formatLength(run.first.distanceAlongM, units)}
+          {formatDistanceAlong(run.first.distanceAlongM, units)}
         </AppText>
       }
     />

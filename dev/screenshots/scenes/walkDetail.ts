@@ -28,10 +28,11 @@ export const SCENES: Scene[] = [
       await expandSheet(app);
       await captureScreen('walk-detail-expanded');
 
-      await app.findText('About this walk').evaluate((heading) => heading.scrollIntoView());
+      await app.findText('Ascent').hover();
+      await app.page.mouse.wheel(0, 400);
       await captureScreen('walk-detail-about');
 
-      await app.findText('Not checked on foot').scrollIntoViewIfNeeded();
+      await app.page.mouse.wheel(0, 2000);
       await captureScreen('walk-detail-features');
     },
   },

@@ -14,12 +14,12 @@ export const SCENES: Scene[] = [
     async playScene(app, captureScreen) {
       await captureScreen('walks-map');
 
-      await app.pressControl(/^\d+ walks from/);
+      await app.pressControl(/^\d+ walks from Edale/);
       await captureScreen('walks-shared-start');
       await app.pressControl('Close');
 
-      await typeSearch(app, 'castle');
-      await app.findControl(/^Castleton Village/).waitFor();
+      await typeSearch(app, 'mam');
+      await app.findControl(/^Mam Tor/).waitFor();
       await captureScreen('walks-search-results');
 
       await typeSearch(app, 'Castleton');
@@ -45,8 +45,8 @@ export const SCENES: Scene[] = [
       await app.pressControl('Close menu');
       await app.pressControl('Clear search');
 
-      await app.page.mouse.move(200, 200);
-      for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+      await app.page.mouse.move(200, 400);
+      for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
         await app.page.mouse.wheel(0, 2000);
         await app.waitForRendering();
       }
@@ -62,7 +62,7 @@ export const SCENES: Scene[] = [
       await typeSearch(app, 'zzyzx');
       await app.waitForText('No places found');
       await captureScreen('walks-search-empty');
-      await app.pressControl('Close search');
+      await app.pressControl('Cancel');
 
       await app.pressControl('Passes pub');
       await app.runInApp(({ stores }) => stores.filters.getState().updateFilters({ isOwnRoute: true }));
