@@ -1,11 +1,17 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetHandleProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
 import { useSheetStyles } from './sheetStyles';
+import { Touchable } from './Touchable';
 
 interface MapSheetProps extends Pick<BottomSheetProps, 'animatedPosition' | 'handleStyle' | 'topInset'> {
   /** Pass the same value to the map as its bottom inset. */
@@ -27,7 +33,7 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
       snapPoints={snapPoints}
       topInset={insets.top + SIZES.mapButton + SPACING.lg}
       backgroundStyle={sheetStyles.background}
-      handleIndicatorStyle={sheetStyles.handle}
+      handleComponent={SheetHandle}
       {...sheetProps}
     >
       <BottomSheetScrollView>
@@ -36,3 +42,24 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
     </BottomSheet>
   );
 }
+
+/** A button as well as a grip, for those who cannot drag. */
+function SheetHandle({ animatedIndex, style }: BottomSheetHandleProps & { style?: StyleProp<ViewStyle> }) {
+  const sheetStyles = useSheetStyles();
+  const { expand, collapse } = useBottomSheet();
+
+  return (
+    <Touchable
+      aria-label="Show more or less"
+      hitSlop={10}
+      onPress={() => (animatedIndex.get() < 0.5 ? expand() : collapse())}
+      style={[styles.handleButton, style]}
+    >
+      <View style={sheetStyles.handle} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  handleButton: { alignItems: 'center', padding: 10 },
+});

@@ -26,3 +26,8 @@ div:has(> input[role='switch']) {
     left: 22px;
   }
 }
+/* A covered screen keeps its layout on the phone. Without one, FlashList measures no rows and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
