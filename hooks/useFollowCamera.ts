@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import type { CameraTarget, MapController } from '@/components/map/mapController';
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/types';
+import { getDefaultFollowZoom, getInstructionZoom } from '@/domain/guidance/followZoom';
 import type { AppStores } from '@/store/appStores';
 
-import { useStores } from './useAppStore';
+import { useServices, useStores } from './useAppStore';
+import { useParkManifest } from './useParkManifest';
 
-const FOLLOW_ZOOM = 14;
 /** Recentring keeps the walker's own zoom unless it is too far out to tell paths apart. */
-const MIN_FOLLOW_ZOOM = 13;
+const MIN_FOLLOW_ZOOM = 12.5;
 const RECENTRE_ANIMATION_MS = 500;
 const FOLLOW_ANIMATION_MS = 250;
 
@@ -31,9 +32,11 @@ function findWalkerPoint({ position, session }: AppStores): Coordinate | undefin
 
 /** Keeps the camera on the walker. Fixes and headings move it through store subscriptions, without a render. */
 export function useFollowCamera(controller: MapController, fallbackCenter: Coordinate): FollowCamera {
+  const { lifecycle } = useServices();
   const stores = useStores();
+  const defaultZoom = getDefaultFollowZoom(useParkManifest().tiles);
   /** null while the camera is unlocked. */
-  const [followZoom, setFollowZoom] = useState<number | null>(FOLLOW_ZOOM);
+  const [followZoom, setFollowZoom] = useState<number | null>(defaultZoom);
   const [isHeadingUp, setIsHeadingUp] = useState(true);
 
   useEffect(() => {
@@ -42,20 +45,21 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
     const moveCamera = (durationMs: number) => {
       const center = findWalkerPoint(stores) ?? fallbackCenter;
       const headingDeg = isHeadingUp ? (stores.compass.getState().headingDeg ?? undefined) : 0;
-      controller.showTarget({ center, zoom: followZoom, headingDeg }, durationMs, 'linear');
+      const zoom = getInstructionZoom(followZoom, stores.session.getState().activeWalk?.instruction);
+      controller.showTarget({ center, zoom, headingDeg }, durationMs, 'linear');
     };
 
     moveCamera(RECENTRE_ANIMATION_MS);
-    const unsubscribes = [stores.compass, stores.position].map((store) =>
-      store.subscribe(() => moveCamera(FOLLOW_ANIMATION_MS)),
+    const unsubscribes = [stores.compass, stores.position, stores.session].map((store) =>
+      store.subscribe(() => lifecycle.isInForeground() && moveCamera(FOLLOW_ANIMATION_MS)),
     );
 
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [controller, stores, fallbackCenter, followZoom, isHeadingUp]);
+  }, [controller, lifecycle, stores, fallbackCenter, followZoom, isHeadingUp]);
 
   function recentreCamera(): void {
     const { zoom } = controller.viewport.getState().camera;
-    setFollowZoom(zoom >= MIN_FOLLOW_ZOOM ? zoom : FOLLOW_ZOOM);
+    setFollowZoom(zoom >= MIN_FOLLOW_ZOOM ? zoom : defaultZoom);
   }
 
   function toggleOrientation(): void {
@@ -67,7 +71,7 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
   }
 
   return {
-    initialTarget: { center: findWalkerPoint(stores) ?? fallbackCenter, zoom: FOLLOW_ZOOM },
+    initialTarget: { center: findWalkerPoint(stores) ?? fallbackCenter, zoom: defaultZoom },
     isFollowing: followZoom !== null,
     isHeadingUp,
     unlockCamera: () => setFollowZoom(null),

@@ -12,26 +12,32 @@ import type { StatusKind } from '@/hooks/useGuidanceStatus';
 import { useReverseWalk } from '@/hooks/useReverseWalk';
 import { useUnits } from '@/hooks/useUnits';
 
+import { BannerText } from './BannerText';
+
 /** The strip under the banner's message: what to do about it, or one more line of information. */
 export function BannerFooter({ kind }: { kind: StatusKind }) {
   const { linkOpener } = useServices();
   const requestPermission = useAppStore('position', (state) => state.requestPermission);
   const { isReversing, reverseWalk } = useReverseWalk();
   const endWalk = useEndWalk();
+  const hasArrived = useActiveWalk(({ guidance }) => guidance.match?.hasArrived);
+
+  const endButton = <FooterButton icon="checkmark-circle" label="End and save walk" onPress={endWalk} />;
 
   switch (kind) {
     case 'turn':
       return <JumpNotice />;
     case 'offRoute':
     case 'notJoined':
-      return <WayBackPointer />;
+      // A walker who leaves the route from its finish has most likely forgotten to end the walk.
+      return hasArrived ? endButton : <WayBackPointer />;
     case 'wrongWay':
     case 'joinedAtFinish':
       return (
         <FooterButton icon="swap-horizontal" label="Walk it in reverse" isBusy={isReversing} onPress={reverseWalk} />
       );
     case 'arrived':
-      return <FooterButton icon="checkmark-circle" label="End and save walk" onPress={endWalk} />;
+      return endButton;
     case 'undetermined':
       return <FooterButton icon="navigate" label="Allow location" onPress={requestPermission} />;
     case 'denied':

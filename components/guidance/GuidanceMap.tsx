@@ -16,11 +16,12 @@ import { useFollowCamera } from '@/hooks/useFollowCamera';
 import { CompassButton } from './CompassButton';
 import { GridReferenceChip } from './GridReferenceChip';
 import { GuidanceBanner } from './GuidanceBanner';
+import { NextTurnMarker } from './NextTurnMarker';
 import { WalkProgressLayer } from './WalkProgressLayer';
 import { WayBackLine } from './WayBackLine';
 
 /** The usual height of the banner and the controls. A constant, so that the camera holds still as the banner changes. */
-const OVERLAY_HEIGHT = 180;
+export const OVERLAY_HEIGHT = 164;
 
 /** The map that follows the walker, with the banner and the controls that lie over it. */
 export function GuidanceMap({ walkLine, bottomInset }: { walkLine: WalkLine; bottomInset: number }) {
@@ -53,6 +54,7 @@ export function GuidanceMap({ walkLine, bottomInset }: { walkLine: WalkLine; bot
       >
         <WalkProgressLayer walkLine={walkLine} />
         <WayBackLine />
+        <NextTurnMarker />
         <MapPin point={coordinates[coordinates.length - 1]} label="Finish" icon="flag" sizePt={30} />
         <UserPositionMarker controller={controller} />
       </ParkMap>

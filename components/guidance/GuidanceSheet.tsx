@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useMapControlsTop } from '@/components/map/MapTopBar';
 import { AppText } from '@/components/ui/AppText';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { Section } from '@/components/ui/Section';
@@ -7,6 +8,7 @@ import type { WalkLine } from '@/domain/guidance/walkLine';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useElevationProfile } from '@/hooks/useElevationProfile';
 
+import { OVERLAY_HEIGHT } from './GuidanceMap';
 import { RemainingSummary } from './RemainingSummary';
 import { UpcomingTurnList } from './UpcomingTurnList';
 import { WalkedStats } from './WalkedStats';
@@ -28,9 +30,11 @@ export function GuidanceSheet({ walkLine, collapsedHeight, onMeasureCollapsedHei
   const { coordinates } = walkLine.line;
   const routeName = useActiveWalk(({ route }) => route.name);
   const profile = useElevationProfile(coordinates);
+  // The open sheet stops below the banner, so that it never hides a warning.
+  const topInset = useMapControlsTop() + OVERLAY_HEIGHT;
 
   return (
-    <MapSheet collapsedHeight={collapsedHeight}>
+    <MapSheet collapsedHeight={collapsedHeight} topInset={topInset}>
       <View
         onLayout={({ nativeEvent }) => onMeasureCollapsedHeight(nativeEvent.layout.height + COLLAPSED_CHROME_HEIGHT)}
       >

@@ -15,6 +15,8 @@ const OFFSET_COST_PER_M = 0.25;
 const MAX_MOVE_COST_M = 300;
 /** Among moves whose cost is capped, prefers the shortest. */
 const TIE_BREAK_COST_PER_M = 0.005;
+/** How much longer a path commonly is than the straight line between two fixes. */
+const USUAL_SINUOSITY = 1.5;
 const VERTEX_TOLERANCE_M = 0.001;
 
 export interface Candidate extends RoutePosition {
@@ -66,7 +68,8 @@ export function advanceCandidates(
     const offsetCostM = distanceFromLineM * OFFSET_COST_PER_M;
     const histories = previousCandidates.map((previous) => {
       const progressM = getNextProgressM(route, previous, distanceAlongM);
-      const moveCostM = getMoveCostM(Math.abs(progressM - previous.progressM - movedM));
+      const changeM = progressM - previous.progressM;
+      const moveCostM = getMoveCostM(Math.max(0, movedM - changeM, changeM - movedM * USUAL_SINUOSITY));
 
       return { originM: previous.originM, progressM, costM: previous.costM - baseCostM + moveCostM + offsetCostM };
     });

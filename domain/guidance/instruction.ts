@@ -5,13 +5,11 @@ import type { Coordinate } from '@/domain/geo/types';
 
 import type { GuidanceState } from './guidance';
 import type { IndexedRoute } from './indexedRoute';
-import type { RouteMatch } from './routeMatch';
+import { NEAR_FINISH_DISTANCE_M, type RouteMatch } from './routeMatch';
 import { findUpcomingTurns, type UpcomingTurn } from './upcomingTurns';
 
 /** Long enough to take the phone out of a pocket and read why it alerted. */
 const JUMP_NOTICE_DURATION_MS = 90_000;
-/** A walker who joins a linear route within this distance of its finish probably means to walk it in reverse. */
-const JOINED_AT_FINISH_DISTANCE_M = 100;
 
 /** The straight line from the walker to the nearest point of the route. */
 export interface WayBack {
@@ -62,8 +60,9 @@ function findWayBack({ line }: IndexedRoute, from: Coordinate): WayBack {
   return { from, to, distanceM: getDistanceM(from, to), bearingDeg: getBearingDeg(from, to) };
 }
 
+/** A walker who joins a linear route near its finish probably means to walk it in reverse. */
 function isAtJoinNearFinish({ isLoop, lengthM }: IndexedRoute, { joinProgressM, position }: RouteMatch): boolean {
-  const thresholdM = Math.max(lengthM / 2, lengthM - JOINED_AT_FINISH_DISTANCE_M);
+  const thresholdM = Math.max(lengthM / 2, lengthM - NEAR_FINISH_DISTANCE_M);
 
   return !isLoop && joinProgressM >= thresholdM && position.progressM >= thresholdM;
 }

@@ -11,8 +11,8 @@ export interface Wording {
 
 const FIXED_WORDING = {
   locating: { title: 'Finding your position', body: 'This is quickest under open sky' },
-  weakSignal: { title: 'Weak GPS signal', body: 'No turns or off-route warnings until it returns' },
-  paused: { title: 'Paused', body: 'Nothing is recorded, and you won’t be warned' },
+  weakSignal: { title: 'Weak GPS signal', body: 'No guidance until it returns' },
+  paused: { title: 'Paused', body: 'No recording and no warnings' },
   wrongWay: { title: 'Wrong way', body: 'Turn round to follow the route' },
   joinedAtFinish: { title: 'This is the finish', body: 'The route starts at its other end' },
   arrived: { title: 'You’ve arrived', body: 'End the walk to save it' },

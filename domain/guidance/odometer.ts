@@ -1,4 +1,5 @@
 import { interpolateCoordinate } from '@/domain/geo/line';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
@@ -42,7 +43,7 @@ export function updateOdometer(odometer: Odometer, fix: LocationFix): Odometer {
   const elapsedMs = fix.timestampMs - reference.fix.timestampMs;
   if (elapsedMs > MAX_RECORDING_GAP_MS) return restartOdometer(odometer, fix, true);
 
-  const movedM = getDistanceM(reference.fix.point, fix.point);
+  const movedM = getPlanarDistanceM(reference.fix.point, fix.point);
   if (!isPossibleMove(reference.fix, fix, movedM)) {
     return elapsedMs < MAX_SPIKE_DURATION_MS ? odometer : restartOdometer(odometer, fix, false);
   }

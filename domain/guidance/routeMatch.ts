@@ -1,5 +1,5 @@
 import type { LineProjection } from '@/domain/geo/indexedLine';
-import { getDistanceM } from '@/domain/geo/spherical';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { advanceCandidates, createCandidates, findCheapestCandidate, type Candidate } from './candidates';
@@ -19,9 +19,9 @@ const JUMP_DELAY_MS = 6000;
 /** The distance backwards, beyond the fix's accuracy, that raises the wrong-way notice. */
 const WRONG_WAY_DISTANCE_M = 60;
 const RIGHT_WAY_DISTANCE_M = 30;
-export const ARRIVAL_DISTANCE_M = 25;
-/** Above ARRIVAL_DISTANCE_M, so that GPS noise cannot toggle the arrival prompt. */
-const ARRIVAL_RESET_DISTANCE_M = 60;
+const ARRIVAL_DISTANCE_M = 25;
+/** Arrival holds within this distance of the finish, so that GPS noise cannot toggle the prompt. */
+export const NEAR_FINISH_DISTANCE_M = 100;
 
 /** The walker's position on the route, and the history that the next position depends on. */
 export interface RouteMatch {
@@ -61,7 +61,7 @@ export function updateMatch(
 ): RouteMatch {
   if (!match) return createMatch(createCandidates(route, projections), fix);
 
-  const stepM = getDistanceM(match.step.point, fix.point);
+  const stepM = getPlanarDistanceM(match.step.point, fix.point);
   const candidates = advanceCandidates(route, match.step.candidates, projections, stepM);
   const { originM, progressM } = findCheapestCandidate(candidates);
   const position = { originM, progressM };
@@ -86,7 +86,7 @@ export function updateMatch(
       ? updateDirection(match.direction, progressM, fix.accuracyM)
       : { isWrongWay: match.direction.isWrongWay && !isJump, extremeProgressM: progressM },
     lastJump: isJump ? { changeM, timestampMs: fix.timestampMs } : match.lastJump,
-    hasArrived: hasReachedFinish(route, match, position),
+    hasArrived: hasReachedFinish(route, match, position, candidates),
   };
 }
 
@@ -110,10 +110,19 @@ function updateDirection(
   return reversalM >= thresholdM ? { isWrongWay: !isWrongWay, extremeProgressM: progressM } : direction;
 }
 
-function hasReachedFinish(route: IndexedRoute, match: RouteMatch, { originM, progressM }: RoutePosition): boolean {
-  const thresholdM = match.hasArrived ? ARRIVAL_RESET_DISTANCE_M : ARRIVAL_DISTANCE_M;
+function hasReachedFinish(
+  route: IndexedRoute,
+  match: RouteMatch,
+  position: RoutePosition,
+  candidates: Candidate[],
+): boolean {
+  const finishM = getFinishM(route, position.originM);
+  const remainingM = finishM - position.progressM;
+  if (remainingM > NEAR_FINISH_DISTANCE_M) return false;
+  if (match.hasArrived || remainingM <= ARRIVAL_DISTANCE_M) return true;
 
-  return getFinishM(route, originM) - progressM <= thresholdM;
+  // Where the last metres curl round a car park, the walker stops before movement can decide between the candidates.
+  return candidates.some(({ progressM }) => Math.abs(finishM - progressM) <= ARRIVAL_DISTANCE_M);
 }
 
 /** The match of the same fix on the reversed route. */

@@ -1,4 +1,4 @@
-import type { IndexedRoute, TurnArrow } from './indexedRoute';
+import type { IndexedRoute, IndexedTurn, TurnArrow } from './indexedRoute';
 import { getDistanceAlongM, getFinishM, type RoutePosition } from './routePosition';
 
 /** A turn stays current this far beyond its junction, so that GPS noise does not hide it from a walker standing there. */
@@ -14,7 +14,7 @@ export interface UpcomingTurn {
 }
 
 /** The index of the first turn at or beyond distanceAlongM; turns.length when there is none. */
-function findTurnIndex({ turns }: IndexedRoute, distanceAlongM: number): number {
+function findTurnIndex(turns: IndexedTurn[], distanceAlongM: number): number {
   let lowIndex = 0;
   let highIndex = turns.length;
 
@@ -29,11 +29,12 @@ function findTurnIndex({ turns }: IndexedRoute, distanceAlongM: number): number 
 
 /** The next maxCount instructions, of which the finish is the last. Never empty. */
 export function findUpcomingTurns(route: IndexedRoute, position: RoutePosition, maxCount: number): UpcomingTurn[] {
-  const { turns, line, isLoop } = route;
+  const { line, isLoop } = route;
   const { originM, progressM } = position;
+  const turns = originM === 0 ? route.turns : route.turnsThroughStart;
   const finishDistanceM = Math.max(0, getFinishM(route, originM) - progressM);
   const searchStartM = getDistanceAlongM(route, { originM, progressM: progressM - AT_TURN_DISTANCE_M });
-  const firstIndex = findTurnIndex(route, searchStartM);
+  const firstIndex = findTurnIndex(turns, searchStartM);
   // On a loop, the indexes from turns.length upwards are the turns of the next lap.
   const endIndex = isLoop ? firstIndex + turns.length : turns.length;
   const upcomingTurns: UpcomingTurn[] = [];

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MapMarker } from '@/components/map/mapElements';
+import { MAP_COLORS, RADII, SHADOWS } from '@/constants/theme';
+import { useActiveWalk } from '@/hooks/useActiveWalk';
+
+/** Marks the junction that the banner is counting down to. */
+export function NextTurnMarker() {
+  const point = useActiveWalk(({ route, instruction }) => {
+    const turnIndex = instruction.kind === 'turn' ? instruction.turn.turnIndex : null;
+    const turn = turnIndex === null ? undefined : route.turns.at(turnIndex);
+
+    return turn && route.geometry.coordinates[turn.index];
+  });
+  if (!point) return null;
+
+  return (
+    <MapMarker point={point}>
+      <View style={styles.dot} />
+    </MapMarker>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    width: 16,
+    height: 16,
+    borderRadius: RADII.pill,
+    borderWidth: 3.5,
+    borderColor: MAP_COLORS.route,
+    backgroundColor: MAP_COLORS.casing,
+    boxShadow: SHADOWS.floating,
+    pointerEvents: 'none',
+  },
+});

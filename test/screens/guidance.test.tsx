@@ -1,0 +1,284 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { navigationRef } from '@/app/navigation/RootNavigator';
+import { GuidanceMap } from '@/components/guidance/GuidanceMap';
+import { ParkMap } from '@/components/map/ParkMap';
+import { WALKS_DATASET } from '@/services/parkDatasets';
+import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
+import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
+import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { createPoint, createPoints } from '@/test/support/coordinates';
+import { repeatPoint, samplePath } from '@/test/support/fixes';
+import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { createWalk } from '@/test/support/routes';
+import { emitFixes, STRAIGHT_WALK } from '@/test/support/sessionDriver';
+
+const OTHER_WALK = createWalk({ id: 'other-walk', name: 'Other walk' });
+
+let services: FakeServices;
+
+beforeEach(() => {
+  services = createFakeServices(createFakeParkFiles({ [WALKS_DATASET.fileName]: [STRAIGHT_WALK, OTHER_WALK] }));
+  services.watchLink.status = 'notPaired';
+});
+
+function walkPath(...offsetsM: [eastM: number, northM: number][]): Promise<void> {
+  return settleApp(() => emitFixes(services, samplePath(createPoints(...offsetsM))));
+}
+
+function standOffRoute(): Promise<void> {
+  return settleApp(() => emitFixes(services, repeatPoint(createPoint(3500, 60), 10)));
+}
+
+/** Opens Guidance 500 m from the finish. */
+async function openGuidance() {
+  const stores = await renderApp(services);
+  await settleApp(() => stores.session.getState().startWalk(STRAIGHT_WALK));
+  await openScreen('Guidance');
+  await walkPath([3500, 0]);
+
+  return stores;
+}
+
+function getCamera() {
+  return screen.UNSAFE_getByType(GuidanceMap).findByType(ParkMap).props.controller.viewport.getState().camera;
+}
+
+describe('Start walk', () => {
+  async function pressStart() {
+    const stores = await renderApp(services);
+    await openScreen('WalkDetail', { routeId: STRAIGHT_WALK.id });
+    await pressControl('Start walk');
+
+    return stores;
+  }
+
+  it('asks for location, and then opens Guidance', async () => {
+    services.location.permission = 'undetermined';
+
+    await pressStart();
+
+    expect(screen.getByText('Finding your position')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['denied', 'Location is off'],
+    ['imprecise', 'Precise Location is off'],
+  ] as const)('offers Settings when location is %s', async (permission, title) => {
+    services.location.permission = permission;
+    await pressStart();
+    expect(screen.getByText(title)).toBeOnTheScreen();
+
+    await pressControl('Open Settings');
+
+    expect(services.linkOpener.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('says what refusing notifications means, and still starts', async () => {
+    Object.assign(services.notifier, { permission: 'undetermined', promptResult: 'denied' });
+    await pressStart();
+
+    await pressControl('Continue');
+    expect(screen.getByText('No warnings while the screen is off')).toBeOnTheScreen();
+    await pressControl('Start anyway');
+
+    expect(services.location.isTracking).toBe(true);
+  });
+
+  it('explains guidance on the watch before launching it', async () => {
+    services.watchLink.status = 'installed';
+    await pressStart();
+    expect(services.watchLink.launchCount).toBe(0);
+
+    await pressControl('Guide on watch');
+
+    expect(services.watchLink.launchCount).toBe(1);
+  });
+
+  it.each([
+    ['Keep my current walk', STRAIGHT_WALK.id],
+    ['End it and start this one', OTHER_WALK.id],
+  ])('asks about a walk in progress, and after "%s" follows %s', async (answer, expectedRouteId) => {
+    const { session } = await pressStart();
+    await openScreen('WalkDetail', { routeId: OTHER_WALK.id });
+
+    await pressControl('Start walk');
+    await pressControl(answer);
+
+    expect(session.getState().activeWalk?.route.id).toBe(expectedRouteId);
+  });
+});
+
+describe('the banner', () => {
+  it('acceptance check 7: 60 m off route for 10 s shows the warning and taps the watch, and returning within 25 m clears it', async () => {
+    services.watchLink.status = 'installed';
+    await openGuidance();
+
+    await standOffRoute();
+    expect(screen.getByText('Off route')).toBeOnTheScreen();
+    expect(services.watchLink.hapticCount).toBe(1);
+
+    await walkPath([3500, 24]);
+    expect(screen.queryByText('Off route')).toBeNull();
+  });
+
+  it('gives the way back in words, on the map and to VoiceOver', async () => {
+    await openGuidance();
+
+    await standOffRoute();
+
+    expect(screen.getByText('The route is 60 m to the south')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-line-way-back')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Off route. The route is 60 m to the south',
+    );
+  });
+
+  it('offers the reverse of a route that is walked the wrong way', async () => {
+    await openGuidance();
+    await walkPath([3500, 0], [3400, 0]);
+
+    await pressControl('Walk it in reverse');
+
+    expect(screen.getByRole('summary')).toHaveTextContent(/3\.4 km/);
+  });
+
+  it('offers Settings when Precise Location is switched off during the walk', async () => {
+    await openGuidance();
+
+    services.location.permission = 'imprecise';
+    await settleApp(() => services.lifecycle.setForeground(true));
+
+    expect(screen.getByText('Precise Location is off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  it('ends the walk from the arrival prompt', async () => {
+    const { session } = await openGuidance();
+    await walkPath([3500, 0], [4000, 0]);
+
+    await pressControl('End and save walk');
+
+    expect(session.getState().endedSessions).toHaveLength(1);
+  });
+});
+
+describe('the camera', () => {
+  it('turns with the heading', async () => {
+    await openGuidance();
+
+    act(() => services.location.emitHeading(120));
+
+    expect(getCamera().headingDeg).toBe(120);
+  });
+
+  it('stays north up after the compass button', async () => {
+    await openGuidance();
+
+    await pressControl('Show north up');
+    act(() => services.location.emitHeading(120));
+
+    expect(getCamera().headingDeg).toBe(0);
+  });
+
+  it('stops following after a pan, until it is recentred', async () => {
+    await openGuidance();
+    const pannedCamera = { ...getCamera(), center: createPoint(0, 0) };
+
+    fireEvent(screen.UNSAFE_getByType(GuidanceMap).findByType(FakeMapView), 'cameraChange', pannedCamera, true);
+    await walkPath([3510, 0]);
+    expect(getCamera()).toEqual(pannedCamera);
+
+    await pressControl('Recentre on me');
+    expect(getCamera().center[0]).toBeCloseTo(createPoint(3510, 0)[0], 6);
+  });
+});
+
+describe('rendering', () => {
+  /** The names of the components that action renders again, found by the new props of their children. */
+  function listRenderedComponents(action: () => void): string[] {
+    const instances = screen.UNSAFE_root.findAll(() => true);
+    const previousProps = instances.map((instance) => instance.props);
+    act(action);
+
+    const parentTypes = instances
+      .filter((instance, index) => instance.props !== previousProps[index])
+      .map(({ parent }) => parent?.type);
+    return [...new Set(parentTypes.flatMap((type) => (typeof type === 'function' ? [type.name] : [])))];
+  }
+
+  const PARTS = /Screen$|^(Guidance|Walk|Remaining|Upcoming|GridReference|ParkMap|Compass|HeadingArrow|UserPosition)/;
+
+  it('renders no screen again for a heading update, only the two arrows that show it', async () => {
+    await openGuidance();
+    act(() => services.location.emitHeading(90));
+
+    const names = listRenderedComponents(() => services.location.emitHeading(120));
+
+    expect(names.filter((name) => PARTS.test(name)).sort()).toEqual(['CompassNeedle', 'HeadingArrow']);
+  });
+
+  it('renders only the components that display a fix', async () => {
+    await openGuidance();
+
+    const names = listRenderedComponents(() => emitFixes(services, [createPoint(3507, 0)]));
+
+    expect(names.filter((name) => PARTS.test(name)).sort()).toEqual([
+      'GuidanceBanner',
+      'RemainingSummary',
+      'UpcomingTurnList',
+      'UserPositionMarker',
+    ]);
+  });
+});
+
+describe('the controls', () => {
+  it('opens the grid reference with the age and accuracy of its fix', async () => {
+    await openGuidance();
+    await settleApp(() => services.clock.advanceTime(120_000));
+
+    await pressControl(/^Grid reference SK \d{3} \d{3}$/);
+
+    expect(screen.getByText(/^Sierra Kilo, /)).toBeOnTheScreen();
+    expect(screen.getByText('Updated 2 min ago')).toBeOnTheScreen();
+    expect(screen.getByText(/^Accurate to 5 m/)).toBeOnTheScreen();
+  });
+
+  it('warns when the finish is after sunset', async () => {
+    services.clock.setTime(Date.parse('2027-01-09T16:05Z'));
+
+    await openGuidance();
+
+    expect(screen.getByText('You’re likely to finish after sunset')).toBeOnTheScreen();
+  });
+
+  it('pauses and resumes', async () => {
+    await openGuidance();
+
+    await pressControl('Pause');
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+
+    await pressControl('Resume');
+    expect(screen.queryByText('Paused')).toBeNull();
+  });
+
+  it('ends only after confirmation, and then shows the summary', async () => {
+    const { session } = await openGuidance();
+
+    await pressControl('End');
+    expect(session.getState().activeWalk).not.toBeNull();
+
+    await pressControl('End walk');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Summary');
+  });
+
+  it('leaves the screen, and returns by the bar above the tabs', async () => {
+    await openGuidance();
+
+    await pressControl('Hide guidance');
+    await pressControl(/^Return to guidance/);
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Guidance');
+  });
+});
