@@ -18,17 +18,17 @@ export const DraftLayer = memo(function DraftLayer({ draft: { line, stepEndIndex
     <>
       <RouteLineLayer line={line} />
       {markedIndexes.map((index) => (
-        <MapMarker key={index} point={coordinates[index]}>
+        <MapMarker key={index} point={coordinates[index]} isInert>
           <View style={[styles.mark, styles.stepMark]} />
         </MapMarker>
       ))}
       {coordinates.length > 0 && (
-        <MapMarker point={coordinates[0]}>
+        <MapMarker point={coordinates[0]} isInert>
           <View accessible role="img" aria-label="Start of your route" style={[styles.mark, styles.startMark]} />
         </MapMarker>
       )}
       {coordinates.length > 1 && (
-        <MapMarker point={coordinates[coordinates.length - 1]}>
+        <MapMarker point={coordinates[coordinates.length - 1]} isInert>
           <View accessible role="img" aria-label="End of your route" style={[styles.mark, styles.endMark]} />
         </MapMarker>
       )}
@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderColor: MAP_COLORS.route,
     backgroundColor: MAP_COLORS.casing,
-    pointerEvents: 'none',
   },
   stepMark: { width: 14, borderWidth: 3 },
   startMark: {

@@ -61,6 +61,6 @@ export function DrawPanel({ draft, onUndo, onSave }: DrawPanelProps) {
 
 const styles = StyleSheet.create({
   stats: { paddingHorizontal: SHEET_MARGIN, paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
-  button: { flex: 1 },
-  wideButton: { flex: 1.3 },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  wideButton: { flex: 1.3, paddingHorizontal: SPACING.xs },
 });

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { NoticeCard } from '@/components/ui/NoticeCard';
-import { RADII, SCREEN_MARGIN, SHADOWS } from '@/constants/theme';
+import { RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/theme';
 import { formatDistance, type UnitSystem } from '@/domain/format/units';
 import type { SnapFailure } from '@/domain/routing/routeSections';
 import { SNAP_RADIUS_M } from '@/domain/routing/snapTolerances';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 function getFailureTitle(failure: SnapFailure, units: UnitSystem): string {
@@ -26,6 +27,7 @@ interface SnapFailureNoticeProps {
 }
 
 export function SnapFailureNotice({ failure, hasLine, top }: SnapFailureNoticeProps) {
+  const styles = useStyles();
   const title = getFailureTitle(failure, useUnits());
   const message = hasLine
     ? 'The dashed leg is straight. Keep it if you can walk there, or undo.'
@@ -39,13 +41,15 @@ export function SnapFailureNotice({ failure, hasLine, top }: SnapFailureNoticePr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   notice: {
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
-    borderRadius: RADII.card,
+    padding: SPACING.xs,
+    borderRadius: RADII.banner,
+    backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
     pointerEvents: 'none',
   },
-});
+}));

@@ -107,7 +107,10 @@ function enqueueNode(search: GraphSearch, node: number, cost: number, arrivalArc
   buffers.arrivalArcs[node] = arrivalArc;
   buffers.sourceIndexes[node] = sourceIndex;
   buffers.expandedFlags[node] = 0;
-  buffers.queue.push(node, cost + search.estimateCost(node));
+
+  // A fifth of all nodes are dead ends, from which there is nothing to expand.
+  const { nodeArcOffsets } = search.graph;
+  if (nodeArcOffsets[node + 1] - nodeArcOffsets[node] > 1) buffers.queue.push(node, cost + search.estimateCost(node));
 }
 
 function getNodeCost({ id, buffers }: GraphSearch, node: number): number {

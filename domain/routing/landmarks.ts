@@ -16,7 +16,7 @@ export const LANDMARK_COST_UNIT = 4;
 export const UNREACHABLE_LANDMARK_COST = 0xffff;
 
 /** More landmarks tighten the bound, but each is read for every node that a search reaches. */
-const ACTIVE_LANDMARK_COUNT = 4;
+const ACTIVE_LANDMARK_COUNT = 6;
 
 export function isInLargestComponent(graph: PathGraph, { edgeIndex }: PathPosition): boolean {
   return graph.landmarkCosts[graph.arcStartNodes[2 * edgeIndex] * LANDMARK_COUNT] !== UNREACHABLE_LANDMARK_COST;

@@ -15,6 +15,12 @@ import { isPathMatch, type PathMatch, type SampleMatch } from './strokeMatching'
 const TURN_BACK_INTERVAL_COUNT = 4;
 const TURN_BACK_CHORD_IN_RADII = 0.8;
 
+/** The longest spur that is removed where the stroke turns back too, as it does when a finger slips. */
+const MAX_SLIP_IN_RADII = 0.5;
+
+/** The longest spur that is removed where the stroke carries on, having only strayed over a side path. */
+const MAX_UNTRACED_SPUR_IN_RADII = 4;
+
 /** Converts the matches of a stroke's samples to alternating on-path and off-path sections. */
 export function createMatchedSections(
   graph: PathGraph,
@@ -86,8 +92,8 @@ function getPathCoordinates(graph: PathGraph, run: PathMatch[], radiusM: number)
 
   const coordinates = [getPositionCoordinate(run[0].position)];
   for (const leg of legs) {
-    // A spur was meant only if the stroke also turns back, and for further than a finger slips.
-    const maxSpurLengthM = doesStrokeTurnBack(run, leg.startIndex, radiusM) ? radiusM / 2 : Infinity;
+    const isTraced = doesStrokeTurnBack(run, leg.startIndex, radiusM);
+    const maxSpurLengthM = radiusM * (isTraced ? MAX_SLIP_IN_RADII : MAX_UNTRACED_SPUR_IN_RADII);
 
     appendWithoutSpur(coordinates, getLegCoordinates(graph, leg), maxSpurLengthM);
   }

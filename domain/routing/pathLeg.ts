@@ -55,16 +55,11 @@ export function getLegCoordinates(graph: PathGraph, { from, to, arcs }: PathLeg)
   return coordinates;
 }
 
-/** Each edge of the leg in order of travel, with the length that is walked on it. */
-export function getLegEdges(graph: PathGraph, { from, to, arcs }: PathLeg): { edgeIndex: number; lengthM: number }[] {
-  return arcs.map((arc, arcIndex) => {
+export function getLegLengthM(graph: PathGraph, { from, to, arcs }: PathLeg): number {
+  return arcs.reduce((lengthM, arc, arcIndex) => {
     const startFraction = arcIndex === 0 ? from.edgeFraction : arc % 2;
     const endFraction = arcIndex === arcs.length - 1 ? to.edgeFraction : 1 - (arc % 2);
 
-    return { edgeIndex: arc >> 1, lengthM: graph.edgeLengthsM[arc >> 1] * Math.abs(endFraction - startFraction) };
-  });
-}
-
-export function getLegLengthM(graph: PathGraph, leg: PathLeg): number {
-  return getLegEdges(graph, leg).reduce((totalM, { lengthM }) => totalM + lengthM, 0);
+    return lengthM + graph.edgeLengthsM[arc >> 1] * Math.abs(endFraction - startFraction);
+  }, 0);
 }

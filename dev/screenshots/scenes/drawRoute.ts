@@ -54,6 +54,11 @@ export const SCENES: Scene[] = [
       await app.pressControl('Keep drawing');
       await app.pressControl('Save');
       await captureScreen('draw-name');
+
+      await app.relaunchApp();
+      await app.openScreen('DrawRoute', {});
+      await app.waitForText('Return to start');
+      await captureScreen('draw-restored');
     },
   },
 ];

@@ -123,6 +123,10 @@ describe('strokes', () => {
     expect(await snapStroke([BENT_PATH], '10,0 0,400 -10,0')).toMatchObject({ line: '0,0 0,400 0,0' });
   });
 
+  it('keeps an out-and-back drawn as a wide U around the path', async () => {
+    expect(await snapStroke([BENT_PATH], '35,0 35,400 -35,400 -35,0')).toMatchObject({ line: '0,0 0,400 0,0' });
+  });
+
   it('adds no spur where the stroke strays over a side path', async () => {
     const ways = [STRAIGHT_PATH, parseLine('0,500 40,520 45,620')];
 
