@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { TILE_DIMMING_COLOR } from '@/constants/mapStyle';
 import { MAP_SYMBOLS } from '@/constants/mapSymbols';
 import { MAP_COLORS, RADII } from '@/constants/theme';
-import { useIsDarkMode } from '@/hooks/useTheme';
 
 import type { Swatch } from './keySections';
 import {
@@ -40,9 +38,8 @@ function SwatchDrawing({ swatch }: { swatch: Swatch }) {
   }
 }
 
-/** A small piece of map that shows one feature. */
+/** A small piece of map that shows one feature. Like the map, it keeps its light colours in dark mode. */
 export function KeySwatch({ swatch, width }: { swatch: Swatch; width: number }) {
-  const isDarkMode = useIsDarkMode();
   const viewWidth = width / MAGNIFICATION;
   const viewHeight = SWATCH_HEIGHT_PT / MAGNIFICATION;
 
@@ -55,12 +52,10 @@ export function KeySwatch({ swatch, width }: { swatch: Swatch; width: number }) 
       >
         <SwatchDrawing swatch={swatch} />
       </Svg>
-      {isDarkMode && <View style={styles.dimming} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   swatch: { overflow: 'hidden', borderRadius: RADII.tile, backgroundColor: MAP_COLORS.land },
-  dimming: { position: 'absolute', inset: 0, backgroundColor: TILE_DIMMING_COLOR },
 });

@@ -38,7 +38,7 @@ export const KEY_SECTIONS: KeySection[] = [
       },
       {
         title: 'Bridleway or byway',
-        description: 'A right of way shared with horses and bikes, and on some byways with vehicles.',
+        description: 'Yours to walk, with horses, bikes and, on some byways, vehicles.',
         swatch: createLineSwatch('bridleway'),
       },
       {
@@ -95,22 +95,22 @@ export const KEY_SECTIONS: KeySection[] = [
     entries: [
       {
         title: 'Ethel',
-        description: 'Reach the summit on a walk to earn its badge.',
+        description: 'One of the Peak’s 95 listed hills. Walk to its summit to earn a badge.',
         swatch: { type: 'symbol', symbol: 'ethel' },
       },
       {
         title: 'Other summit',
-        description: 'Heights on the map are always in metres.',
+        description: 'A named top with no badge. Heights on the map are always in metres.',
         swatch: { type: 'symbol', symbol: 'peak' },
       },
       {
         title: 'Contours',
-        description: 'Every 10 metres of height, and bolder every 50. Closer lines mean steeper ground.',
+        description: 'Every 10 metres, and bolder every 50. The closer, the steeper.',
         swatch: { type: 'contours' },
       },
       {
         title: 'Hill shading',
-        description: 'Lit from the north-west. Valleys are greener.',
+        description: 'Hills are lit from the north-west, and lower ground is greener.',
         swatch: { type: 'relief' },
       },
     ],
@@ -123,7 +123,7 @@ export const KEY_SECTIONS: KeySection[] = [
       { title: 'Pub', swatch: { type: 'symbol', symbol: 'pub' } },
       { title: 'Café', swatch: { type: 'symbol', symbol: 'cafe' } },
       { title: 'Toilets', swatch: { type: 'symbol', symbol: 'toilets' } },
-      { title: 'Station', swatch: { type: 'symbol', symbol: 'station' } },
+      { title: 'Town or village', swatch: { type: 'symbol', symbol: 'settlement' } },
       { title: 'Buildings', swatch: { type: 'buildings' } },
     ],
   },
@@ -139,7 +139,7 @@ export const KEY_SECTIONS: KeySection[] = [
       { title: 'Stream', swatch: createLineSwatch('namedStream') },
       { title: 'Marsh', swatch: { type: 'area', style: AREA_STYLES.wetland, pattern: AREA_PATTERNS.wetland } },
       { title: 'National Park boundary', swatch: createLineSwatch('parkBoundary') },
-      { title: 'National Grid, 1 km squares', swatch: { type: 'grid' } },
+      { title: 'Kilometre grid squares', swatch: { type: 'grid' } },
     ],
   },
   {
@@ -154,6 +154,7 @@ export const KEY_SECTIONS: KeySection[] = [
       { title: 'Drive', swatch: createLineSwatch('driveway') },
       { title: 'Railway', swatch: createLineSwatch('railway') },
       { title: 'Railway tunnel', swatch: createLineSwatch('railwayTunnel') },
+      { title: 'Station', swatch: { type: 'symbol', symbol: 'station' } },
     ],
   },
 ];

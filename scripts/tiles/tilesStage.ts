@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { LANDMARKS } from '@/data/landmarks';
+import { TRAILHEADS } from '@/data/walks/trailheads';
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { CHEVRON_IMAGE_PATH } from '@/domain/park/paths';
 import type { BuildStage } from '@/scripts/build/types';
@@ -23,8 +24,9 @@ export const tilesStage: BuildStage = {
     const summits = await parkData.loadDataset(SUMMITS_DATASET);
     const carParks = await parkData.loadDataset(CAR_PARKS_DATASET);
     const landmarks = LANDMARKS.map((landmark) => ({ name: landmark.name, point: getWaypointCoordinate(landmark) }));
+    const trailheads = Object.values(TRAILHEADS).map(getWaypointCoordinate);
 
-    const model = await createMapModel(sources, { summits, carParks, landmarks }, MAP_BOUNDS);
+    const model = await createMapModel(sources, { summits, carParks, landmarks, trailheads }, MAP_BOUNDS);
     const tiles = planTiles(MAP_BOUNDS, tileZooms, sources.parkBoundary);
 
     await renderTiles(model, tiles, outputDirectory, { abortSignal, reportProgress });

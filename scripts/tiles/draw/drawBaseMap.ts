@@ -16,6 +16,12 @@ const ROAD_KINDS: LineKind[] = ['track', 'driveway', 'street', 'lane', 'throughL
 /** Keeps the dense network of rights of way from hiding the relief when zoomed out. */
 const RIGHT_OF_WAY_OPACITIES: Partial<Record<number, number>> = { 11: 0.55, 12: 0.85 };
 
+function drawLand(context: SKRSContext2D, scene: BlockScene, { lowland }: TerrainLayers): void {
+  context.fillStyle = FEATURE_COLORS.land;
+  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+  drawFieldImage(context, scene, lowland);
+}
+
 function drawRightsOfWay(context: SKRSContext2D, scene: BlockScene): void {
   context.save();
   context.globalAlpha = RIGHT_OF_WAY_OPACITIES[scene.range.zoom] ?? 1;
@@ -24,7 +30,7 @@ function drawRightsOfWay(context: SKRSContext2D, scene: BlockScene): void {
 }
 
 function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
-  drawFieldImage(context, scene, terrainLayers.lowland);
+  drawLand(context, scene, terrainLayers);
   drawAreas(context, scene, ['builtUp', 'parkland', 'accessLand', 'rock', 'wetland', 'wood']);
   drawPattern(context, scene, 'wetland');
   drawPattern(context, scene, 'wood');
@@ -42,9 +48,10 @@ function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers:
 
 /** Adds what a VectorMap District sheet lacks. */
 function drawWalkingDetail(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
-  // 'darken' tints the sheet's white ground and leaves its ink.
+  // 'darken' gives the sheet's white ground the colours of the other zooms, and leaves its ink.
   context.save();
   context.globalCompositeOperation = 'darken';
+  drawLand(context, scene, terrainLayers);
   context.fillStyle = AREA_STYLES.accessLand.color;
   fillShapes(context, scene.shapes.accessLand);
   context.restore();
@@ -62,8 +69,6 @@ export async function drawBaseMap(scene: BlockScene): Promise<Canvas> {
   const context = canvas.getContext('2d');
   const terrainLayers = createTerrainLayers(scene);
 
-  context.fillStyle = FEATURE_COLORS.land;
-  context.fillRect(0, 0, canvas.width, canvas.height);
   context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
   drawVectorMap(context, scene, terrainLayers);
 

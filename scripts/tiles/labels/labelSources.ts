@@ -32,6 +32,7 @@ export interface LabelSources {
   points: PointFeature[];
   lines: Record<NamedLineKind, NamedLine[]>;
   numberedRoads: NumberedRoad[];
+  trailheads: Coordinate[];
 }
 
 function collectNamedWays(ways: OsmWay[], nameTag: 'name' | 'ref'): NamedLine[] {
@@ -68,6 +69,7 @@ export function collectLabelSources(sources: ParkSources, records: MapRecords, b
 
   return {
     points: collectPointFeatures(sources, records),
+    trailheads: records.trailheads,
     lines: {
       river: collectNamedWays(listWays('river'), 'name'),
       trail: collectTrails(sources.hikingRoutes),

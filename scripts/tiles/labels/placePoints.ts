@@ -1,7 +1,15 @@
 import type { SymbolKind } from '@/constants/mapSymbols';
 import { formatHeight } from '@/domain/format/units';
 
-import { createCenteredBox, expandBox, projectBounds, projectToWorld, type WorldPoint } from '../worldPlane';
+import {
+  createCenteredBox,
+  expandBox,
+  intersectsBox,
+  projectBounds,
+  projectToWorld,
+  type WorldBox,
+  type WorldPoint,
+} from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule } from './labelStyles';
 import type { PlacementContext } from './placementContext';
@@ -24,10 +32,13 @@ const SYMBOL_NAME_GAP_PT = 2.1;
 /** The gaps at which a name with no symbol is tried beside its point, after the position centred on it. */
 const POINT_NAME_GAPS_PT = [4, 14];
 /** The mean line cost that each step down the order of preferred positions must save. */
-const POSITION_RANK_COST = 0.03;
+const POSITION_RANK_COST = 0.04;
+/** Exceeds any other cost, so that a name goes under a start mark only as a last resort. */
+const START_MARK_COST = 10;
 
 interface NameText {
   key: string;
+  point: WorldPoint;
   lines: TextLine[];
   clearancePt: number;
 }
@@ -51,34 +62,45 @@ export function placeSymbol({ zoom, index }: PlacementContext, feature: PointFea
   return index.addFirstFitting(candidates, SYMBOL_CLEARANCE_PT);
 }
 
-/** candidates are in order of preference, but one that hides fewer lines may overtake. */
-function placeBestText({ index, occupancy }: PlacementContext, candidates: TextLabel[], clearancePt: number): boolean {
-  const sortedCandidates = candidates
-    .map((label, rank) => ({ label, cost: occupancy.getMeanCost(label.boxes) + rank * POSITION_RANK_COST }))
+/** candidates are in order of preference, but one that hides fewer lines, or clears a start mark, may overtake. */
+function placeBestText(
+  { index, occupancy, startMarks }: PlacementContext,
+  { key, lines, point, clearancePt }: NameText,
+  candidates: TextLabel[],
+): boolean {
+  const findStartMark = (box: WorldBox) => startMarks.find((mark) => intersectsBox(mark, box));
+  const getCost = ({ boxes }: TextLabel, rank: number) =>
+    occupancy.getMeanCost(boxes) + rank * POSITION_RANK_COST + (findStartMark(boxes[0]) ? START_MARK_COST : 0);
+
+  const coveringMark = findStartMark(createCenteredBox(point, 0, 0));
+  const aroundMark = coveringMark ? layOutTextAround(key, lines, expandBox(coveringMark, SYMBOL_CLEARANCE_PT)) : [];
+  const sortedCandidates = [...candidates, ...aroundMark]
+    .map((label, rank) => ({ label, cost: getCost(label, rank) }))
     .sort((first, second) => first.cost - second.cost)
     .map(({ label }) => label);
 
   return index.addFirstFitting(sortedCandidates, clearancePt) !== undefined;
 }
 
-function placeBesideSymbol(context: PlacementContext, { key, lines, clearancePt }: NameText, symbol: Label): boolean {
+function placeBesideSymbol(context: PlacementContext, name: NameText, symbol: Label): boolean {
   return placeBestText(
     context,
-    layOutTextAround(key, lines, expandBox(symbol.boxes[0], SYMBOL_NAME_GAP_PT)),
-    clearancePt,
+    name,
+    layOutTextAround(name.key, name.lines, expandBox(symbol.boxes[0], SYMBOL_NAME_GAP_PT)),
   );
 }
 
 /** Places both the name and a symbol, or neither. */
-function placeWithSymbol(context: PlacementContext, name: NameText, point: WorldPoint, kind: SymbolKind): void {
-  const symbol = layOutSymbol(kind, point, getZoomStyle(context.zoom).symbolScale);
+function placeWithSymbol(context: PlacementContext, name: NameText, kind: SymbolKind): void {
+  const symbol = layOutSymbol(kind, name.point, getZoomStyle(context.zoom).symbolScale);
 
   if (context.index.canAddLabel(symbol, NAME_CLEARANCE_PT) && placeBesideSymbol(context, name, symbol)) {
     context.index.addFirstFitting([symbol], SYMBOL_CLEARANCE_PT);
   }
 }
 
-function placeNearPoint(context: PlacementContext, { key, lines, clearancePt }: NameText, point: WorldPoint): void {
+function placeNearPoint(context: PlacementContext, name: NameText): void {
+  const { key, lines, point } = name;
   if (context.index.hasRepeat(key, point, NAME_REPEAT_DISTANCE_PT)) return;
 
   const { lineScale } = getZoomStyle(context.zoom);
@@ -86,7 +108,7 @@ function placeNearPoint(context: PlacementContext, { key, lines, clearancePt }: 
     layOutTextAround(key, lines, expandBox(createCenteredBox(point, 0, 0), gapPt * lineScale)),
   );
 
-  placeBestText(context, [layOutText(key, lines, point), ...displacedTexts], clearancePt);
+  placeBestText(context, name, [layOutText(key, lines, point), ...displacedTexts]);
 }
 
 function isNamedAtZoom(feature: PointFeature, rule: NameRule, zoom: number): boolean {
@@ -112,11 +134,11 @@ export function placeName(context: PlacementContext, feature: PointFeature, plac
   const { name: rule, symbol, overviewSymbol } = POINT_RULES[feature.kind];
   if (!rule || feature.name === undefined || !isNamedAtZoom(feature, rule, zoom)) return;
 
-  const point = projectToWorld(feature.point, zoom);
   const style = scaleTextStyle(rule.style, zoom);
   const heightLines = getHeightLines(feature, zoom);
   const name = {
     key: getNameKey(feature.name),
+    point: projectToWorld(feature.point, zoom),
     lines: [...wrapName(feature.name).map((text) => ({ text, style })), ...heightLines],
     clearancePt: rule.clearancesPt?.at(zoom - getMinZoom(feature, rule.minZoom)) ?? NAME_CLEARANCE_PT,
   };
@@ -125,8 +147,8 @@ export function placeName(context: PlacementContext, feature: PointFeature, plac
     const isPlaced = placeBesideSymbol(context, name, placedSymbol);
     if (!isPlaced && heightLines.length > 0) placeBesideSymbol(context, { ...name, lines: heightLines }, placedSymbol);
   } else if (overviewSymbol && zoom <= overviewSymbol.maxZoom) {
-    placeWithSymbol(context, name, point, overviewSymbol.kind);
+    placeWithSymbol(context, name, overviewSymbol.kind);
   } else if (!symbol) {
-    placeNearPoint(context, name, point);
+    placeNearPoint(context, name);
   }
 }

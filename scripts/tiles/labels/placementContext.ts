@@ -1,15 +1,21 @@
 import type { MapModel } from '../blockScene';
 import { findSheets, type SheetProduct } from '../rasterSheets';
-import { containsBox, projectBounds } from '../worldPlane';
+import { containsBox, createCenteredBox, projectBounds, projectToWorld, type WorldBox } from '../worldPlane';
 import { createLabelIndex, type LabelIndex } from './labelIndex';
 import { createLineOccupancy, type LineOccupancy } from './lineOccupancy';
 import type { Label } from './types';
+
+const START_MARK_SIZE_PT = 42;
+/** Below this zoom most start marks are clustered, so their positions depend on the walker's filters. */
+const MIN_START_MARK_ZOOM = 11;
 
 /** The state of label placement at one zoom. */
 export interface PlacementContext {
   zoom: number;
   index: LabelIndex;
   occupancy: LineOccupancy;
+  /** The areas that the app's start marks cover. Names avoid them where they can. */
+  startMarks: WorldBox[];
 }
 
 /** Explorer sheets lack only the Ethels. VectorMap District has names and stations, but no heights or facilities. */
@@ -21,7 +27,10 @@ function isMissingFromSheet(label: Label, product: SheetProduct): boolean {
   return isHeight && product === 'vectorMapDistrict';
 }
 
-export function createPlacementContext({ bounds, features, sheets }: MapModel, zoom: number): PlacementContext {
+export function createPlacementContext(
+  { bounds, features, sheets, labelSources }: MapModel,
+  zoom: number,
+): PlacementContext {
   const extent = projectBounds(bounds, zoom);
 
   const isAllowed = (label: Label) =>
@@ -31,5 +40,14 @@ export function createPlacementContext({ bounds, features, sheets }: MapModel, z
         findSheets(sheets, zoom, box).every(({ product }) => isMissingFromSheet(label, product)),
     );
 
-  return { zoom, index: createLabelIndex(isAllowed), occupancy: createLineOccupancy(features, zoom, extent) };
+  const startMarks = (zoom < MIN_START_MARK_ZOOM ? [] : labelSources.trailheads).map((trailhead) =>
+    createCenteredBox(projectToWorld(trailhead, zoom), START_MARK_SIZE_PT, START_MARK_SIZE_PT),
+  );
+
+  return {
+    zoom,
+    startMarks,
+    index: createLabelIndex(isAllowed),
+    occupancy: createLineOccupancy(features, zoom, extent),
+  };
 }

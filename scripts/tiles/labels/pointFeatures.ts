@@ -22,6 +22,8 @@ export interface MapRecords {
   summits: Summit[];
   carParks: CarPark[];
   landmarks: { name: string; point: Coordinate }[];
+  /** Where the app covers the map with its start marks. */
+  trailheads: Coordinate[];
 }
 
 export interface PointFeature {

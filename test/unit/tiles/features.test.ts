@@ -1,0 +1,56 @@
+import type { OsmWay } from '@/scripts/sources/types';
+import { classifyArea, classifyWay } from '@/scripts/tiles/features/classifyFeatures';
+import { joinWaysByKey } from '@/scripts/tiles/features/joinWays';
+
+describe('classifyWay', () => {
+  it.each([
+    [{ highway: 'footway', designation: 'public_footpath' }, ['footpath']],
+    [{ highway: 'track', designation: 'restricted_byway' }, ['track', 'bridleway']],
+    [{ highway: 'path', designation: 'public_footpath', access: 'private' }, ['footpath']],
+    [{ highway: 'bridleway' }, ['otherPath']],
+    [{ highway: 'path', access: 'private' }, []],
+    [{ highway: 'path', access: 'private', foot: 'permissive' }, ['otherPath']],
+    [{ highway: 'footway', footway: 'sidewalk' }, []],
+    [{ highway: 'trunk_link' }, ['aRoad']],
+    [{ railway: 'rail', tunnel: 'yes' }, ['railwayTunnel']],
+    [{ railway: 'abandoned', highway: 'cycleway' }, ['otherPath']],
+    [{ waterway: 'canal', tunnel: 'yes' }, []],
+  ])('draws %j as %j', (tags, expectedKinds) => {
+    expect(classifyWay(tags)).toEqual(expectedKinds);
+  });
+});
+
+describe('classifyArea', () => {
+  it.each([
+    [{ landuse: 'forest' }, 'wood'],
+    [{ landuse: 'retail', building: 'yes' }, 'building'],
+    [{ landuse: 'farmland' }, undefined],
+  ])('draws %j as %s', (tags, expectedKind) => {
+    expect(classifyArea(tags)).toBe(expectedKind);
+  });
+});
+
+describe('joinWaysByKey', () => {
+  /** Each node's longitude is its id. */
+  function createWay(name: string, ...nodeIds: number[]): OsmWay {
+    return { id: 0, nodeIds, coordinates: nodeIds.map((nodeId) => [nodeId, 0]), tags: { name } };
+  }
+
+  function joinByName(...ways: OsmWay[]): number[][] {
+    const lines = [...joinWaysByKey(ways, ({ tags }) => [tags.name]).values()].flat();
+
+    return lines.map((line) => line.map(([longitude]) => longitude));
+  }
+
+  it('joins ways at both ends, whichever direction each runs', () => {
+    expect(joinByName(createWay('Noe', 2, 3), createWay('Noe', 4, 3), createWay('Noe', 2, 1))).toEqual([[4, 3, 2, 1]]);
+  });
+
+  it('keeps the third way of a fork as its own line', () => {
+    expect(joinByName(createWay('Noe', 1, 2), createWay('Noe', 2, 3), createWay('Noe', 2, 4))).toHaveLength(2);
+  });
+
+  it('does not join ways with different keys', () => {
+    expect(joinByName(createWay('Noe', 1, 2), createWay('Derwent', 2, 3))).toHaveLength(2);
+  });
+});
