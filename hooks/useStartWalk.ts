@@ -24,7 +24,7 @@ interface StartFlow {
 /** Asks, in turn, about a walk in progress, location, notifications and the watch, and then starts route. */
 export function useStartWalk(route: Route): StartFlow {
   const { linkOpener, notifier, watchLink } = useServices();
-  const { position, session, settings, toast } = useStores();
+  const { position, session, settings } = useStores();
   const navigation = useAppNavigation();
   const [prompt, setPrompt] = useState<StartPrompt | null>(null);
 

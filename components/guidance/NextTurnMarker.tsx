@@ -15,7 +15,7 @@ export function NextTurnMarker() {
   if (!point) return null;
 
   return (
-    <MapMarker point={point}>
+    <MapMarker point={point} isInert>
       <View style={styles.dot} />
     </MapMarker>
   );

@@ -11,9 +11,9 @@ export function isValidFix({ point, accuracyM, timestampMs }: LocationFix): bool
   return isOnEarth && (point[0] !== 0 || point[1] !== 0) && accuracyM >= 0 && Number.isFinite(timestampMs);
 }
 
-/** Whether distanceM can be covered on foot between two fixes, allowing for the error of both. */
+/** Whether distanceM can be covered on foot between two fixes. */
 export function isPossibleMove(from: LocationFix, to: LocationFix, distanceM: number): boolean {
   const elapsedS = (to.timestampMs - from.timestampMs) / 1000;
 
-  return distanceM <= elapsedS * MAX_SPEED_M_PER_S + from.accuracyM + to.accuracyM;
+  return distanceM <= elapsedS * MAX_SPEED_M_PER_S;
 }

@@ -19,6 +19,8 @@ const JUMP_DELAY_MS = 6000;
 /** The distance backwards, beyond the fix's accuracy, that raises the wrong-way notice. */
 const WRONG_WAY_DISTANCE_M = 60;
 const RIGHT_WAY_DISTANCE_M = 30;
+/** A larger sudden change of progress is a GPS spike, which says nothing about the direction of travel. */
+const MAX_PROGRESS_NOISE_M = 25;
 const ARRIVAL_DISTANCE_M = 25;
 /** Arrival holds within this distance of the finish, so that GPS noise cannot toggle the prompt. */
 export const NEAR_FINISH_DISTANCE_M = 100;
@@ -75,7 +77,7 @@ export function updateMatch(
     if (wasCrossedBeforeStart(match, newMatch)) return newMatch;
   }
 
-  const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM));
+  const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM) - MAX_PROGRESS_NOISE_M);
 
   return {
     position,

@@ -55,7 +55,7 @@ export const SCENES: Scene[] = [
       await setPosition(app, LOSE_HILL);
       await captureScreen('guidance-jump');
 
-      await app.expandSheet('To go');
+      await app.pressControl('Show more or less');
       await captureScreen('guidance-sheet');
     },
   },
