@@ -4,10 +4,9 @@ import { FEATURE_COLORS } from '@/constants/mapStyle';
 
 import type { BlockScene } from '../blockScene';
 import { containsBox, expandBox, getRangeBox, projectBounds } from '../worldPlane';
-import { getZoomStyle } from '../zoomStyles';
 import { addShapeToPath } from './drawShapes';
 
-const EDGE_FADE_WIDTH_PT = 48;
+export const EDGE_FADE_WIDTH_PT = 14;
 
 /** The opacity of the land colour over ground outside the park, at the zooms that show the park's whole shape. */
 const OUTSIDE_PARK_OPACITIES: Partial<Record<number, number>> = { 8: 0.5, 9: 0.5, 10: 0.42, 11: 0.25 };
@@ -32,7 +31,7 @@ export function fadeOutsidePark(context: SKRSContext2D, { range, shapes }: Block
 export function fadeMapEdge(context: SKRSContext2D, { range, bounds }: BlockScene): void {
   const block = getRangeBox(range);
   const outer = projectBounds(bounds, range.zoom);
-  const inner = expandBox(outer, -EDGE_FADE_WIDTH_PT * getZoomStyle(range.zoom).lineScale);
+  const inner = expandBox(outer, -EDGE_FADE_WIDTH_PT);
   if (containsBox(inner, block)) return;
 
   const gradients = [
