@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoverageKey } from '@/components/coverage/CoverageKey';
@@ -41,9 +41,19 @@ function CoverageView({ details }: { details: ProgressDetails }) {
   const [initialTarget] = useState(() => getInitialView(details.walkedRightsOfWay));
   const [preferredSheetHeight, setPreferredSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
   const [selected, setSelected] = useState<RightOfWay | null>(null);
+  const hasUserMovedMap = useRef(false);
 
   const sheetHeight = Math.min(preferredSheetHeight, windowHeight * MAX_SHEET_HEIGHT_RATIO);
   const selectedProgress = selected ? details.walkedByRowId.get(selected.id) : undefined;
+
+  // A notice changes the sheet's height, which would otherwise cover part of the first view.
+  useEffect(() => {
+    if (!hasUserMovedMap.current) controller.showTarget(initialTarget);
+  }, [controller, initialTarget, sheetHeight]);
+
+  function handleUserMove(): void {
+    hasUserMovedMap.current = true;
+  }
 
   function selectPath(point: Coordinate): void {
     const radiusM = (SIZES.touchTarget / 2) * getMetresPerPoint(controller.viewport.getState().camera);
@@ -59,7 +69,8 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         bottomInset={sheetHeight}
         isMuted
         onPress={selectPath}
-        buttons={<LocationButton controller={controller} />}
+        onUserGesture={handleUserMove}
+        buttons={<LocationButton controller={controller} onLocated={handleUserMove} />}
       >
         <CoverageLines walkedRightsOfWay={details.walkedRightsOfWay} />
         {selected && <SelectedPathLines rightOfWay={selected} progress={selectedProgress} />}

@@ -4,11 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NewBadges } from '@/components/summary/NewBadges';
 import { SummaryCard } from '@/components/summary/SummaryCard';
-import { ActionBar } from '@/components/ui/ActionBar';
+import { SummaryFooter } from '@/components/summary/SummaryFooter';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
-import { PillButton } from '@/components/ui/PillButton';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatLongDate } from '@/domain/format/time';
 import type { SessionRecord } from '@/domain/guidance/types';
@@ -16,18 +15,16 @@ import { getWalkGains } from '@/domain/progress/walkGains';
 import { formatSummaryTitle } from '@/domain/progress/wording';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useProgressDetails } from '@/hooks/useProgressDetails';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>) {
   const insets = useSafeAreaInsets();
-  const goBack = useGoBack();
   const session = useAppStore('session', (state) =>
     state.endedSessions.find(({ id }) => id === route.params.sessionId),
   );
 
   return (
-    <View style={[styles.fill, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       {session ? (
         <SessionSummary session={session} />
       ) : (
@@ -37,9 +34,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>) {
           message="Your other walks are in Past walks."
         />
       )}
-      <ActionBar>
-        <PillButton label="Done" onPress={goBack} style={styles.fill} />
-      </ActionBar>
+      <SummaryFooter sessionId={route.params.sessionId} />
     </View>
   );
 }
@@ -76,7 +71,7 @@ function SessionSummary({ session }: { session: SessionRecord }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { gap: SPACING.lg, padding: SCREEN_MARGIN },
+  screen: { flex: 1 },
+  content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
   header: { gap: 2 },
 });

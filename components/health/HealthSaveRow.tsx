@@ -10,31 +10,28 @@ import type { HealthAccess } from '@/services/healthStore';
 import { HealthExplanationDialog } from './HealthExplanationDialog';
 
 const UNSAVED_REASONS: Record<HealthAccess, string> = {
-  undetermined: 'Connect Apple Health to save it as a workout, now or later.',
-  denied: 'Apple Health access is off. Allow it, and the walk is saved there too.',
-  granted: 'Apple Health couldn’t save it. Gritstone will try again later.',
-  unavailable: 'Apple Health isn’t available on this device.',
+  undetermined: 'Not in Apple Health yet',
+  denied: 'Apple Health access is off',
+  granted: 'Apple Health couldn’t save it',
+  unavailable: 'Apple Health isn’t available',
 };
 
-/** Whether an ended walk is in Health, and the way to save it there if it is not. */
-export function HealthSaveRow({ sessionId, hasRoute }: { sessionId: string; hasRoute: boolean }) {
+export function HealthSaveRow({ isSaved, hasRoute }: { isSaved: boolean; hasRoute: boolean }) {
   const colors = useColors();
-  const status = useAppStore('health', (state) => state.saveStatuses[sessionId] ?? 'saving');
 
-  if (status === 'saving') {
-    return (
-      <InfoRow icon="heart" title="Saving to Apple Health…" trailing={<ActivityIndicator color={colors.accent} />} />
-    );
-  }
-  if (status === 'saved') {
-    const subtitle = hasRoute ? 'Hiking workout with its route' : 'Hiking workout';
-    return <InfoRow icon="heart" title="Saved to Apple Health" subtitle={subtitle} />;
-  }
-
-  return <UnsavedRow />;
+  return isSaved ? (
+    <InfoRow
+      icon="heart"
+      title="Saved to Apple Health"
+      subtitle={hasRoute ? 'Hiking workout with its route' : 'Hiking workout'}
+    />
+  ) : (
+    <InfoRow icon="heart" title="Saving to Apple Health…" trailing={<ActivityIndicator color={colors.accent} />} />
+  );
 }
 
-function UnsavedRow() {
+/** Why an ended walk is not in Health, and the way to save it there. */
+export function UnsavedWalkRow() {
   const { linkOpener } = useServices();
   const access = useAppStore('health', (state) => state.access);
   const saveEndedWalks = useAppStore('health', (state) => state.saveEndedWalks);
@@ -50,7 +47,7 @@ function UnsavedRow() {
   return (
     <>
       <InfoRow
-        icon="phone-portrait"
+        icon={access === 'undetermined' ? 'heart-outline' : 'heart-dislike'}
         tone={access === 'undetermined' ? 'accent' : 'warning'}
         title="Kept on this phone"
         subtitle={UNSAVED_REASONS[access]}

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 
 /** For one, two and three columns. */
-const BADGE_SIZES = [148, 124, 92];
+const BADGE_SIZES = [132, 124, 92];
 const ENTRY_INTERVAL_MS = 120;
 
 interface NewBadgesProps {

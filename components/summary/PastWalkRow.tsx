@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSessionLines } from '@/hooks/useSessionLines';
 import { useUnits } from '@/hooks/useUnits';
+import { isUnsaved } from '@/store/health/healthRecords';
 
 import { TrackThumbnail } from './TrackThumbnail';
 
@@ -46,9 +47,7 @@ export function PastWalkRow({ session }: { session: SessionRecord }) {
           </AppText>
           <View style={styles.tags}>
             {badgeCount > 0 && <Tag icon="ribbon" label={formatCount(badgeCount, 'badge')} />}
-            {(saveStatus === 'denied' || saveStatus === 'failed') && (
-              <Tag icon="heart-dislike" tone="warning" label="Not in Health" />
-            )}
+            {isUnsaved(saveStatus) && <Tag icon="heart-dislike" tone="warning" label="Not in Health" />}
           </View>
         </View>
       </Card>

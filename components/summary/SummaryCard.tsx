@@ -21,6 +21,7 @@ import { useParkDataset } from '@/hooks/useParkDataset';
 import { useSessionLines } from '@/hooks/useSessionLines';
 import { useUnits } from '@/hooks/useUnits';
 import { HEIGHT_GRID_DATASET } from '@/services/parkDatasets';
+import { isUnsaved } from '@/store/health/healthRecords';
 
 import { TrackThumbnail } from './TrackThumbnail';
 
@@ -31,6 +32,7 @@ const TALL_MAP_HEIGHT = 280;
 export function SummaryCard({ session, gains }: { session: SessionRecord; gains: WalkGains | null }) {
   const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const lines = useSessionLines(session.id);
+  const saveStatus = useAppStore('health', (state) => state.saveStatuses[session.id]);
   const hasRoute = lines?.length !== 0;
 
   return (
@@ -46,7 +48,7 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
           <SessionStats session={session} lines={lines} />
           {gains && gains.repeatedSummitIds.length > 0 && <RepeatedSummitsRow summitIds={gains.repeatedSummitIds} />}
           {gains && hasRoute && <PathGainRow gains={gains} />}
-          <HealthSaveRow sessionId={session.id} hasRoute={hasRoute} />
+          {!isUnsaved(saveStatus) && <HealthSaveRow isSaved={saveStatus === 'saved'} hasRoute={hasRoute} />}
         </RowGroup>
       </View>
     </Card>

@@ -47,6 +47,10 @@ const saveStatusSchema = z.enum(['saving', 'saved', 'denied', 'failed']);
 
 export type SaveStatus = z.infer<typeof saveStatusSchema>;
 
+export function isUnsaved(status: SaveStatus | undefined): boolean {
+  return status === 'denied' || status === 'failed';
+}
+
 /** By session id. A session has a status once it has been counted towards badges and coverage. */
 export type SaveStatuses = Partial<Record<string, SaveStatus>>;
 

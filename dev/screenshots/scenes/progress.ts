@@ -123,7 +123,8 @@ export const SCENES: Scene[] = [
       await openCoverage(app);
       await app.waitForRendering();
 
-      await app.page.mouse.click(200, 250);
+      await app.page.mouse.click(300, 140);
+      await app.waitForText(/^Public /);
       await captureScreen('coverage-path');
     },
   },
