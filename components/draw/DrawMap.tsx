@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LocationButton } from '@/components/map/LocationButton';
-import { useMapController, type CameraTarget } from '@/components/map/mapController';
+import { useMapController } from '@/components/map/mapController';
 import { MapTopBar, useMapControlsTop } from '@/components/map/MapTopBar';
 import { MAP_FOOTER_HEIGHT, ParkMap } from '@/components/map/ParkMap';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
-import { getBounds } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/types';
 import { canReturnToStart, canSaveDraft } from '@/domain/routing/draft';
 import type { DraftActions } from '@/hooks/useDraft';
 import type { DraftEntry } from '@/store/draftStore';
 
-import { DRAWING_ZOOM } from './cameraMoves';
+import { getInitialTarget } from './cameraMoves';
 import { Crosshair } from './Crosshair';
 import { DraftLayer } from './DraftLayer';
 import { DrawHint } from './DrawHint';
@@ -38,13 +37,7 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
   const controller = useMapController();
   const topInset = useMapControlsTop() + SIZES.mapButton;
   const [isDrawing, setIsDrawing] = useState(true);
-  const [initialTarget] = useState((): CameraTarget => {
-    const { coordinates } = draft.line.geometry;
-
-    return canSaveDraft(draft)
-      ? { bounds: getBounds(coordinates) }
-      : { center: coordinates[0] ?? center, zoom: DRAWING_ZOOM };
-  });
+  const [initialTarget] = useState(() => getInitialTarget(draft.line.geometry.coordinates, center));
 
   const overlay = isDrawing ? (
     <DrawingSurface controller={controller} onStroke={actions.addStroke} />

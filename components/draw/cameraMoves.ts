@@ -1,4 +1,5 @@
-import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import type { CameraTarget } from '@/components/map/mapController';
+import { clampToBounds, getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import {
   getCoordinateAtScreenPoint,
   MAX_CAMERA_ZOOM,
@@ -7,9 +8,23 @@ import {
   type ScreenPoint,
   type ViewSize,
 } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
 
 /** About 6 m a point: every path shows, and a fingertip can pick one out. */
 export const DRAWING_ZOOM = 13;
+
+/** The margin on each side of a route, as a share of its size. It clears the buttons and leaves room to draw on. */
+const ROUTE_MARGIN_SHARE = 0.25;
+
+export function getInitialTarget(coordinates: readonly Coordinate[], defaultCenter: Coordinate): CameraTarget {
+  if (coordinates.length < 2) return { center: coordinates[0] ?? defaultCenter, zoom: DRAWING_ZOOM };
+
+  const { west, south, east, north } = getBounds(coordinates);
+  const marginX = (east - west) * ROUTE_MARGIN_SHARE;
+  const marginY = (north - south) * ROUTE_MARGIN_SHARE;
+
+  return { bounds: { west: west - marginX, south: south - marginY, east: east + marginX, north: north + marginY } };
+}
 
 export function clampZoom(zoom: number): number {
   return Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom));

@@ -35,7 +35,9 @@ export function createStrokeGesture(handlers: StrokeHandlers) {
     .runOnJS(true)
     .maxDistance(TAP_SLOP_PT)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart((event) => recorder.recordTap(event));
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) recorder.recordTap(event);
+    });
 
   return Gesture.Race(drag, tap);
 }

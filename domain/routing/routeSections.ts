@@ -1,4 +1,4 @@
-import { createLineString } from '@/domain/geo/line';
+import { createLineString, removeRepeatedVertices } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RouteLine, VertexRange } from '@/domain/walks/types';
@@ -52,9 +52,9 @@ function concatenateRuns(runs: readonly RouteSection[]): RouteLine {
 
   for (const run of runs) {
     const startIndex = coordinates.length - 1;
-    for (let index = 1; index < run.coordinates.length; index++) coordinates.push(run.coordinates[index]);
+    for (const coordinate of removeRepeatedVertices(run.coordinates).slice(1)) coordinates.push(coordinate);
 
-    if (run.isOffPath && run.coordinates.length > 1) offPathRanges.push([startIndex, coordinates.length - 1]);
+    if (run.isOffPath && coordinates.length - 1 > startIndex) offPathRanges.push([startIndex, coordinates.length - 1]);
   }
 
   return { geometry: createLineString(coordinates), offPathRanges };

@@ -192,6 +192,13 @@ describe('strokes', () => {
     });
   });
 
+  it('reduces a scribble that ends where it began to one point', async () => {
+    expect(await snapStroke([BENT_PATH], '200,0 210,0 200,0', { isSnappingOn: false })).toMatchObject({
+      line: '200,0',
+      offPathRanges: [],
+    });
+  });
+
   it('straightens a stroke between its corners with snapping off', async () => {
     const result = await snapStroke([BENT_PATH], '0,0 8,200 0,400 200,395 400,400', { isSnappingOn: false });
 
