@@ -15,9 +15,9 @@ import { WalkedStats } from './WalkedStats';
 import { WalkOptions } from './WalkOptions';
 
 /** The sheet's handle, and the space under the summary. */
-const COLLAPSED_CHROME_HEIGHT = 29;
+const COLLAPSED_CHROME_HEIGHT = 34;
 /** At the default text size, with no sunset warning. */
-export const DEFAULT_COLLAPSED_HEIGHT = 133;
+export const DEFAULT_COLLAPSED_HEIGHT = 138;
 
 interface GuidanceSheetProps {
   walkLine: WalkLine;

@@ -5,46 +5,58 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RADII } from '@/constants/theme';
 import { formatTurnDistance } from '@/domain/guidance/instructionWording';
-import { findUpcomingTurns } from '@/domain/guidance/upcomingTurns';
-import { useActiveWalk, useCompletedM } from '@/hooks/useActiveWalk';
+import { findUpcomingTurns, type UpcomingTurn } from '@/domain/guidance/upcomingTurns';
+import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
+import type { ActiveWalk } from '@/store/session/activeWalk';
 
 import { TurnArrowIcon } from './TurnArrowIcon';
 
-const PROGRESS_STEP_M = 10;
 const LISTED_TURN_COUNT = 3;
+const START_POSITION = { originM: 0, progressM: 0 };
+
+function listTurns({ indexedRoute, guidance }: ActiveWalk): UpcomingTurn[] {
+  return findUpcomingTurns(indexedRoute, guidance.match?.position ?? START_POSITION, LISTED_TURN_COUNT);
+}
 
 export function UpcomingTurnList() {
-  const styles = useStyles();
-  const colors = useColors();
-  const units = useUnits();
-  const route = useActiveWalk(({ indexedRoute }) => indexedRoute);
-  const originM = useActiveWalk(({ guidance }) => guidance.match?.position.originM) ?? 0;
-  const progressM = useCompletedM(PROGRESS_STEP_M);
-  if (!route) return null;
+  const rowCount = useActiveWalk((walk) => listTurns(walk).length) ?? 0;
 
   return (
     <RowGroup>
-      {findUpcomingTurns(route, { originM, progressM }, LISTED_TURN_COUNT).map(
-        ({ turnIndex, arrow, text, distanceM }) => (
-          <InfoRow
-            key={turnIndex ?? arrow}
-            title={text}
-            leading={
-              <View style={styles.arrowTile}>
-                <TurnArrowIcon arrow={arrow} size={22} color={colors.accent} />
-              </View>
-            }
-            trailing={
-              <AppText color="textSecondary" isTabular>
-                {formatTurnDistance(distanceM, units)}
-              </AppText>
-            }
-          />
-        ),
-      )}
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <UpcomingTurnRow key={rowIndex} rowIndex={rowIndex} />
+      ))}
     </RowGroup>
+  );
+}
+
+function UpcomingTurnRow({ rowIndex }: { rowIndex: number }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const units = useUnits();
+  const row = useActiveWalk((walk) => {
+    const turn = listTurns(walk).at(rowIndex);
+
+    return turn && { arrow: turn.arrow, text: turn.text, distance: formatTurnDistance(turn.distanceM, units) };
+  });
+  if (!row) return null;
+
+  return (
+    <InfoRow
+      title={row.text}
+      leading={
+        <View style={styles.arrowTile}>
+          <TurnArrowIcon arrow={row.arrow} size={22} color={colors.accent} />
+        </View>
+      }
+      trailing={
+        <AppText color="textSecondary" isTabular>
+          {row.distance}
+        </AppText>
+      }
+    />
   );
 }
 

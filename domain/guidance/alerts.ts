@@ -15,8 +15,8 @@ export function findNewAlert(previous: GuidanceState, current: GuidanceState): A
   if (current.isSignalWeak && !previous.isSignalWeak) return 'signalLoss';
   if (current.match?.direction.isWrongWay && !previous.match?.direction.isWrongWay) return 'wrongWay';
 
-  const hasJumped = current.match?.lastJump && current.match.lastJump !== previous.match?.lastJump;
-  return hasJumped ? 'jump' : null;
+  const jump = current.match?.lastJump;
+  return jump && !jump.isExplained && jump !== previous.match?.lastJump ? 'jump' : null;
 }
 
 export function hasActiveAlert(instruction: Instruction): boolean {

@@ -63,7 +63,8 @@ export function updateGuidance(route: IndexedRoute, guidance: GuidanceState, fix
   const projections = selectLocalMinima(route, findProjections(route.line, fix.point, OFF_ROUTE_DISTANCE_M));
   const distanceFromRouteM = projections.reduce((minM, next) => Math.min(minM, next.distanceFromLineM), Infinity);
   const deviation = updateDeviation(guidance.deviation, distanceFromRouteM, fix.timestampMs);
-  const isDeparture = isOffRoute(deviation) && !isOffRoute(guidance.deviation);
+  const wasOffRoute = isOffRoute(guidance.deviation);
+  const isDeparture = isOffRoute(deviation) && !wasOffRoute;
 
   return {
     state: isOffRoute(deviation) ? 'offRoute' : 'active',
@@ -75,7 +76,7 @@ export function updateGuidance(route: IndexedRoute, guidance: GuidanceState, fix
     signalLossCount: guidance.signalLossCount,
     deviation,
     departureCount: guidance.departureCount + (isDeparture ? 1 : 0),
-    match: deviation ? guidance.match : updateMatch(route, guidance.match, fix, projections),
+    match: deviation ? guidance.match : updateMatch(route, guidance.match, fix, projections, wasOffRoute),
     odometer: updateOdometer(guidance.odometer, fix),
   };
 }

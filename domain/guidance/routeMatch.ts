@@ -35,8 +35,8 @@ export interface RouteMatch {
   joinProgressM: number;
   /** extremeProgressM is the furthest progress in the present direction of travel. */
   direction: { isWrongWay: boolean; extremeProgressM: number };
-  /** changeM is negative for a jump backwards. */
-  lastJump: { changeM: number; timestampMs: number } | null;
+  /** changeM is negative backwards. isExplained is true when the walker covered a similar distance off the route. */
+  lastJump: { changeM: number; timestampMs: number; isExplained: boolean } | null;
   hasArrived: boolean;
 }
 
@@ -60,6 +60,7 @@ export function updateMatch(
   match: RouteMatch | null,
   fix: LocationFix,
   projections: LineProjection[],
+  wasOffRoute: boolean,
 ): RouteMatch {
   if (!match) return createMatch(createCandidates(route, projections), fix);
 
@@ -77,6 +78,7 @@ export function updateMatch(
     if (wasCrossedBeforeStart(match, newMatch)) return newMatch;
   }
 
+  const needsNotice = isJump || (wasOffRoute && Math.abs(changeM) > MIN_JUMP_M);
   const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM) - MAX_PROGRESS_NOISE_M);
 
   return {
@@ -87,7 +89,7 @@ export function updateMatch(
     direction: isContinuous
       ? updateDirection(match.direction, progressM, fix.accuracyM)
       : { isWrongWay: match.direction.isWrongWay && !isJump, extremeProgressM: progressM },
-    lastJump: isJump ? { changeM, timestampMs: fix.timestampMs } : match.lastJump,
+    lastJump: needsNotice ? { changeM, timestampMs: fix.timestampMs, isExplained: !isJump } : match.lastJump,
     hasArrived: hasReachedFinish(route, match, position, candidates),
   };
 }

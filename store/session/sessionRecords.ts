@@ -35,7 +35,7 @@ const matchSchema = z.object({
   step: z.object({ point: coordinateSchema, candidates: z.array(positionSchema.extend({ costM: z.number() })).min(1) }),
   joinProgressM: z.number(),
   direction: z.object({ isWrongWay: z.boolean(), extremeProgressM: z.number() }),
-  lastJump: z.object({ changeM: z.number(), timestampMs: z.number() }).nullable(),
+  lastJump: z.object({ changeM: z.number(), timestampMs: z.number(), isExplained: z.boolean() }).nullable(),
   hasArrived: z.boolean(),
 });
 

@@ -227,7 +227,7 @@ describe('rendering', () => {
     expect(names.filter((name) => PARTS.test(name)).sort()).toEqual([
       'GuidanceBanner',
       'RemainingSummary',
-      'UpcomingTurnList',
+      'UpcomingTurnRow',
       'UserPositionMarker',
     ]);
   });

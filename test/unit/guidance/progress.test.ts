@@ -96,6 +96,12 @@ describe('leaving out part of the route', () => {
     expect(walk.remainingM).toBe(7500);
   });
 
+  it('says on rejoining how much was skipped, with no second alert', () => {
+    const walk = new GuidedWalk(STRAIGHT_4_KM).walkPath([2000, 0], [2000, -200], [2500, -200], [2500, 0]);
+
+    expect(walk).toMatchObject({ alerts: ['departure'], instruction: { jumpM: expect.closeTo(500, -1) } });
+  });
+
   it('leaves 1 km of a 10 km loop after a shortcut from 1 km to 9 km', () => {
     expect(new GuidedWalk(LOOP_10_KM).walkPath([0, 0], [1000, 0], [1000, 1000], [0, 1000]).remainingM).toBe(1000);
   });
