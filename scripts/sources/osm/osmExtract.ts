@@ -2,8 +2,9 @@ import { getBounds, isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { intersectsMap } from '../mapExtent';
-import type { OsmArea, OsmPoint, OsmTags, OsmWay, Rings } from '../types';
+import type { OsmPoint, OsmTags, OsmWay, Rings } from '../types';
 import { createNodeTable } from './nodeTable';
+import { PackedArea } from './packedArea';
 import { type PbfHeader, type PbfNode, type PbfRelation, type PbfWay, readPbfElements } from './pbfElements';
 import {
   isAreaFeature,
@@ -31,7 +32,7 @@ export interface OsmExtract {
   isReplicated: boolean;
   points: OsmPoint[];
   ways: OsmWay[];
-  areas: (OsmArea & { id: string })[];
+  areas: PackedArea[];
   routes: RouteRelation[];
   /** The members of routes. A route that crosses a county border has the rest in another extract. */
   routeWays: (NodeChain & { id: number })[];
@@ -72,7 +73,8 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
   function addArea(id: string, rings: Rings, tags: OsmTags): void {
     const isPlainBuilding = tags.building && !tags.name && !tags.amenity;
 
-    if (isAreaFeature(tags)) extract.areas.push({ id, rings, tags: isPlainBuilding ? PLAIN_BUILDING_TAGS : tags });
+    if (isAreaFeature(tags))
+      extract.areas.push(new PackedArea(id, rings, isPlainBuilding ? PLAIN_BUILDING_TAGS : tags));
     if (isFacility(tags)) addPoint(id, getCentre(rings), tags);
   }
 
