@@ -11,6 +11,6 @@ export const useSheetStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.sheet,
   },
-  handle: { width: 40, height: 5, backgroundColor: colors.sheetHandle },
+  handle: { width: 40, height: 5, borderRadius: RADII.pill, backgroundColor: colors.sheetHandle },
   content: { gap: SPACING.lg, paddingHorizontal: SHEET_MARGIN, paddingBottom: SPACING.lg },
 }));

@@ -23,7 +23,9 @@ export interface RouteLine {
 /** Everything that is computed from a line and the park data. */
 export interface RouteAnalysis extends RouteLine {
   lengthM: number;
+  offPathLengthM: number;
   ascentM: number;
+  maxHeightM: number;
   circular: boolean;
   startPt: Coordinate;
   endPt: Coordinate;
