@@ -45,15 +45,15 @@ export function EthelMapScreen() {
         initialTarget={{ bounds: getBounds(entries.map(({ summit }) => summit.point)) }}
         topInset={insets.top}
         bottomInset={panelHeight}
-        isMuted
         onPress={selectNearestEthel}
-        buttons={<LocationButton controller={controller} />}
       >
         <EthelMarkers entries={entries} controller={controller} onSelect={setSelectedSummitId} />
         <UserPositionMarker controller={controller} />
         {selectedEntry && <SelectedEthelMarker key={selectedSummitId} entry={selectedEntry} />}
       </ParkMap>
-      <MapTopBar />
+      <MapTopBar>
+        <LocationButton controller={controller} />
+      </MapTopBar>
       <View
         onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
         style={[sheetStyles.background, styles.panel, { minHeight, paddingBottom }]}

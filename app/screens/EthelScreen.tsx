@@ -17,25 +17,29 @@ import { formatSummitDetails } from '@/domain/badges/ethelWording';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useEthelEntry } from '@/hooks/useEthelEntries';
+import { useParkManifest } from '@/hooks/useParkManifest';
 import { useProgressDetails } from '@/hooks/useProgressDetails';
 import { useUnits } from '@/hooks/useUnits';
 
-const SUMMIT_ZOOM = 14;
+/** Relative to the highest tile zoom. Tiles are at their natural size at -1, and blur if enlarged much more than this. */
+const SUMMIT_ZOOM_OFFSET = -0.7;
 
 export function EthelScreen({ navigation, route: { params } }: ScreenProps<'Ethel'>) {
   const units = useUnits();
   const controller = useMapController();
   const mapInsets = useBadgeSheetInsets();
   const summits = useAppStore('park', (state) => state.summits);
+  const { tiles } = useParkManifest();
   const details = useProgressDetails();
   const entry = useEthelEntry(params.summitId);
   const { summit } = entry;
   const isEarned = entry.status === 'earned';
+  const zoom = (tiles.detailZoom ?? tiles.maxZoom) + SUMMIT_ZOOM_OFFSET;
 
   return (
     <>
       <View style={styles.fill}>
-        <ParkMap controller={controller} initialTarget={{ center: summit.point, zoom: SUMMIT_ZOOM }} {...mapInsets}>
+        <ParkMap controller={controller} initialTarget={{ center: summit.point, zoom }} {...mapInsets}>
           <SummitCircle point={summit.point} />
           <UserPositionMarker controller={controller} />
         </ParkMap>

@@ -77,6 +77,6 @@ function RouteShape({ geometry, color, casingColor }: { geometry: LineString; co
 
 const styles = StyleSheet.create({
   // A route's ramp is darker than an Ethel's. This brings its greys to the same tone.
-  tint: { position: 'absolute', borderRadius: RADII.pill, opacity: 0.6 },
+  tint: { position: 'absolute', borderRadius: RADII.pill, opacity: 0.45 },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -116,6 +116,6 @@ export function describeCompletion(entries: readonly EthelEntry[]): Wording {
 
   return {
     title: `All ${entries.length} Ethels climbed`,
-    message: `From ${ascents[ascents.length - 1]} to ${ascents[0]}. You have stood on every one.`,
+    message: `From ${ascents[ascents.length - 1]}\nto ${ascents[0]}.`,
   };
 }

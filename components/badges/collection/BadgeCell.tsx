@@ -12,16 +12,17 @@ interface BadgeCellProps {
   caption: string;
   /** The accessible name, which also says whether the badge is earned. */
   label: string;
+  hasLongName?: boolean;
   onPress: () => void;
   /** The badge. */
   children: ReactNode;
 }
 
-export function BadgeCell({ name, caption, label, onPress, children }: BadgeCellProps) {
+export function BadgeCell({ name, caption, label, hasLongName, onPress, children }: BadgeCellProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.cell}>
       {children}
-      <AppText variant="label" isCentered style={styles.name}>
+      <AppText variant={hasLongName ? 'captionStrong' : 'label'} isCentered style={styles.name}>
         {name}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
@@ -32,6 +33,6 @@ export function BadgeCell({ name, caption, label, onPress, children }: BadgeCell
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.sm },
+  cell: { alignItems: 'center', paddingHorizontal: 5, paddingVertical: SPACING.sm },
   name: { marginTop: SPACING.sm },
 });

@@ -47,6 +47,7 @@ function StageCell({ entry }: { entry: RouteBadgeEntry }) {
   return (
     <BadgeCell
       name={route.name}
+      hasLongName
       caption={earnedAt ? formatDate(earnedAt) : `Stage ${route.stageNumber}`}
       label={[route.name, details, formatRouteStatus(entry)].join(', ')}
       onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: route.id })}

@@ -108,7 +108,7 @@ export const SCENES: Scene[] = [
       await openEthel(app, 'Mam Tor');
       await captureScreen('ethel-earned');
 
-      await app.expandSheet('Summit at');
+      await app.pressControl('Show more or less');
       await captureScreen('ethel-ascents');
 
       await app.pressControl('Log an old ascent');
@@ -127,7 +127,7 @@ export const SCENES: Scene[] = [
 
       await openEthel(app, 'Tissington Hill');
       await captureScreen('ethel-private');
-      await app.expandSheet('Also known as');
+      await app.pressControl('Show more or less');
       await captureScreen('ethel-private-expanded');
     },
   },

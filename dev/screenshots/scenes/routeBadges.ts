@@ -45,7 +45,7 @@ export const SCENES: Scene[] = [
       await captureScreen('route-badges-stages');
 
       await app.findControl(/Stage 4 /).hover();
-      await app.page.mouse.wheel(0, 300);
+      await app.page.mouse.wheel(0, 60);
       await captureScreen('route-badges-stage-grid');
 
       await app.pressControl(/Stage 4 /);
@@ -69,7 +69,7 @@ export const SCENES: Scene[] = [
 
       await app.pressControl(/Grindleford Gallop/);
       await captureScreen('route-badge-earned');
-      await app.expandSheet('to go');
+      await app.pressControl('Show more or less');
       await captureScreen('route-badge-expanded');
 
       await app.pressControl('Back');

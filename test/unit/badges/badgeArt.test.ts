@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import fc from 'fast-check';
@@ -12,6 +10,7 @@ import { createBadgeContext, drawContourBands } from '@/scripts/art/badgeDrawing
 import { writeBadgeFiles } from '@/scripts/art/badgeFiles';
 import { traceContourBands } from '@/scripts/art/contourBands';
 import { createPoints } from '@/test/support/coordinates';
+import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
 const getConeHeight = (x: number, y: number) => -Math.hypot(x, y);
 
@@ -49,19 +48,16 @@ describe('colour ramps', () => {
 });
 
 describe('writeBadgeFiles', () => {
-  let directory: string;
+  const directory = createTemporaryDirectory();
 
   const openArt = (state: BadgeArtState, size: BadgeArtSize) =>
     sharp(path.join(directory, getBadgeArtPath('1', state, size)));
 
   beforeAll(async () => {
-    directory = await mkdtemp(path.join(tmpdir(), 'badge-art-'));
     const context = createBadgeContext(BADGE_ART_SIZES_PX.large);
     drawContourBands(context, traceContourBands(getConeHeight, 8, 40), REGION_RAMPS['Dark Peak']);
     await writeBadgeFiles(context, '1', directory);
   });
-
-  afterAll(() => rm(directory, { recursive: true }));
 
   it.each([
     ['earned', 'small', 288],

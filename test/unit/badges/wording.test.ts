@@ -61,7 +61,7 @@ describe('describeCompletion', () => {
       createEthelEntry('Mam Tor', 'earned', '2024-03-01T10:00:00.000Z'),
     ];
 
-    expect(describeCompletion(entries).message).toContain('From Mam Tor on 1 Mar 2024 to Win Hill on 1 Mar 2026.');
+    expect(describeCompletion(entries).message).toBe('From Mam Tor on 1 Mar 2024\nto Win Hill on 1 Mar 2026.');
   });
 });
 
