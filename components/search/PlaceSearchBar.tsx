@@ -6,9 +6,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { Place } from '@/domain/search/types';
 import { formatSelection } from '@/domain/walks/wording';
-import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useFindPlaces, usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { SearchBarButton } from './SearchBarButton';
@@ -29,7 +29,7 @@ interface PlaceSearchBarProps {
 /** The search field at the top of its parent. While it is open, its results float over a scrim that fills the parent. */
 export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, children }: PlaceSearchBarProps) {
   const styles = useStyles();
-  const { placeSearch } = useServices();
+  const findPlaces = useFindPlaces();
   const top = useMapControlsTop();
   const selection = useAppStore('referencePoint', (state) => state.selection);
   const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
@@ -51,7 +51,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
   const { runAction: selectFirstPlace } = useAsyncAction(async () => {
     if (query === '') return closeSearch();
 
-    const [place] = await placeSearch.search(query);
+    const [place] = await findPlaces(query);
     if (place) selectPlace(place);
   }, SEARCH_FAILURE_MESSAGE);
 

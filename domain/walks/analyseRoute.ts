@@ -8,7 +8,7 @@ import { createHeightProfile, getAscentM } from './elevation';
 import type { HeightGrid } from './heightGrid';
 import { findNearbyCarParks } from './parking';
 import { countFeatures, findRouteFeatures } from './routeFeatures';
-import { isCircular } from './routeLine';
+import { getOffPathLengthM, isCircular } from './routeLine';
 import type { RouteAnalysis, RouteLine } from './types';
 
 export interface AnalysisDatasets {
@@ -23,6 +23,7 @@ export interface AnalysisDatasets {
 export function analyseRoute({ geometry, offPathRanges }: RouteLine, datasets: AnalysisDatasets): RouteAnalysis {
   const { coordinates } = geometry;
   const line = createIndexedLine(coordinates);
+  const profile = createHeightProfile(line, datasets.heightGrid);
   const routeFeatures = findRouteFeatures(line, datasets.features);
   const startOperators = findNearbyCarParks(coordinates[0], datasets.carParks).map(({ carPark }) => carPark.operator);
 
@@ -30,7 +31,9 @@ export function analyseRoute({ geometry, offPathRanges }: RouteLine, datasets: A
     geometry,
     offPathRanges,
     lengthM: Math.round(line.lengthM),
-    ascentM: Math.round(getAscentM(createHeightProfile(line, datasets.heightGrid))),
+    ascentM: Math.round(getAscentM(profile)),
+    maxHeightM: Math.round(profile.maxHeightM),
+    offPathLengthM: Math.round(getOffPathLengthM(line, offPathRanges)),
     circular: isCircular(coordinates),
     startPt: coordinates[0],
     endPt: coordinates[coordinates.length - 1],

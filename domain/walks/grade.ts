@@ -1,16 +1,21 @@
-import { getRoundedWalkingTimeS, type RouteEffort } from './walkingTime';
+import type { RouteAnalysis } from './types';
+import { getRoundedWalkingTimeS } from './walkingTime';
 
 export type Grade = 'Easy' | 'Moderate' | 'Hard';
 
-/** A route has the first grade whose limits it is within; beyond both it is 'Hard'. */
-export const GRADE_LIMITS = [
-  { grade: 'Easy', maxTimeS: 2.5 * 3600, maxAscentM: 250 },
-  { grade: 'Moderate', maxTimeS: 4.5 * 3600, maxAscentM: 600 },
-] as const;
+/** Pathless ground and the high plateaux need navigation in mist, so no walk on them is easy, however short. */
+export const EASY_LIMITS = { timeS: 2.5 * 3600, ascentM: 250, offPathLengthM: 200, maxHeightM: 550 };
+export const MODERATE_LIMITS = { timeS: 4.5 * 3600, ascentM: 600 };
 
-export function getGrade(effort: RouteEffort): Grade {
-  const timeS = getRoundedWalkingTimeS(effort);
-  const limits = GRADE_LIMITS.find(({ maxTimeS, maxAscentM }) => timeS <= maxTimeS && effort.ascentM <= maxAscentM);
+export function getGrade(route: RouteAnalysis): Grade {
+  const timeS = getRoundedWalkingTimeS(route);
+  if (timeS > MODERATE_LIMITS.timeS || route.ascentM > MODERATE_LIMITS.ascentM) return 'Hard';
 
-  return limits?.grade ?? 'Hard';
+  const isEasy =
+    timeS <= EASY_LIMITS.timeS &&
+    route.ascentM <= EASY_LIMITS.ascentM &&
+    route.offPathLengthM <= EASY_LIMITS.offPathLengthM &&
+    route.maxHeightM <= EASY_LIMITS.maxHeightM;
+
+  return isEasy ? 'Easy' : 'Moderate';
 }

@@ -11,7 +11,7 @@ import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { formatGridReference } from '@/domain/geo/nationalGrid';
 
 import { MEDIUM_LENGTH_LIMITS, type LengthBand } from './filters';
-import { getGrade, GRADE_LIMITS } from './grade';
+import { EASY_LIMITS, getGrade, MODERATE_LIMITS } from './grade';
 import type { RouteCarPark } from './parking';
 import type { ReferencePoint } from './referencePoint';
 import type { FeatureRun } from './routeFeatures';
@@ -67,11 +67,17 @@ export function formatBarrierCounts({ stiles, gates }: Pick<RouteAnalysis, 'stil
 }
 
 export function formatGradeFormula(units: UnitSystem): string {
-  const [easyLimits, moderateLimits] = GRADE_LIMITS.map(
-    ({ maxTimeS, maxAscentM }) => `${formatDuration(maxTimeS)} and ${formatHeight(maxAscentM, units)}`,
+  const [easyEffort, moderateEffort] = [EASY_LIMITS, MODERATE_LIMITS].map(
+    ({ timeS, ascentM }) => `${formatDuration(timeS)} and ${formatHeight(ascentM, units)} of ascent`,
   );
+  const maxHeight = formatHeight(EASY_LIMITS.maxHeightM, units);
+  const offPathLength = formatDistance(EASY_LIMITS.offPathLengthM, units);
 
-  return `Easy is up to ${easyLimits} of ascent, and Moderate up to ${moderateLimits}. Anything more is Hard.`;
+  return [
+    `Easy: up to ${easyEffort}, below ${maxHeight}, with at most ${offPathLength} off path.`,
+    `Moderate: up to ${moderateEffort}.`,
+    'Hard: anything more.',
+  ].join('\n');
 }
 
 export function formatTimeFormula(units: UnitSystem): string {

@@ -4,6 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { CarPark } from '@/domain/park/types';
 import { createHeightProfile, getAscentM } from '@/domain/walks/elevation';
 import { filterRoutes, NO_FILTERS, type WalkFilters } from '@/domain/walks/filters';
+import { getGrade } from '@/domain/walks/grade';
 import { findRouteCarParks, getDirectionsUrl, selectMainCarParks } from '@/domain/walks/parking';
 import { sortRoutesByDistance } from '@/domain/walks/sortRoutes';
 import { groupSharedStarts } from '@/domain/walks/startMarks';
@@ -70,6 +71,10 @@ describe('browsing the catalogue', () => {
     );
 
     expect(walksWithoutOne).toHaveLength(0);
+  });
+
+  it('does not grade the short walk to Higher Shelf Stones, on the Bleaklow plateau, as Easy', () => {
+    expect(walks.filter(({ id }) => id === 'higher-shelf-stones').map(getGrade)).toEqual(['Moderate']);
   });
 
   it('acceptance check 12: any two walks that start within 50 m have one mark', () => {

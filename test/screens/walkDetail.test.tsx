@@ -21,6 +21,7 @@ const [ETHEL] = ETHELS;
 const WALK = createWalk({
   geometry: createLineString(createPoints([0, 0], [0, 3500], [0, 4000])),
   offPathRanges: [[1, 2]],
+  offPathLengthM: 500,
   summitIds: [ETHEL.id],
 });
 

@@ -8,9 +8,10 @@ import { createPoint, createPoints } from './coordinates';
 
 /** Wider than the map, so that the grid has only its four corner nodes. */
 const FLAT_GRID_SPACING_M = 100_000;
+const FLAT_HEIGHT_M = 200;
 
-/** A height grid file in which the whole map is 200 m high. */
-export const FLAT_HEIGHT_GRID_BYTES = encodeHeightGrid(createHeightGrid(() => 200, FLAT_GRID_SPACING_M));
+/** A height grid file in which the whole map is FLAT_HEIGHT_M high. */
+export const FLAT_HEIGHT_GRID_BYTES = encodeHeightGrid(createHeightGrid(() => FLAT_HEIGHT_M, FLAT_GRID_SPACING_M));
 
 /** The length, ends and circular flag follow geometry, which defaults to 1 km due east of the test origin. */
 function createRoute(geometry = createLineString(createPoints([0, 0], [1000, 0]))): Omit<Route, 'id' | 'name'> {
@@ -21,6 +22,8 @@ function createRoute(geometry = createLineString(createPoints([0, 0], [1000, 0])
     offPathRanges: [],
     lengthM: Math.round(measureLine(coordinates).lengthM),
     ascentM: 0,
+    maxHeightM: FLAT_HEIGHT_M,
+    offPathLengthM: 0,
     circular: isCircular(coordinates),
     startPt: coordinates[0],
     endPt: coordinates[coordinates.length - 1],

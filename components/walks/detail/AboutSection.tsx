@@ -4,9 +4,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { formatDuration } from '@/domain/format/time';
 import { formatDistance } from '@/domain/format/units';
-import { measureLine } from '@/domain/geo/line';
 import { getGrade } from '@/domain/walks/grade';
-import { getOffPathLengthM } from '@/domain/walks/routeLine';
 import type { ListedRoute } from '@/domain/walks/types';
 import { getRoundedWalkingTimeS } from '@/domain/walks/walkingTime';
 import { formatGradeFormula, formatTimeFormula } from '@/domain/walks/wording';
@@ -18,17 +16,16 @@ import { GRADE_TONES } from '../gradeTones';
 export function AboutSection({ route }: { route: ListedRoute }) {
   const units = useUnits();
   const grade = getGrade(route);
-  const offPathLengthM = getOffPathLengthM(measureLine(route.geometry.coordinates), route.offPathRanges);
 
   return (
     <Section title="About this walk">
       {route.source === 'bundled' && <AppText variant="paragraph">{route.description}</AppText>}
       <RowGroup>
-        {offPathLengthM > 0 && (
+        {route.offPathLengthM > 0 && (
           <InfoRow
             icon="compass"
             tone="warning"
-            title={`${formatDistance(offPathLengthM, units)} off path`}
+            title={`${formatDistance(route.offPathLengthM, units)} off path`}
             subtitle="The dashed part of the line follows no mapped path. Pick your own way, and take care in mist."
           />
         )}

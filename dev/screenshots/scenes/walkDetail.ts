@@ -1,16 +1,8 @@
-import type { AppDriver } from '@/dev/browser/appDriver';
 import type { Scene } from '@/dev/screenshots/scene';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 
 const WALK_ID = 'mam-tor-great-ridge';
 const LONGEST_NAME = 'Sunday morning loop over the ridge with the dog and the kids';
-
-async function expandSheet(app: AppDriver): Promise<void> {
-  await app.findText('Ascent').hover();
-  await app.page.mouse.down();
-  await app.page.mouse.move(200, 20, { steps: 10 });
-  await app.page.mouse.up();
-}
 
 export const SCENES: Scene[] = [
   {
@@ -25,7 +17,7 @@ export const SCENES: Scene[] = [
       await app.page.getByRole('slider', { name: 'Elevation profile' }).click();
       await captureScreen('walk-detail-cursor');
 
-      await expandSheet(app);
+      await app.pressControl('Show more or less');
       await captureScreen('walk-detail-expanded');
 
       await app.findText('Ascent').hover();

@@ -1,5 +1,6 @@
 import { getGrade } from '@/domain/walks/grade';
 import { getRoundedWalkingTimeS, getWalkingTimeS } from '@/domain/walks/walkingTime';
+import { createWalk } from '@/test/support/routes';
 
 describe('walking time', () => {
   it('is one hour for 4 km', () => {
@@ -29,6 +30,14 @@ describe('getGrade', () => {
     { lengthM: 18_400, ascentM: 0, expectedGrade: 'Hard' },
     { lengthM: 8000, ascentM: 601, expectedGrade: 'Hard' },
   ])('grades $lengthM m with $ascentM m of ascent as $expectedGrade', ({ expectedGrade, ...effort }) => {
-    expect(getGrade(effort)).toBe(expectedGrade);
+    expect(getGrade(createWalk(effort))).toBe(expectedGrade);
+  });
+
+  it('grades a short walk with over 200 m off path as Moderate', () => {
+    expect(getGrade(createWalk({ offPathLengthM: 201 }))).toBe('Moderate');
+  });
+
+  it('grades a short walk that rises above 550 m as Moderate', () => {
+    expect(getGrade(createWalk({ maxHeightM: 551 }))).toBe('Moderate');
   });
 });

@@ -41,6 +41,12 @@ describe('analyseRouteLine', () => {
     expect(await analyseRouteLine(parkData, LINE)).toMatchObject({ lengthM: 2000, ascentM: 50 });
   });
 
+  it('measures the off-path legs', async () => {
+    expect(await analyseRouteLine(parkData, { ...LINE, offPathRanges: [[1, 2]] })).toMatchObject({
+      offPathLengthM: 1000,
+    });
+  });
+
   it('counts the stiles, gates and pubs on the line', async () => {
     expect(await analyseRouteLine(parkData, LINE)).toMatchObject({ stiles: 1, gates: 2, passesPub: true });
   });

@@ -62,9 +62,11 @@ describe('formatCarParkDetails', () => {
 
 describe('formatGradeFormula', () => {
   it('states the limits of each grade', () => {
-    expect(formatGradeFormula('metric')).toBe(
-      'Easy is up to 2 h 30 and 250 m of ascent, and Moderate up to 4 h 30 and 600 m. Anything more is Hard.',
-    );
+    expect(formatGradeFormula('metric').split('\n')).toEqual([
+      'Easy: up to 2 h 30 and 250 m of ascent, below 550 m, with at most 200 m off path.',
+      'Moderate: up to 4 h 30 and 600 m of ascent.',
+      'Hard: anything more.',
+    ]);
   });
 });
 
