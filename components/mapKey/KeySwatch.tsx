@@ -9,7 +9,6 @@ import {
   AreaDrawing,
   BuildingsDrawing,
   ContoursDrawing,
-  GridDrawing,
   LineDrawing,
   ReliefDrawing,
   SymbolDrawing,
@@ -33,8 +32,6 @@ function SwatchDrawing({ swatch }: { swatch: Swatch }) {
       return <ContoursDrawing />;
     case 'relief':
       return <ReliefDrawing />;
-    case 'grid':
-      return <GridDrawing />;
   }
 }
 

@@ -3,10 +3,10 @@ import { AREA_PATTERNS, CHEVRON, MAP_SYMBOLS, type SymbolKind, type SymbolPart }
 import { MAP_COLORS } from '@/constants/theme';
 
 export type Swatch =
-  | { type: 'line'; strokes: StrokeStyle[]; marker?: SymbolPart[] }
+  | { type: 'line'; strokes: StrokeStyle[]; marker?: SymbolPart[]; isGrid?: boolean }
   | { type: 'area'; style: AreaStyle; pattern?: SymbolPart }
   | { type: 'symbol'; symbol: SymbolKind }
-  | { type: 'buildings' | 'contours' | 'relief' | 'grid' };
+  | { type: 'buildings' | 'contours' | 'relief' };
 
 export interface KeySection {
   title: string;
@@ -139,7 +139,10 @@ export const KEY_SECTIONS: KeySection[] = [
       { title: 'Stream', swatch: createLineSwatch('namedStream') },
       { title: 'Marsh', swatch: { type: 'area', style: AREA_STYLES.wetland, pattern: AREA_PATTERNS.wetland } },
       { title: 'National Park boundary', swatch: createLineSwatch('parkBoundary') },
-      { title: 'Kilometre grid squares', swatch: { type: 'grid' } },
+      {
+        title: 'Kilometre grid squares',
+        swatch: { type: 'line', strokes: LINE_STYLES.gridLine.strokes, isGrid: true },
+      },
     ],
   },
   {

@@ -8,10 +8,11 @@ import {
   INDEX_CONTOUR_STROKE,
   LINE_STYLES,
   RELIEF_SHADOW,
-  type AreaStyle,
   type StrokeStyle,
 } from '@/constants/mapStyle';
 import type { SymbolPart } from '@/constants/mapSymbols';
+
+import type { Swatch } from './keySections';
 
 const GROUND_PATH = 'M-50-20h100v40h-100z';
 /** A wave that is level at each of MARKER_POSITIONS. */
@@ -67,16 +68,16 @@ function RepeatedSymbol({ parts, positions }: { parts: SymbolPart[]; positions: 
   ));
 }
 
-export function LineDrawing({ strokes, marker }: { strokes: StrokeStyle[]; marker?: SymbolPart[] }) {
+export function LineDrawing({ strokes, marker, isGrid }: Extract<Swatch, { type: 'line' }>) {
   return (
     <>
-      <Strokes path={LINE_PATH} strokes={strokes} />
+      <Strokes path={isGrid ? GRID_PATH : LINE_PATH} strokes={strokes} />
       {marker && <RepeatedSymbol parts={marker} positions={MARKER_POSITIONS} />}
     </>
   );
 }
 
-export function AreaDrawing({ style: { color, outline }, pattern }: { style: AreaStyle; pattern?: SymbolPart }) {
+export function AreaDrawing({ style: { color, outline }, pattern }: Extract<Swatch, { type: 'area' }>) {
   return (
     <>
       {outline && <Stroke path={AREA_PATH} stroke={{ ...outline, widthPt: 2 * outline.widthPt }} />}
@@ -124,8 +125,4 @@ export function ReliefDrawing() {
       <Path d={SHADED_SLOPE_PATH} fill="url(#shadow)" />
     </>
   );
-}
-
-export function GridDrawing() {
-  return <Strokes path={GRID_PATH} strokes={LINE_STYLES.gridLine.strokes} />;
 }

@@ -3,7 +3,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { SKRSContext2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
 import { getThumbnailTilePath, getTilePath, MAX_THUMBNAIL_ZOOM } from '@/domain/park/paths';
@@ -17,7 +16,7 @@ import { TILE_SIZE_PX } from './worldPlane';
 /** The next effort level doubles the encoding time and saves 2% of the size. */
 const WEBP_EFFORT = 2;
 
-const THUMBNAIL_QUALITY = 65;
+const THUMBNAIL_QUALITY = 60;
 
 export interface BlockJob {
   scene: BlockScene;

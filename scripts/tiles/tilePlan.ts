@@ -13,7 +13,7 @@ import { getTileBox, unprojectBox } from './worldPlane';
 const PARK_MARGIN_M = 2000;
 
 /** WebP qualities. They keep the park data within its size limit by spending least on the towns around the park. */
-const QUALITIES = { overview: 82, nearPark: 74, farFromPark: 45, detail: 58 };
+const QUALITIES = { overview: 80, nearPark: 70, farFromPark: 30, detail: 42 };
 const MAX_OVERVIEW_ZOOM = 12;
 
 export interface PlannedTile extends TileAddress {

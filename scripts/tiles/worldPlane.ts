@@ -69,6 +69,11 @@ export function containsBox(outer: WorldBox, inner: WorldBox): boolean {
   return outer.minX <= inner.minX && outer.maxX >= inner.maxX && outer.minY <= inner.minY && outer.maxY >= inner.maxY;
 }
 
+/** The distance from a point to the nearest part of a box; 0 inside it. */
+export function getGapPt({ x, y }: WorldPoint, { minX, minY, maxX, maxY }: WorldBox): number {
+  return Math.hypot(Math.max(0, minX - x, x - maxX), Math.max(0, minY - y, y - maxY));
+}
+
 /** In ring order. */
 export function getBoxCorners({ minX, minY, maxX, maxY }: WorldBox): WorldPoint[] {
   return [

@@ -4,7 +4,7 @@ import simplify from 'simplify-js';
 import { AREA_STYLES, LINE_STYLES, type AreaKind, type LineKind } from '@/constants/mapStyle';
 import { getBounds } from '@/domain/geo/bounds';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
-import type { ParkSources } from '@/scripts/sources/types';
+import type { OsmArea, ParkSources } from '@/scripts/sources/types';
 
 import { projectToWorld, unprojectBox, type WorldBox, type WorldPoint } from '../worldPlane';
 import { classifyArea, classifyWay } from './classifyFeatures';
@@ -17,34 +17,36 @@ const FEATURE_STYLES = { ...AREA_STYLES, ...LINE_STYLES };
 export type FeatureKind = AreaKind | LineKind;
 
 /** parts holds one line, or the rings of one area. */
-export interface MapFeature<Point> {
+interface ProjectedFeature {
   kind: FeatureKind;
-  parts: Point[][];
+  parts: WorldPoint[][];
+}
+
+/** Refers to an area instead of its rings, which stay packed until they are read. A line is a single open ring. */
+interface SourceFeature {
+  kind: FeatureKind;
+  geometry: Pick<OsmArea, 'rings'>;
 }
 
 export interface FeatureIndex {
   /** The features visible at zoom that may reach box. They are not clipped, so a line's dashes fall alike in every box. */
-  findFeatures(
-    zoom: number,
-    box: WorldBox,
-    isIncluded?: (kind: FeatureKind) => boolean,
-  ): Iterable<MapFeature<WorldPoint>>;
+  findFeatures(zoom: number, box: WorldBox, isIncluded?: (kind: FeatureKind) => boolean): Iterable<ProjectedFeature>;
 }
 
-function collectFeatures(sources: ParkSources, bounds: Bounds): MapFeature<Coordinate>[] {
+function collectFeatures(sources: ParkSources, bounds: Bounds): SourceFeature[] {
   const linesByKind = joinWaysByKey(sources.ways, (way) => classifyWay(way.tags));
   linesByKind.set('gridLine', createGridLines(bounds));
   linesByKind.set('parkBoundary', sources.parkBoundary);
 
-  const features: MapFeature<Coordinate>[] = sources.accessLand.map((parts) => ({ kind: 'accessLand', parts }));
+  const features: SourceFeature[] = sources.accessLand.map((rings) => ({ kind: 'accessLand', geometry: { rings } }));
 
-  for (const { tags, rings } of sources.areas) {
-    const kind = classifyArea(tags);
-    if (kind) features.push({ kind, parts: rings });
+  for (const area of sources.areas) {
+    const kind = classifyArea(area.tags);
+    if (kind) features.push({ kind, geometry: area });
   }
 
   for (const [kind, lines] of linesByKind) {
-    for (const line of lines) features.push({ kind, parts: [line] });
+    for (const line of lines) features.push({ kind, geometry: { rings: [line] } });
   }
 
   return features;
@@ -54,8 +56,9 @@ export function createFeatureIndex(sources: ParkSources, bounds: Bounds): Featur
   const features = collectFeatures(sources, bounds);
   const index = new Flatbush(features.length);
 
-  for (const { parts } of features) {
-    const { west, south, east, north } = getBounds(parts.length === 1 ? parts[0] : parts.flat());
+  for (const { geometry } of features) {
+    const { rings } = geometry;
+    const { west, south, east, north } = getBounds(rings.length === 1 ? rings[0] : rings.flat());
     index.add(west, south, east, north);
   }
   index.finish();
@@ -65,10 +68,10 @@ export function createFeatureIndex(sources: ParkSources, bounds: Bounds): Featur
       const { west, south, east, north } = unprojectBox(box, zoom);
 
       for (const featureIndex of index.search(west, south, east, north)) {
-        const { kind, parts } = features[featureIndex];
+        const { kind, geometry } = features[featureIndex];
         if (zoom < FEATURE_STYLES[kind].minZoom || !isIncluded(kind)) continue;
 
-        yield { kind, parts: parts.map((part) => projectPart(part, zoom)) };
+        yield { kind, parts: geometry.rings.map((part) => projectPart(part, zoom)) };
       }
     },
   };

@@ -64,7 +64,7 @@ const pointRules = {
   },
   town: {
     overviewSymbol: { kind: 'settlement', maxZoom: 11 },
-    name: { style: TEXT_STYLES.town, minZoom: 8, clearancesPt: [16, 14, 18, 10], maxCounts: [8, 14] },
+    name: { style: TEXT_STYLES.town, minZoom: 8, clearancesPt: [16, 14, 18, 10], maxCounts: [8, 10] },
   },
   village: {
     overviewSymbol: { kind: 'settlement', maxZoom: 11 },

@@ -14,7 +14,7 @@ const LINE_COSTS: Partial<Record<FeatureKind, number>> = {
   throughLane: 2,
   lane: 2,
   river: 2,
-  water: 2,
+  water: 4,
   railway: 2,
   track: 1,
   street: 1,

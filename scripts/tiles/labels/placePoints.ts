@@ -4,6 +4,7 @@ import { formatHeight } from '@/domain/format/units';
 import {
   createCenteredBox,
   expandBox,
+  getGapPt,
   intersectsBox,
   projectBounds,
   projectToWorld,
@@ -11,7 +12,7 @@ import {
   type WorldPoint,
 } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
-import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule } from './labelStyles';
+import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule, type PointKind } from './labelStyles';
 import type { PlacementContext } from './placementContext';
 import { getNameKey, type PointFeature } from './pointFeatures';
 import { layOutSymbol, layOutText, layOutTextAround, listNearbyPoints, wrapName, type TextLine } from './pointLayout';
@@ -32,11 +33,16 @@ const SYMBOL_NAME_GAP_PT = 2.1;
 /** The gaps at which a name with no symbol is tried beside its point, after the position centred on it. */
 const POINT_NAME_GAPS_PT = [4, 14];
 /** The mean line cost that each step down the order of preferred positions must save. */
-const POSITION_RANK_COST = 0.04;
+const POSITION_RANK_COST = 0.03;
+const GAP_COST_PER_PT = 0.025;
 /** Exceeds any other cost, so that a name goes under a start mark only as a last resort. */
 const START_MARK_COST = 10;
 
+/** Only these names may move clear of a start mark; a lesser name would seem to belong to the ground it moved to. */
+const MOVABLE_KINDS: PointKind[] = ['ethel', 'town', 'village', 'hamlet'];
+
 interface NameText {
+  kind: PointKind;
   key: string;
   point: WorldPoint;
   lines: TextLine[];
@@ -65,16 +71,23 @@ export function placeSymbol({ zoom, index }: PlacementContext, feature: PointFea
 /** candidates are in order of preference, but one that hides fewer lines, or clears a start mark, may overtake. */
 function placeBestText(
   { index, occupancy, startMarks }: PlacementContext,
-  { key, lines, point, clearancePt }: NameText,
+  { kind, key, lines, point, clearancePt }: NameText,
   candidates: TextLabel[],
 ): boolean {
   const findStartMark = (box: WorldBox) => startMarks.find((mark) => intersectsBox(mark, box));
   const getCost = ({ boxes }: TextLabel, rank: number) =>
-    occupancy.getMeanCost(boxes) + rank * POSITION_RANK_COST + (findStartMark(boxes[0]) ? START_MARK_COST : 0);
+    occupancy.getMeanCost(boxes) +
+    rank * POSITION_RANK_COST +
+    getGapPt(point, boxes[0]) * GAP_COST_PER_PT +
+    (findStartMark(boxes[0]) ? START_MARK_COST : 0);
 
   const coveringMark = findStartMark(createCenteredBox(point, 0, 0));
   const aroundMark = coveringMark ? layOutTextAround(key, lines, expandBox(coveringMark, SYMBOL_CLEARANCE_PT)) : [];
-  const sortedCandidates = [...candidates, ...aroundMark]
+  const allowedCandidates = MOVABLE_KINDS.includes(kind)
+    ? [...candidates, ...aroundMark]
+    : candidates.filter(({ boxes }) => !findStartMark(boxes[0]));
+
+  const sortedCandidates = allowedCandidates
     .map((label, rank) => ({ label, cost: getCost(label, rank) }))
     .sort((first, second) => first.cost - second.cost)
     .map(({ label }) => label);
@@ -137,6 +150,7 @@ export function placeName(context: PlacementContext, feature: PointFeature, plac
   const style = scaleTextStyle(rule.style, zoom);
   const heightLines = getHeightLines(feature, zoom);
   const name = {
+    kind: feature.kind,
     key: getNameKey(feature.name),
     point: projectToWorld(feature.point, zoom),
     lines: [...wrapName(feature.name).map((text) => ({ text, style })), ...heightLines],

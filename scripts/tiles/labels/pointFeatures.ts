@@ -84,8 +84,11 @@ function readOsmPoint({ point, tags }: OsmPoint): SourceFeature[] {
   return kind && !['no', 'private', 'customers'].includes(access) ? [{ kind, point, name }] : [];
 }
 
-function readLake({ rings, tags }: OsmArea): SourceFeature[] {
+function readLake(area: OsmArea): SourceFeature[] {
+  const { tags } = area;
   if (tags.natural !== 'water' || tags.name === undefined || ['river', 'canal'].includes(tags.water ?? '')) return [];
+
+  const { rings } = area;
 
   return [{ kind: 'water', name: tags.name, point: findInteriorPoint(rings), bounds: getBounds(rings.flat()) }];
 }
