@@ -1,5 +1,5 @@
-import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
-import type { Coordinate } from '@/domain/geo/types';
+import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
+import type { Bounds, Coordinate } from '@/domain/geo/types';
 
 /** A line and its bounding box, in the metres of the planar projection. */
 export interface PlanarLine {
@@ -29,12 +29,12 @@ export function projectLine(coordinates: readonly Coordinate[]): PlanarLine {
   return line;
 }
 
-/** Whether point is inside the line's bounding box, extended by marginM on every side. */
-export function isNearBox(point: Coordinate, { minX, minY, maxX, maxY }: PlanarLine, marginM: number): boolean {
-  const x = projectLongitude(point[0]);
-  const y = projectLatitude(point[1]);
+/** The line's bounding box in degrees, extended by marginM on every side. */
+export function getPaddedBounds({ minX, minY, maxX, maxY }: PlanarLine, marginM: number): Bounds {
+  const [west, south] = unprojectPoint(minX - marginM, minY - marginM);
+  const [east, north] = unprojectPoint(maxX + marginM, maxY + marginM);
 
-  return x >= minX - marginM && x <= maxX + marginM && y >= minY - marginM && y <= maxY + marginM;
+  return { west, south, east, north };
 }
 
 /** The position on the line that is nearest to point: the index of its segment, plus the fraction along it. */

@@ -3,7 +3,7 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit } from '@/domain/park/types';
 
-import { findNearestPosition, isNearBox, projectLine, type PlanarLine } from './planarLine';
+import { findNearestPosition, getPaddedBounds, projectLine, type PlanarLine } from './planarLine';
 
 export const SUMMIT_RADIUS_M = 30;
 /** A walk that misses a summit by less than this is reported as the closest approach. */
@@ -27,9 +27,10 @@ export function findSummitPasses(
   radiusM: number,
 ): SummitPass[] {
   const line = projectLine(coordinates);
+  const { west, south, east, north } = getPaddedBounds(line, radiusM * PLANAR_MARGIN_RATIO);
 
   return summits
-    .filter((summit) => isNearBox(summit.point, line, radiusM * PLANAR_MARGIN_RATIO))
+    .filter(({ point }) => point[0] >= west && point[0] <= east && point[1] >= south && point[1] <= north)
     .map((summit) => findNearestPass(coordinates, line, summit))
     .filter((pass) => pass.distanceM <= radiusM)
     .sort((first, second) => first.fractionalIndex - second.fractionalIndex);

@@ -1,5 +1,5 @@
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 
 import { mergeIntervals } from './intervals';
@@ -36,7 +36,7 @@ export function findFastStretches(points: readonly TrackPoint[]): TimeInterval[]
     if (durationMs < SPEED_STEP_MS && index < points.length - 1) continue;
 
     const maxDistanceM = (MAX_SPEED_KMH * durationMs) / 3600;
-    if (isFurtherThan(stepStart, point, maxDistanceM)) fastSteps.push([stepStart[2], point[2]]);
+    if (getStepLengthM(stepStart, point) > maxDistanceM) fastSteps.push([stepStart[2], point[2]]);
     stepStart = point;
   }
 
@@ -84,12 +84,9 @@ export function isOnMap(point: TrackPoint): boolean {
 }
 
 function isJoined(from: TrackPoint, to: TrackPoint): boolean {
-  return to[2] - from[2] <= MAX_JOINED_DURATION_MS && !isFurtherThan(from, to, MAX_JOINED_DISTANCE_M);
+  return to[2] - from[2] <= MAX_JOINED_DURATION_MS && getStepLengthM(from, to) <= MAX_JOINED_DISTANCE_M;
 }
 
-function isFurtherThan(from: TrackPoint, to: TrackPoint, distanceM: number): boolean {
-  const eastM = projectLongitude(to[0]) - projectLongitude(from[0]);
-  const northM = projectLatitude(to[1]) - projectLatitude(from[1]);
-
-  return eastM * eastM + northM * northM > distanceM * distanceM;
+function getStepLengthM(from: TrackPoint, to: TrackPoint): number {
+  return getPlanarDistanceM([from[0], from[1]], [to[0], to[1]]);
 }
