@@ -58,7 +58,7 @@ export interface MapMarkerProps {
   anchor?: 'center' | 'bottom';
   /** Lets presses through to whatever lies beneath it. */
   isInert?: boolean;
-  /** One view. It stays upright when the map rotates, and handles its own presses. */
+  /** One view, which is a Touchable unless isInert. It stays upright when the map rotates. */
   children: ReactElement;
 }
 

@@ -7,6 +7,7 @@ export const TILE_SIZE_PT = 256;
 
 /** A white chevron that points right, drawn at three pixels a point and repeated along a route. */
 export const CHEVRON_IMAGE_PATH = 'symbols/chevron.png';
+export const CHEVRON_PIXELS_PER_POINT = 3;
 
 export function getTilePath(zoom: number, x: number, y: number): string {
   return TILE_PATH_TEMPLATE.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`);

@@ -10,7 +10,7 @@ import { expoNotifier } from '@/services/phone/expoNotifier';
 import { createNetInfoConnectivity } from '@/services/phone/netInfoConnectivity';
 
 jest.mock('expo-haptics');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({ requestPermissionsAsync: jest.fn(), scheduleNotificationAsync: jest.fn() }));
 jest.mock('expo-splash-screen');
 
 function changeAppState(...states: AppStateStatus[]): void {

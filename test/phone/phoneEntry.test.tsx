@@ -1,4 +1,4 @@
-import '@rnmapbox/maps/setup-jest';
+import './mockMapbox';
 
 import Mapbox, { MapView } from '@rnmapbox/maps';
 import { render, screen } from '@testing-library/react-native';
@@ -20,6 +20,9 @@ jest.mock('@/modules/health-kit', () => ({ healthModule: { getAccess: async () =
 jest.mock('@/modules/mapbox-offline', () => ({ mapboxOfflineModule: { disconnectNetworkStack: jest.fn() } }));
 jest.mock('@/modules/watch-link', () => ({ watchLinkModule: { sendMessage: async () => false } }));
 
+/** The tab navigator ends its first transition on a timer, which must fire inside act. */
+const TAB_TRANSITION_MS = 100;
+
 const PARK_FILES = { 'manifest.json': TEST_MANIFEST, 'walks.json': [createWalk()], 'summits.json': [] };
 
 const mapMountSpy = jest.spyOn(MapView.prototype, 'componentDidMount');
@@ -29,6 +32,7 @@ async function renderRootComponent(): Promise<void> {
 
   render(<RootComponent />);
   await settleApp();
+  await settleApp(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 beforeAll(() => {

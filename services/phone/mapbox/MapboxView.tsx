@@ -1,40 +1,21 @@
-import { Camera, Images, MapView, type MapState } from '@rnmapbox/maps';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { Images, MapView, type MapState } from '@rnmapbox/maps';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
-import { MAP_BOUNDS } from '@/domain/geo/bounds';
-import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@/domain/geo/camera';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
 
+import { MapboxCamera } from './MapboxCamera';
+
 const LOGO_WIDTH_PT = 85;
-const CAMERA_BOUNDS = { ne: [MAP_BOUNDS.east, MAP_BOUNDS.north], sw: [MAP_BOUNDS.west, MAP_BOUNDS.south] };
-const ANIMATION_MODES = { ease: 'easeTo', linear: 'linearTo' } as const;
 
-export function MapboxView({
-  ref,
-  styleJson,
-  chevronImageUri,
-  initialCamera,
-  gestures,
-  logoBottomPt,
-  ...props
-}: MapViewProps) {
-  const cameraRef = useRef<Camera>(null);
-  const defaultSettings = useMemo(() => convertCamera(initialCamera), [initialCamera]);
-  const images = useMemo(() => ({ [CHEVRON_IMAGE_ID]: { uri: chevronImageUri, scale: 3 } }), [chevronImageUri]);
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveCamera(camera, durationMs, easing = 'ease') {
-        const animationMode = durationMs === 0 ? 'none' : ANIMATION_MODES[easing];
-        cameraRef.current?.setCamera({ ...convertCamera(camera), animationDuration: durationMs, animationMode });
-      },
-    }),
-    [],
-  );
+export function MapboxView({ ref, styleJson, chevronImageUri, gestures, ...props }: MapViewProps) {
+  const images = useMemo(() => ({ [CHEVRON_IMAGE_ID]: { uri: chevronImageUri } }), [chevronImageUri]);
+  const [safeAreaBottomPt, setSafeAreaBottomPt] = useState(0);
+  // Mapbox measures the margins of its logo and attribution button from the view's safe area.
+  const ornamentBottomPt = props.logoBottomPt - safeAreaBottomPt;
 
   function reportCameraChange({
     properties: { center, zoom, heading },
@@ -44,33 +25,25 @@ export function MapboxView({
   }
 
   return (
-    <MapView
-      style={StyleSheet.absoluteFill}
-      styleJSON={styleJson}
-      scrollEnabled={gestures !== 'none'}
-      zoomEnabled={gestures !== 'none'}
-      rotateEnabled={gestures === 'all'}
-      pitchEnabled={false}
-      compassEnabled={false}
-      scaleBarEnabled={false}
-      logoPosition={{ left: SPACING.md, bottom: logoBottomPt }}
-      attributionPosition={{ left: SPACING.md + LOGO_WIDTH_PT, bottom: logoBottomPt }}
-      onCameraChanged={reportCameraChange}
-      onPress={({ geometry: { coordinates } }) => props.onPress?.([coordinates[0], coordinates[1]])}
-    >
-      <Camera
-        ref={cameraRef}
-        defaultSettings={defaultSettings}
-        maxBounds={CAMERA_BOUNDS}
-        minZoomLevel={MIN_CAMERA_ZOOM}
-        maxZoomLevel={MAX_CAMERA_ZOOM}
-      />
-      <Images images={images} />
-      {props.children}
-    </MapView>
+    <SafeAreaListener style={StyleSheet.absoluteFill} onChange={({ insets }) => setSafeAreaBottomPt(insets.bottom)}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        styleJSON={styleJson}
+        scrollEnabled={gestures !== 'none'}
+        zoomEnabled={gestures !== 'none'}
+        rotateEnabled={gestures === 'all'}
+        pitchEnabled={false}
+        compassEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={{ left: SPACING.md, bottom: ornamentBottomPt }}
+        attributionPosition={{ left: SPACING.md + LOGO_WIDTH_PT, bottom: ornamentBottomPt }}
+        onCameraChanged={reportCameraChange}
+        onPress={({ geometry: { coordinates } }) => props.onPress?.([coordinates[0], coordinates[1]])}
+      >
+        <MapboxCamera ref={ref} initialCamera={props.initialCamera} />
+        <Images images={images} />
+        {props.children}
+      </MapView>
+    </SafeAreaListener>
   );
-}
-
-function convertCamera({ center, zoom, headingDeg }: MapCamera) {
-  return { centerCoordinate: center, zoomLevel: zoom, heading: headingDeg };
 }
