@@ -57,7 +57,10 @@ async function saveHikingWorkout({
   if (endedAt === null) throw new RangeError(`endedAt of session ${id} is null`);
   if ((await healthModule.getAccess()) !== 'granted') return 'denied';
 
-  const times = { startMs: Date.parse(startedAt), endMs: Date.parse(endedAt) };
-  await healthModule.saveHike({ sessionId: id, ...times, distanceM, trackPoints, pauses });
+  const startMs = Date.parse(startedAt);
+  // HealthKit crashes the app on an end before the start, which setting the clock back during a walk can produce.
+  const endMs = Math.max(startMs, Date.parse(endedAt));
+
+  await healthModule.saveHike({ sessionId: id, startMs, endMs, distanceM, trackPoints, pauses });
   return 'saved';
 }

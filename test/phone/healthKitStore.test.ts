@@ -93,6 +93,12 @@ it('saves a hike with its route, distance and pauses', async () => {
   });
 });
 
+it('never saves a hike that ends before it starts', async () => {
+  await healthKitStore.saveHikingWorkout({ ...SESSION, endedAt: '1970-01-01T00:00:00.000Z' });
+
+  expect(mockedModule.saveHike).toHaveBeenCalledWith(expect.objectContaining({ startMs: 1000, endMs: 1000 }));
+});
+
 it('saves nothing when access is denied', async () => {
   mockedModule.getAccess.mockResolvedValue('denied');
 
