@@ -6,6 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import type { FileExchange, IncomingFile } from '@/services/fileExchange';
 
 const TYPE_IDENTIFIERS = { gpx: 'com.topografix.gpx', json: 'public.json' };
+/** Each byte of a chunk is an argument, and too many overflow the stack. */
+const DECODING_CHUNK_BYTES = 8192;
 
 export const expoFileExchange: FileExchange = {
   // Any type can be picked, because a file is judged by its content.
@@ -24,7 +26,7 @@ export const expoFileExchange: FileExchange = {
 
   addOpenedFileListener(onFile) {
     function handleUrl(url: string | null): void {
-      if (url?.startsWith('file:')) onFile(createIncomingFile(new File(url)));
+      if (url?.startsWith('file:')) void moveToCache(new File(url)).then((copy) => onFile(createIncomingFile(copy)));
     }
 
     handleUrl(Linking.getLinkingURL());
@@ -33,7 +35,29 @@ export const expoFileExchange: FileExchange = {
   },
 };
 
-/** iOS gives the app a copy of each file. It is deleted once read, so that it does not end up in an iCloud backup. */
+/** iOS copies an opened file to Documents/Inbox. One that is refused unread would stay there, and in iCloud backups. */
+async function moveToCache(copy: File): Promise<File> {
+  // After a failure, copy still refers to the inbox.
+  await Promise.allSettled([copy.move(Paths.cache, { overwrite: true })]);
+
+  return copy;
+}
+
+/** copy is the app's own, and is deleted once read. */
 function createIncomingFile(copy: File, name = copy.name): IncomingFile {
-  return { name, sizeBytes: copy.size, readText: () => copy.text().finally(() => copy.delete()) };
+  return { name, sizeBytes: copy.size, readText: () => readText(copy).finally(() => copy.delete()) };
+}
+
+/** File.text rejects anything but Unicode, and older mapping programs write GPX in ISO-8859-1. */
+function readText(file: File): Promise<string> {
+  return file.text().catch(async () => decodeLatin1(await file.bytes()));
+}
+
+function decodeLatin1(bytes: Uint8Array): string {
+  const chunks: string[] = [];
+
+  for (let offset = 0; offset < bytes.length; offset += DECODING_CHUNK_BYTES) {
+    chunks.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + DECODING_CHUNK_BYTES)));
+  }
+  return chunks.join('');
 }

@@ -3,8 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 
+import type { IncomingFile } from '@/services/fileExchange';
 import { createBundledParkFiles } from '@/services/phone/bundledParkFiles';
 import { expoFileExchange } from '@/services/phone/expoFileExchange';
+import { flushPromises } from '@/test/support/flushPromises';
 
 // expo-file-system has an in-memory mock of its own, which jest-expo installs.
 jest.mock('expo-document-picker');
@@ -59,6 +61,17 @@ describe('a picked file', () => {
     expect(copy.exists).toBe(false);
   });
 
+  it('is read as ISO-8859-1 when iOS cannot decode it', async () => {
+    const copy = createFile(Paths.cache, '1234.gpx', '');
+    copy.write(new Uint8Array([0x43, 0x61, 0x66, 0xe9]));
+    jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('The text encoding cannot be determined'));
+    mockPickedFile(copy);
+
+    const file = await expoFileExchange.pickFile();
+
+    expect(await file?.readText()).toBe('Café');
+  });
+
   it('is null when the picker is cancelled', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
@@ -67,24 +80,44 @@ describe('a picked file', () => {
 });
 
 describe('an opened file', () => {
-  it('is delivered when it launched the app', () => {
+  it('is delivered when it launched the app', async () => {
     const onFile = jest.fn();
     jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(createFile(Paths.document, 'Walk.gpx', '<gpx/>').uri);
 
     expoFileExchange.addOpenedFileListener(onFile);
+    await flushPromises();
 
     expect(onFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Walk.gpx' }));
   });
 
-  it('is delivered while the app runs, unlike a link', () => {
+  it('is delivered while the app runs, unlike a link', async () => {
     const onFile = jest.fn();
     expoFileExchange.addOpenedFileListener(onFile);
     const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock.calls[0];
 
     handleUrlEvent({ url: 'com.example.gritstone://walk' });
     handleUrlEvent({ url: createFile(Paths.document, 'Walk.gpx', '<gpx/>').uri });
+    await flushPromises();
 
     expect(onFile.mock.calls).toEqual([[expect.objectContaining({ name: 'Walk.gpx' })]]);
+  });
+
+  it('leaves the backed-up inbox even if it is never read', async () => {
+    const { uri } = createFile(Paths.document, 'Inbox/Oversized.gpx', '<gpx/>');
+    jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(uri);
+
+    expoFileExchange.addOpenedFileListener(jest.fn());
+    await flushPromises();
+
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  it('can be read after it has left the inbox', async () => {
+    jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(createFile(Paths.document, 'Inbox/Walk.gpx', '<gpx/>').uri);
+
+    const file = await new Promise<IncomingFile>(expoFileExchange.addOpenedFileListener);
+
+    expect(await file.readText()).toBe('<gpx/>');
   });
 });
 
