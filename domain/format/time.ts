@@ -1,14 +1,31 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
-/** Times are shown as they were in the park, wherever the phone is now. */
-export const PARK_TIME_ZONE = 'Europe/London';
+const SUMMER_TIME_OFFSET_MS = 3_600_000;
+const MARCH_INDEX = 2;
+const OCTOBER_INDEX = 9;
 
 /** An ISO string, or milliseconds since the epoch. */
 type Instant = string | number;
 
+/** UK clocks change at 01:00 UTC on the last Sunday of March and of October. */
+function getClockChangeMs(year: number, monthIndex: number): number {
+  const lastWeekday = new Date(Date.UTC(year, monthIndex, 31)).getUTCDay();
+
+  return Date.UTC(year, monthIndex, 31 - lastWeekday, 1);
+}
+
+/**
+ * Times are shown as they were in the park, wherever the phone is now. The offset is computed here because time zone
+ * libraries need Intl polyfills on Hermes.
+ */
 function formatInParkTime(instant: Instant, pattern: string): string {
-  return format(new TZDate(new Date(instant).getTime(), PARK_TIME_ZONE), pattern);
+  const timeMs = new Date(instant).getTime();
+  const year = new Date(timeMs).getUTCFullYear();
+  const isSummerTime = timeMs >= getClockChangeMs(year, MARCH_INDEX) && timeMs < getClockChangeMs(year, OCTOBER_INDEX);
+  const parkIsoTime = new Date(isSummerTime ? timeMs + SUMMER_TIME_OFFSET_MS : timeMs).toISOString();
+
+  // format reads local fields, and an ISO string without its "Z" is parsed as local time.
+  return format(new Date(parkIsoTime.slice(0, -1)), pattern);
 }
 
 /** "9 Jan 2027" */
