@@ -39,7 +39,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER || 'com.example.gritstone',
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.healthkit': true,
@@ -80,7 +80,8 @@ const config: ExpoConfig = {
           'Gritstone shows where you are on the map, and warns you if you leave your route. Your location stays on your phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, and App Store Connect rejects such a build without this text.
+        motionUsagePermission: 'Gritstone doesn’t use your motion or fitness activity.',
       },
     ],
     [

@@ -7,7 +7,7 @@ import { createPhoneServices } from '@/services/phone/phoneServices';
 import { createAppStores } from '@/store/appStores';
 import { defineTrackingTask } from '@/tasks/trackingTask';
 
-// At module scope, because iOS can launch the app in the background to deliver fixes, with nothing mounted.
+// At module scope, because the task must be defined before its first fix, whether or not a screen is mounted.
 const services = createPhoneServices(defineTrackingTask());
 const stores = createAppStores(services);
 void stores.launch.getState().launchApp();

@@ -19,6 +19,8 @@ const withParkData: ConfigPlugin = (config) =>
 
     const fileReference = project.hasFile(PARK_DATA_PATH);
     fileReference.lastKnownFileType = 'folder';
+    // It would be written as the text "undefined", and take precedence over lastKnownFileType.
+    delete fileReference.explicitFileType;
 
     project.addBuildPhase([], 'PBXShellScriptBuildPhase', 'Refuse sample park data', project.getFirstTarget().uuid, {
       shellPath: '/bin/sh',

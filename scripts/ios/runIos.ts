@@ -7,6 +7,10 @@ import { runCommand } from '@/scripts/build/runCommand';
 /** A release build carries its JavaScript, so it works away from the Mac. Arguments to `npm run ios` replace these. */
 const DEFAULT_RUN_ARGUMENTS = ['--device', '--configuration', 'Release'];
 
+/** Expo does not let xcodebuild create provisioning profiles for a project that already names its team. */
+const RUN_FAILURE_MESSAGE =
+  'expo run:ios failed. If it found no provisioning profile, open ios/Gritstone.xcworkspace and run the app once from Xcode.';
+
 function runExpo(...expoArguments: string[]): void {
   const env = { ...process.env, EXPO_NO_TELEMETRY: '1' };
 
@@ -20,5 +24,10 @@ runCommand(async () => {
 
   const runArguments = process.argv.slice(2);
   runExpo('prebuild', '--platform', 'ios');
-  runExpo('run:ios', ...(runArguments.length > 0 ? runArguments : DEFAULT_RUN_ARGUMENTS));
+
+  try {
+    runExpo('run:ios', ...(runArguments.length > 0 ? runArguments : DEFAULT_RUN_ARGUMENTS));
+  } catch (error) {
+    throw new Error(RUN_FAILURE_MESSAGE, { cause: error });
+  }
 });

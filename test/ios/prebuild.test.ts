@@ -1,4 +1,5 @@
-import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { cpSync, mkdirSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
@@ -54,7 +55,7 @@ describe('the iPhone app', () => {
     expect(readPropertyList('Gritstone/Info.plist').UIBackgroundModes).toEqual(['location']);
   });
 
-  it('describes exactly the permissions that it uses', () => {
+  it('describes only the permissions that it uses or that expo-location links', () => {
     const usageKeys = Object.keys(readPropertyList('Gritstone/Info.plist')).filter((key) =>
       key.endsWith('UsageDescription'),
     );
@@ -63,6 +64,7 @@ describe('the iPhone app', () => {
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 
@@ -80,9 +82,21 @@ describe('the iPhone app', () => {
 
   it('copies the park data as a folder', () => {
     expect(readOutput('project.pbxproj')).toMatch(
-      /\/\* park \*\/ = \{(?=.*lastKnownFileType = folder;).*generated\/park/,
+      /\/\* park \*\/ = \{(?=.*lastKnownFileType = folder;)(?!.*explicitFileType).*generated\/park/,
     );
     expect(readOutput('project.pbxproj')).toContain('/* park in Resources */,');
+  });
+
+  it.each([
+    [false, 0],
+    [true, 1],
+  ])('has a build phase that, when isSample is %s, exits with %i', (isSample, expectedStatus) => {
+    const [quotedScript] = /"grep .*isSample.*"/.exec(readOutput('project.pbxproj')) ?? [''];
+    mkdirSync(path.join(directory, 'generated/park'), { recursive: true });
+    writeFileSync(path.join(directory, 'generated/park/manifest.json'), JSON.stringify({ isSample }));
+    const env = { ...process.env, SRCROOT: path.join(directory, 'ios') };
+
+    expect(spawnSync('/bin/sh', ['-c', JSON.parse(quotedScript)], { env }).status).toBe(expectedStatus);
   });
 });
 
@@ -90,6 +104,13 @@ describe('the watch app', () => {
   it('is a watchOS target embedded in the iPhone app', () => {
     expect(readOutput('project.pbxproj')).toContain('SDKROOT = watchos;');
     expect(readOutput('project.pbxproj')).toContain('GritstoneWatch.app in Embed Watch Content');
+  });
+
+  it('has the version of the iPhone app, without which it does not install', () => {
+    const { CFBundleShortVersionString } = readPropertyList('Gritstone/Info.plist');
+    const versionSettings = new Set(readOutput('project.pbxproj').match(/MARKETING_VERSION = .*;/g));
+
+    expect([...versionSettings]).toEqual([`MARKETING_VERSION = ${CFBundleShortVersionString};`]);
   });
 
   it('is entitled to HealthKit', () => {
