@@ -25,6 +25,9 @@ const Stack = createNativeStackNavigator<RootParamList>();
 export const navigationRef = createNavigationContainerRef<RootParamList>();
 
 const GUIDANCE_STATE = { routes: [{ name: 'Tabs' }, { name: 'Guidance' }] };
+/** From iOS 26 a swipe anywhere goes back by default, which would take over a pan of the map. The edge swipe remains. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const LIGHT_THEME = createNavigationTheme(LIGHT_COLORS, false);
 const DARK_THEME = createNavigationTheme(DARK_COLORS, true);
 
@@ -40,7 +43,7 @@ export function RootNavigator() {
       theme={isDarkMode ? DARK_THEME : LIGHT_THEME}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
         <Stack.Screen name="DrawRoute" component={DrawRouteScreen} options={{ gestureEnabled: false }} />

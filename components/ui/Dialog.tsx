@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -9,6 +10,9 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PillButton } from './PillButton';
+
+/** Replaces the Modal's own animation, during which iOS cannot present another Modal or a system sheet. */
+const ENTRY_ANIMATION = FadeIn.duration(180);
 
 interface DialogProps {
   title: string;
@@ -31,39 +35,42 @@ export function Dialog(props: DialogProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel ?? onConfirm}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled" bounces={false}>
-          <View accessibilityViewIsModal style={styles.card}>
-            <View style={styles.header}>
-              {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
-              <AppText variant="heading" role="heading" isCentered>
-                {title}
-              </AppText>
-              {message !== undefined && (
-                <AppText variant="paragraph" color="textSecondary" isCentered>
-                  {message}
+    <Modal transparent onRequestClose={onCancel ?? onConfirm}>
+      <Animated.View entering={ENTRY_ANIMATION} style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+          <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled" bounces={false}>
+            <View accessibilityViewIsModal style={styles.card}>
+              <View style={styles.header}>
+                {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
+                <AppText variant="heading" role="heading" isCentered>
+                  {title}
                 </AppText>
-              )}
+                {message !== undefined && (
+                  <AppText variant="paragraph" color="textSecondary" isCentered>
+                    {message}
+                  </AppText>
+                )}
+              </View>
+              {props.children}
+              <View style={styles.buttons}>
+                <PillButton
+                  label={confirmLabel}
+                  variant={isDestructive ? 'destructive' : 'primary'}
+                  isBusy={props.isBusy}
+                  onPress={onConfirm}
+                />
+                {onCancel && <PillButton label={cancelLabel} variant="secondary" onPress={onCancel} />}
+              </View>
             </View>
-            {props.children}
-            <View style={styles.buttons}>
-              <PillButton
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                isBusy={props.isBusy}
-                onPress={onConfirm}
-              />
-              {onCancel && <PillButton label={cancelLabel} variant="secondary" onPress={onCancel} />}
-            </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
   card: {

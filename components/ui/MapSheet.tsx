@@ -36,7 +36,8 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
       handleComponent={SheetHandle}
       {...sheetProps}
     >
-      <BottomSheetScrollView>
+      {/* By default it would consume the first tap on a Dialog inside it, to dismiss the keyboard. */}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={sheetStyles.content}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheet>
