@@ -23,6 +23,8 @@ import { useUnits } from '@/hooks/useUnits';
 
 /** Relative to the highest tile zoom. Tiles are at their natural size at -1, and blur if enlarged much more than this. */
 const SUMMIT_ZOOM_OFFSET = -0.7;
+/** Below this, the summit's circle is too small to see. */
+const MIN_SUMMIT_ZOOM = 13;
 
 export function EthelScreen({ navigation, route: { params } }: ScreenProps<'Ethel'>) {
   const units = useUnits();
@@ -34,7 +36,7 @@ export function EthelScreen({ navigation, route: { params } }: ScreenProps<'Ethe
   const entry = useEthelEntry(params.summitId);
   const { summit } = entry;
   const isEarned = entry.status === 'earned';
-  const zoom = (tiles.detailZoom ?? tiles.maxZoom) + SUMMIT_ZOOM_OFFSET;
+  const zoom = Math.max(MIN_SUMMIT_ZOOM, (tiles.detailZoom ?? tiles.maxZoom) + SUMMIT_ZOOM_OFFSET);
 
   return (
     <>

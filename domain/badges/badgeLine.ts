@@ -6,7 +6,7 @@ import type { Coordinate } from '@/domain/geo/types';
 /** More than a badge can show. The limit makes the cost independent of the route's length. */
 const MAX_VERTEX_COUNT = 240;
 /** The line's extent as a fraction of the badge's radius, which keeps it clear of the rim and the pill. */
-const LINE_EXTENT_FRACTION = 0.68;
+const LINE_EXTENT_FRACTION = 0.62;
 const TOLERANCE_FRACTION = 0.012;
 
 /** A route fitted into a badge. The build draws the terrain of this circle, and the app draws the line over it. */

@@ -91,9 +91,15 @@ export const SCENES: Scene[] = [
         changePhoneSetting(services.healthStore, { access: 'granted', isFailing: true }),
       );
       await captureScreen('badges-failed');
-
+    },
+  },
+  {
+    name: 'badges-loading',
+    devOptions: { healthAccess: 'undetermined' },
+    async playScene(app, captureScreen) {
+      await openBadges(app);
       await app.runInApp(({ services, changePhoneSetting }) =>
-        changePhoneSetting(services.healthStore, { isFailing: false, readDelayMs: 60_000 }),
+        changePhoneSetting(services.healthStore, { access: 'granted', readDelayMs: 60_000 }),
       );
       await captureScreen('badges-loading');
     },

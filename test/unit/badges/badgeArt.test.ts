@@ -60,11 +60,13 @@ describe('writeBadgeFiles', () => {
   });
 
   it.each([
-    ['earned', 'small', 288],
-    ['earned', 'large', 600],
-    ['locked', 'small', 288],
-    ['locked', 'large', 600],
-  ] as const)('writes %s %s art %d pixels wide', async (state, size, width) => {
+    ['earned', 'small'],
+    ['earned', 'large'],
+    ['locked', 'small'],
+    ['locked', 'large'],
+  ] as const)('writes %s %s art at its size in pixels', async (state, size) => {
+    const width = BADGE_ART_SIZES_PX[size];
+
     expect(await openArt(state, size).metadata()).toMatchObject({ format: 'webp', width, height: width });
   });
 
@@ -82,7 +84,7 @@ describe('fitLineToBadge', () => {
   it('draws north at the top', () => {
     const [[, startY], [, endY]] = fitLineToBadge(createPoints([0, 0], [0, 5000])).points;
 
-    expect([startY, endY]).toEqual([expect.closeTo(0.68), expect.closeTo(-0.68)]);
+    expect([startY, endY]).toEqual([expect.closeTo(0.62), expect.closeTo(-0.62)]);
   });
 
   it('keeps any line clear of the rim', () => {
