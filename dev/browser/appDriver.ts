@@ -11,7 +11,7 @@ export const PHONES = {
 };
 
 /** The first load waits for Metro to build the bundle. */
-const LOAD_TIMEOUT_MS = 300_000;
+export const LOAD_TIMEOUT_MS = 300_000;
 
 /** Warnings about the automation itself: its reduced motion setting, and Chromium's software renderer. */
 const AUTOMATION_WARNING_PATTERN = /Reduced motion setting is enabled|GL Driver Message/;
@@ -101,14 +101,6 @@ export class AppDriver {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressControl(controlName)]);
 
     await chooser.setFiles({ name: fileName, mimeType: 'text/plain', buffer: Buffer.from(text) });
-  }
-
-  /** Drags the sheet that shows text to its full height. */
-  async expandSheet(text: string | RegExp): Promise<void> {
-    await this.findText(text).hover();
-    await this.page.mouse.down();
-    await this.page.mouse.move(190, 80, { steps: 8 });
-    await this.page.mouse.up();
   }
 
   async waitForText(text: string | RegExp): Promise<void> {

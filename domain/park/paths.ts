@@ -22,8 +22,8 @@ export function getThumbnailTilePath(zoom: number, x: number, y: number): string
 
 export type BadgeArtState = 'earned' | 'locked';
 
-/** Small art suits a badge of up to 96 points, and large art one of up to 200. */
-export const BADGE_ART_SIZES_PX = { small: 288, large: 600 };
+/** Small art suits a badge of up to 96 points, and large art one of up to 144. */
+export const BADGE_ART_SIZES_PX = { small: 288, large: 432 };
 
 export type BadgeArtSize = keyof typeof BADGE_ART_SIZES_PX;
 
