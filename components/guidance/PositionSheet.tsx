@@ -65,14 +65,7 @@ function GridReferenceCard({ fix }: { fix: LocationFix }) {
       <AppText variant="captionStrong" color="textSecondary">
         OS grid reference
       </AppText>
-      <AppText
-        variant="display"
-        allowFontScaling={false}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        selectable
-        style={styles.reference}
-      >
+      <AppText variant="display" allowFontScaling={false} selectable style={styles.reference}>
         {gridReference}
       </AppText>
       <AppText isCentered>{spelling}</AppText>
@@ -117,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceSecondary,
   },
-  reference: { fontSize: 50, lineHeight: 60 },
+  reference: { fontSize: 48, lineHeight: 58 },
 }));

@@ -50,7 +50,7 @@ const PROMPT_CONTENTS: Record<Exclude<StartPrompt, 'walkInProgress'>, PromptCont
     icon: 'watch',
     title: 'Guide on watch?',
     message:
-      'See each turn on your wrist, and feel a tap if you leave the route. To stay awake, Gritstone runs a workout on your watch, which ends any workout that another app is recording there.',
+      'See each turn on your wrist, and feel a tap if you leave the route. To stay awake, Gritstone runs a workout on your watch, which ends any workout that another app is recording there. Apple Health will ask you to allow workouts.',
     confirmLabel: 'Guide on watch',
     cancelLabel: 'Phone only',
   },
