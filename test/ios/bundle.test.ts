@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { FONTS } from '@/constants/theme';
 import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
 import { runExpo } from '@/test/support/runExpo';
 
@@ -19,6 +20,7 @@ beforeAll(() => {
     '--platform',
     'ios',
     '--source-maps',
+    '--dump-assetmap',
     '--output-dir',
     OUTPUT_DIRECTORY,
     ...bytecodeFlags,
@@ -40,4 +42,11 @@ it('bundles no library of the browser preview', () => {
   expect(modulePaths.filter((modulePath) => /\/(maplibre-gl|react-dom|react-native-web)\//.test(modulePath))).toEqual(
     [],
   );
+});
+
+it('bundles only the fonts in use', () => {
+  const assetMap = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'assetmap.json'), 'utf8'));
+  const fonts = Object.values<{ name: string; type: string }>(assetMap).filter(({ type }) => type === 'ttf');
+
+  expect(fonts.map(({ name }) => name).sort()).toEqual([...Object.values(FONTS), 'Ionicons'].sort());
 });
