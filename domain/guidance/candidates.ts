@@ -17,6 +17,8 @@ const MAX_MOVE_COST_M = 300;
 const TIE_BREAK_COST_PER_M = 0.005;
 /** How much longer a path commonly is than the straight line between two fixes. */
 const USUAL_SINUOSITY = 1.5;
+/** Bounds the cost of a fix where an imported recording crosses itself hundreds of times, as at a lunch stop. */
+export const MAX_CANDIDATE_COUNT = 16;
 const VERTEX_TOLERANCE_M = 0.001;
 
 export interface Candidate extends RoutePosition {
@@ -76,6 +78,10 @@ export function advanceCandidates(
 
     return findCheapestCandidate(histories);
   });
+}
+
+export function pruneCandidates(candidates: Candidate[]): Candidate[] {
+  return [...candidates].sort((first, second) => first.costM - second.costM).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 export function findCheapestCandidate(candidates: Candidate[]): Candidate {

@@ -2,7 +2,13 @@ import type { LineProjection } from '@/domain/geo/indexedLine';
 import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { advanceCandidates, createCandidates, findCheapestCandidate, type Candidate } from './candidates';
+import {
+  advanceCandidates,
+  createCandidates,
+  findCheapestCandidate,
+  pruneCandidates,
+  type Candidate,
+} from './candidates';
 import { isPossibleMove } from './fixQuality';
 import type { IndexedRoute } from './indexedRoute';
 import { getFinishM, reversePosition, START_TOLERANCE_M, type RoutePosition } from './routePosition';
@@ -46,7 +52,7 @@ function createMatch(candidates: Candidate[], fix: LocationFix): RouteMatch {
   return {
     position: { originM, progressM },
     fix,
-    step: { point: fix.point, candidates },
+    step: { point: fix.point, candidates: pruneCandidates(candidates) },
     joinProgressM: progressM,
     direction: { isWrongWay: false, extremeProgressM: progressM },
     lastJump: null,
@@ -84,7 +90,8 @@ export function updateMatch(
   return {
     position,
     fix,
-    step: stepM >= CANDIDATE_STEP_M || isJump ? { point: fix.point, candidates } : match.step,
+    step:
+      stepM >= CANDIDATE_STEP_M || isJump ? { point: fix.point, candidates: pruneCandidates(candidates) } : match.step,
     joinProgressM: match.joinProgressM,
     direction: isContinuous
       ? updateDirection(match.direction, progressM, fix.accuracyM)

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createLineString } from '@/domain/geo/line';
+import { MAX_CANDIDATE_COUNT } from '@/domain/guidance/candidates';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { addNoise, repeatPoint } from '@/test/support/fixes';
 import { simulateWalk } from '@/test/support/guidanceSimulation';
@@ -16,6 +17,7 @@ import {
   OUT_AND_BACK_2_KM,
   SPUR_2600_M,
   STRAIGHT_4_KM,
+  type Offset,
 } from './routeShapes';
 
 /** Ends 60 m north of its start. */
@@ -86,6 +88,22 @@ describe('a route that retraces itself', () => {
     walk.visitPoints(addNoise(repeatPoint(createPoint(1000, 15), 3600), 5, createRandom(1)));
 
     expect(walk.alerts).toEqual([]);
+  });
+});
+
+describe('a recorded route that crosses itself 200 times at a lunch stop', () => {
+  const random = createRandom(1);
+  const jitter = Array.from({ length: 200 }, (): Offset => [495 + random() * 10, random() * 10 - 5]);
+  const route = createShape([0, 0], ...jitter, [1000, 0]);
+
+  it('keeps a bounded number of candidates there', () => {
+    const { match } = new GuidedWalk(route).walkPath([0, 0], [510, 0]).guidance;
+
+    expect(match?.step.candidates).toHaveLength(MAX_CANDIDATE_COUNT);
+  });
+
+  it('has the right distance remaining beyond it', () => {
+    expect(new GuidedWalk(route).walkPath([0, 0], [600, 0]).remainingM).toBe(400);
   });
 });
 
