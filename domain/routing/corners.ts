@@ -1,9 +1,9 @@
 import { areCoordinatesEqual, getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { getPlanarDistanceM, projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import { getBearingChangeDeg, getBearingDeg } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { findNearbyEdges, isJunction, type PathGraph } from './pathGraph';
+import { findNearbyEdges, getVertexCoordinate, isJunction, type PathGraph } from './pathGraph';
 
 /** Bearings are taken over this distance either side of a vertex, so that a kink in the mapping is no turn. */
 export const BEARING_SPAN_M = 20;
@@ -103,7 +103,7 @@ function findNearbyVertices(graph: PathGraph, point: Coordinate) {
     const lastVertex = graph.edgeVertexOffsets[edgeIndex + 1] - 1;
 
     for (let vertex = firstVertex; vertex <= lastVertex; vertex++) {
-      const distanceM = Math.hypot(graph.vertexXs[vertex] - x, graph.vertexYs[vertex] - y);
+      const distanceM = getPlanarDistanceM(point, getVertexCoordinate(graph, vertex));
       if (distanceM <= SAME_VERTEX_DISTANCE_M) isGraphVertex = true;
       if (distanceM > junctionDistanceM || (vertex !== firstVertex && vertex !== lastVertex)) continue;
 

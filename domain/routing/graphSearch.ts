@@ -126,7 +126,7 @@ function expandNodes(search: GraphSearch, costLimit: number, firstStopNode: numb
   const { arcStartNodes, nodeArcs, nodeArcOffsets } = search.graph;
   const { queue, searchIds, costs, sourceIndexes, expandedFlags } = search.buffers;
 
-  while ((queue.peekValue() ?? Infinity) < costLimit) {
+  while (queue.length > 0 && (queue.peekValue() as number) < costLimit) {
     const node = queue.pop() as number;
     if (expandedFlags[node] === 1) continue;
     expandedFlags[node] = 1;
@@ -139,11 +139,11 @@ function expandNodes(search: GraphSearch, costLimit: number, firstStopNode: numb
     for (let offset = nodeArcOffsets[node]; offset < endOffset; offset++) {
       const arc = nodeArcs[offset];
       const nextNode = arcStartNodes[arc ^ 1];
-      const nextCost = nodeCost + getEdgeCost(arc >> 1);
+      const knownCost = searchIds[nextNode] === id ? costs[nextNode] : maxCost;
+      if (knownCost <= nodeCost) continue;
 
-      if (nextCost < maxCost && (searchIds[nextNode] !== id || nextCost < costs[nextNode])) {
-        enqueueNode(search, nextNode, nextCost, arc, sourceIndex);
-      }
+      const nextCost = nodeCost + getEdgeCost(arc >> 1);
+      if (nextCost < knownCost && nextCost < maxCost) enqueueNode(search, nextNode, nextCost, arc, sourceIndex);
     }
 
     if (node === firstStopNode || node === secondStopNode) return true;

@@ -48,13 +48,15 @@ export function createCostEstimator(graph: PathGraph, source: PathPosition, targ
   }
   landmarks.sort((first, second) => second.sourceBound - first.sourceBound);
 
+  const rankedIndexes = landmarks.map((landmark) => landmark.index);
+  const rankedTargetCosts = landmarks.map((landmark) => landmark.targetCost);
+
   return function estimateCost(nodeIndex: number): number {
     const rowOffset = nodeIndex * LANDMARK_COUNT;
     let bound = 0;
 
     for (let rank = 0; rank < ACTIVE_LANDMARK_COUNT; rank++) {
-      const landmark = landmarks[rank];
-      const difference = landmarkCosts[rowOffset + landmark.index] - landmark.targetCost;
+      const difference = landmarkCosts[rowOffset + rankedIndexes[rank]] - rankedTargetCosts[rank];
 
       if (difference > bound) bound = difference;
       else if (-difference > bound) bound = -difference;

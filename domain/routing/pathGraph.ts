@@ -1,6 +1,10 @@
 import Flatbush from 'flatbush';
 
+import type { Coordinate } from '@/domain/geo/types';
+
 import { WAY_KINDS, type WayKind } from './ways';
+
+export const MICRODEGREES_PER_DEGREE = 1e6;
 
 /**
  * The walkable ways as an undirected graph. An edge is a polyline between two nodes. Edge e has two arcs, one for each
@@ -8,9 +12,9 @@ import { WAY_KINDS, type WayKind } from './ways';
  * An array of offsets has one more element than there are items: item i spans offsets[i] up to offsets[i + 1].
  */
 export interface PathGraphArrays {
-  /** In the planar projection, edge by edge. */
-  vertexXs: Float32Array;
-  vertexYs: Float32Array;
+  /** In microdegrees, edge by edge. */
+  vertexLongitudes: Int32Array;
+  vertexLatitudes: Int32Array;
   edgeVertexOffsets: Uint32Array;
   edgeLengthsM: Float32Array;
   /** The length multiplied by getDrawingCostFactor. */
@@ -45,8 +49,8 @@ export interface PathWay {
 
 /** The file's sections, in order. */
 const SECTION_TYPES = {
-  vertexXs: Float32Array,
-  vertexYs: Float32Array,
+  vertexLongitudes: Int32Array,
+  vertexLatitudes: Int32Array,
   edgeVertexOffsets: Uint32Array,
   edgeLengthsM: Float32Array,
   edgeCosts: Float32Array,
@@ -64,8 +68,8 @@ const SECTION_TYPES = {
 
 const SECTION_NAMES = Object.keys(SECTION_TYPES) as (keyof PathGraphArrays)[];
 
-/** "GPG1" in little-endian ASCII. The digit is the format version. */
-const FILE_SIGNATURE = 0x31475047;
+/** "GPG2" in little-endian ASCII. The digit is the format version. */
+const FILE_SIGNATURE = 0x32475047;
 
 /** The header is 32-bit words: the signature, then the element count of each section. */
 const HEADER_WORD_COUNT = 1 + SECTION_NAMES.length;
@@ -125,6 +129,13 @@ export function decodePathGraph(bytes: Uint8Array): PathGraph {
     edgeCount: arrays.edgeLengthsM.length,
     edgeTree: Flatbush.from(buffer, arrays.edgeTreeBytes.byteOffset),
   };
+}
+
+export function getVertexCoordinate({ vertexLongitudes, vertexLatitudes }: PathGraph, vertexIndex: number): Coordinate {
+  return [
+    vertexLongitudes[vertexIndex] / MICRODEGREES_PER_DEGREE,
+    vertexLatitudes[vertexIndex] / MICRODEGREES_PER_DEGREE,
+  ];
 }
 
 function getName({ nameCharacters, nameOffsets }: PathGraph, nameIndex: number): string | null {

@@ -1,8 +1,7 @@
-import { areCoordinatesEqual, roundCoordinate } from '@/domain/geo/line';
-import { unprojectPoint } from '@/domain/geo/planar';
+import { areCoordinatesEqual } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 
-import type { PathGraph } from './pathGraph';
+import { getVertexCoordinate, type PathGraph } from './pathGraph';
 import { getPositionCoordinate, type PathPosition } from './pathPositions';
 
 /** A walk along the graph, which may start and end in the middle of an edge. */
@@ -11,10 +10,6 @@ export interface PathLeg {
   to: PathPosition;
   /** In order of travel. The first contains from and the last contains to. */
   arcs: number[];
-}
-
-function getVertexCoordinate({ vertexXs, vertexYs }: PathGraph, vertexIndex: number): Coordinate {
-  return roundCoordinate(unprojectPoint(vertexXs[vertexIndex], vertexYs[vertexIndex]));
 }
 
 export function getEdgeCoordinates(graph: PathGraph, edgeIndex: number): Coordinate[] {
@@ -26,31 +21,33 @@ export function getEdgeCoordinates(graph: PathGraph, edgeIndex: number): Coordin
 
 /** No two consecutive coordinates are equal, so a leg of no length has one coordinate. */
 export function getLegCoordinates(graph: PathGraph, { from, to, arcs }: PathLeg): Coordinate[] {
-  const coordinates = [getPositionCoordinate(from)];
+  const { edgeVertexOffsets } = graph;
+  let lastCoordinate = getPositionCoordinate(from);
+  const coordinates = [lastCoordinate];
 
-  function appendCoordinate(coordinate: Coordinate): void {
-    if (!areCoordinatesEqual(coordinate, coordinates[coordinates.length - 1])) coordinates.push(coordinate);
+  function appendPoint(coordinate: Coordinate): void {
+    if (!areCoordinatesEqual(coordinate, lastCoordinate)) coordinates.push(coordinate);
+    lastCoordinate = coordinate;
   }
 
-  arcs.forEach((arc, arcIndex) => {
+  for (let arcIndex = 0; arcIndex < arcs.length; arcIndex++) {
+    const arc = arcs[arcIndex];
     const isFirstArc = arcIndex === 0;
     const isLastArc = arcIndex === arcs.length - 1;
-    const firstEdgeVertex = graph.edgeVertexOffsets[arc >> 1];
-    const lastEdgeVertex = graph.edgeVertexOffsets[(arc >> 1) + 1] - 1;
+    const firstEdgeVertex = edgeVertexOffsets[arc >> 1];
+    const lastEdgeVertex = edgeVertexOffsets[(arc >> 1) + 1] - 1;
 
     if (arc % 2 === 0) {
       const startVertex = (isFirstArc ? from.vertexIndex : firstEdgeVertex) + 1;
       const endVertex = isLastArc ? to.vertexIndex : lastEdgeVertex;
-      for (let vertex = startVertex; vertex <= endVertex; vertex++)
-        appendCoordinate(getVertexCoordinate(graph, vertex));
+      for (let vertex = startVertex; vertex <= endVertex; vertex++) appendPoint(getVertexCoordinate(graph, vertex));
     } else {
       const startVertex = isFirstArc ? from.vertexIndex : lastEdgeVertex - 1;
       const endVertex = isLastArc ? to.vertexIndex + 1 : firstEdgeVertex;
-      for (let vertex = startVertex; vertex >= endVertex; vertex--)
-        appendCoordinate(getVertexCoordinate(graph, vertex));
+      for (let vertex = startVertex; vertex >= endVertex; vertex--) appendPoint(getVertexCoordinate(graph, vertex));
     }
-  });
-  appendCoordinate(getPositionCoordinate(to));
+  }
+  appendPoint(getPositionCoordinate(to));
 
   return coordinates;
 }

@@ -2,7 +2,13 @@ import { roundCoordinate } from '@/domain/geo/line';
 import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { findNearbyEdges, type PathGraph } from './pathGraph';
+import { findNearbyEdges, MICRODEGREES_PER_DEGREE, type PathGraph } from './pathGraph';
+
+/* The planar projection as a scale and an offset, which an inner loop can apply to microdegrees without a call. */
+const X_OFFSET_M = projectLongitude(0);
+const Y_OFFSET_M = projectLatitude(0);
+const X_SCALE = (projectLongitude(1) - X_OFFSET_M) / MICRODEGREES_PER_DEGREE;
+const Y_SCALE = (projectLatitude(1) - Y_OFFSET_M) / MICRODEGREES_PER_DEGREE;
 
 /** The point of an edge that is nearest to a query point. */
 export interface PathPosition {
@@ -38,19 +44,20 @@ export function findNearestPathPosition(graph: PathGraph, point: Coordinate, rad
 }
 
 function projectOntoEdge(graph: PathGraph, edgeIndex: number, x: number, y: number): PathPosition {
-  const { vertexXs, vertexYs, edgeVertexOffsets } = graph;
+  const { vertexLongitudes, vertexLatitudes, edgeVertexOffsets } = graph;
+  const firstVertexIndex = edgeVertexOffsets[edgeIndex];
   const lastVertexIndex = edgeVertexOffsets[edgeIndex + 1] - 1;
 
   const nearest = { edgeIndex, vertexIndex: 0, edgeFraction: 0, x: 0, y: 0, distanceM: 0 };
   let nearestSquaredDistance = Infinity;
   let nearestOffsetM = 0;
   let edgeLengthM = 0;
+  let startX = X_OFFSET_M + vertexLongitudes[firstVertexIndex] * X_SCALE;
+  let startY = Y_OFFSET_M + vertexLatitudes[firstVertexIndex] * Y_SCALE;
 
-  for (let vertexIndex = edgeVertexOffsets[edgeIndex]; vertexIndex < lastVertexIndex; vertexIndex++) {
-    const startX = vertexXs[vertexIndex];
-    const startY = vertexYs[vertexIndex];
-    const segmentX = vertexXs[vertexIndex + 1] - startX;
-    const segmentY = vertexYs[vertexIndex + 1] - startY;
+  for (let vertexIndex = firstVertexIndex; vertexIndex < lastVertexIndex; vertexIndex++) {
+    const segmentX = X_OFFSET_M + vertexLongitudes[vertexIndex + 1] * X_SCALE - startX;
+    const segmentY = Y_OFFSET_M + vertexLatitudes[vertexIndex + 1] * Y_SCALE - startY;
     const segmentLengthM = Math.sqrt(segmentX * segmentX + segmentY * segmentY);
 
     const fraction = getNearestFraction(x - startX, y - startY, segmentX, segmentY);
@@ -65,7 +72,10 @@ function projectOntoEdge(graph: PathGraph, edgeIndex: number, x: number, y: numb
       nearest.x = x + deltaX;
       nearest.y = y + deltaY;
     }
+
     edgeLengthM += segmentLengthM;
+    startX += segmentX;
+    startY += segmentY;
   }
 
   nearest.edgeFraction = edgeLengthM > 0 ? nearestOffsetM / edgeLengthM : 0;

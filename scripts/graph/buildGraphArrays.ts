@@ -4,7 +4,7 @@ import { roundCoordinate } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Coordinate } from '@/domain/geo/types';
-import { isJunction, type PathGraphArrays } from '@/domain/routing/pathGraph';
+import { isJunction, MICRODEGREES_PER_DEGREE, type PathGraphArrays } from '@/domain/routing/pathGraph';
 import { getDrawingCostFactor, WAY_KINDS, type WayKind } from '@/domain/routing/ways';
 
 import { computeLandmarkCosts } from './landmarkCosts';
@@ -38,8 +38,8 @@ function createOffsets(counts: readonly number[]): Uint32Array {
 
 function buildGeometry(edges: readonly SourceEdge[]) {
   const edgeVertexOffsets = createOffsets(edges.map((edge) => edge.coordinates.length));
-  const vertexXs = new Float32Array(edgeVertexOffsets[edges.length]);
-  const vertexYs = new Float32Array(edgeVertexOffsets[edges.length]);
+  const vertexLongitudes = new Int32Array(edgeVertexOffsets[edges.length]);
+  const vertexLatitudes = new Int32Array(edgeVertexOffsets[edges.length]);
   const edgeLengthsM = new Float32Array(edges.length);
   const edgeTree = new Flatbush(edges.length, EDGE_TREE_NODE_SIZE, Float32Array);
 
@@ -47,8 +47,11 @@ function buildGeometry(edges: readonly SourceEdge[]) {
     const vertices = edge.coordinates.map(roundCoordinate);
     const xs = vertices.map((vertex) => projectLongitude(vertex[0]));
     const ys = vertices.map((vertex) => projectLatitude(vertex[1]));
-    vertexXs.set(xs, edgeVertexOffsets[edgeIndex]);
-    vertexYs.set(ys, edgeVertexOffsets[edgeIndex]);
+
+    vertices.forEach(([longitude, latitude], index) => {
+      vertexLongitudes[edgeVertexOffsets[edgeIndex] + index] = Math.round(longitude * MICRODEGREES_PER_DEGREE);
+      vertexLatitudes[edgeVertexOffsets[edgeIndex] + index] = Math.round(latitude * MICRODEGREES_PER_DEGREE);
+    });
 
     for (let index = 1; index < xs.length; index++) {
       edgeLengthsM[edgeIndex] += Math.hypot(xs[index] - xs[index - 1], ys[index] - ys[index - 1]);
@@ -57,7 +60,13 @@ function buildGeometry(edges: readonly SourceEdge[]) {
   }
   edgeTree.finish();
 
-  return { vertexXs, vertexYs, edgeVertexOffsets, edgeLengthsM, edgeTreeBytes: new Uint8Array(edgeTree.data) };
+  return {
+    vertexLongitudes,
+    vertexLatitudes,
+    edgeVertexOffsets,
+    edgeLengthsM,
+    edgeTreeBytes: new Uint8Array(edgeTree.data),
+  };
 }
 
 function buildTopology(edges: readonly SourceEdge[]) {
