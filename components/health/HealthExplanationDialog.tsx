@@ -9,8 +9,11 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 export function HealthExplanationDialog({ onClose }: { onClose: () => void }) {
   const connectHealth = useAppStore('health', (state) => state.connectHealth);
 
-  // The dialog stays until the system's sheet is answered, because iOS presents nothing while a modal is closing.
-  const connection = useAsyncAction(() => connectHealth().finally(onClose), 'Couldn’t open Apple Health. Try again.');
+  // The dialog closes first: on iOS, unmounting a Modal under the system's sheet dismisses only that sheet.
+  const connection = useAsyncAction(() => {
+    onClose();
+    return connectHealth();
+  }, 'Couldn’t open Apple Health. Try again.');
 
   return (
     <Dialog
@@ -18,7 +21,6 @@ export function HealthExplanationDialog({ onClose }: { onClose: () => void }) {
       title="Connect Apple Health"
       confirmLabel="Continue"
       onConfirm={connection.runAction}
-      isBusy={connection.isRunning}
       cancelLabel="Not now"
       onCancel={onClose}
     >

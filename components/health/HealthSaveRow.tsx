@@ -11,7 +11,7 @@ import { HealthExplanationDialog } from './HealthExplanationDialog';
 
 const UNSAVED_REASONS: Record<HealthAccess, string> = {
   undetermined: 'Not in Apple Health yet',
-  denied: 'Apple Health access is off',
+  denied: 'Health is off. In Settings, go to Privacy & Security, then Health.',
   granted: 'Apple Health couldn’t save it',
   unavailable: 'Apple Health isn’t available',
 };
