@@ -1,5 +1,5 @@
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
-import { getPlanarDistanceM } from '@/domain/geo/planar';
+import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 
 import { mergeIntervals } from './intervals';
@@ -13,6 +13,9 @@ export const MIN_RIDE_DURATION_MS = 60_000;
 export const MAX_SLOWDOWN_MS = 20_000;
 /** Speed is measured between points at least this far apart, because GPS noise alone is fast from second to second. */
 const SPEED_STEP_MS = 5000;
+
+const EAST_M_PER_DEG = projectLongitude(1) - projectLongitude(0);
+const NORTH_M_PER_DEG = projectLatitude(1) - projectLatitude(0);
 
 /** The parts of a recording that count as walked. A point that is joined to neither neighbour is a run of its own. */
 export function findWalkedRuns(trackPoints: readonly TrackPoint[], pauses: readonly TimeInterval[]): TrackPoint[][] {
@@ -36,7 +39,7 @@ export function findFastStretches(points: readonly TrackPoint[]): TimeInterval[]
     if (durationMs < SPEED_STEP_MS && index < points.length - 1) continue;
 
     const maxDistanceM = (MAX_SPEED_KMH * durationMs) / 3600;
-    if (getStepLengthM(stepStart, point) > maxDistanceM) fastSteps.push([stepStart[2], point[2]]);
+    if (isFurtherThan(stepStart, point, maxDistanceM)) fastSteps.push([stepStart[2], point[2]]);
     stepStart = point;
   }
 
@@ -84,9 +87,13 @@ export function isOnMap(point: TrackPoint): boolean {
 }
 
 function isJoined(from: TrackPoint, to: TrackPoint): boolean {
-  return to[2] - from[2] <= MAX_JOINED_DURATION_MS && getStepLengthM(from, to) <= MAX_JOINED_DISTANCE_M;
+  return to[2] - from[2] <= MAX_JOINED_DURATION_MS && !isFurtherThan(from, to, MAX_JOINED_DISTANCE_M);
 }
 
-function getStepLengthM(from: TrackPoint, to: TrackPoint): number {
-  return getPlanarDistanceM([from[0], from[1]], [to[0], to[1]]);
+/** It runs for every recorded point, so it allocates nothing and takes no square root. */
+function isFurtherThan(from: TrackPoint, to: TrackPoint, distanceM: number): boolean {
+  const eastM = (to[0] - from[0]) * EAST_M_PER_DEG;
+  const northM = (to[1] - from[1]) * NORTH_M_PER_DEG;
+
+  return eastM * eastM + northM * northM > distanceM * distanceM;
 }
