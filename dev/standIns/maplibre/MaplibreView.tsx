@@ -5,6 +5,7 @@ import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, use
 
 import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@/domain/geo/camera';
+import { CHEVRON_PIXELS_PER_POINT } from '@/domain/park/paths';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
 
@@ -56,7 +57,7 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
       const image = await map.loadImage(chevronImageUri);
       if (!mountedMaps.has(map)) return;
 
-      map.addImage(CHEVRON_IMAGE_ID, image.data, { pixelRatio: 3 });
+      map.addImage(CHEVRON_IMAGE_ID, image.data, { pixelRatio: CHEVRON_PIXELS_PER_POINT });
       setLoadedMap(map);
     });
 
