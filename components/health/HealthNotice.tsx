@@ -38,7 +38,7 @@ export function HealthNotice() {
           icon="heart-dislike"
           tone="warning"
           title="Check your Health access"
-          message="Health is off for Gritstone, or has no walks yet. In Settings, go to Privacy & Security, then Health. Walks recorded here still count."
+          message="Health is off for Gritstone, or has no walks yet. In Settings, go to Privacy & Security, then Health."
           action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
         />
       );
