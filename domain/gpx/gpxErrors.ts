@@ -15,7 +15,7 @@ export const GPX_ERROR_TEXTS = {
   },
   unreadable: {
     title: INVALID_TITLE,
-    help: 'It couldn’t be opened as text. If it is a zip or FIT file, export the route as GPX and try again.',
+    help: 'It isn’t UTF-8 text. It may be a zip or FIT file, or use an older encoding. Export the route again as GPX.',
   },
   invalid: {
     title: INVALID_TITLE,

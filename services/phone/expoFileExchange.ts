@@ -6,8 +6,6 @@ import { shareAsync } from 'expo-sharing';
 import type { FileExchange, IncomingFile } from '@/services/fileExchange';
 
 const TYPE_IDENTIFIERS = { gpx: 'com.topografix.gpx', json: 'public.json' };
-/** Each byte of a chunk is an argument, and too many overflow the stack. */
-const DECODING_CHUNK_BYTES = 8192;
 
 export const expoFileExchange: FileExchange = {
   // Any type can be picked, because a file is judged by its content.
@@ -45,19 +43,5 @@ async function moveToCache(copy: File): Promise<File> {
 
 /** copy is the app's own, and is deleted once read. */
 function createIncomingFile(copy: File, name = copy.name): IncomingFile {
-  return { name, sizeBytes: copy.size, readText: () => readText(copy).finally(() => copy.delete()) };
-}
-
-/** File.text rejects anything but Unicode, and older mapping programs write GPX in ISO-8859-1. */
-function readText(file: File): Promise<string> {
-  return file.text().catch(async () => decodeLatin1(await file.bytes()));
-}
-
-function decodeLatin1(bytes: Uint8Array): string {
-  const chunks: string[] = [];
-
-  for (let offset = 0; offset < bytes.length; offset += DECODING_CHUNK_BYTES) {
-    chunks.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + DECODING_CHUNK_BYTES)));
-  }
-  return chunks.join('');
+  return { name, sizeBytes: copy.size, readText: () => copy.text().finally(() => copy.delete()) };
 }
