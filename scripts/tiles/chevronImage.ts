@@ -1,10 +1,9 @@
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 
 import { CHEVRON, CHEVRON_SIZE_PT } from '@/constants/mapSymbols';
+import { CHEVRON_PIXELS_PER_POINT } from '@/domain/park/paths';
 
 import { setStroke } from './draw/drawShapes';
-
-const CHEVRON_PIXELS_PER_POINT = 3;
 
 export function encodeChevronImage(): Promise<Buffer> {
   const sizePx = CHEVRON_SIZE_PT * CHEVRON_PIXELS_PER_POINT;

@@ -35,9 +35,10 @@ function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers:
   drawPattern(context, scene, 'wetland');
   drawPattern(context, scene, 'wood');
   drawFieldImage(context, scene, terrainLayers.relief);
+  drawAreas(context, scene, ['building']);
   drawContours(context, scene, terrainLayers);
   drawLines(context, scene, ['stream', 'namedStream', 'river']);
-  drawAreas(context, scene, ['water', 'building']);
+  drawAreas(context, scene, ['water']);
   drawLines(context, scene, ['gridLine', 'parkBoundary']);
   // Roads cover the paths that are their pavements.
   drawLines(context, scene, ['otherPath']);

@@ -28,7 +28,8 @@ const ROAD_END_SAMPLE_COUNT = 12;
 const TRAIL_SYMBOL_SPACING_PT = 48;
 const TRAIL_SYMBOL_CLEARANCE_PT = 2;
 
-export function placeLineNames({ zoom, index, occupancy }: PlacementContext, line: NamedLine, rule: LineRule): void {
+export function placeLineNames(context: PlacementContext, line: NamedLine, rule: LineRule): void {
+  const { zoom, index, occupancy, findStartMark } = context;
   if (zoom < rule.minZoom) return;
 
   const key = getNameKey(line.name);
@@ -46,13 +47,16 @@ export function placeLineNames({ zoom, index, occupancy }: PlacementContext, lin
 
     const candidates = offsetsPt
       .flatMap((offsetPt) => layOutCurvedText(key, line.name, style, stretch, offsetPt) ?? [])
-      .filter(({ boxes }) => occupancy.getMeanCost(boxes) <= MAX_MEAN_LINE_COST);
+      .filter(({ boxes }) => occupancy.getMeanCost(boxes) <= MAX_MEAN_LINE_COST && !boxes.some(findStartMark));
 
     index.addFirstFitting(candidates, CLEARANCE_PT);
   }
 }
 
-export function placeRoadNumbers({ zoom, index }: PlacementContext, { kind, name, coordinates }: NumberedRoad): void {
+export function placeRoadNumbers(
+  { zoom, index, findStartMark }: PlacementContext,
+  { kind, name, coordinates }: NumberedRoad,
+): void {
   if (zoom < ROAD_NUMBER_MIN_ZOOMS[kind]) return;
 
   const [, fill] = LINE_STYLES[kind].strokes;
@@ -64,6 +68,7 @@ export function placeRoadNumbers({ zoom, index }: PlacementContext, { kind, name
     const label = layOutText(name, [{ text: name, style: TEXT_STYLES.roadNumber }], center);
     const box = expandBox(label.boxes[0], ROAD_NUMBER_PADDING_PT.y);
     const plateBox = { ...box, minX: box.minX - ROAD_NUMBER_PADDING_PT.x, maxX: box.maxX + ROAD_NUMBER_PADDING_PT.x };
+    if (findStartMark(plateBox)) continue;
 
     index.addFirstFitting([{ ...label, boxes: [plateBox], plateColor: fill.color }], ROAD_NUMBER_CLEARANCE_PT);
   }

@@ -1,16 +1,7 @@
 import type { SymbolKind } from '@/constants/mapSymbols';
 import { formatHeight } from '@/domain/format/units';
 
-import {
-  createCenteredBox,
-  expandBox,
-  getGapPt,
-  intersectsBox,
-  projectBounds,
-  projectToWorld,
-  type WorldBox,
-  type WorldPoint,
-} from '../worldPlane';
+import { createCenteredBox, expandBox, getGapPt, projectBounds, projectToWorld, type WorldPoint } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule, type PointKind } from './labelStyles';
 import type { PlacementContext } from './placementContext';
@@ -70,11 +61,10 @@ export function placeSymbol({ zoom, index }: PlacementContext, feature: PointFea
 
 /** candidates are in order of preference, but one that hides fewer lines, or clears a start mark, may overtake. */
 function placeBestText(
-  { index, occupancy, startMarks }: PlacementContext,
+  { index, occupancy, findStartMark }: PlacementContext,
   { kind, key, lines, point, clearancePt }: NameText,
   candidates: TextLabel[],
 ): boolean {
-  const findStartMark = (box: WorldBox) => startMarks.find((mark) => intersectsBox(mark, box));
   const getCost = ({ boxes }: TextLabel, rank: number) =>
     occupancy.getMeanCost(boxes) +
     rank * POSITION_RANK_COST +

@@ -1,6 +1,13 @@
 import type { MapModel } from '../blockScene';
 import { findSheets, type SheetProduct } from '../rasterSheets';
-import { containsBox, createCenteredBox, projectBounds, projectToWorld, type WorldBox } from '../worldPlane';
+import {
+  containsBox,
+  createCenteredBox,
+  intersectsBox,
+  projectBounds,
+  projectToWorld,
+  type WorldBox,
+} from '../worldPlane';
 import { createLabelIndex, type LabelIndex } from './labelIndex';
 import { createLineOccupancy, type LineOccupancy } from './lineOccupancy';
 import type { Label } from './types';
@@ -14,8 +21,8 @@ export interface PlacementContext {
   zoom: number;
   index: LabelIndex;
   occupancy: LineOccupancy;
-  /** The areas that the app's start marks cover. Names avoid them where they can. */
-  startMarks: WorldBox[];
+  /** The area of a start mark of the app that covers part of box. */
+  findStartMark(box: WorldBox): WorldBox | undefined;
 }
 
 /** Explorer sheets lack only the Ethels. VectorMap District has names and stations, but no heights or facilities. */
@@ -46,7 +53,7 @@ export function createPlacementContext(
 
   return {
     zoom,
-    startMarks,
+    findStartMark: (box) => startMarks.find((mark) => intersectsBox(mark, box)),
     index: createLabelIndex(isAllowed),
     occupancy: createLineOccupancy(features, zoom, extent),
   };
