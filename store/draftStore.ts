@@ -19,7 +19,7 @@ import type { SnapResult } from '@/services/snapper';
 import type { RecordType } from './records/recordType';
 import { coordinateSchema, lineStringSchema, routeLineSchema } from './records/routeSchemas';
 import type { StoreContext } from './storeContext';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '@/services/taskQueue';
 import type { UserRoutesStore } from './userRoutesStore';
 
 /** The draft of an edit has its route's id, so it never replaces the draft of a new route or of another edit. */
