@@ -12,6 +12,9 @@ const CLOSING_TAG_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>/;
 /** Leaves room for a comment after the root element. */
 const CLOSING_TAG_SEARCH_LENGTH = 65_536;
 
+const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:]]>|$)/g;
+const POINT_TAG_PATTERN = /<(?:\w+:)?(?:trkpt|rtept)\s/g;
+
 function ignoreCall(): void {}
 
 const PARSER_OPTIONS: X2jOptions = {
@@ -41,10 +44,19 @@ export function parseGpxDocument(text: string, unparsedPaths: string[] = []): Xm
   try {
     const document: XmlElement = new XMLParser({ ...PARSER_OPTIONS, stopNodes: unparsedPaths }).parse(text);
     const roots = getChildren(document, 'gpx');
-    return roots.length === 1 ? roots[0] : null;
+    return roots.length === 1 && containsEveryPoint(roots[0], text) ? roots[0] : null;
   } catch {
     return null;
   }
+}
+
+/** The parser does not match closing tags by name, so one missing or surplus tag would silently drop the later points. */
+function containsEveryPoint(gpx: XmlElement, text: string): boolean {
+  const markup = text.includes('<!') ? text.replace(COMMENT_OR_CDATA_PATTERN, '') : text;
+  const pointTagCount = markup.match(POINT_TAG_PATTERN)?.length ?? 0;
+  const pointCount = getDescendants(gpx, 'trk', 'trkseg', 'trkpt').length + getDescendants(gpx, 'rte', 'rtept').length;
+
+  return pointCount >= pointTagCount;
 }
 
 export function getChildren(element: XmlElement, name: string): XmlElement[] {

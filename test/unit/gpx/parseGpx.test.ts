@@ -43,6 +43,7 @@ describe('the line', () => {
     'rte-beside-trk',
     'rte-beside-empty-trk',
     'garmin-route-points',
+    'sensor-extensions',
     'empty-segment',
     'repeated-points',
     'point-without-coordinates',
@@ -108,6 +109,9 @@ describe('the name', () => {
 describe('a refused file', () => {
   it.each([
     ['truncated', "This file isn't valid GPX"],
+    ['cut-in-the-middle', "This file isn't valid GPX"],
+    ['missing-closing-tag', "This file isn't valid GPX"],
+    ['surplus-closing-tag', "This file isn't valid GPX"],
     ['empty', "This file isn't valid GPX"],
     ['html-page', "This file isn't valid GPX"],
     ['non-numeric-coordinate', "This file isn't valid GPX"],
