@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 
-/** Opens the Import screen when a file arrives, from the picker or from another app. */
+/** Opens the Import screen, or returns to it, whenever a file arrives from the picker or from another app. */
 export function useImportScreenOpener(): void {
   const navigation = useAppNavigation();
-  const hasImport = useAppStore('gpxImport', (state) => state.currentImport !== null);
+  const currentImport = useAppStore('gpxImport', (state) => state.currentImport);
 
   useEffect(() => {
-    if (hasImport) navigation.navigate('ImportGpx');
-  }, [hasImport, navigation]);
+    if (currentImport) navigation.navigate('ImportGpx', undefined, { pop: true });
+  }, [currentImport, navigation]);
 }

@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -25,6 +26,10 @@ interface ModalSheetProps {
 export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
   const sheetStyles = useSheetStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+
+  // A Modal would also cover a screen that opens meanwhile, as Import does for a file from another app.
+  if (!isScreenFocused) return null;
 
   return (
     <Modal transparent onRequestClose={onClose}>

@@ -7,7 +7,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SHADOWS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useStartGpxImport } from '@/hooks/useStartGpxImport';
+import { useAppStore } from '@/hooks/useAppStore';
 
 interface AddRouteMenuProps {
   controller: MapController;
@@ -18,7 +18,7 @@ interface AddRouteMenuProps {
 /** The plus button and its menu. It is not a Modal: iOS cannot present the document picker while one is closing. */
 export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuProps) {
   const navigation = useAppNavigation();
-  const startGpxImport = useStartGpxImport();
+  const pickFile = useAppStore('gpxImport', (state) => state.pickFile);
 
   function drawRoute(): void {
     onOpenChange(false);
@@ -27,7 +27,7 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
 
   function importGpx(): void {
     onOpenChange(false);
-    void startGpxImport();
+    void pickFile();
   }
 
   return (

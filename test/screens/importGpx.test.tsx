@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import { navigationRef } from '@/app/navigation/RootNavigator';
 import type { Coordinate } from '@/domain/geo/types';
 import { createIncomingFile } from '@/test/fakes/fakeFileExchange';
-import { createFakeServices } from '@/test/fakes/fakeServices';
+import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
 import { createPoints } from '@/test/support/coordinates';
 import { createTrackGpx } from '@/test/support/gpx';
-import { pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
 
 const FIRST_SEGMENT = createPoints([0, 0], [2000, 0]);
 const DISTANT_SEGMENT = createPoints([2000, 3000], [2000, 4000]);
@@ -74,13 +76,47 @@ it('saves nothing when the preview is cancelled', async () => {
   expect(getRoutes()).toEqual([]);
 });
 
-it('previews a file that another app opens', async () => {
-  const services = createFakeServices();
-  await renderApp(services);
+describe('a file that another app opens', () => {
+  function openGpxFile({ fileExchange }: FakeServices): Promise<void> {
+    const file = createIncomingFile('walk.gpx', createTrackGpx([DISTANT_SEGMENT], 'Emailed walk'));
 
-  await settleApp(() =>
-    services.fileExchange.openFile(createIncomingFile('walk.gpx', createTrackGpx([FIRST_SEGMENT]))),
-  );
+    return settleApp(() => fileExchange.openFile(file));
+  }
 
-  expect(await screen.findByText('Import this route')).toBeOnTheScreen();
+  it('is previewed', async () => {
+    const services = createFakeServices();
+    await renderApp(services);
+
+    await openGpxFile(services);
+
+    expect(await screen.findByText('Import this route')).toBeOnTheScreen();
+  });
+
+  it('replaces an earlier preview and its typed name', async () => {
+    const { services } = await pickGpxFile(FIRST_SEGMENT);
+    fireEvent.changeText(screen.getByDisplayValue('Club walk'), 'Sunday walk');
+
+    await openGpxFile(services);
+
+    expect(await screen.findByDisplayValue('Emailed walk')).toBeOnTheScreen();
+  });
+
+  it('is previewed when another screen covers an earlier preview', async () => {
+    const { services } = await pickGpxFile(FIRST_SEGMENT);
+    await openScreen('About');
+
+    await openGpxFile(services);
+
+    expect(navigationRef.getRootState().routes.map((route) => route.name)).toEqual(['Tabs', 'ImportGpx']);
+  });
+
+  it('is not covered by a sheet that was open', async () => {
+    const services = createFakeServices();
+    await renderApp(services);
+    await pressControl('More filters');
+
+    await openGpxFile(services);
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
 });
