@@ -1,24 +1,17 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SIZES, SPACING, type ColorName } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { BUTTON_COLORS } from './tone';
 import { Touchable } from './Touchable';
-
-const VARIANT_COLORS = {
-  primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'surfaceSecondary', foreground: 'text' },
-  subtle: { background: 'accentSubtle', foreground: 'accent' },
-  destructive: { background: 'dangerSubtle', foreground: 'danger' },
-  inverse: { background: 'text', foreground: 'surface' },
-} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 interface PillButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANT_COLORS;
+  variant?: keyof typeof BUTTON_COLORS;
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -30,7 +23,7 @@ interface PillButtonProps {
 export function PillButton(props: PillButtonProps) {
   const { label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, style } = props;
   const colors = useColors();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, foreground } = BUTTON_COLORS[variant];
 
   return (
     <Touchable
