@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StartWalkButton } from '@/components/guidance/StartWalkButton';
 import { MapTopBar } from '@/components/map/MapTopBar';
@@ -10,15 +10,13 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { CursorMarker } from '@/components/walks/detail/CursorMarker';
 import { RouteDetails } from '@/components/walks/detail/RouteDetails';
 import { RouteMap } from '@/components/walks/detail/RouteMap';
+import { useCollapsedSheetHeight } from '@/components/walks/detail/useCollapsedSheetHeight';
 import type { ListedRoute } from '@/domain/walks/types';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useExportRoute } from '@/hooks/useExportRoute';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useListedRoutes } from '@/hooks/useListedRoutes';
 import { useReversibleRoute } from '@/hooks/useReversibleRoute';
-
-/** The collapsed sheet's share of the window's height. */
-const SHEET_HEIGHT_RATIO = 0.44;
 
 export function WalkDetailScreen({ route: { params } }: ScreenProps<'WalkDetail'>) {
   const goBack = useGoBack();
@@ -39,7 +37,7 @@ export function WalkDetailScreen({ route: { params } }: ScreenProps<'WalkDetail'
 function WalkDetail({ savedRoute }: { savedRoute: ListedRoute }) {
   const { route, isReversed, isReversing, toggleDirection } = useReversibleRoute(savedRoute);
   const exportRoute = useExportRoute();
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const { sheetHeight, handleBlockLayout } = useCollapsedSheetHeight();
   const [cursorFraction, setCursorFraction] = useState<number | null>(null);
 
   return (
@@ -52,7 +50,12 @@ function WalkDetail({ savedRoute }: { savedRoute: ListedRoute }) {
           <RoundButton icon="share-outline" label="Share as GPX" onPress={() => exportRoute(route)} />
         </MapTopBar>
         <MapSheet collapsedHeight={sheetHeight}>
-          <RouteDetails route={route} isReversed={isReversed} onCursorChange={setCursorFraction} />
+          <RouteDetails
+            route={route}
+            isReversed={isReversed}
+            onCursorChange={setCursorFraction}
+            onBlockLayout={handleBlockLayout}
+          />
         </MapSheet>
       </View>
       <ActionBar>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -22,6 +22,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingHorizontal: SHEET_MARGIN,
     paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 
@@ -9,15 +9,16 @@ interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps) {
+export function IconTile({ icon, tone = 'accent', size = 40, style }: IconTileProps) {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors[background] };
 
   return (
-    <View style={[styles.tile, shape]}>
+    <View style={[styles.tile, shape, style]}>
       <Icon name={icon} size={size / 2} color={foreground} />
     </View>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -9,7 +10,7 @@ import { IconTile } from './IconTile';
 import type { Tone } from './tone';
 import { Touchable } from './Touchable';
 
-interface InfoRowProps {
+interface InfoRowProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -21,11 +22,14 @@ interface InfoRowProps {
   onPress?: () => void;
 }
 
-export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPress }: InfoRowProps) {
+export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPress, onLayout }: InfoRowProps) {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
+      {icon ? <IconTile icon={icon} tone={tone} style={styles.icon} /> : leading}
+      <View style={isLargeText ? styles.wideTexts : styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -37,10 +41,15 @@ export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPres
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View onLayout={onLayout} style={rowStyle}>
+        {content}
+      </View>
+    );
 
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} onLayout={onLayout} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -48,5 +57,9 @@ export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPres
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  icon: { alignSelf: 'flex-start' },
   texts: { flex: 1, gap: 1 },
+  // A wide trailing view moves below the texts, which would otherwise be narrower than one word.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: SPACING.xs },
+  wideTexts: { flexGrow: 1, flexBasis: '58%' },
 });

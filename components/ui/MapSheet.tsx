@@ -13,6 +13,8 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
 
+export const SHEET_HANDLE_HEIGHT = 25;
+
 interface MapSheetProps extends Pick<BottomSheetProps, 'animatedPosition' | 'handleStyle' | 'topInset'> {
   /** Pass the same value to the map as its bottom inset. */
   collapsedHeight: number;
@@ -62,5 +64,5 @@ function SheetHandle({ animatedIndex, style }: BottomSheetHandleProps & { style?
 }
 
 const styles = StyleSheet.create({
-  handleButton: { alignItems: 'center', padding: 10 },
+  handleButton: { minHeight: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

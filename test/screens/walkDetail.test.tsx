@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { MAP_FOOTER_HEIGHT } from '@/components/map/ParkMap';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from '@/components/ui/MapSheet';
 import { ETHELS } from '@/data/ethels';
 import { getScreenPoint } from '@/domain/geo/camera';
 import { createLineString } from '@/domain/geo/line';
@@ -169,6 +171,36 @@ describe('a bundled walk', () => {
     await renderWalk();
 
     expect(screen.queryAllByRole('button', { name: /^(Edit|Rename|Delete)$/ })).toHaveLength(0);
+  });
+});
+
+describe('the collapsed sheet', () => {
+  const MAX_SHEET_HEIGHT = Dimensions.get('window').height / 2;
+
+  function layOutBlock(text: string, height: number): void {
+    fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { height } } });
+  }
+
+  function getSheetHeight(): number {
+    return screen.UNSAFE_getByType(MapSheet).props.collapsedHeight;
+  }
+
+  it('ends above a row that does not fit whole', async () => {
+    await renderWalk();
+
+    layOutBlock(WALK.name, 200);
+    layOutBlock('1 new Ethel', 70);
+    layOutBlock('Mam Nick', MAX_SHEET_HEIGHT);
+
+    expect(getSheetHeight()).toBe(SHEET_HANDLE_HEIGHT + 200 + 70);
+  });
+
+  it('covers at most half of the window when the text is large', async () => {
+    await renderWalk();
+
+    layOutBlock(WALK.name, 2 * MAX_SHEET_HEIGHT);
+
+    expect(getSheetHeight()).toBe(MAX_SHEET_HEIGHT);
   });
 });
 

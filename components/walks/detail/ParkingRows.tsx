@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -12,8 +13,13 @@ import { useDirections } from '@/hooks/useDirections';
 import { useRouteCarParks } from '@/hooks/useRouteCarParks';
 import { useUnits } from '@/hooks/useUnits';
 
+interface ParkingRowsProps {
+  route: Route;
+  onFirstRowLayout: ViewProps['onLayout'];
+}
+
 /** The car parks at either end of a route. A town has many, so only the main ones show at first. */
-export function ParkingRows({ route }: { route: Route }) {
+export function ParkingRows({ route, onFirstRowLayout }: ParkingRowsProps) {
   const units = useUnits();
   const carParks = useRouteCarParks(route);
   const openDirections = useDirections();
@@ -24,7 +30,9 @@ export function ParkingRows({ route }: { route: Route }) {
   if (carParks.length === 0) {
     const subtitle = `None within five minutes’ walk of the ${route.circular ? 'start' : 'start or finish'}`;
 
-    return <InfoRow icon="car" tone="neutral" title="No car park mapped" subtitle={subtitle} />;
+    return (
+      <InfoRow icon="car" tone="neutral" title="No car park mapped" subtitle={subtitle} onLayout={onFirstRowLayout} />
+    );
   }
 
   const shownCarParks = isExpanded ? carParks : selectMainCarParks(carParks);
@@ -32,7 +40,7 @@ export function ParkingRows({ route }: { route: Route }) {
 
   return (
     <RowGroup>
-      {shownCarParks.map((routeCarPark) => (
+      {shownCarParks.map((routeCarPark, index) => (
         <InfoRow
           key={routeCarPark.carPark.id}
           icon="car"
@@ -44,6 +52,7 @@ export function ParkingRows({ route }: { route: Route }) {
             </AppText>
           }
           onPress={() => openDirections(routeCarPark.carPark)}
+          onLayout={index === 0 ? onFirstRowLayout : undefined}
         />
       ))}
       {hiddenCount > 0 && (

@@ -17,21 +17,24 @@ import { EthelsSection } from './EthelsSection';
 import { FeaturesSection } from './FeaturesSection';
 import { OwnRouteActions } from './OwnRouteActions';
 import { ParkingRows } from './ParkingRows';
+import type { BlockLayoutHandler } from './useCollapsedSheetHeight';
 
 interface RouteDetailsProps {
   route: ListedRoute;
   isReversed: boolean;
   onCursorChange: (fraction: number) => void;
+  onBlockLayout: BlockLayoutHandler;
 }
 
 /** The content of Walk Detail's sheet. Memoised, because the screen renders for each move of the profile's cursor. */
-export const RouteDetails = memo(function RouteDetails({ route, isReversed, onCursorChange }: RouteDetailsProps) {
+export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps) {
+  const { route, isReversed, onCursorChange, onBlockLayout } = props;
   const profile = useElevationProfile(route.geometry.coordinates);
 
   return (
     <>
       <View>
-        <View style={styles.summary}>
+        <View style={styles.summary} onLayout={(event) => onBlockLayout('summary', event)}>
           <View>
             <AppText variant="heading" role="heading">
               {route.name}
@@ -45,8 +48,10 @@ export const RouteDetails = memo(function RouteDetails({ route, isReversed, onCu
           {route.source !== 'bundled' && <OwnRouteActions route={route} />}
         </View>
         <RowGroup>
-          <WalkGainsRow route={route} />
-          <ParkingRows route={route} />
+          <View onLayout={(event) => onBlockLayout('gains', event)}>
+            <WalkGainsRow route={route} />
+          </View>
+          <ParkingRows route={route} onFirstRowLayout={(event) => onBlockLayout('firstCarPark', event)} />
         </RowGroup>
       </View>
       <AboutSection route={route} />
@@ -65,5 +70,5 @@ export const RouteDetails = memo(function RouteDetails({ route, isReversed, onCu
 });
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md, marginBottom: SPACING.xs },
+  summary: { gap: SPACING.md, paddingBottom: SPACING.xs },
 });

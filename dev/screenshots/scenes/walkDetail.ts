@@ -56,6 +56,12 @@ export const SCENES: Scene[] = [
       }, LONGEST_NAME);
       await captureScreen('walk-detail-own-route');
 
+      await app.pressControl('Rename');
+      await app.page.getByLabel('Route name').fill('');
+      await app.pressControl('Save');
+      await captureScreen('walk-detail-rename');
+      await app.pressControl('Cancel');
+
       await app.pressControl('Delete');
       await captureScreen('walk-detail-delete');
     },

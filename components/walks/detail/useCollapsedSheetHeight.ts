@@ -1,0 +1,36 @@
+import { useCallback, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/MapSheet';
+
+/** The collapsed sheet's greatest share of the window's height. */
+const MAX_HEIGHT_RATIO = 0.5;
+
+/** The blocks at the top of the sheet, in order, with the heights assumed until they are measured. */
+const ESTIMATED_BLOCK_HEIGHTS = { summary: 214, gains: 63, firstCarPark: 63 };
+
+export type BlockLayoutHandler = (blockName: keyof typeof ESTIMATED_BLOCK_HEIGHTS, event: LayoutChangeEvent) => void;
+
+/** A height for Walk Detail's collapsed sheet that shows whole blocks only. */
+export function useCollapsedSheetHeight() {
+  const maxHeight = Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  const [blockHeights, setBlockHeights] = useState(ESTIMATED_BLOCK_HEIGHTS);
+
+  const handleBlockLayout: BlockLayoutHandler = useCallback((blockName, { nativeEvent }) => {
+    setBlockHeights((heights) => ({ ...heights, [blockName]: Math.round(nativeEvent.layout.height) }));
+  }, []);
+
+  return { sheetHeight: fitBlocks(Object.values(blockHeights), maxHeight), handleBlockLayout };
+}
+
+/** The lowest block edge within maxHeight, or maxHeight when even the first block exceeds it. */
+function fitBlocks([firstHeight, ...laterHeights]: number[], maxHeight: number): number {
+  let sheetHeight = SHEET_HANDLE_HEIGHT + firstHeight;
+
+  for (const blockHeight of laterHeights) {
+    if (sheetHeight + blockHeight > maxHeight) break;
+    sheetHeight += blockHeight;
+  }
+
+  return Math.min(sheetHeight, maxHeight);
+}
