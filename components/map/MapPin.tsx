@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -16,9 +17,10 @@ interface MapPinProps {
   text?: string;
   color?: string;
   sizePt?: number;
-  isSquare?: boolean;
   hasHalo?: boolean;
   onPress?: () => void;
+  /** Drawn over the disc. */
+  children?: ReactNode;
 }
 
 /** A coloured disc with a white rim, centred on a coordinate. */
@@ -29,14 +31,12 @@ export function MapPin({
   text,
   color = MAP_COLORS.route,
   sizePt = 36,
-  isSquare,
   hasHalo,
   onPress,
+  children,
 }: MapPinProps) {
-  const shape = { width: sizePt, height: sizePt, borderRadius: isSquare ? sizePt * 0.3 : RADII.pill };
-
   const disc = (
-    <View style={[styles.disc, shape, { backgroundColor: color }]}>
+    <View style={[styles.disc, { width: sizePt, height: sizePt, backgroundColor: color }]}>
       {icon && <Icon name={icon} size={sizePt * 0.48} fixedColor={MAP_COLORS.casing} />}
       {text !== undefined && (
         <Text allowFontScaling={false} style={styles.text}>
@@ -52,10 +52,12 @@ export function MapPin({
         <Touchable aria-label={label} onPress={() => onPress()} style={styles.touchTarget}>
           {hasHalo && <View style={[styles.halo, { backgroundColor: color }]} />}
           {disc}
+          {children}
         </Touchable>
       ) : (
         <View accessible role="img" aria-label={label} style={styles.touchTarget}>
           {disc}
+          {children}
         </View>
       )}
     </MapMarker>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADII.pill,
     borderWidth: 2.5,
     borderColor: MAP_COLORS.casing,
     boxShadow: SHADOWS.floating,

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { CoveredPositionDot } from '@/components/map/CoveredPositionDot';
 import type { MapController } from '@/components/map/mapController';
 import { MapPin } from '@/components/map/MapPin';
 import { getBounds } from '@/domain/geo/bounds';
@@ -29,6 +30,7 @@ type StartPinProps = Omit<StartMarksProps, 'routes'> & { mark: StartMark };
 
 const StartPin = memo(function StartPin({ mark, controller, onSelectStart }: StartPinProps) {
   const { point, routes, starts } = mark;
+  const isCluster = starts.length > 1;
 
   function expandCluster(): void {
     const { west, south, east, north } = getBounds(starts.map((start) => start.point));
@@ -40,16 +42,19 @@ const StartPin = memo(function StartPin({ mark, controller, onSelectStart }: Sta
     });
   }
 
-  if (starts.length > 1) {
-    const label = `Zoom in to ${routes.length} walks`;
-
-    return <MapPin point={point} label={label} text={String(routes.length)} hasHalo onPress={expandCluster} />;
-  }
-
-  const content =
-    routes.length === 1
-      ? ({ label: routes[0].name, icon: 'walk' } as const)
-      : { label: formatSharedStart(routes), text: String(routes.length) };
-
-  return <MapPin point={point} {...content} onPress={() => onSelectStart(routes)} />;
+  return (
+    <MapPin
+      point={point}
+      label={isCluster ? `Zoom in to ${routes.length} walks` : formatStartLabel(routes)}
+      {...(routes.length === 1 ? { icon: 'walk' } : { text: String(routes.length) })}
+      hasHalo={isCluster}
+      onPress={isCluster ? expandCluster : () => onSelectStart(routes)}
+    >
+      <CoveredPositionDot controller={controller} pinPoint={point} />
+    </MapPin>
+  );
 });
+
+function formatStartLabel(routes: ListedRoute[]): string {
+  return routes.length === 1 ? routes[0].name : formatSharedStart(routes);
+}

@@ -30,6 +30,7 @@ const START_AREA_LENGTH_M = 100;
 
 const OPERATOR_NAMES = { NT: 'National Trust', NP: 'National Park', other: null };
 const SOURCE_NAMES = { drawn: 'Drawn by you', gpx: 'Imported' };
+const PUB_DETAIL = 'Passes a pub';
 
 export function formatShape({ circular }: Pick<RouteAnalysis, 'circular'>): string {
   return circular ? 'Circular' : 'Linear';
@@ -43,7 +44,19 @@ export function formatRouteSummary(route: ListedRoute, isReversed: boolean): str
       ? `${formatShape(route)} ${preposition} ${route.startName}`
       : joinDetails(formatShape(route), SOURCE_NAMES[route.source]);
 
-  return joinDetails(origin, getGrade(route), route.passesPub && 'Passes a pub', isReversed && 'Reversed');
+  return joinDetails(origin, getGrade(route), route.passesPub && PUB_DETAIL, isReversed && 'Reversed');
+}
+
+/** "Circular · Moderate · 2 Ethels · Passes a pub" */
+export function formatImportSummary(analysis: RouteAnalysis): string {
+  const ethelCount = analysis.summitIds.length;
+
+  return joinDetails(
+    formatShape(analysis),
+    getGrade(analysis),
+    ethelCount > 0 && formatCount(ethelCount, 'Ethel'),
+    analysis.passesPub && PUB_DETAIL,
+  );
 }
 
 /** "12.9 km · 510 m up · 4 h 05" */

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, MAP_COLORS, SHADOWS, SIZES } from '@/constants/theme';
 import { clusterItems } from '@/domain/walks/clustering';
 import { getGroundDistanceM } from '@/domain/walks/startMarks';
-import type { Route } from '@/domain/walks/types';
+import type { RouteAnalysis } from '@/domain/walks/types';
 import { useDirections } from '@/hooks/useDirections';
 import { useRouteCarParks } from '@/hooks/useRouteCarParks';
 
@@ -16,17 +16,16 @@ import { useClusteringZoom } from '../viewportHooks';
 const SIGN_SIZE_PT = 24;
 const POST_HEIGHT_PT = 14;
 
+interface CarParkSignsProps {
+  controller: MapController;
+  route: RouteAnalysis;
+}
+
 /**
  * Each sign stands on a post, so that it shows above a start pin at the same point.
  * Of signs that would overlap, the one nearest to the route's end is shown until the map is zoomed in.
  */
-export const CarParkSigns = memo(function CarParkSigns({
-  controller,
-  route,
-}: {
-  controller: MapController;
-  route: Route;
-}) {
+export const CarParkSigns = memo(function CarParkSigns({ controller, route }: CarParkSignsProps) {
   const carParks = useRouteCarParks(route)?.map(({ carPark }) => carPark) ?? [];
   const signSizeM = getGroundDistanceM(SIGN_SIZE_PT, useClusteringZoom(controller));
   const openDirections = useDirections();

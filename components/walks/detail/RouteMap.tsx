@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { CoveredPositionDot } from '@/components/map/CoveredPositionDot';
 import { useMapController } from '@/components/map/mapController';
 import { MapPin } from '@/components/map/MapPin';
 import { useMapControlsTop } from '@/components/map/MapTopBar';
@@ -8,16 +9,16 @@ import { RouteLineLayer } from '@/components/map/RouteLineLayer';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { MAP_COLORS, SIZES } from '@/constants/theme';
 import { getBounds } from '@/domain/geo/bounds';
-import type { Route } from '@/domain/walks/types';
+import type { RouteAnalysis } from '@/domain/walks/types';
 
 import { CarParkSigns } from './CarParkSigns';
 
 const END_PIN_SIZE_PT = 30;
 
 interface RouteMapProps {
-  route: Route;
+  route: RouteAnalysis;
   bottomInset: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A route fitted above a sheet, with its start, finish and car parks. */
@@ -27,7 +28,7 @@ export function RouteMap({ route, bottomInset, children }: RouteMapProps) {
   const topInset = useMapControlsTop() + SIZES.mapButton / 2;
   const target = useMemo(() => ({ bounds: getBounds(route.geometry.coordinates) }), [route.geometry]);
 
-  useEffect(() => controller.showTarget(target), [controller, target]);
+  useEffect(() => controller.showTarget(target), [controller, target, bottomInset]);
 
   return (
     <ParkMap controller={controller} initialTarget={target} topInset={topInset} bottomInset={bottomInset}>
@@ -35,14 +36,18 @@ export function RouteMap({ route, bottomInset, children }: RouteMapProps) {
       <UserPositionMarker controller={controller} />
       <CarParkSigns controller={controller} route={route} />
       {!route.circular && (
-        <MapPin point={route.endPt} label="Finish" icon="flag" color={MAP_COLORS.text} sizePt={END_PIN_SIZE_PT} />
+        <MapPin point={route.endPt} label="Finish" icon="flag" color={MAP_COLORS.text} sizePt={END_PIN_SIZE_PT}>
+          <CoveredPositionDot controller={controller} pinPoint={route.endPt} />
+        </MapPin>
       )}
       <MapPin
         point={route.startPt}
         label={route.circular ? 'Start and finish' : 'Start'}
         icon={route.circular ? 'flag' : 'walk'}
         sizePt={END_PIN_SIZE_PT}
-      />
+      >
+        <CoveredPositionDot controller={controller} pinPoint={route.startPt} />
+      </MapPin>
       {children}
     </ParkMap>
   );
