@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PillButton } from './PillButton';
@@ -14,9 +14,7 @@ import { PillButton } from './PillButton';
 /** Replaces the Modal's own animation, during which iOS cannot present another Modal or a system sheet. */
 const ENTRY_ANIMATION = FadeIn.duration(180);
 
-interface DialogProps {
-  title: string;
-  message?: string;
+interface DialogProps extends CenteredMessageProps {
   icon?: IconName;
   confirmLabel: string;
   onConfirm: () => void;
@@ -42,14 +40,7 @@ export function Dialog(props: DialogProps) {
             <View accessibilityViewIsModal style={styles.card}>
               <View style={styles.header}>
                 {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
-                <AppText variant="heading" role="heading" isCentered>
-                  {title}
-                </AppText>
-                {message !== undefined && (
-                  <AppText variant="paragraph" color="textSecondary" isCentered>
-                    {message}
-                  </AppText>
-                )}
+                <CenteredMessage title={title} message={message} />
               </View>
               {props.children}
               <View style={styles.buttons}>

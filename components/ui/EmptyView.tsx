@@ -2,17 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PillButton } from './PillButton';
 import type { ButtonAction } from './TextButton';
 import type { Tone } from './tone';
 
-interface EmptyViewProps {
+interface EmptyViewProps extends CenteredMessageProps {
   icon: IconName;
-  title: string;
-  message?: string;
   tone?: Tone;
   action?: ButtonAction;
 }
@@ -22,16 +20,7 @@ export function EmptyView({ icon, title, message, tone, action }: EmptyViewProps
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={72} />
-      <View style={styles.texts}>
-        <AppText variant="heading" role="heading" isCentered>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="paragraph" color="textSecondary" isCentered>
-            {message}
-          </AppText>
-        )}
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <PillButton {...action} isCompact />}
     </View>
   );
@@ -39,5 +28,4 @@ export function EmptyView({ icon, title, message, tone, action }: EmptyViewProps
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xxxl },
-  texts: { gap: SPACING.sm },
 });
