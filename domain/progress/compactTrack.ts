@@ -1,21 +1,22 @@
 import polyline from '@mapbox/polyline';
 
-import { roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import { roundCoordinate } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import type { TrackPoint } from '@/domain/guidance/types';
 import type { Summit } from '@/domain/park/types';
 
 import { splitLine } from './planarLine';
+import { simplifyTrack } from './simplifyTrack';
 import { findSummitPasses, SUMMIT_RADIUS_M } from './summits';
 import type { Recording } from './types';
 import { findWalkedRuns } from './walkedRuns';
 
 /** With rounding and the planar projection's error, a distance measured on the compact copy is within 1 m. */
-const SIMPLIFY_TOLERANCE_M = 0.5;
+const SIMPLIFY_TOLERANCE_M = 0.7;
 /** Decimal places of a degree, as in roundCoordinate. */
 const POLYLINE_PRECISION = 6;
-/** Bounds the cost of simplifying a part, which is quadratic at worst, so that the cost of a track is linear. */
-const PART_SEGMENT_COUNT = 128;
+/** A part is the unit of work between yields, and of the points that are kept around a summit. */
+const PART_SEGMENT_COUNT = 256;
 
 /** The walked runs of a recording, cut into parts that can each be compacted and matched alone. */
 export function findTrackParts({ trackPoints, pauses }: Recording): TrackPoint[][] {
@@ -24,7 +25,7 @@ export function findTrackParts({ trackPoints, pauses }: Recording): TrackPoint[]
 
 /** A part that may reach a summit keeps every point, so that simplification can neither earn nor lose an Ethel. */
 export function encodeTrackPart(points: readonly TrackPoint[], summits: readonly Summit[]): string {
-  const simplified = roundTrackPoints(simplifyLine(points, SIMPLIFY_TOLERANCE_M));
+  const simplified = simplifyTrack(points, SIMPLIFY_TOLERANCE_M);
   const isNearSummit = findSummitPasses(simplified, summits, SUMMIT_RADIUS_M + 2 * SIMPLIFY_TOLERANCE_M).length > 0;
 
   return polyline.encode(isNearSummit ? roundTrackPoints(points) : simplified, POLYLINE_PRECISION);

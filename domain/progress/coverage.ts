@@ -7,14 +7,15 @@ import type { Coverage, CoverageTotals, LineProgress } from './types';
 /** The share of a right of way at which all of it counts as walked. */
 export const RIGHT_OF_WAY_FRACTION = 0.8;
 
+export type LengthsByKind = Record<RightOfWay['kind'], number>;
+
 type WalkedByRowId = ReadonlyMap<string, LineProgress>;
 
 export function isWalked(rightOfWay: RightOfWay, walkedByRowId: WalkedByRowId): boolean {
   return Boolean(walkedByRowId.get(rightOfWay.id)?.firstWalkedAt);
 }
 
-export function getCoverage(all: readonly RightOfWay[], walked: readonly RightOfWay[]): Coverage {
-  const totalM = sumLengthsByKind(all);
+export function getCoverage(totalM: LengthsByKind, walked: readonly RightOfWay[]): Coverage {
   const walkedM = sumLengthsByKind(walked);
 
   return {
@@ -24,7 +25,7 @@ export function getCoverage(all: readonly RightOfWay[], walked: readonly RightOf
   };
 }
 
-function sumLengthsByKind(rightsOfWay: readonly RightOfWay[]): Record<RightOfWay['kind'], number> {
+export function sumLengthsByKind(rightsOfWay: readonly RightOfWay[]): LengthsByKind {
   const lengthsM = { footpath: 0, bridleway: 0 };
   for (const { kind, lengthM } of rightsOfWay) lengthsM[kind] += lengthM;
 

@@ -1,11 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 
 import { getBounds } from '@/domain/geo/bounds';
-import { createLineString, measureLine, sliceLine } from '@/domain/geo/line';
+import { createLineString } from '@/domain/geo/line';
 import type { Bounds, Coordinate, LineString } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
 
-import { mergeIntervals } from './intervals';
+import { mergeIntervals, sliceIntervals } from './intervals';
 import type { LineProgress } from './types';
 
 /** Every right of way as GeoJSON in the park data, for the map to load by URI. */
@@ -28,10 +28,7 @@ export function createNetworkShape(lines: readonly LineString[]): FeatureCollect
 export function getWalkedParts({ geometry }: RightOfWay, progress: LineProgress | undefined): LineString[] {
   if (progress?.firstWalkedAt) return [geometry];
 
-  const line = measureLine(geometry.coordinates);
-  return mergeIntervals(progress?.intervals ?? []).map(([startM, endM]) =>
-    createLineString(sliceLine(line, startM, endM)),
-  );
+  return sliceIntervals(geometry.coordinates, mergeIntervals(progress?.intervals ?? [])).map(createLineString);
 }
 
 /** The area that the walker has covered, or the park when that is nothing or much of it. */

@@ -1,15 +1,18 @@
+import { measureLine, sliceLine } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
+
 import type { DatedInterval, Interval } from './types';
 
 type AnyInterval = Readonly<Interval | DatedInterval>;
 
-/** The sorted union of intervals. Those that are at most maxGap apart are joined. */
-export function mergeIntervals(intervals: readonly AnyInterval[], maxGap = 0): Interval[] {
+/** The sorted union of intervals. Those that touch are joined. */
+export function mergeIntervals(intervals: readonly AnyInterval[]): Interval[] {
   const merged: Interval[] = [];
 
   for (const interval of [...intervals].sort(compareStarts)) {
     const previous = merged[merged.length - 1];
 
-    if (previous && interval[0] - previous[1] <= maxGap) previous[1] = Math.max(previous[1], interval[1]);
+    if (previous && interval[0] <= previous[1]) previous[1] = Math.max(previous[1], interval[1]);
     else merged.push([interval[0], interval[1]]);
   }
 
@@ -18,6 +21,14 @@ export function mergeIntervals(intervals: readonly AnyInterval[], maxGap = 0): I
 
 export function sumIntervalLengths(intervals: readonly AnyInterval[]): number {
   return intervals.reduce((sum, interval) => sum + interval[1] - interval[0], 0);
+}
+
+/** The part of a line for each interval, in metres along it. */
+export function sliceIntervals(coordinates: readonly Coordinate[], intervals: readonly Interval[]): Coordinate[][] {
+  if (intervals.length === 0) return [];
+
+  const line = measureLine(coordinates);
+  return intervals.map(([startM, endM]) => sliceLine(line, startM, endM));
 }
 
 /**

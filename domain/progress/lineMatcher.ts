@@ -87,9 +87,13 @@ function matchSegment(line: PlanarLine, segmentIndex: number, { xs, ys }: Planar
     if (index > 0 && isNearRange(previousAlong, along, 0, lengthM) && isNearRange(previousAcross, across, 0, 0)) {
       const startM = -getFurthestReach(-previousAlong, previousAcross, -along, across);
       const endM = getFurthestReach(previousAlong, previousAcross, along, across);
-      if (startM <= 0 && endM >= lengthM) return [[0, 1]];
 
-      appendInterval(fractions, Math.max(0, startM / lengthM), Math.min(1, endM / lengthM));
+      const matchedFraction = appendInterval(
+        fractions,
+        startM > 0 ? startM / lengthM : 0,
+        endM < lengthM ? endM / lengthM : 1,
+      );
+      if (matchedFraction === 1) break;
     }
     previousAlong = along;
     previousAcross = across;
@@ -127,15 +131,17 @@ function isNearRange(first: number, second: number, min: number, max: number): b
   return (first >= low || second >= low) && (first <= high || second <= high);
 }
 
-/** Consecutive matches usually overlap, so extending the last interval keeps the list short. */
-function appendInterval(intervals: Interval[], start: number, end: number): void {
-  if (start >= end) return;
+/** Consecutive matches usually overlap, so it extends the last interval if it can. Returns that interval's length. */
+function appendInterval(intervals: Interval[], start: number, end: number): number {
+  if (start >= end) return 0;
 
   const previous = intervals.length > 0 ? intervals[intervals.length - 1] : null;
   if (previous && start <= previous[1] && end >= previous[0]) {
     if (start < previous[0]) previous[0] = start;
     if (end > previous[1]) previous[1] = end;
-  } else {
-    intervals.push([start, end]);
+    return previous[1] - previous[0];
   }
+
+  intervals.push([start, end]);
+  return end - start;
 }

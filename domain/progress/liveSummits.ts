@@ -2,8 +2,9 @@ import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 import type { Summit } from '@/domain/park/types';
 
 import { roundTrackPoints } from './compactTrack';
+import { canExtendStretch, findFastStretches, isRide } from './fastStretches';
 import { findSummitsOnLine } from './summits';
-import { findFastStretches, findWalkedRuns, MAX_SLOWDOWN_MS, MIN_RIDE_DURATION_MS } from './walkedRuns';
+import { findWalkedRuns } from './walkedRuns';
 
 /** Long enough to judge the speed on both sides of a summit, and short enough that a point's cost does not grow. */
 const WINDOW_DURATION_MS = 300_000;
@@ -50,7 +51,5 @@ export function extendLiveTrack(track: LiveTrack, step: TrackStep, summits: read
 }
 
 function mayBecomeRide(points: readonly TrackPoint[], timeMs: number): boolean {
-  return findFastStretches(points).some(
-    ([startMs, endMs]) => timeMs - endMs <= MAX_SLOWDOWN_MS && endMs - startMs < MIN_RIDE_DURATION_MS,
-  );
+  return findFastStretches(points).some((stretch) => canExtendStretch(stretch, timeMs) && !isRide(stretch));
 }

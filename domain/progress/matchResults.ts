@@ -5,7 +5,7 @@ import { getLeastSummitDistances, getSummitHistory } from './ascents';
 import { getBadgeRouteProgress, ROUTE_BADGE_FRACTION } from './badgeRoutes';
 import { createBadge } from './badges';
 import { decodeTrackPart } from './compactTrack';
-import { getCoverage, isWalked, RIGHT_OF_WAY_FRACTION } from './coverage';
+import { getCoverage, isWalked, RIGHT_OF_WAY_FRACTION, type LengthsByKind } from './coverage';
 import { createTrackSections, matchLines, type LineMatch } from './lineMatcher';
 import type { LineNetwork, NetworkLine } from './lineNetwork';
 import { getUpdatedProgress } from './lineProgress';
@@ -18,6 +18,7 @@ export interface MatchTargets {
   version: string;
   summits: readonly Summit[];
   rightsOfWay: readonly RightOfWay[];
+  totalLengthsM: LengthsByKind;
   rightOfWayNetwork: LineNetwork<RightOfWay>;
   eventLines: readonly EventLine[];
   /** With eventLines applied. */
@@ -83,7 +84,7 @@ export function getProgressDetails(targets: MatchTargets, results: MatchResults)
     badgeRoutes: targets.badgeRoutes.map((route) =>
       getBadgeRouteProgress(route, results.walkedByBadgeRouteId.get(route.id), targets.eventLines),
     ),
-    coverage: getCoverage(targets.rightsOfWay, walkedRightsOfWay),
+    coverage: getCoverage(targets.totalLengthsM, walkedRightsOfWay),
     walkedRightsOfWay,
     walkedByRowId: new Map(results.walkedByRowId),
   };

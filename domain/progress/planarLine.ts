@@ -1,6 +1,9 @@
 import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 
+export const EAST_M_PER_DEG = projectLongitude(1) - projectLongitude(0);
+export const NORTH_M_PER_DEG = projectLatitude(1) - projectLatitude(0);
+
 /** A line and its bounding box, in the metres of the planar projection. */
 export interface PlanarLine {
   xs: number[];
@@ -12,14 +15,16 @@ export interface PlanarLine {
 }
 
 export function projectLine(coordinates: readonly Coordinate[]): PlanarLine {
-  const line: PlanarLine = { xs: [], ys: [], minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  const xs = new Array<number>(coordinates.length);
+  const ys = new Array<number>(coordinates.length);
+  const line = { xs, ys, minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
 
-  for (const coordinate of coordinates) {
-    const x = projectLongitude(coordinate[0]);
-    const y = projectLatitude(coordinate[1]);
+  for (let index = 0; index < coordinates.length; index++) {
+    const x = projectLongitude(coordinates[index][0]);
+    const y = projectLatitude(coordinates[index][1]);
 
-    line.xs.push(x);
-    line.ys.push(y);
+    xs[index] = x;
+    ys[index] = y;
     if (x < line.minX) line.minX = x;
     if (x > line.maxX) line.maxX = x;
     if (y < line.minY) line.minY = y;
@@ -27,6 +32,14 @@ export function projectLine(coordinates: readonly Coordinate[]): PlanarLine {
   }
 
   return line;
+}
+
+/** It runs for every recorded point, so it allocates nothing and takes no square root. */
+export function isOffsetLongerThan(eastDeg: number, northDeg: number, distanceM: number): boolean {
+  const eastM = eastDeg * EAST_M_PER_DEG;
+  const northM = northDeg * NORTH_M_PER_DEG;
+
+  return eastM * eastM + northM * northM > distanceM * distanceM;
 }
 
 /** The line's bounding box in degrees, extended by marginM on every side. */

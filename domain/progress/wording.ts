@@ -29,10 +29,15 @@ export function formatRefreshTime(refreshedAt: string, nowMs: number): string {
   return `${date === formatDate(nowMs) ? 'today' : date} at ${formatClockTime(refreshedAt)}`;
 }
 
+/** Rounds down, so that a line that is just short never shows the percentage at which it counts. */
+export function formatWholePercent(fraction: number): string {
+  // Rounding to a millionth first removes binary error: 0.29 * 100 is just under 29.
+  return `${Math.floor(Math.round(fraction * 1e6) / 1e4)}%`;
+}
+
 export function formatPathProgress(fraction: number, firstWalkedAt: string | null): string {
   if (firstWalkedAt !== null) return `First walked ${formatDate(firstWalkedAt)}`;
+  if (fraction === 0) return 'Not walked yet';
 
-  // Rounded down, so that a path that is just short does not show the threshold itself.
-  const percent = Math.floor(fraction * 100);
-  return percent === 0 ? 'Not walked yet' : `${percent}% done. It counts at ${RIGHT_OF_WAY_FRACTION * 100}%.`;
+  return `${formatWholePercent(fraction)} done. It counts at ${formatWholePercent(RIGHT_OF_WAY_FRACTION)}.`;
 }

@@ -1,5 +1,5 @@
 import type { ImportedWorkout, Workout } from '@/domain/progress/types';
-import { isOnMap } from '@/domain/progress/walkedRuns';
+import { hasPointOnMap } from '@/domain/progress/walkedRuns';
 import { createWorkoutRecording, isOnFoot } from '@/domain/progress/workouts';
 import { yieldToInterface } from '@/services/yieldToInterface';
 import type { ProgressStore } from '@/store/progress/progressStore';
@@ -45,7 +45,7 @@ export async function importWorkouts({ services, records }: StoreContext, option
     const isCounted = sessionId !== null && options.isSessionCounted(sessionId);
 
     // Most walks are far from the park, and must not make each launch load the rights of way.
-    if (!isCounted && workout.trackPoints.some(isOnMap)) {
+    if (!isCounted && hasPointOnMap(workout.trackPoints)) {
       await addRecording(createWorkoutRecording(workout));
       hasAddedRecordings = true;
     }

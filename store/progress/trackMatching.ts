@@ -2,7 +2,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay, Summit } from '@/domain/park/types';
 import { applyEventLine, listBadgeLines } from '@/domain/progress/badgeRoutes';
 import { encodeTrackPart, findTrackParts, getRecordingChecksum } from '@/domain/progress/compactTrack';
-import { getPotentialGainM } from '@/domain/progress/coverage';
+import { getPotentialGainM, sumLengthsByKind } from '@/domain/progress/coverage';
 import { createTrackSections, matchLines } from '@/domain/progress/lineMatcher';
 import { createLineNetwork, createLineSections, type NetworkLine } from '@/domain/progress/lineNetwork';
 import { addTrackMatches, matchTrackPart, type MatchResults, type MatchTargets } from '@/domain/progress/matchResults';
@@ -21,7 +21,7 @@ import { parseRecordsInBatches } from './parseRecordsInBatches';
 /* The domain's matching, cut into batches that each take Hermes a few tens of milliseconds at most. */
 
 const LINES_PER_BATCH = 2000;
-const PARTS_PER_BATCH = 12;
+const PARTS_PER_BATCH = 4;
 const SECTIONS_PER_BATCH = 24;
 
 const BATCHED_RIGHTS_OF_WAY_DATASET: ParkDataset<Promise<RightOfWay[]>> = {
@@ -41,9 +41,19 @@ export async function loadMatchTargets(parkData: ParkData, eventLines: readonly 
 
   const rightsOfWay = await parkData.loadDataset(BATCHED_RIGHTS_OF_WAY_DATASET);
   const rightOfWayNetwork = await indexLines(rightsOfWay);
+  const totalLengthsM = sumLengthsByKind(rightsOfWay);
 
   const version = [manifest.version, ...eventLines.map(({ id }) => id)].join('/');
-  return { version, summits, rightsOfWay, rightOfWayNetwork, eventLines, badgeRoutes, badgeRouteNetwork };
+  return {
+    version,
+    summits,
+    rightsOfWay,
+    totalLengthsM,
+    rightOfWayNetwork,
+    eventLines,
+    badgeRoutes,
+    badgeRouteNetwork,
+  };
 }
 
 async function indexLines<Line extends NetworkLine>(lines: readonly Line[]) {

@@ -89,6 +89,13 @@ describe('a fast stretch', () => {
     expect(getRunLengthsM(createTrack([0, 0], [1000, 60], [2000, 120]))).toEqual([]);
   });
 
+  it('is not made of stray fixes that are 20 s apart for a minute', () => {
+    const track = createJourney([3.6, 200]);
+    for (const timeS of [60, 80, 100, 120]) track[timeS] = [...createPoint(50, timeS), timeS * 1000];
+
+    expect(findWalkedRuns(track, [])).toEqual([track]);
+  });
+
   it('is not found in 8 m of GPS noise at one fix a second', () => {
     const points = addNoise(samplePath(createPoints([0, 0], [0, 1000])), 8, createRandom(1));
     const track = points.map((point, index): TrackPoint => [...point, index * 1000]);
