@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { formatCount } from '@/domain/format/text';
-import type { Session } from '@/domain/guidance/types';
 import { listBadges } from '@/domain/progress/badges';
 import { createSessionRecording } from '@/domain/progress/workouts';
 import type { HealthAccess } from '@/services/healthStore';
@@ -83,26 +82,49 @@ export function createHealthSyncStore(
     if (await records.flushWrites()) await records.writeRecord(SAVE_STATUSES_RECORD, saveStatuses);
   }
 
-  async function writeWorkout(walk: Session): Promise<SaveStatus> {
-    if (store.getState().access !== 'granted') return 'denied';
-
-    await updateSaveStatus(walk.id, 'saving');
-    return healthStore.saveHikingWorkout(walk);
-  }
-
-  /** Both counting and saving are idempotent, so an attempt that was interrupted anywhere is simply repeated. */
-  async function saveWalk(sessionId: string): Promise<void> {
+  function needsSave(sessionId: string): boolean {
     const { access, saveStatuses } = store.getState();
     const status = saveStatuses[sessionId];
-    if (status === 'saved' || (status === 'denied' && access !== 'granted')) return;
 
-    try {
-      const walk = await session.getState().loadSession(sessionId);
-      await progress.getState().addRecording(createSessionRecording(walk));
-      await progress.getState().updateDetails();
-      await updateSaveStatus(sessionId, await writeWorkout(walk));
-    } catch {
-      await updateSaveStatus(sessionId, 'failed');
+    return status !== 'saved' && (status !== 'denied' || access === 'granted');
+  }
+
+  async function countWalk(sessionId: string): Promise<void> {
+    const walk = await session.getState().loadSession(sessionId);
+
+    await progress.getState().addRecording(createSessionRecording(walk));
+  }
+
+  async function writeWorkout(sessionId: string): Promise<SaveStatus> {
+    if (store.getState().access !== 'granted') return 'denied';
+
+    await updateSaveStatus(sessionId, 'saving');
+    return healthStore.saveHikingWorkout(await session.getState().loadSession(sessionId));
+  }
+
+  /**
+   * Both steps are idempotent, so an attempt that was interrupted anywhere is simply repeated. Every walk is counted
+   * before any is saved, so that the many walks of a restored backup update the results once.
+   */
+  async function saveWalks(sessionIds: readonly string[]): Promise<void> {
+    const countedIds: string[] = [];
+
+    for (const sessionId of sessionIds) {
+      try {
+        await countWalk(sessionId);
+        countedIds.push(sessionId);
+      } catch {
+        await updateSaveStatus(sessionId, 'failed');
+      }
+    }
+
+    for (const sessionId of countedIds) {
+      try {
+        await progress.getState().updateDetails();
+        await updateSaveStatus(sessionId, await writeWorkout(sessionId));
+      } catch {
+        await updateSaveStatus(sessionId, 'failed');
+      }
     }
   }
 
@@ -124,12 +146,19 @@ export function createHealthSyncStore(
         since: canResume ? importState.cursor : null,
         isSessionCounted: (sessionId) => sessionId in store.getState().saveStatuses,
         onWalkRead: () => store.setState(({ readWalkCount }) => ({ readWalkCount: readWalkCount + 1 })),
-        onCheckpoint: (changes) => updateImportState({ ...changes, cursorAccess: access }),
+        onCheckpoint: (changes) => saveCheckpoint(changes, access),
       });
       await completeRead(countBadges() - initialBadgeCount);
     } catch {
       store.setState({ readStatus: 'failed' });
     }
+  }
+
+  /** If access has changed since the read began, the cursor may have passed hidden workouts and must not be resumed. */
+  async function saveCheckpoint(changes: Partial<ImportState>, initialAccess: HealthAccess): Promise<void> {
+    const access = await healthStore.getAccess();
+
+    await updateImportState({ ...changes, cursorAccess: access === initialAccess ? access : null });
   }
 
   async function completeRead(newBadgeCount: number): Promise<void> {
@@ -177,7 +206,8 @@ export function createHealthSyncStore(
     saveEndedWalks: () =>
       enqueueSave(async () => {
         await updateAccess();
-        for (const { id } of session.getState().endedSessions) await saveWalk(id);
+        const sessionIds = session.getState().endedSessions.map(({ id }) => id);
+        await saveWalks(sessionIds.filter(needsSave));
       }),
 
     acknowledgeFirstImport: () => updateImportState({ firstImport: 'acknowledged' }),

@@ -1,3 +1,4 @@
+import { WALKED_RECORD } from '@/store/progress/progressRecords';
 import type { FakeHealthStore } from '@/test/fakes/fakeHealthStore';
 import { createPoints } from '@/test/support/coordinates';
 import { flushPromises } from '@/test/support/flushPromises';
@@ -121,5 +122,48 @@ describe.each([
 
     expect(saveSpy).toHaveBeenCalledTimes(1);
     expect(healthStore.workouts).toHaveLength(1);
+  });
+});
+
+describe('a backup restored on a new phone whose Health already has its walks', () => {
+  async function restoreTwoWalks() {
+    const { app: oldApp, healthStore } = await recordWalk();
+    await endWalk(oldApp);
+    await recordLine(oldApp, LINE);
+    await endWalk(oldApp);
+    const progressBackup = await oldApp.stores.progress.getState().exportBackup();
+    const sessionBackup = await oldApp.stores.session.getState().exportBackup();
+
+    // Health's copy of a route need not be identical to the local one.
+    for (const workout of healthStore.workouts) {
+      healthStore.addWorkout({ ...workout, trackPoints: workout.trackPoints.slice(1) });
+    }
+    const app = await launchApp(PARK, { ...createParkServices(PARK), healthStore });
+    const setItem = jest.spyOn(app.services.storage, 'setItem');
+
+    await app.stores.progress.getState().mergeBackup(progressBackup);
+    await app.stores.session.getState().mergeBackup(sessionBackup);
+    await app.stores.health.getState().refreshHealth();
+
+    return { app, writtenKeys: setItem.mock.calls.map(([key]) => key) };
+  }
+
+  it('counts each walk once', async () => {
+    const { app } = await restoreTwoWalks();
+
+    expect((await loadDetails(app)).tracks).toHaveLength(2);
+  });
+
+  it('shows each walk as saved, and adds no workout', async () => {
+    const { app } = await restoreTwoWalks();
+
+    expect(Object.values(app.stores.health.getState().saveStatuses)).toEqual(['saved', 'saved']);
+    expect(app.services.healthStore.workouts).toHaveLength(2);
+  });
+
+  it('recomputes coverage once, and not once for each walk', async () => {
+    const { writtenKeys } = await restoreTwoWalks();
+
+    expect(writtenKeys.filter((key) => key === WALKED_RECORD.key)).toHaveLength(1);
   });
 });

@@ -103,6 +103,35 @@ describe('the first import', () => {
     expect(storedTrackCounts.slice(0, 3)).toEqual([0, 1, 2]);
   });
 
+  it('counts each walk once when Refresh is pressed during it', async () => {
+    const app = await launchApp(PARK, createServices('undetermined'));
+    await app.stores.health.getState().connectHealth();
+
+    await app.stores.health.getState().refreshHealth();
+
+    expect(app.stores.health.getState().importState).toMatchObject({ walkCount: 3, firstImport: 'complete' });
+  });
+
+  it('finds the walks that were hidden by access withdrawn during it, once access returns', async () => {
+    const services = createServices();
+    const { healthStore } = services;
+    const readWorkouts = healthStore.readWorkouts.bind(healthStore);
+    const readSpy = jest.spyOn(healthStore, 'readWorkouts').mockImplementation((since) => {
+      if (since === '1') healthStore.access = 'denied';
+      return readWorkouts(since);
+    });
+    healthStore.access = 'undetermined';
+    const app = await launchApp(PARK, services);
+    healthStore.access = 'granted';
+    await app.stores.health.getState().syncHealth();
+
+    readSpy.mockRestore();
+    healthStore.access = 'granted';
+    await app.stores.health.getState().syncHealth();
+
+    expect(getEarnedIds(app)).toEqual(SUMMIT_IDS);
+  });
+
   it('continues from the page that failed', async () => {
     const services = createServices();
     const readWorkouts = services.healthStore.readWorkouts.bind(services.healthStore);
