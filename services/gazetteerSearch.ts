@@ -1,6 +1,6 @@
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { findNamedPlaces } from '@/domain/search/gazetteer';
-import { parseGridReference } from '@/domain/search/gridReference';
+import { parseGridReference, type GridReference } from '@/domain/search/gridReference';
 import { findPostcodes, parsePostcodeQueries } from '@/domain/search/postcodes';
 import type { Gazetteer, Place, PostcodeDistricts } from '@/domain/search/types';
 
@@ -29,8 +29,10 @@ export function createGazetteerSearch(parkData: ParkData): PlaceSearch {
     const text = typedText.trim().slice(0, MAX_QUERY_LENGTH);
     if (text === '') return [];
 
-    const codeMatches = [...searchGridReference(text), ...(await searchPostcodes(text))];
-    if (codeMatches.length > 0) return codeMatches;
+    const gridReference = parseGridReference(text);
+    const codeMatches = [...listGridPlaces(gridReference), ...(await searchPostcodes(text))];
+    // Descriptions contain grid references, which one that is off the map could otherwise match in part.
+    if (codeMatches.length > 0 || gridReference) return codeMatches;
 
     return findNamedPlaces(await parkData.loadDataset(GAZETTEER_DATASET), text, MAX_RESULT_COUNT);
   }
@@ -38,8 +40,7 @@ export function createGazetteerSearch(parkData: ParkData): PlaceSearch {
   return { search };
 }
 
-function searchGridReference(text: string): Place[] {
-  const reference = parseGridReference(text);
+function listGridPlaces(reference: GridReference | null): Place[] {
   if (!reference || !isWithinBounds(reference.point, MAP_BOUNDS)) return [];
 
   const { text: name, point } = reference;
