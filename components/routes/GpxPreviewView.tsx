@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -16,6 +16,9 @@ import type { GpxPreview } from '@/store/gpxImportStore';
 import { GpxPartChooser } from './GpxPartChooser';
 import { RouteNameField, useRouteNameForm } from './RouteNameField';
 
+/** The panel's greatest share of the window's height. Beyond it, the panel scrolls. */
+const MAX_PANEL_HEIGHT_RATIO = 0.54;
+
 interface GpxPreviewViewProps {
   preview: GpxPreview;
   onSaved: (routeId: string) => void;
@@ -24,6 +27,7 @@ interface GpxPreviewViewProps {
 export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
   const styles = useStyles();
   const sheetStyles = useSheetStyles();
+  const maxPanelHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
   const saveRoute = useAppStore('userRoutes', (state) => state.saveRoute);
   const { options, selectedIndex, analysis } = preview;
   const { name: suggestedName, line } = options[selectedIndex];
@@ -40,7 +44,7 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
         <RouteMap route={analysis} bottomInset={RADII.sheet} />
         <MapTopBar backIcon="close" backLabel="Cancel import" />
       </View>
-      <View style={[sheetStyles.background, styles.panel]}>
+      <View style={[sheetStyles.background, styles.panel, { maxHeight: maxPanelHeight }]}>
         <ScrollView contentContainerStyle={sheetStyles.content} keyboardShouldPersistTaps="handled">
           <View>
             <AppText variant="heading" role="heading">
@@ -50,9 +54,10 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
               {formatImportSummary(analysis)}
             </AppText>
           </View>
+          {/* Above the figures, so that the keyboard never covers it. */}
+          <RouteNameField form={form} />
           {hasGaps && <GpxPartChooser preview={preview} />}
           <RouteStats route={analysis} />
-          <RouteNameField form={form} />
         </ScrollView>
       </View>
       <ActionBar>

@@ -20,7 +20,7 @@ export function AppIdentity() {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
   icon: { width: 88, height: 88, borderRadius: RADII.card },
-  texts: { flex: 1 },
+  texts: { maxWidth: '100%' },
 });

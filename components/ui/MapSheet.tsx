@@ -5,15 +5,13 @@ import BottomSheet, {
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
-
-export const SHEET_HANDLE_HEIGHT = 25;
 
 interface MapSheetProps extends Pick<BottomSheetProps, 'animatedPosition' | 'handleStyle' | 'topInset'> {
   /** Pass the same value to the map as its bottom inset. */
@@ -56,13 +54,9 @@ function SheetHandle({ animatedIndex, style }: BottomSheetHandleProps & { style?
       aria-label="Show more or less"
       hitSlop={10}
       onPress={() => (animatedIndex.get() < 0.5 ? expand() : collapse())}
-      style={[styles.handleButton, style]}
+      style={[sheetStyles.handleArea, style]}
     >
       <View style={sheetStyles.handle} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  handleButton: { minHeight: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-});

@@ -41,7 +41,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
           onClose={onClose}
           backdropComponent={SheetBackdrop}
           backgroundStyle={sheetStyles.background}
-          handleIndicatorStyle={sheetStyles.handle}
+          handleComponent={SheetGrip}
         >
           <BottomSheetScrollView>
             <View style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -59,6 +59,17 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** The library's own handle is announced as a slider that cannot be adjusted. */
+function SheetGrip() {
+  const sheetStyles = useSheetStyles();
+
+  return (
+    <View style={sheetStyles.handleArea}>
+      <View style={sheetStyles.handle} />
+    </View>
   );
 }
 

@@ -1,13 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MapController } from '@/components/map/mapController';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SHADOWS } from '@/constants/theme';
+import { SCREEN_MARGIN, SHADOWS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+
+/** At the default text size. */
+const MENU_WIDTH = 268;
 
 interface AddRouteMenuProps {
   controller: MapController;
@@ -19,6 +22,8 @@ interface AddRouteMenuProps {
 export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuProps) {
   const navigation = useAppNavigation();
   const pickFile = useAppStore('gpxImport', (state) => state.pickFile);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const menuWidth = Math.min(MENU_WIDTH * fontScale, windowWidth - 2 * SCREEN_MARGIN);
 
   function drawRoute(): void {
     onOpenChange(false);
@@ -33,7 +38,7 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
   return (
     <>
       {isOpen && (
-        <Card padding="rows" style={styles.menu}>
+        <Card padding="rows" style={[styles.menu, { width: menuWidth }]}>
           <RowGroup>
             <InfoRow icon="pencil" title="Draw a route" subtitle="Trace it with a finger" onPress={drawRoute} />
             <InfoRow icon="document-text" title="Import GPX" subtitle="Choose a file" onPress={importGpx} />
@@ -50,5 +55,5 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
 }
 
 const styles = StyleSheet.create({
-  menu: { width: 268, boxShadow: SHADOWS.floating },
+  menu: { minWidth: MENU_WIDTH, boxShadow: SHADOWS.floating },
 });

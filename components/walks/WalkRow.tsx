@@ -10,6 +10,7 @@ import { formatCount, joinDetails } from '@/domain/format/text';
 import { getGrade } from '@/domain/walks/grade';
 import type { ListedRoute } from '@/domain/walks/types';
 import { formatBarrierCounts, formatEffort, formatShape, formatStartDistance } from '@/domain/walks/wording';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNewSummits } from '@/hooks/useNewSummits';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
@@ -29,6 +30,7 @@ interface WalkRowProps {
 export const WalkRow = memo(function WalkRow({ route, distanceToStartM, isFlat, onPress }: WalkRowProps) {
   const styles = useStyles();
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const newSummitCount = useNewSummits(route.summitIds).length;
   const lines = useMemo(() => [route.geometry.coordinates], [route.geometry]);
   const startDistance = distanceToStartM !== undefined && formatStartDistance(distanceToStartM, units);
@@ -39,7 +41,7 @@ export const WalkRow = memo(function WalkRow({ route, distanceToStartM, isFlat, 
       onPress={() => onPress(route)}
       style={[styles.row, isFlat ? styles.flatRow : styles.card]}
     >
-      <RouteThumbnail lines={lines} {...THUMBNAIL_SIZE} style={styles.thumbnail} />
+      {!isLargeText && <RouteThumbnail lines={lines} {...THUMBNAIL_SIZE} style={styles.thumbnail} />}
       <View style={styles.texts}>
         <AppText testID="walk-name" variant="cardTitle">
           {route.name}

@@ -3,7 +3,8 @@ import { Dimensions } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { MAP_FOOTER_HEIGHT } from '@/components/map/ParkMap';
-import { MapSheet, SHEET_HANDLE_HEIGHT } from '@/components/ui/MapSheet';
+import { MapSheet } from '@/components/ui/MapSheet';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 import { ETHELS } from '@/data/ethels';
 import { getScreenPoint } from '@/domain/geo/camera';
 import { createLineString } from '@/domain/geo/line';

@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import { SHEET_HANDLE_HEIGHT } from '@/components/ui/MapSheet';
+import { fitSheetBlocks } from '@/components/ui/fitSheetBlocks';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 
 /** The collapsed sheet's greatest share of the window's height. */
 const MAX_HEIGHT_RATIO = 0.5;
@@ -20,17 +21,8 @@ export function useCollapsedSheetHeight() {
     setBlockHeights((heights) => ({ ...heights, [blockName]: Math.round(nativeEvent.layout.height) }));
   }, []);
 
-  return { sheetHeight: fitBlocks(Object.values(blockHeights), maxHeight), handleBlockLayout };
-}
-
-/** The lowest block edge within maxHeight, or maxHeight when even the first block exceeds it. */
-function fitBlocks([firstHeight, ...laterHeights]: number[], maxHeight: number): number {
-  let sheetHeight = SHEET_HANDLE_HEIGHT + firstHeight;
-
-  for (const blockHeight of laterHeights) {
-    if (sheetHeight + blockHeight > maxHeight) break;
-    sheetHeight += blockHeight;
-  }
-
-  return Math.min(sheetHeight, maxHeight);
+  return {
+    sheetHeight: fitSheetBlocks(SHEET_HANDLE_HEIGHT, Object.values(blockHeights), maxHeight),
+    handleBlockLayout,
+  };
 }
