@@ -34,7 +34,7 @@ export function createMapStyleJson({ tileUriTemplate, tileZooms, isDimmed, isMut
     base: createTileSource(tileUriTemplate, minZoom, maxZoom),
     ...(detailZoom !== null && { detail: createTileSource(tileUriTemplate, detailZoom, detailZoom) }),
   };
-  const tilePaint = { 'raster-fade-duration': 0, 'raster-saturation': isMuted ? -0.55 : 0 };
+  const tilePaint = { 'raster-fade-duration': 0, 'raster-saturation': isMuted ? -0.15 : 0 };
 
   return JSON.stringify({
     version: 8,
@@ -42,7 +42,7 @@ export function createMapStyleJson({ tileUriTemplate, tileZooms, isDimmed, isMut
     layers: [
       createColorLayer('land', MAP_COLORS.land, 1),
       ...Object.keys(sources).map((source) => ({ id: `${source}-tiles`, type: 'raster', source, paint: tilePaint })),
-      createColorLayer('mute', '#FFFFFF', isMuted ? 0.45 : 0),
+      createColorLayer('mute', '#FFFFFF', isMuted ? 0.3 : 0),
       createColorLayer('dim', TILE_DIMMING_COLOR, isDimmed ? 1 : 0),
       ...LINE_LEVELS.map((level) => createColorLayer(getLevelAnchorId(level), '#000000', 0)),
     ],
