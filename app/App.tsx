@@ -33,7 +33,7 @@ export function App({ environment }: { environment: AppEnvironment }) {
 
   return (
     <AppEnvironmentContext value={environment}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView testID="app-root" style={styles.root}>
         <StatusBar style="auto" />
         <AppContent />
       </GestureHandlerRootView>

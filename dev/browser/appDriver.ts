@@ -1,5 +1,7 @@
+import pRetry from 'p-retry';
 import type { Browser, Locator, Page } from 'playwright-core';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import type { DevControls } from '@/dev/simulation/devControls';
 import { DEV_OPTIONS_KEY, type DevOptions } from '@/dev/simulation/devOptions';
 import type { RootParamList } from '@/hooks/useAppNavigation';
@@ -13,6 +15,8 @@ export const PHONES = {
 /** The first load waits for Metro to build the bundle. */
 export const LOAD_TIMEOUT_MS = 300_000;
 
+const SCHEME_CHANGE_TIMEOUT_MS = 5000;
+
 /** Warnings about the automation itself: its reduced motion setting, and Chromium's software renderer. */
 const AUTOMATION_WARNING_PATTERN = /Reduced motion setting is enabled|GL Driver Message/;
 
@@ -25,7 +29,7 @@ const AUTOMATION_OPTIONS: Partial<DevOptions> = {
   healthAccess: 'granted',
 };
 
-export interface OpenAppOptions {
+interface OpenAppOptions {
   url: string;
   phone?: keyof typeof PHONES;
   colorScheme?: 'light' | 'dark';
@@ -134,6 +138,19 @@ export class AppDriver {
     }
   }
 
+  /** Chromium drops the change event if the app reads the scheme within the same frame, so the change is verified. */
+  async setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    const isDark = colorScheme === 'dark';
+
+    await pRetry(
+      async () => {
+        await this.page.emulateMedia({ colorScheme });
+        await this.waitForBackgroundColor((isDark ? DARK_COLORS : LIGHT_COLORS).background);
+      },
+      { retries: 3, onFailedAttempt: () => this.page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' }) },
+    );
+  }
+
   /** Stands for killing the app and opening it again. */
   async relaunchApp(): Promise<void> {
     await this.page.reload();
@@ -142,6 +159,20 @@ export class AppDriver {
 
   async closeApp(): Promise<void> {
     await this.page.close();
+  }
+
+  private async waitForBackgroundColor(expectedColor: string): Promise<void> {
+    await this.page.waitForFunction(
+      (color) => {
+        // A style declaration converts the colour to the notation of a computed style.
+        const expectedStyle = Object.assign(document.createElement('div').style, { color });
+        const rootStyle = getComputedStyle(document.querySelector('[data-testid="app-root"]')!);
+
+        return rootStyle.backgroundColor === expectedStyle.color;
+      },
+      expectedColor,
+      { timeout: SCHEME_CHANGE_TIMEOUT_MS },
+    );
   }
 
   private async waitForLaunch(): Promise<void> {

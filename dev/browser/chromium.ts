@@ -14,7 +14,7 @@ export function launchChromium(): Promise<Browser> {
 }
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = [...candidates, ...MACOS_PATHS].find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');

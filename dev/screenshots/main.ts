@@ -52,7 +52,7 @@ async function captureScene(browser: Browser, url: string, scene: Scene, phone: 
     const fileName = phone === 'small' ? `${pictureName}-small.png` : `${pictureName}.png`;
 
     for (const colorScheme of colorSchemes) {
-      await app.page.emulateMedia({ colorScheme });
+      await app.setColorScheme(colorScheme);
       await app.waitForRendering();
       await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, colorScheme, fileName) });
     }
