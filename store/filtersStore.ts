@@ -9,7 +9,7 @@ interface FiltersState {
   clearFilters(): void;
 }
 
-export type FiltersStore = StoreApi<FiltersState>;
+type FiltersStore = StoreApi<FiltersState>;
 
 export function createFiltersStore(): FiltersStore {
   return createStore<FiltersState>((set) => ({

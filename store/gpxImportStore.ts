@@ -17,8 +17,7 @@ export interface GpxPreview {
   analysis: RouteAnalysis;
 }
 
-export type GpxImport =
-  { status: 'reading'; fileName: string } | { status: 'failed'; errorCode: GpxErrorCode } | GpxPreview;
+type GpxImport = { status: 'reading'; fileName: string } | { status: 'failed'; errorCode: GpxErrorCode } | GpxPreview;
 
 /** A file between being picked and being saved. Nothing here is stored. */
 interface GpxImportState {
@@ -29,7 +28,7 @@ interface GpxImportState {
   clearImport(): void;
 }
 
-export type GpxImportStore = StoreApi<GpxImportState>;
+type GpxImportStore = StoreApi<GpxImportState>;
 
 export function createGpxImportStore({ services: { fileExchange, parkData } }: StoreContext): GpxImportStore {
   /** Identifies the latest request, so that a slow earlier one cannot replace its result. */

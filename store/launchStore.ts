@@ -7,7 +7,7 @@ interface LaunchState {
   launchApp(): Promise<void>;
 }
 
-export type LaunchStore = StoreApi<LaunchState>;
+type LaunchStore = StoreApi<LaunchState>;
 
 export function createLaunchStore(loadStores: () => Promise<void>): LaunchStore {
   return createStore<LaunchState>((set) => ({

@@ -5,7 +5,7 @@ import type { LocationPermission } from '@/services/locationProvider';
 
 import type { StoreContext } from './storeContext';
 
-export const FIRST_FIX_TIMEOUT_MS = 20_000;
+const FIRST_FIX_TIMEOUT_MS = 20_000;
 
 /** The user's position while the app is in the foreground, walking or not. */
 interface PositionState {

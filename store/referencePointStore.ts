@@ -8,7 +8,7 @@ import { HOME_CAMERA, type ReferencePoint } from '@/domain/walks/referencePoint'
 import type { PositionStore } from './positionStore';
 
 /** The position is adopted again only after it has moved this far, so that a sorted list stays still. */
-export const POSITION_UPDATE_DISTANCE_M = 200;
+const POSITION_UPDATE_DISTANCE_M = 200;
 
 interface ReferencePointState {
   /** The searched or tapped point. */
@@ -21,7 +21,7 @@ interface ReferencePointState {
   setMapCenter(point: Coordinate): void;
 }
 
-export type ReferencePointStore = StoreApi<ReferencePointState>;
+type ReferencePointStore = StoreApi<ReferencePointState>;
 
 export function selectReferencePoint({ selection, position, mapCenter }: ReferencePointState): ReferencePoint {
   return selection ?? position ?? mapCenter;

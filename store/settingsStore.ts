@@ -12,7 +12,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const SETTINGS_RECORD: RecordType<Settings> = {
+const SETTINGS_RECORD: RecordType<Settings> = {
   key: 'settings',
   label: 'your settings',
   schema: settingsSchema,

@@ -7,7 +7,7 @@ import { useParkManifest } from '@/hooks/useParkManifest';
 
 import { mapFooterStyles } from './mapFooterStyles';
 
-export const SHORT_ATTRIBUTION = 'OS data © Crown copyright · © OpenStreetMap, ODbL';
+const SHORT_ATTRIBUTION = 'OS data © Crown copyright · © OpenStreetMap, ODbL';
 
 /** Extends the 17-point plate to a full touch target. */
 const HIT_SLOP = { top: 21, bottom: 6 };

@@ -22,7 +22,7 @@ const NO_MARGINS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Bounds to fit north up, or a point to centre. An omitted zoom or heading stays as it is. */
 export type CameraTarget = { bounds: Bounds } | { center: Coordinate; zoom?: number; headingDeg?: number };
 
-export interface MapViewport {
+interface MapViewport {
   camera: MapCamera;
   size: ViewSize;
   /** The heights covered by controls at the top and by a sheet at the bottom. */

@@ -4,7 +4,7 @@ import { SPACING, type ColorName } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   unit?: string;

@@ -37,8 +37,6 @@ const INITIAL_STATE: WalkerState = {
   distanceFromRouteM: 0,
 };
 
-export type WalkerSimulator = ReturnType<typeof createWalkerSimulator>;
-
 /** A walker with a GPS receiver and a compass. Its state survives a page reload, as a walker survives a relaunch. */
 export function createWalkerSimulator(
   { clock, location }: Pick<FakeServices, 'clock' | 'location'>,

@@ -1,6 +1,6 @@
 import { METRES_PER_FOOT, METRES_PER_MILE, type UnitSystem } from './units';
 
-export interface ScaleStep {
+interface ScaleStep {
   label: string;
   lengthM: number;
 }

@@ -1,7 +1,7 @@
 export type UnitSystem = 'metric' | 'imperial';
 
 /** A figure and its unit, kept apart so that they can be set in different sizes. */
-export interface Measurement {
+interface Measurement {
   value: string;
   unit: string;
 }

@@ -7,9 +7,9 @@ import type { Coordinate } from './types';
  */
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const CENTRE_LATITUDE_RAD = ((MAP_BOUNDS.south + MAP_BOUNDS.north) / 2) * (Math.PI / 180);
+const CENTER_LATITUDE_RAD = ((MAP_BOUNDS.south + MAP_BOUNDS.north) / 2) * (Math.PI / 180);
 const METRES_PER_LATITUDE_DEG = EARTH_RADIUS_M * (Math.PI / 180);
-const METRES_PER_LONGITUDE_DEG = METRES_PER_LATITUDE_DEG * Math.cos(CENTRE_LATITUDE_RAD);
+const METRES_PER_LONGITUDE_DEG = METRES_PER_LATITUDE_DEG * Math.cos(CENTER_LATITUDE_RAD);
 
 export function projectLongitude(longitude: number): number {
   return (longitude - MAP_BOUNDS.west) * METRES_PER_LONGITUDE_DEG;

@@ -4,7 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { RouteLine, VertexRange } from '@/domain/walks/types';
 
 /** A recording that was paused resumes within this distance. A larger gap is not a walked line. */
-export const MAX_JOINED_GAP_M = 100;
+const MAX_JOINED_GAP_M = 100;
 
 /** Below the width of the drawn line at the closest zoom. */
 export const SIMPLIFICATION_TOLERANCE_M = 1.5;

@@ -1,7 +1,7 @@
 import { normaliseText } from './normaliseText';
 import type { Place, PostcodeDistricts } from './types';
 
-export interface PostcodeQuery {
+interface PostcodeQuery {
   outwardCode: string;
   /** The start of an inward code; empty for a whole district. */
   inwardPrefix: string;

@@ -11,7 +11,7 @@ import { countFeatures, findRouteFeatures } from './routeFeatures';
 import { getOffPathLengthM, isCircular } from './routeLine';
 import type { RouteAnalysis, RouteLine } from './types';
 
-export interface AnalysisDatasets {
+interface AnalysisDatasets {
   carParks: CarPark[];
   features: Feature[];
   graph: PathGraph;

@@ -5,9 +5,9 @@ import type { CarPark } from '@/domain/park/types';
 import { filterNearBounds } from './nearBounds';
 
 /** Five minutes' walk. */
-export const PARKING_RADIUS_M = 400;
+const PARKING_RADIUS_M = 400;
 
-export interface NearbyCarPark {
+interface NearbyCarPark {
   carPark: CarPark;
   distanceM: number;
 }

@@ -11,7 +11,7 @@ const MAX_GRIDLINE_COUNT = 3;
 const GRIDLINE_STEPS = [50, 100, 200, 250, 500, 1000];
 
 /** Maps a profile onto a view, whose y axis points down. */
-export interface ProfileScale {
+interface ProfileScale {
   getX(distanceAlongM: number): number;
   getY(heightM: number): number;
 }

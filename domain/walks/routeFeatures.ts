@@ -3,10 +3,10 @@ import type { Feature } from '@/domain/park/types';
 
 import { filterNearBounds } from './nearBounds';
 
-export const BARRIER_RADIUS_M = 5;
+const BARRIER_RADIUS_M = 5;
 export const PUB_RADIUS_M = 100;
 
-export interface RouteFeature {
+interface RouteFeature {
   feature: Feature;
   distanceAlongM: number;
   distanceFromLineM: number;

@@ -4,7 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 
 import type { RouteLine, VertexRange } from './types';
 
-export const CIRCULAR_GAP_M = 100;
+const CIRCULAR_GAP_M = 100;
 
 export function isCircular(coordinates: readonly Coordinate[]): boolean {
   return getDistanceM(coordinates[0], coordinates[coordinates.length - 1]) <= CIRCULAR_GAP_M;

@@ -1,6 +1,6 @@
 export const MAX_ROUTE_NAME_LENGTH = 60;
 
-export type RouteNameResult = { ok: true; name: string } | { ok: false; errorCode: 'empty' | 'tooLong' };
+type RouteNameResult = { ok: true; name: string } | { ok: false; errorCode: 'empty' | 'tooLong' };
 
 /** Trims, and replaces each run of white space or of characters that XML forbids with one space. */
 export function normaliseRouteName(text: string): string {

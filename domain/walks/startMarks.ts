@@ -11,7 +11,7 @@ import { clusterItems, groupConnectedItems } from './clustering';
 import { HOME_CAMERA } from './referencePoint';
 import type { ListedRoute } from './types';
 
-export const SHARED_START_RADIUS_M = 50;
+const SHARED_START_RADIUS_M = 50;
 /** The least distance between two marks on the screen: a touch target, and a gap in which the map shows. */
 export const MARK_SPACING_PT = 56;
 /** Marks regroup only when the zoom crosses a multiple of this, and not in every frame of a pinch. */
@@ -19,7 +19,7 @@ const ZOOM_STEP = 0.25;
 /** 128 points of longitude. */
 const CULLING_STEP_DEG_AT_ZOOM_0 = 90;
 
-export interface SharedStart {
+interface SharedStart {
   point: Coordinate;
   routes: ListedRoute[];
 }

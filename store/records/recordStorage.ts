@@ -14,7 +14,7 @@ export interface UnreadableRecord {
   errorCode: DecodeErrorCode | 'readFailed';
 }
 
-export interface StorageStatus {
+interface StorageStatus {
   hasFailedWrites: boolean;
   unreadableRecords: UnreadableRecord[];
   dismissUnreadableRecords(): void;

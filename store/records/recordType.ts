@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Raise it, with a migration, whenever the stored shape of a record type changes. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** One storage key, and the schema that its value is validated against on each read. */
 export interface RecordType<Value> {
@@ -13,7 +13,7 @@ export interface RecordType<Value> {
 
 export type DecodeErrorCode = 'corrupt' | 'newerFormat';
 
-export type DecodeResult<Value> = { ok: true; value: Value } | { ok: false; errorCode: DecodeErrorCode };
+type DecodeResult<Value> = { ok: true; value: Value } | { ok: false; errorCode: DecodeErrorCode };
 
 const envelopeSchema = z.object({ version: z.number(), value: z.unknown().optional() });
 
