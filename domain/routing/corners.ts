@@ -2,8 +2,11 @@ import { areCoordinatesEqual, getCoordinateAtDistance, type MeasuredLine } from 
 import { getPlanarDistanceM, projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import { getBearingChangeDeg, getBearingDeg } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
+import type { VertexRange } from '@/domain/walks/types';
 
 import { findNearbyEdges, getVertexCoordinate, isJunction, type PathGraph } from './pathGraph';
+import { findNearestPathPosition } from './pathPositions';
+import { JOIN_TOLERANCE_M } from './routeSections';
 
 /** Bearings are taken over this distance either side of a vertex, so that a kink in the mapping is no turn. */
 export const BEARING_SPAN_M = 20;
@@ -21,6 +24,9 @@ const RECORDED_RETRACE_ANGLE_DEG = 165;
 const RECORDED_RETRACE_SPAN_M = 80;
 const MIN_RECORDED_TIP_ANGLE_DEG = 120;
 
+/** A shorter off-path leg only links two paths, and the walker can see across it. */
+const MIN_OFF_PATH_LEG_LENGTH_M = 40;
+
 /** Nearer to an end of the line than this, a bearing says more about where the line starts than about the path. */
 const END_MARGIN_M = 5;
 
@@ -30,7 +36,8 @@ export interface Corner {
   distanceAlongM: number;
   /** Positive is to the right. */
   angleDeg: number;
-  /** Null at the tip of a spur. */
+  isSpurTip: boolean;
+  /** Null at the tip of a spur, and at the junction of a path and an off-path leg. */
   junctionNode: number | null;
 }
 
@@ -44,12 +51,13 @@ export function getTurnAngleDeg(line: MeasuredLine, startM: number, endM: number
   );
 }
 
-export function findCorners(line: MeasuredLine, graph: PathGraph): Corner[] {
+export function findCorners(line: MeasuredLine, graph: PathGraph, offPathRanges: readonly VertexRange[]): Corner[] {
+  const legJunctionIndexes = new Set(findLegJunctionIndexes(line, graph, offPathRanges));
   const corners: Corner[] = [];
 
   line.vertexDistancesM.forEach((distanceAlongM, index) => {
     const isInterior = distanceAlongM >= END_MARGIN_M && distanceAlongM <= line.lengthM - END_MARGIN_M;
-    const corner = isInterior && findCorner(line, graph, index);
+    const corner = isInterior && findCorner(line, graph, index, legJunctionIndexes.has(index));
 
     if (corner) corners.push(corner);
   });
@@ -57,10 +65,23 @@ export function findCorners(line: MeasuredLine, graph: PathGraph): Corner[] {
   return corners;
 }
 
-function findCorner(line: MeasuredLine, graph: PathGraph, index: number): Corner | null {
+/** The vertices at which an off-path leg leaves or joins a path. Each is a junction, though the graph has no node for it. */
+function findLegJunctionIndexes(line: MeasuredLine, graph: PathGraph, offPathRanges: readonly VertexRange[]): number[] {
+  const { coordinates, vertexDistancesM } = line;
+
+  return offPathRanges
+    .filter(
+      ([startIndex, endIndex]) =>
+        vertexDistancesM[endIndex] - vertexDistancesM[startIndex] >= MIN_OFF_PATH_LEG_LENGTH_M,
+    )
+    .flat()
+    .filter((index) => findNearestPathPosition(graph, coordinates[index], JOIN_TOLERANCE_M));
+}
+
+function findCorner(line: MeasuredLine, graph: PathGraph, index: number, isLegJunction: boolean): Corner | null {
   const distanceAlongM = line.vertexDistancesM[index];
   const angleDeg = getTurnAngleDeg(line, distanceAlongM, distanceAlongM);
-  const spurTip = { index, distanceAlongM, angleDeg, junctionNode: null };
+  const spurTip = { index, distanceAlongM, angleDeg, isSpurTip: true, junctionNode: null };
 
   if (Math.abs(angleDeg) >= RETRACE_ANGLE_DEG || isShortSpurTip(line, index)) return spurTip;
   if (Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG) return null;
@@ -70,8 +91,9 @@ function findCorner(line: MeasuredLine, graph: PathGraph, index: number): Corner
 
   // A line that shares a path's vertices also has one at each junction where it turns, so this is only a bend.
   const isPathBend = isGraphVertex && junctionDistanceM > SAME_VERTEX_DISTANCE_M;
+  const isAtJunction = isLegJunction || (junctionNode !== null && !isPathBend);
 
-  return junctionNode === null || isPathBend ? null : { index, distanceAlongM, angleDeg, junctionNode };
+  return isAtJunction ? { index, distanceAlongM, angleDeg, isSpurTip: false, junctionNode } : null;
 }
 
 /** A spur shorter than BEARING_SPAN_M does not show in the angle at its tip. */

@@ -27,7 +27,7 @@ const WAY_NOUNS: Record<WayKind, string> = {
 
 const ROAD_NUMBER_PATTERN = /^[AB]\d+$/;
 
-export interface TurnDescription {
+interface TurnDescription {
   direction: TurnDirection;
   /** The side of the second turn of a staggered junction. */
   secondSide: 'left' | 'right' | null;

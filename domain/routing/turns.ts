@@ -27,16 +27,16 @@ export function findTurns(routeLine: RouteLine, graph: PathGraph, features: read
   const featureIndex = createPointIndex(filterNearBounds(features, line.coordinates, FEATURE_RADIUS_M));
   const offPathStartIndexes = new Set(routeLine.offPathRanges.map(([startIndex]) => startIndex));
 
-  return groupCorners(findCorners(line, graph)).map((corners): Turn => {
+  return groupCorners(findCorners(line, graph, routeLine.offPathRanges)).map((corners): Turn => {
     const { corner, direction, secondSide } = getManoeuvre(line, corners);
-    const { index, junctionNode } = corner;
-    if (junctionNode === null) return { index, direction: 'left', text: TURN_BACK_TEXT, isUTurn: true };
+    const { index, isSpurTip, junctionNode } = corner;
+    if (isSpurTip) return { index, direction: 'left', text: TURN_BACK_TEXT, isUTurn: true };
 
     const lastCorner = corners[corners.length - 1];
     const text = getTurnText({
       direction,
       secondSide,
-      spotName: getNodeName(graph, junctionNode),
+      spotName: junctionNode === null ? null : getNodeName(graph, junctionNode),
       feature: featureIndex.findNearest(line.coordinates[index], FEATURE_RADIUS_M) ?? null,
       arrivalWay: findWay(graph, line, corners[0].distanceAlongM - BEARING_SPAN_M),
       departureWay: findWay(graph, line, lastCorner.distanceAlongM + BEARING_SPAN_M),
@@ -55,7 +55,7 @@ function groupCorners(corners: Corner[]): Corner[][] {
     const group = groups.at(-1);
     const isNear = group && corner.distanceAlongM - group[0].distanceAlongM <= CORNER_GROUP_LENGTH_M;
 
-    if (isNear && (corner.junctionNode === null) === (group[0].junctionNode === null)) group.push(corner);
+    if (isNear && corner.isSpurTip === group[0].isSpurTip) group.push(corner);
     else groups.push([corner]);
   }
 

@@ -100,6 +100,32 @@ describe('where a turn is made', () => {
   });
 });
 
+describe('off-path legs', () => {
+  it('turns where a leg leaves the middle of a path', () => {
+    const texts = getTexts(RIGHT_TURN, [[SOUTH, NORTH]], { offPathRanges: [[1, 2]] });
+
+    expect(texts).toEqual(['Turn right and leave the path']);
+  });
+
+  it('turns where a leg joins the middle of a path', () => {
+    expect(getTexts(RIGHT_TURN, [[WEST, EAST]], { offPathRanges: [[0, 1]] })).toEqual(['Turn right onto the path']);
+  });
+
+  it('finds no turn at a 90° bend in open ground', () => {
+    expect(getTurns(RIGHT_TURN, [[WEST, NORTH]], { offPathRanges: [[0, 2]] })).toEqual([]);
+  });
+
+  it('finds no turn where a gap in an imported line starts away from any path', () => {
+    expect(getTurns(RIGHT_TURN, [[WEST, NORTH]], { offPathRanges: [[1, 2]] })).toEqual([]);
+  });
+
+  it('finds no turn at a link of 15 m between two paths', () => {
+    const line = createPoints([0, -200], [0, 0], [15, 0], [200, 0]);
+
+    expect(getTurns(line, [line.slice(0, 2), line.slice(2)], { offPathRanges: [[1, 2]] })).toEqual([]);
+  });
+});
+
 describe('staggered junctions', () => {
   function getStaggeredTexts(offsetM: number): string[] {
     const line = createPoints([0, -200], [0, 0], [offsetM, 0], [offsetM, 200]);
