@@ -133,7 +133,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Ringinglow to Millthorpe',
     stageNumber: 10,
     description:
-      'Take the Houndkirk Road onto the moor, and cross Blacka Moor and Totley Moor. Descend the Cordwell valley to Millthorpe.',
+      'Take the Houndkirk Road onto the moor, and cross Blacka Moor. Descend the Cordwell valley to Millthorpe.',
     start: TRAILHEADS.ringinglow,
     waypoints: [
       { name: 'Houndkirk Moor', gridReference: 'SK 2769 8163' },

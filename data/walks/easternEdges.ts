@@ -121,7 +121,7 @@ export const EASTERN_EDGES_WALKS: WalkDefinition[] = [
     id: 'blacka-moor-houndkirk',
     name: 'Houndkirk and Blacka Moor',
     description:
-      'Follow the Houndkirk Road over the moor towards Sheffield, then drop into the woods of Blacka Moor. The bridleway over Totley Moor leads back to Longshaw.',
+      'Follow the Houndkirk Road over the moor towards Sheffield, then drop into the woods of Blacka Moor. A bridleway over the moor leads back to Longshaw.',
     start: TRAILHEADS.longshaw,
     waypoints: [
       { name: 'Houndkirk Road', gridReference: 'SK 2720 8071' },

@@ -67,7 +67,7 @@ export const GOYT_AND_CHESHIRE_WALKS: WalkDefinition[] = [
     id: 'solomons-temple',
     name: 'Solomon’s Temple',
     description:
-      'A short climb through Grin Low Woods on the edge of Buxton. The tower of Solomon’s Temple stands on the open top of the hill.',
+      'A short climb through the woods of Grin Low, on the edge of Buxton. The tower of Solomon’s Temple stands on the open top of the hill.',
     start: TRAILHEADS.poolesCavern,
     waypoints: [
       { name: 'Grin Low Woods', gridReference: 'SK 0510 7216' },
@@ -106,7 +106,7 @@ export const GOYT_AND_CHESHIRE_WALKS: WalkDefinition[] = [
     id: 'sponds-hill',
     name: 'Sponds Hill and the Bow Stones',
     description:
-      'The Gritstone Trail climbs across Park Moor to the Bow Stones and on to the view indicator on Sponds Hill. Follow the park wall down to the west, and walk back into Lyme.',
+      'The Gritstone Trail climbs across the moor to the Bow Stones and on to the view indicator on Sponds Hill. Follow the park wall down to the west, and walk back into Lyme.',
     start: TRAILHEADS.lyme,
     waypoints: [
       { name: 'Park Moor', gridReference: 'SJ 9700 8143' },
@@ -178,7 +178,7 @@ export const GOYT_AND_CHESHIRE_WALKS: WalkDefinition[] = [
     id: 'the-cloud',
     name: 'The Cloud',
     description:
-      'Climb from Timbersbrook through the woods to the rocky top of the Cloud, the most westerly Ethel. It stands alone above the Cheshire Plain.',
+      'Climb from Timbersbrook through the woods to the rocky top of the Cloud, the most westerly Ethel. It stands alone, with lowland to the west.',
     start: TRAILHEADS.timbersbrook,
     waypoints: [
       { name: 'Gosberryhole Lane', gridReference: 'SJ 8984 6309' },

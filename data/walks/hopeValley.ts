@@ -86,7 +86,7 @@ export const HOPE_VALLEY_WALKS: WalkDefinition[] = [
     id: 'shatton-edge',
     name: 'Shatton Edge from Bradwell',
     description:
-      'Climb Bradwell Edge to the track around the head of Over Dale, and cross the heather to the top of Shatton Edge. Descend to Shatton and return through Brough.',
+      'Climb out of Bradwell to the track around the head of Over Dale, and cross the heather to the top of Shatton Edge. Descend to Shatton and return through Brough.',
     start: TRAILHEADS.bradwell,
     waypoints: [
       { name: 'Bradwell Edge', gridReference: 'SK 1800 8050' },

@@ -69,7 +69,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'kinder-downfall',
     name: 'Kinder Downfall from Hayfield',
     description:
-      'Pass Kinder Reservoir and climb William Clough, the way of the Mass Trespass. The Pennine Way follows the western edge to Kinder Downfall and Kinder Low, and the track from Edale Cross leads home.',
+      'Pass Kinder Reservoir and climb William Clough, the way of the Mass Trespass. The Pennine Way follows the western edge to Kinder Downfall and Kinder Low, and a track leads back down off the moor.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
       { name: 'Kinder Road', gridReference: 'SK 0510 8738' },
@@ -86,7 +86,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'mount-famine-south-head',
     name: 'Mount Famine and South Head',
     description:
-      'Two shapely hills that look across the head of the Sett valley to Kinder Scout. Carry on over the moor towards Brown Knoll, and return from Edale Cross down Coldwell Clough.',
+      'Two shapely hills that look across the head of the Sett valley to Kinder Scout. Carry on over the moor towards Brown Knoll, and return down Coldwell Clough.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
       { name: 'Elle Bank', gridReference: 'SK 0534 8589' },
@@ -156,7 +156,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'cown-edge',
     name: 'Cown Edge from Rowarth',
     description:
-      'A steady climb from Rowarth to the rocks of Cown Edge, above Glossop. Return along Coombes Edge and down the length of the ridge.',
+      'A steady climb from Rowarth to the rocks of Cown Edge, above Glossop. Return down the length of the ridge.',
     start: TRAILHEADS.rowarth,
     waypoints: [
       { name: 'Rowarth fields', gridReference: 'SK 0152 9075' },

@@ -165,13 +165,13 @@ export const STAFFORDSHIRE_MOORLANDS_WALKS: WalkDefinition[] = [
     id: 'high-wheeldon',
     name: 'High Wheeldon from Longnor',
     description:
-      'Cross the Dove by Beggar’s Bridge to the steep limestone cone of High Wheeldon. Follow the hillside south, and return through Crowdecote.',
+      'Cross the Dove by Beggar’s Bridge to the steep limestone cone of High Wheeldon. Follow the hillside south, and return through Crowdicote.',
     start: TRAILHEADS.longnor,
     waypoints: [
       { name: 'Beggar’s Bridge', gridReference: 'SK 0935 6569' },
       { name: 'Wheeldon Trees', gridReference: 'SK 1017 6620' },
       { name: 'High Wheeldon', summitId: '16523', isOffPath: true },
-      { name: 'Crowdecote', gridReference: 'SK 1007 6519' },
+      { name: 'Crowdicote', gridReference: 'SK 1007 6519' },
     ],
   },
   {

@@ -70,7 +70,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'alport-moor-bleaklow-stones',
     name: 'Bleaklow Stones and Alport Moor',
     description:
-      'A long way from any road, for clear weather. Cross Bleaklow Head to Bleaklow Stones, follow the Ridge south to Alport Moor, and return by Grains in the Water at the head of the Alport.',
+      'A long way from any road, for clear weather. Cross Bleaklow Head to Bleaklow Stones, follow the Ridge south to Alport Moor, and return by the head of the Alport.',
     start: TRAILHEADS.snakeSummit,
     waypoints: [
       { name: 'Devil’s Dike', gridReference: 'SK 0949 9385' },
@@ -105,7 +105,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'whinstone-lee-tor',
     name: 'Whinstone Lee Tor',
     description:
-      'A gentle climb across the moor to Whinstone Lee Tor, which looks down the length of Ladybower. Descend above Ashopton and return through Ladybower Wood, behind the inn.',
+      'A gentle climb across the moor to Whinstone Lee Tor, which looks down the length of Ladybower. Descend above Ashopton and return through the woods behind the inn.',
     start: TRAILHEADS.cutthroatBridge,
     waypoints: [
       { name: 'Highshaw Clough', gridReference: 'SK 2098 8753' },

@@ -194,7 +194,7 @@ export const WYE_AND_LATHKILL_WALKS: WalkDefinition[] = [
     id: 'chatsworth-edensor',
     name: 'Chatsworth and Edensor',
     description:
-      'Follow the Derwent through the park, with Chatsworth House across the river. Visit the estate village of Edensor, and return over Calton Pastures.',
+      'Follow the Derwent through the park, with Chatsworth House across the river. Visit the estate village of Edensor, and return over the pastures above it.',
     start: TRAILHEADS.caltonLees,
     waypoints: [
       { name: 'River Derwent', gridReference: 'SK 2575 6940' },
@@ -208,7 +208,7 @@ export const WYE_AND_LATHKILL_WALKS: WalkDefinition[] = [
     id: 'bakewell-chatsworth',
     name: 'Bakewell to Baslow through Chatsworth',
     description:
-      'Climb through the woods above Bakewell and cross Calton Pastures to Edensor. Cross the Derwent below Chatsworth House, and follow the park north to Baslow. Arrange a way back from there.',
+      'Climb through the woods above Bakewell and cross the pastures to Edensor. Cross the Derwent below Chatsworth House, and follow the park north to Baslow. Arrange a way back from there.',
     start: TRAILHEADS.bakewellStation,
     waypoints: [
       { name: 'Bakewell golf course', gridReference: 'SK 2289 6874' },
