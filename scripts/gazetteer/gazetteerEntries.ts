@@ -1,9 +1,9 @@
 import { joinDetails } from '@/domain/format/text';
 import { roundCoordinate } from '@/domain/geo/line';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { GazetteerEntry } from '@/domain/search/types';
 import type { Walk } from '@/domain/walks/types';
 import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
-import { createPointIndex } from '@/domain/geo/pointIndex';
 import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { Rings } from '@/scripts/sources/types';
 

@@ -1,9 +1,9 @@
 import { joinDetails } from '@/domain/format/text';
 import { formatGridReference } from '@/domain/geo/nationalGrid';
+import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import { getSearchWords, removeStopWords } from '@/domain/search/searchWords';
-import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 
 import { PLACE_TYPES, type PlaceCandidate } from './placeCandidates';
 

@@ -39,10 +39,18 @@ interface WalkableWay {
   name?: string;
 }
 
+export function getHighwayKind(tags: OsmTags): WayKind | undefined {
+  return WAY_KINDS_BY_HIGHWAY[tags.highway ?? ''];
+}
+
+export function hasRightOfWay(tags: OsmTags): boolean {
+  return RIGHT_OF_WAY_DESIGNATIONS.includes(tags.designation ?? '');
+}
+
 /** Returns null for a way that a walker cannot use. */
 export function classifyWay(tags: OsmTags): WalkableWay | null {
-  const highwayKind = WAY_KINDS_BY_HIGHWAY[tags.highway ?? ''];
-  const isRightOfWay = RIGHT_OF_WAY_DESIGNATIONS.includes(tags.designation ?? '');
+  const highwayKind = getHighwayKind(tags);
+  const isRightOfWay = hasRightOfWay(tags);
 
   // A private farm drive often carries a public footpath, so access alone does not close a right of way.
   const footAccess = tags.foot ?? (isRightOfWay ? 'yes' : tags.access);

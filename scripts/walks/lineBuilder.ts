@@ -12,7 +12,7 @@ import { findWalkFaults, type RoutedWalk } from './walkFaults';
 import { createWalkRouter } from './walkRouter';
 import { resolveItinerary } from './waypoints';
 
-export const MAX_EVENT_LENGTH_ERROR = 0.05;
+const MAX_EVENT_LENGTH_ERROR = 0.05;
 
 type LineBuilderContext = Pick<StageContext, 'isSample' | 'parkData' | 'reportWarning'> & {
   loadSources(): Promise<GroundSources>;

@@ -11,7 +11,7 @@ import type { ResolvedWaypoint } from './waypoints';
 /** Half the radius that earns a badge, so that GPS error does not cost one to a walker who follows the line. */
 const SUMMIT_LINK_THRESHOLD_M = 15;
 
-export type RoutingResult = { ok: true; line: RouteLine } | { ok: false; fault: string };
+type RoutingResult = { ok: true; line: RouteLine } | { ok: false; fault: string };
 
 /** Consecutive legs along ways, or a single point on open ground. */
 type Section = Coordinate[];

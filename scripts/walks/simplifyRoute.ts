@@ -4,7 +4,7 @@ import type { RouteLine, Turn, VertexRange } from '@/domain/walks/types';
 /** Well under the 5 m within which a stile or gate counts as on the walk. */
 export const LINE_TOLERANCE_M = 1.5;
 
-export interface RouteLineWithTurns extends RouteLine {
+interface RouteLineWithTurns extends RouteLine {
   turns: Turn[];
 }
 

@@ -21,7 +21,7 @@ interface TreeItem extends TaggedLine {
 }
 
 /** Returns the tags of the way nearest to point, or null when none is within radiusM. */
-export type WayFinder = (point: Coordinate, radiusM: number) => OsmTags | null;
+type WayFinder = (point: Coordinate, radiusM: number) => OsmTags | null;
 
 export function createWayFinder(ways: readonly TaggedLine[]): WayFinder {
   const tree = new RBush<TreeItem>().load(ways.filter((way) => way.coordinates.length > 1).map(createTreeItem));

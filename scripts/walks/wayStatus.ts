@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/domain/geo/types';
+import { getHighwayKind, hasRightOfWay } from '@/scripts/graph/classifyWay';
 import type { OsmTags } from '@/scripts/sources/types';
 
 import type { GroundIndex } from './groundIndex';
@@ -9,29 +10,26 @@ import type { GroundIndex } from './groundIndex';
  */
 export type WayStatus = 'rightOfWay' | 'permitted' | 'minorRoad' | 'busyRoad' | 'ruralARoad' | 'noRecordedRight';
 
-const A_ROAD = /^(trunk|primary)(_link)?$/;
-const B_ROAD = /^secondary(_link)?$/;
-const MINOR_ROAD = /^(tertiary(_link)?|unclassified|residential|living_street|pedestrian)$/;
-const FOOTWAY = /^(footway|path|steps)$/;
-const RIGHT_OF_WAY = /public_footpath|public_bridleway|restricted_byway|byway_open_to_all_traffic/;
-const FOOT_PERMITTED = /^(yes|designated|permissive)$/;
+const MINOR_ROAD_PATTERN = /^(tertiary(_link)?|unclassified|residential|living_street|pedestrian)$/;
+const FOOTWAY_PATTERN = /^(footway|path|steps)$/;
+const FOOT_PERMITTED_PATTERN = /^(yes|designated|permissive)$/;
 
 /** The status of the way that passes through point. */
 export function getWayStatus(ground: GroundIndex, point: Coordinate): WayStatus {
   const tags = ground.findHighwayTags(point) ?? {};
-  const { highway = '', designation = '' } = tags;
+  const kind = getHighwayKind(tags);
 
-  if (A_ROAD.test(highway)) return ground.isInSettlement(point) ? 'busyRoad' : 'ruralARoad';
-  if (B_ROAD.test(highway)) return 'busyRoad';
-  if (RIGHT_OF_WAY.test(designation)) return 'rightOfWay';
-  if (MINOR_ROAD.test(highway) || tags.service === 'parking_aisle') return 'minorRoad';
+  if (kind === 'aRoad') return ground.isInSettlement(point) ? 'busyRoad' : 'ruralARoad';
+  if (kind === 'bRoad') return 'busyRoad';
+  if (hasRightOfWay(tags)) return 'rightOfWay';
+  if (MINOR_ROAD_PATTERN.test(tags.highway ?? '') || tags.service === 'parking_aisle') return 'minorRoad';
 
   return isPermitted(ground, point, tags) ? 'permitted' : 'noRecordedRight';
 }
 
 function isPermitted(ground: GroundIndex, point: Coordinate, { highway = '', foot = '', name = '' }: OsmTags): boolean {
-  const isTaggedAsTrail = highway === 'cycleway' || name.endsWith(' Trail') || FOOT_PERMITTED.test(foot);
+  const isTaggedAsTrail = highway === 'cycleway' || name.endsWith(' Trail') || FOOT_PERMITTED_PATTERN.test(foot);
   if (isTaggedAsTrail || ground.isAccessLand(point) || ground.isOnHikingRoute(point)) return true;
 
-  return FOOTWAY.test(highway) && (ground.isInSettlement(point) || ground.isNearPermissiveSummit(point));
+  return FOOTWAY_PATTERN.test(highway) && (ground.isInSettlement(point) || ground.isNearPermissiveSummit(point));
 }
