@@ -11,12 +11,11 @@ import { LocationButton } from '@/components/map/LocationButton';
 import { useMapController } from '@/components/map/mapController';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ParkMap } from '@/components/map/ParkMap';
+import { getTapRadiusM } from '@/components/map/tapRadius';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { SHEET_MARGIN, useSheetStyles } from '@/components/ui/sheetStyles';
-import { SIZES } from '@/constants/theme';
 import { findNearestEthel } from '@/domain/badges/nearestEthel';
 import { getBounds } from '@/domain/geo/bounds';
-import { getMetresPerPoint } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
 
@@ -32,10 +31,8 @@ export function EthelMapScreen() {
   const [panelHeight, setPanelHeight] = useState(minHeight);
   const selectedEntry = entries.find(({ summit }) => summit.id === selectedSummitId);
 
-  /** Gives a marker that is drawn small a full-size touch target. */
   function selectNearestEthel(point: Coordinate): void {
-    const radiusM = (SIZES.touchTarget / 2) * getMetresPerPoint(controller.viewport.getState().camera);
-    setSelectedSummitId(findNearestEthel(entries, point, radiusM)?.summit.id);
+    setSelectedSummitId(findNearestEthel(entries, point, getTapRadiusM(controller))?.summit.id);
   }
 
   return (

@@ -1,18 +1,4 @@
-import { measureLine, sliceLine } from '@/domain/geo/line';
-import type { Coordinate } from '@/domain/geo/types';
-import type { BadgeRouteProgress } from '@/domain/progress/types';
-
 import type { RouteBadgeEntry } from './types';
-
-export function sliceWalkedParts({
-  route,
-  walkedIntervals,
-}: Pick<BadgeRouteProgress, 'route' | 'walkedIntervals'>): Coordinate[][] {
-  if (!route.geometry || walkedIntervals.length === 0) return [];
-
-  const line = measureLine(route.geometry.coordinates);
-  return walkedIntervals.map(([startM, endM]) => sliceLine(line, startM, endM));
-}
 
 export function filterStages(entries: readonly RouteBadgeEntry[]): RouteBadgeEntry[] {
   return entries.filter(({ route }) => route.kind === 'stage');

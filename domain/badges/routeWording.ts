@@ -2,6 +2,7 @@ import { joinDetails } from '@/domain/format/text';
 import { formatDate } from '@/domain/format/time';
 import { formatLength, type UnitSystem } from '@/domain/format/units';
 import { EVENT_LENGTH_TOLERANCE, ROUTE_BADGE_FRACTION } from '@/domain/progress/badgeRoutes';
+import { formatWholePercent } from '@/domain/progress/wording';
 import type { BadgeRoute } from '@/domain/walks/types';
 
 import type { RouteBadgeEntry, Wording } from './types';
@@ -13,7 +14,7 @@ const LINE_SOURCE_WORDING: Record<BadgeRoute['lineSource'] | 'imported', Wording
   },
   checkpoints: {
     title: 'Line worked out from the checkpoints',
-    message: 'We joined the published checkpoints along mapped paths. The event itself may go another way.',
+    message: 'We joined the published checkpoints along mapped paths. The real route may differ.',
   },
   none: {
     title: 'Add the route to start this badge',
@@ -27,12 +28,6 @@ const LINE_SOURCE_WORDING: Record<BadgeRoute['lineSource'] | 'imported', Wording
 };
 
 export const ROUTE_BADGE_RULE = `Walk ${formatWholePercent(ROUTE_BADGE_FRACTION)} of the line to earn its badge, in either direction and over as many days as you like.`;
-
-/** Rounds down, so that a locked badge never shows the percentage that earns it. */
-export function formatWholePercent(fraction: number): string {
-  // Rounding to a millionth first removes binary error: 0.29 * 100 is just under 29.
-  return `${Math.floor(Math.round(fraction * 1e6) / 1e4)}%`;
-}
 
 /** The text of a route badge's pill. */
 export function formatRouteBadgeLabel(

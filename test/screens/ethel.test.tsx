@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
+import { BADGE_HANDLE_HEIGHT, BadgeSheet } from '@/components/badges/BadgeSheet';
 import { AWARD_DURATION_MS } from '@/components/badges/SummitAward';
 import { createLineString } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
@@ -34,6 +35,30 @@ describe('Ethel screen', () => {
     await openEthel(summit);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('puts a warning above the other facts', async () => {
+    await launchApp();
+    await openEthel(FIN_COP);
+
+    const [firstFact] = screen.getAllByText(/^(Summit at|Reported to be private)/);
+
+    expect(firstFact).toHaveTextContent('Reported to be private');
+  });
+
+  it('ends its collapsed sheet above a row that does not fit whole', async () => {
+    await launchApp();
+    await openEthel(MAM_TOR);
+
+    for (const [text, height] of [
+      [/ highest$|· Highest$/, 100],
+      [/^Summit at/, 60],
+      [/^Open access/, 900],
+    ] as const) {
+      fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { height } } });
+    }
+
+    expect(screen.UNSAFE_getByType(BadgeSheet).props.collapsedHeight).toBe(BADGE_HANDLE_HEIGHT + 100 + 60);
   });
 
   it('draws a circle of 30 m around the summit', async () => {

@@ -4,6 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { PillButton } from '@/components/ui/PillButton';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { EventLineImport } from '@/hooks/useEventLineImport';
 
 export const IMPORT_LABEL = 'Import the organiser’s GPX';
@@ -16,10 +17,10 @@ export function EventLineControls({ entry, lineImport }: { entry: RouteBadgeEntr
   const consequence =
     route.lineSource === 'none' ? 'The route will have no line' : 'The route will go back to our line';
 
-  function removeLine(): void {
+  const removal = useAsyncAction(() => {
     setIsConfirming(false);
-    void removeEventLine(route.id);
-  }
+    return removeEventLine(route.id);
+  }, 'Couldn’t remove the line. Try again.');
 
   return (
     <>
@@ -36,6 +37,7 @@ export function EventLineControls({ entry, lineImport }: { entry: RouteBadgeEntr
           label="Remove imported line"
           variant="destructive"
           isCompact
+          isBusy={removal.isRunning}
           onPress={() => setIsConfirming(true)}
         />
       )}
@@ -46,7 +48,7 @@ export function EventLineControls({ entry, lineImport }: { entry: RouteBadgeEntr
           message={`${consequence}. Your walks and any badge you have earned are kept.`}
           confirmLabel="Remove"
           isDestructive
-          onConfirm={removeLine}
+          onConfirm={removal.runAction}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
+import { LineSwatch, type LineStyle } from '@/components/map/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { MAP_COLORS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
 import { formatLength } from '@/domain/format/units';
 import { useUnits } from '@/hooks/useUnits';
 
-import { MISSING_LINE_STYLE } from './RouteProgressMap';
-
-const SWATCH_LINE = { x1: 4, y1: 4, x2: 23, y2: 4 };
+import { MISSING_LINE_STYLE, WALKED_LINE_STYLE } from './RouteProgressLines';
 
 /** The walked and missing lengths, which are also the key to the map. */
 export function RouteProgressSummary({ entry: { route, fraction } }: { entry: RouteBadgeEntry }) {
@@ -20,33 +18,17 @@ export function RouteProgressSummary({ entry: { route, fraction } }: { entry: Ro
     <View style={styles.summary}>
       <ProgressBar fraction={fraction} label="Walked" />
       <View style={styles.key}>
-        <KeyItem
-          label={`${formatLength(route.lengthM * fraction, units)} walked`}
-          color={MAP_COLORS.route}
-          widthPt={4}
-        />
+        <KeyItem label={`${formatLength(route.lengthM * fraction, units)} walked`} {...WALKED_LINE_STYLE} />
         <KeyItem label={`${formatLength(route.lengthM * (1 - fraction), units)} to go`} {...MISSING_LINE_STYLE} />
       </View>
     </View>
   );
 }
 
-interface KeyItemProps {
-  label: string;
-  color: string;
-  widthPt: number;
-  dashPattern?: number[];
-}
-
-function KeyItem({ label, color, widthPt, dashPattern }: KeyItemProps) {
-  const dashLengthsPt = dashPattern?.map((length) => length * widthPt);
-
+function KeyItem({ label, ...lineStyle }: LineStyle & { label: string }) {
   return (
     <View style={styles.keyItem}>
-      <Svg width={27} height={8}>
-        <Line {...SWATCH_LINE} stroke={MAP_COLORS.casing} strokeWidth={8} strokeLinecap="round" />
-        <Line {...SWATCH_LINE} stroke={color} strokeWidth={widthPt} strokeDasharray={dashLengthsPt} />
-      </Svg>
+      <LineSwatch {...lineStyle} />
       <AppText variant="captionStrong" isTabular>
         {label}
       </AppText>
@@ -55,7 +37,7 @@ function KeyItem({ label, color, widthPt, dashPattern }: KeyItemProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm, marginTop: SPACING.xs },
+  summary: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.md },
   key: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg },
   keyItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -25,9 +25,7 @@ async function walkRoute(app: AppDriver, badgeRouteId: string, vertexFraction = 
 }
 
 async function importLine(app: AppDriver, line: Coordinate[]): Promise<void> {
-  const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressControl(/^Import/)]);
-
-  await fileChooser.setFiles({ name: 'event.gpx', mimeType: 'text/xml', buffer: Buffer.from(createTrackGpx([line])) });
+  await app.pickFile(/^Import/, 'event.gpx', createTrackGpx([line]));
 }
 
 export const SCENES: Scene[] = [

@@ -6,7 +6,7 @@ import {
   describeTrigPillar,
   formatHeightRank,
 } from '@/domain/badges/ethelWording';
-import { formatWholePercent } from '@/domain/badges/routeWording';
+import { formatWholePercent } from '@/domain/progress/wording';
 import { createEthelEntry, getEthel } from '@/test/support/ethels';
 
 describe('formatHeightRank', () => {

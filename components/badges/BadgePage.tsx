@@ -1,0 +1,64 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMapController, type CameraTarget } from '@/components/map/mapController';
+import { MapTopBar } from '@/components/map/MapTopBar';
+import { ParkMap } from '@/components/map/ParkMap';
+import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { fitSheetBlocks } from '@/components/ui/fitSheetBlocks';
+
+import { BADGE_HANDLE_HEIGHT, BADGE_OVERHANG, BadgeSheet, type BadgeSheetContent } from './BadgeSheet';
+
+/** The collapsed sheet's greatest share of the window's height. */
+const MAX_SHEET_HEIGHT_RATIO = 0.5;
+/** Enough for the header and the longest warning, which half of a small phone is not. */
+const WARNING_SHEET_HEIGHT = 360;
+
+interface BadgePageProps extends BadgeSheetContent {
+  /** The map moves to it whenever its identity changes. */
+  mapTarget: CameraTarget;
+  mapLayers: ReactNode;
+  isMapMuted?: boolean;
+}
+
+/** A map under a badge's sheet. Collapsed, the sheet ends on a whole row. */
+export function BadgePage({ mapTarget, mapLayers, isMapMuted, ...content }: BadgePageProps) {
+  const controller = useMapController();
+  const topInset = useSafeAreaInsets().top;
+  const windowHeight = useWindowDimensions().height;
+  const [heightsByTitle, setHeightsByTitle] = useState<Partial<Record<string, number>>>({});
+
+  const hasWarning = content.facts.some(({ tone }) => tone === 'warning');
+  const maxSheetHeight = Math.max(windowHeight * MAX_SHEET_HEIGHT_RATIO, hasWarning ? WARNING_SHEET_HEIGHT : 0);
+  const blockHeights = [content, ...content.facts].map(({ title }) => heightsByTitle[title] ?? Infinity);
+  const sheetHeight = fitSheetBlocks(BADGE_HANDLE_HEIGHT, blockHeights, maxSheetHeight);
+
+  // The target is placed in the area above the sheet, so it also depends on sheetHeight.
+  useEffect(() => controller.showTarget(mapTarget, 0), [controller, mapTarget, sheetHeight]);
+
+  return (
+    <View style={styles.page}>
+      <ParkMap
+        controller={controller}
+        initialTarget={mapTarget}
+        isMuted={isMapMuted}
+        topInset={topInset}
+        bottomInset={sheetHeight + BADGE_OVERHANG}
+      >
+        {mapLayers}
+        <UserPositionMarker controller={controller} />
+      </ParkMap>
+      <MapTopBar />
+      <BadgeSheet
+        {...content}
+        collapsedHeight={sheetHeight}
+        onBlockHeightChange={(title, height) => setHeightsByTitle((heights) => ({ ...heights, [title]: height }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});
