@@ -9,11 +9,11 @@ import { LocationButton } from '@/components/map/LocationButton';
 import { useMapController } from '@/components/map/mapController';
 import { useMapControlsTop } from '@/components/map/MapTopBar';
 import { ParkMap } from '@/components/map/ParkMap';
+import { getTapRadiusM } from '@/components/map/tapRadius';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { PillButton } from '@/components/ui/PillButton';
 import { SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
-import { getMetresPerPoint } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
 import { getInitialView } from '@/domain/progress/coverageMap';
@@ -56,8 +56,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
   }
 
   function selectPath(point: Coordinate): void {
-    const radiusM = (SIZES.touchTarget / 2) * getMetresPerPoint(controller.viewport.getState().camera);
-    setSelected(findRightOfWay(point, radiusM));
+    setSelected(findRightOfWay(point, getTapRadiusM(controller)));
   }
 
   return (

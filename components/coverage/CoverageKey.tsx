@@ -1,29 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
+import { LineSwatch } from '@/components/map/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { MAP_COLORS, RADII, SHADOWS, SPACING } from '@/constants/theme';
+
+import { UNWALKED_DASHES } from './CoverageLines';
+
+const ENTRIES = [
+  { label: 'Walked', color: MAP_COLORS.route, widthPt: 4 },
+  { label: 'Not yet', color: MAP_COLORS.muted, widthPt: 1.7, dashPattern: UNWALKED_DASHES },
+];
 
 /** Light in both colour schemes, so that its samples look as the lines do on the map. */
 export function CoverageKey() {
   return (
     <View accessible aria-label="Key: walked paths are solid, and paths not yet walked are dashed" style={styles.key}>
-      <View style={styles.entry}>
-        <Svg width={22} height={6}>
-          <Line x1={2} y1={3} x2={20} y2={3} stroke={MAP_COLORS.route} strokeWidth={4} strokeLinecap="round" />
-        </Svg>
-        <AppText variant="captionStrong" style={styles.label}>
-          Walked
-        </AppText>
-      </View>
-      <View style={styles.entry}>
-        <Svg width={22} height={6}>
-          <Line x1={0} y1={3} x2={22} y2={3} stroke={MAP_COLORS.muted} strokeWidth={2} strokeDasharray="5.3 3" />
-        </Svg>
-        <AppText variant="captionStrong" style={styles.label}>
-          Not yet
-        </AppText>
-      </View>
+      {ENTRIES.map(({ label, ...lineStyle }) => (
+        <View key={label} style={styles.entry}>
+          <LineSwatch {...lineStyle} />
+          <AppText variant="captionStrong" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -40,6 +39,6 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.casing,
     boxShadow: SHADOWS.floating,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   label: { color: MAP_COLORS.text },
 });

@@ -8,12 +8,19 @@ import type { LineProgress } from '@/domain/progress/types';
 import { useServices } from '@/hooks/useAppStore';
 import type { ZoomScaled } from '@/services/mapRenderer';
 
-const UNWALKED_DASHES: [number, number] = [2.4, 1.4];
+export const UNWALKED_DASHES: [number, number] = [3, 1.2];
 
 const UNWALKED_WIDTH_PT: ZoomScaled = [
-  [8, 0.9],
-  [11, 1.1],
-  [15, 2.8],
+  [8, 0.5],
+  [11, 0.9],
+  [15, 2.4],
+];
+/** Covers the dashes that the tiles have along the same paths, which would otherwise show through the gaps. */
+const UNWALKED_CASING_WIDTH_PT: ZoomScaled = [
+  [9, 0],
+  [10, 1.6],
+  [12, 2.8],
+  [15, 6],
 ];
 const WALKED_WIDTH_PT: ZoomScaled = [
   [8, 1.8],
@@ -41,16 +48,17 @@ export function CoverageLines({ walkedRightsOfWay }: { walkedRightsOfWay: readon
       <MapLine
         id="rights-of-way"
         shape={parkData.getUri(RIGHTS_OF_WAY_SHAPE_PATH)}
-        level="network"
+        level="route"
         color={MAP_COLORS.muted}
         opacity={0.8}
         widthPt={UNWALKED_WIDTH_PT}
+        casingWidthPt={UNWALKED_CASING_WIDTH_PT}
         dashPattern={UNWALKED_DASHES}
       />
       <MapLine
         id="walked"
         shape={walkedShape}
-        level="route"
+        level="overlay"
         color={MAP_COLORS.route}
         widthPt={WALKED_WIDTH_PT}
         casingWidthPt={WALKED_CASING_WIDTH_PT}

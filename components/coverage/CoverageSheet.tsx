@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HealthNotice } from '@/components/health/HealthNotice';
 import { RefreshButton } from '@/components/health/RefreshButton';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { MapSheet } from '@/components/ui/MapSheet';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from '@/components/ui/MapSheet';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -20,7 +20,7 @@ import { selectHealthNoticeKind } from '@/store/health/healthNotice';
 import { CoverageFigures } from './CoverageFigures';
 
 /** The sheet's handle above the figures, and a margin below them. */
-const SHEET_CHROME_HEIGHT = 24 + SPACING.md;
+const SHEET_CHROME_HEIGHT = SHEET_HANDLE_HEIGHT + SPACING.md;
 
 interface CoverageSheetProps {
   coverage: Coverage;
@@ -78,7 +78,7 @@ function CoverageRules() {
         <InfoRow
           icon="heart"
           title="Any app, on foot"
-          subtitle="Walks, hikes and runs in Apple Health count when they have a route. Cycling and driving do not."
+          subtitle="Walks, hikes and runs in Apple Health count if they have a route. Rides and drives don’t."
         />
       </RowGroup>
     </Section>

@@ -1,12 +1,11 @@
+import { EthelStack } from '@/components/badges/EthelStack';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { formatCount, formatList } from '@/domain/format/text';
+import { formatCount, formatList, joinDetails } from '@/domain/format/text';
 import { formatLength } from '@/domain/format/units';
 import type { Route } from '@/domain/walks/types';
 import { useNewSummits } from '@/hooks/useNewSummits';
 import { useRouteGainM } from '@/hooks/useRouteGainM';
 import { useUnits } from '@/hooks/useUnits';
-
-import { EthelStack } from './EthelStack';
 
 const MAX_SHOWN_BADGE_COUNT = 3;
 
@@ -15,14 +14,14 @@ export function WalkGainsRow({ route }: { route: Pick<Route, 'geometry' | 'summi
   const units = useUnits();
   const summits = useNewSummits(route.summitIds);
   const gainM = useRouteGainM(route.geometry.coordinates);
-  const newPaths = gainM ? `${formatLength(gainM, units)} of paths you haven’t walked` : null;
+  const newPaths = gainM ? `${formatLength(gainM, units)} of new paths` : null;
 
   if (summits.length > 0) {
     return (
       <InfoRow
         leading={<EthelStack summits={summits} isEarned={false} maxCount={MAX_SHOWN_BADGE_COUNT} />}
         title={formatCount(summits.length, 'new Ethel')}
-        subtitle={newPaths ? `and ${newPaths}` : formatList(summits.map(({ name }) => name))}
+        subtitle={joinDetails(formatList(summits.map(({ name }) => name)), newPaths)}
       />
     );
   }

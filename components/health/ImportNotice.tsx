@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { EthelStack } from '@/components/coverage/EthelStack';
+import { EthelStack } from '@/components/badges/EthelStack';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SPACING } from '@/constants/theme';

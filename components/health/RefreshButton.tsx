@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { formatCount, joinDetails } from '@/domain/format/text';
 import { formatRefreshTime } from '@/domain/progress/wording';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { selectHealthNoticeKind } from '@/store/health/healthNotice';
 
 /** Hidden until there is a connection to refresh: HealthNotice leads up to that. */
@@ -16,6 +17,7 @@ export function RefreshButton() {
   const readWalkCount = useAppStore('health', (state) => state.readWalkCount);
   const { lastReadAt, walkCount } = useAppStore('health', (state) => state.importState);
   const refreshHealth = useAppStore('health', (state) => state.refreshHealth);
+  const refresh = useAsyncAction(refreshHealth, 'Couldn’t read Apple Health. Try again.');
 
   if (noticeKind === 'unavailable' || noticeKind === 'explain' || noticeKind === 'importing') return null;
 
@@ -32,8 +34,8 @@ export function RefreshButton() {
         label="Refresh from Health"
         icon="refresh"
         variant="secondary"
-        isBusy={isReading}
-        onPress={refreshHealth}
+        isBusy={isReading || refresh.isRunning}
+        onPress={refresh.runAction}
       />
       <AppText variant="caption" color="textSecondary" isCentered isTabular>
         {status}

@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import type { BadgeRouteProgress, EarnedBadge } from '@/domain/progress/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** For one, two and three columns. */
 const BADGE_SIZES = [132, 124, 92];
@@ -29,7 +30,7 @@ interface BadgeEntry {
 export function NewBadges({ badges, badgeRoutes }: NewBadgesProps) {
   const navigation = useAppNavigation();
   const summits = useAppStore('park', (state) => state.summits);
-  const columnCount = Math.min(badges.length, BADGE_SIZES.length);
+  const columnCount = useIsLargeText() ? 1 : Math.min(badges.length, BADGE_SIZES.length);
   const size = BADGE_SIZES[columnCount - 1];
 
   function findEntry({ refId }: EarnedBadge): BadgeEntry | [] {
@@ -52,7 +53,7 @@ export function NewBadges({ badges, badgeRoutes }: NewBadgesProps) {
         <Animated.View
           key={index}
           entering={ZoomIn.delay(index * ENTRY_INTERVAL_MS)}
-          style={columnCount > 1 && { width: size + SPACING.xl }}
+          style={{ width: columnCount > 1 ? size + SPACING.xl : '100%' }}
         >
           <Touchable aria-label={`${name}, new badge`} onPress={openPage} style={styles.badge}>
             {art}

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EthelStack } from '@/components/coverage/EthelStack';
+import { EthelStack } from '@/components/badges/EthelStack';
 import { HealthSaveRow } from '@/components/health/HealthSaveRow';
+import { MapAttribution } from '@/components/map/MapAttribution';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -28,6 +29,7 @@ import { TrackThumbnail } from './TrackThumbnail';
 const MAP_HEIGHT = 180;
 /** With no new badge above it, the map is the main picture. */
 const TALL_MAP_HEIGHT = 280;
+const MAX_SHOWN_BADGE_COUNT = 3;
 
 export function SummaryCard({ session, gains }: { session: SessionRecord; gains: WalkGains | null }) {
   const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
@@ -37,12 +39,19 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
 
   return (
     <Card padding="none">
-      <TrackThumbnail
-        lines={lines}
-        width={width}
-        height={gains?.newBadges.length === 0 && hasRoute ? TALL_MAP_HEIGHT : MAP_HEIGHT}
-        emptyMessage="No track was recorded on the map. The walk may have been too short, or had no GPS signal."
-      />
+      <View>
+        <TrackThumbnail
+          lines={lines}
+          width={width}
+          height={gains?.newBadges.length === 0 && hasRoute ? TALL_MAP_HEIGHT : MAP_HEIGHT}
+          emptyMessage="No track was recorded on the map. The walk may have been too short, or had no GPS signal."
+        />
+        {hasRoute && (
+          <View style={styles.attribution}>
+            <MapAttribution />
+          </View>
+        )}
+      </View>
       <View style={styles.rows}>
         <RowGroup>
           <SessionStats session={session} lines={lines} />
@@ -78,7 +87,7 @@ function RepeatedSummitsRow({ summitIds }: { summitIds: readonly string[] }) {
 
   return (
     <InfoRow
-      leading={<EthelStack summits={summits} isEarned maxCount={3} />}
+      leading={<EthelStack summits={summits} isEarned maxCount={MAX_SHOWN_BADGE_COUNT} />}
       title="Climbed again"
       subtitle={formatList(summits.map(({ name }) => name))}
     />
@@ -98,6 +107,7 @@ function PathGainRow({ gains: { gainedLengthM, coverageFraction } }: { gains: Wa
 }
 
 const styles = StyleSheet.create({
+  attribution: { position: 'absolute', left: SPACING.sm, bottom: 6 },
   rows: { paddingHorizontal: SPACING.lg },
   stats: { paddingVertical: SPACING.md },
 });

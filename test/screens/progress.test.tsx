@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { SHORT_ATTRIBUTION } from '@/components/map/MapAttribution';
 import { FakeMapLine, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import type { FakeHealthStore } from '@/test/fakes/fakeHealthStore';
 import { createPoint, createPoints } from '@/test/support/coordinates';
@@ -77,6 +78,27 @@ describe('Coverage', () => {
     expect(getShape('walked')).toBe(walkedShape);
   });
 
+  it('reads Health once for a double tap on Refresh', async () => {
+    const { services } = await openCoverageAfter(FOOTPATH_LINE);
+    const readWorkouts = jest.spyOn(services.healthStore, 'readWorkouts');
+    const button = screen.getByRole('button', { name: 'Refresh from Health' });
+
+    await settleApp(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(readWorkouts).toHaveBeenCalledTimes(1);
+  });
+
+  it('suggests a walk when Health’s walks cover no path', async () => {
+    await openCoverageAfter([]);
+
+    await pressControl('Got it');
+
+    expect(screen.getByText('No paths walked yet')).toBeOnTheScreen();
+  });
+
   it('keeps the last coverage when a read fails, and says so', async () => {
     const { services } = await openCoverageAfter(FOOTPATH_LINE);
     services.healthStore.isFailing = true;
@@ -141,6 +163,15 @@ describe('Summary', () => {
     await openLatestSummary(app);
 
     expect(screen.getByRole('button', { name: 'Test Way, new badge' })).toBeOnTheScreen();
+  });
+
+  it('credits the sources of its map', async () => {
+    const app = await renderParkApp();
+    await finishWalk(app);
+
+    await openLatestSummary(app);
+
+    expect(screen.getByRole('link', { name: SHORT_ATTRIBUTION })).toBeOnTheScreen();
   });
 
   it('says so when no track was recorded', async () => {

@@ -89,6 +89,10 @@ export const SCENES: Scene[] = [
       await openCoverage(app);
       await captureScreen('coverage');
 
+      await app.pressControl('Show more or less');
+      await captureScreen('coverage-expanded');
+      await app.pressControl('Show more or less');
+
       await app.runInApp(
         ({ services }) => void Object.assign(services.healthStore, { readDelayMs: 6000, isFailing: true }),
       );
@@ -97,6 +101,15 @@ export const SCENES: Scene[] = [
 
       await app.waitForText('Couldn’t read Apple Health');
       await captureScreen('coverage-failed');
+    },
+  },
+  {
+    name: 'coverage-empty',
+    async playScene(app, captureScreen) {
+      await app.runInApp((controls) => controls.addWorkouts([[]]));
+      await openCoverage(app);
+      await app.pressControl('Got it');
+      await captureScreen('coverage-empty');
     },
   },
   {
