@@ -1,4 +1,5 @@
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
+import { getDistanceM } from '@/domain/geo/spherical';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 
 import { findFastStretches, isRide } from './fastStretches';
@@ -68,7 +69,8 @@ function splitIntoRuns(points: readonly TrackPoint[], excludedPeriods: readonly 
       run = null;
     } else if (
       run &&
-      isJoinedStep(longitude - previousLongitude, latitude - previousLatitude, timeMs - previousTimeMs)
+      timeMs - previousTimeMs <= MAX_JOINED_DURATION_MS &&
+      isWithinJoinedDistance(previousLongitude, previousLatitude, longitude, latitude)
     ) {
       run.lastIndex = index;
     } else {
@@ -88,6 +90,10 @@ function isOnMap(longitude: number, latitude: number): boolean {
   return longitude >= west && longitude <= east && latitude >= south && latitude <= north;
 }
 
-function isJoinedStep(eastDeg: number, northDeg: number, durationMs: number): boolean {
-  return durationMs <= MAX_JOINED_DURATION_MS && !isOffsetLongerThan(eastDeg, northDeg, MAX_JOINED_DISTANCE_M);
+/** The planar test is quick and passes nearly every step. Only a long one needs the exact distance. */
+function isWithinJoinedDistance(fromLongitude: number, fromLatitude: number, longitude: number, latitude: number) {
+  return (
+    !isOffsetLongerThan(longitude - fromLongitude, latitude - fromLatitude, MAX_JOINED_DISTANCE_M / 2) ||
+    getDistanceM([fromLongitude, fromLatitude], [longitude, latitude]) <= MAX_JOINED_DISTANCE_M
+  );
 }

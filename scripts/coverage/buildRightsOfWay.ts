@@ -5,7 +5,7 @@ import { splitWays } from '@/scripts/graph/splitWays';
 import { createPolygonIndex, type PolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { OsmWay, ParkSources } from '@/scripts/sources/types';
 
-import { joinBetweenJunctions, mergeShortStretches, type Stretch } from './stretches';
+import { joinBetweenJunctions, mergeShortStretches, MIN_STRETCH_LENGTH_M, type Stretch } from './stretches';
 
 const KINDS_BY_DESIGNATION: Partial<Record<string, RightOfWay['kind']>> = {
   public_footpath: 'footpath',
@@ -15,8 +15,6 @@ const KINDS_BY_DESIGNATION: Partial<Record<string, RightOfWay['kind']>> = {
 const SIMPLIFY_TOLERANCE_M = 1;
 /** Locates the boundary on a segment of 1 km to within 2 cm. */
 const BISECTION_STEP_COUNT = 16;
-/** The boundary is generalised, and cuts slivers shorter than this from paths that only touch the park. */
-const MIN_KEPT_LENGTH_M = 5;
 
 /** The footpaths and bridleways inside the park's legal boundary, from junction to junction. */
 export function buildRightsOfWay({ ways, parkBoundary }: Pick<ParkSources, 'ways' | 'parkBoundary'>): RightOfWay[] {
@@ -27,9 +25,10 @@ export function buildRightsOfWay({ ways, parkBoundary }: Pick<ParkSources, 'ways
   const clippedEdges = edges.flatMap((edge) => clipRightOfWay(edge, park));
   const stretches = joinBetweenJunctions(clippedEdges, (nodeId) => edgeCounts.get(nodeId) !== 2);
 
+  // A stretch that is still short had no neighbour. No track can show whether it was walked or only crossed.
   return mergeShortStretches(stretches)
-    .filter(({ lengthM }) => lengthM >= MIN_KEPT_LENGTH_M)
-    .map(createRightOfWay);
+    .map(createRightOfWay)
+    .filter(({ lengthM }) => lengthM >= MIN_STRETCH_LENGTH_M);
 }
 
 function countEdgesByNodeId(edges: readonly OsmWay[]): Map<number, number> {

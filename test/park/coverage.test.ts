@@ -19,11 +19,10 @@ describe('the park’s rights of way', () => {
     expect(Math.abs(lengthKm - 2490)).toBeLessThan(50);
   });
 
-  it('have under 0.5% of their length in stretches that a crossing would credit', async () => {
+  it('have no stretch so short that a crossing would credit it', async () => {
     const rightsOfWay = await parkData.loadDataset(RIGHTS_OF_WAY_DATASET);
-    const shortStretches = rightsOfWay.filter(({ lengthM }) => lengthM < MIN_STRETCH_LENGTH_M);
 
-    expect(sumLengthsM(shortStretches) / sumLengthsM(rightsOfWay)).toBeLessThan(0.005);
+    expect(rightsOfWay.filter(({ lengthM }) => lengthM < MIN_STRETCH_LENGTH_M)).toEqual([]);
   });
 
   it('gain from a bundled walk exactly what its page promised', async () => {

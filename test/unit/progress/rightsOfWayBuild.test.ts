@@ -69,7 +69,7 @@ describe('buildRightsOfWay', () => {
     expect(describeStretches(...ways)).toEqual(expectedStretches);
   });
 
-  it('keeps a short path that has no neighbour', () => {
-    expect(describeStretches(createWay(FOOTPATH, [0, 0], [40, 0]))).toEqual(['footpath 40']);
+  it('omits a short path that has no neighbour, because crossing it would credit it', () => {
+    expect(describeStretches(createWay(FOOTPATH, [0, 0], [40, 0]))).toEqual([]);
   });
 });

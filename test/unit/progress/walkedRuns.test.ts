@@ -1,4 +1,7 @@
+import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { measureLine } from '@/domain/geo/line';
+import { offsetCoordinate } from '@/domain/geo/spherical';
+import type { Coordinate } from '@/domain/geo/types';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 import { roundTrackPoints } from '@/domain/progress/compactTrack';
 import { findWalkedRuns } from '@/domain/progress/walkedRuns';
@@ -33,6 +36,18 @@ describe('consecutive points', () => {
 
   it('are not joined at 251 m', () => {
     expect(getRunLengthsM(createTrack([0, 0], [251, 170]))).toEqual([0, 0]);
+  });
+
+  it('are joined at 249 m from west to east at the map’s northern edge', () => {
+    const start: Coordinate = [-1.9, MAP_BOUNDS.north - 0.01];
+    const end = offsetCoordinate(start, 249, 90);
+
+    expect(
+      getRunLengthsM([
+        [...start, 0],
+        [...end, 180_000],
+      ]),
+    ).toEqual([249]);
   });
 
   it('are not joined at 181 s', () => {
