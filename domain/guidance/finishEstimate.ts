@@ -3,7 +3,7 @@ import { getTimes } from 'suncalc';
 import type { Coordinate } from '@/domain/geo/types';
 import { getWalkingTimeS, type RouteEffort } from '@/domain/walks/walkingTime';
 
-export interface FinishEstimate {
+interface FinishEstimate {
   finishMs: number;
   sunsetMs: number;
   daylight: 'enough' | 'finishAfterSunset' | 'sunHasSet';

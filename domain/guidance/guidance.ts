@@ -5,7 +5,7 @@ import { isValidFix, MAX_ACCURACY_M } from './fixQuality';
 import type { IndexedRoute } from './indexedRoute';
 import { MAX_RECORDING_GAP_MS, updateOdometer, type Odometer } from './odometer';
 import { isOffRoute, OFF_ROUTE_DISTANCE_M, updateDeviation, type Deviation } from './offRoute';
-import { reverseMatch, updateMatch, type RouteMatch } from './routeMatch';
+import { holdMatch, reverseMatch, updateMatch, type RouteMatch } from './routeMatch';
 import { getCompletedM, getFinishM } from './routePosition';
 import type { LocationFix, SessionState, TimeInterval } from './types';
 
@@ -66,6 +66,10 @@ export function updateGuidance(route: IndexedRoute, guidance: GuidanceState, fix
   const wasOffRoute = isOffRoute(guidance.deviation);
   const isDeparture = isOffRoute(deviation) && !wasOffRoute;
 
+  let { match } = guidance;
+  if (!deviation) match = updateMatch(route, match, fix, projections, wasOffRoute);
+  else if (match && !guidance.deviation) match = holdMatch(route, match, fix);
+
   return {
     state: isOffRoute(deviation) ? 'offRoute' : 'active',
     trackingSinceMs: guidance.trackingSinceMs,
@@ -76,7 +80,7 @@ export function updateGuidance(route: IndexedRoute, guidance: GuidanceState, fix
     signalLossCount: guidance.signalLossCount,
     deviation,
     departureCount: guidance.departureCount + (isDeparture ? 1 : 0),
-    match: deviation ? guidance.match : updateMatch(route, guidance.match, fix, projections, wasOffRoute),
+    match,
     odometer: updateOdometer(guidance.odometer, fix),
   };
 }

@@ -3,9 +3,10 @@ import { getCoordinateAtDistance } from '@/domain/geo/line';
 import { getBearingDeg, getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
+import { NEAR_FINISH_DISTANCE_M } from './arrival';
 import type { GuidanceState } from './guidance';
 import type { IndexedRoute } from './indexedRoute';
-import { NEAR_FINISH_DISTANCE_M, type RouteMatch } from './routeMatch';
+import type { RouteMatch } from './routeMatch';
 import { findUpcomingTurns, type UpcomingTurn } from './upcomingTurns';
 
 /** Long enough to take the phone out of a pocket and read why it alerted. */

@@ -2,6 +2,7 @@ import type { LineProjection } from '@/domain/geo/indexedLine';
 import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
+import { hasPassedFinish, hasReachedFinish } from './arrival';
 import {
   advanceCandidates,
   createCandidates,
@@ -12,6 +13,7 @@ import {
 import { isPossibleMove } from './fixQuality';
 import type { IndexedRoute } from './indexedRoute';
 import { getFinishM, reversePosition, START_TOLERANCE_M, type RoutePosition } from './routePosition';
+import { isStationaryStretch } from './stationaryStretch';
 import type { LocationFix } from './types';
 
 /** Costs accumulate once for each such distance moved, so they depend on neither the fix rate nor time spent standing. */
@@ -27,9 +29,6 @@ const WRONG_WAY_DISTANCE_M = 60;
 const RIGHT_WAY_DISTANCE_M = 30;
 /** A larger sudden change of progress is a GPS spike, which says nothing about the direction of travel. */
 const MAX_PROGRESS_NOISE_M = 25;
-const ARRIVAL_DISTANCE_M = 25;
-/** Arrival holds within this distance of the finish, so that GPS noise cannot toggle the prompt. */
-export const NEAR_FINISH_DISTANCE_M = 100;
 
 /** The walker's position on the route, and the history that the next position depends on. */
 export interface RouteMatch {
@@ -84,7 +83,8 @@ export function updateMatch(
     if (wasCrossedBeforeStart(match, newMatch)) return newMatch;
   }
 
-  const needsNotice = isJump || (wasOffRoute && Math.abs(changeM) > MIN_JUMP_M);
+  const isLargeChange = isJump || (wasOffRoute && Math.abs(changeM) > MIN_JUMP_M);
+  const needsNotice = isLargeChange && !isStationaryStretch(route, match.position, changeM);
   const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM) - MAX_PROGRESS_NOISE_M);
 
   return {
@@ -97,8 +97,16 @@ export function updateMatch(
       ? updateDirection(match.direction, progressM, fix.accuracyM)
       : { isWrongWay: match.direction.isWrongWay && !isJump, extremeProgressM: progressM },
     lastJump: needsNotice ? { changeM, timestampMs: fix.timestampMs, isExplained: !isJump } : match.lastJump,
-    hasArrived: hasReachedFinish(route, match, position, candidates),
+    hasArrived: hasReachedFinish(route, position, candidates, match.hasArrived),
   };
+}
+
+/** For the first fix that is away from the line. Progress holds, unless the walker left the line by its finish. */
+export function holdMatch(route: IndexedRoute, match: RouteMatch, fix: LocationFix): RouteMatch {
+  if (!hasPassedFinish(route, match.position, match.fix, fix)) return match;
+
+  const { originM } = match.position;
+  return { ...match, position: { originM, progressM: getFinishM(route, originM) }, hasArrived: true };
 }
 
 /** True when match came from merely touching the route on the way to its start, where newMatch is. */
@@ -119,21 +127,6 @@ function updateDirection(
 
   if (reversalM < 0) return { isWrongWay, extremeProgressM: progressM };
   return reversalM >= thresholdM ? { isWrongWay: !isWrongWay, extremeProgressM: progressM } : direction;
-}
-
-function hasReachedFinish(
-  route: IndexedRoute,
-  match: RouteMatch,
-  position: RoutePosition,
-  candidates: Candidate[],
-): boolean {
-  const finishM = getFinishM(route, position.originM);
-  const remainingM = finishM - position.progressM;
-  if (remainingM > NEAR_FINISH_DISTANCE_M) return false;
-  if (match.hasArrived || remainingM <= ARRIVAL_DISTANCE_M) return true;
-
-  // Where the last metres curl round a car park, the walker stops before movement can decide between the candidates.
-  return candidates.some(({ progressM }) => Math.abs(finishM - progressM) <= ARRIVAL_DISTANCE_M);
 }
 
 /** The match of the same fix on the reversed route. */

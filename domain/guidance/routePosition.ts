@@ -1,3 +1,6 @@
+import { getCoordinateAtDistance } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
+
 import type { IndexedRoute } from './indexedRoute';
 
 /** A loop that is joined within this distance of its start, on either side, finishes at its own end. */
@@ -11,7 +14,7 @@ export interface RoutePosition {
 }
 
 /** Wraps distanceM into one lap of a loop. */
-export function wrapDistanceM({ line }: IndexedRoute, distanceM: number): number {
+function wrapDistanceM({ line }: IndexedRoute, distanceM: number): number {
   return line.lengthM === 0 ? 0 : distanceM - line.lengthM * Math.floor(distanceM / line.lengthM);
 }
 
@@ -61,6 +64,10 @@ export function getCompletedM(route: IndexedRoute, { originM, progressM }: Route
 
 export function getDistanceAlongM(route: IndexedRoute, { originM, progressM }: RoutePosition): number {
   return route.isLoop ? wrapDistanceM(route, originM + progressM) : progressM;
+}
+
+export function getRoutePoint(route: IndexedRoute, position: RoutePosition): Coordinate {
+  return getCoordinateAtDistance(route.line, getDistanceAlongM(route, position));
 }
 
 /** The same point on the reversed route. A loop still finishes where it was joined. */

@@ -8,7 +8,7 @@ import type { Random } from './random';
 
 const NOISE_M = 5;
 
-export interface SimulationResult {
+interface SimulationResult {
   alerts: { kind: AlertKind; walkedM: number }[];
   /** The largest error of the distance remaining at any fix. */
   maxErrorM: number;

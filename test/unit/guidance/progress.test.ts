@@ -102,6 +102,12 @@ describe('a recorded route that crosses itself 200 times at a lunch stop', () =>
     expect(match?.step.candidates).toHaveLength(MAX_CANDIDATE_COUNT);
   });
 
+  it('gives no notice to a walker who does not stop there', () => {
+    const walk = new GuidedWalk(route).walkPath([0, 0], [600, 0]);
+
+    expect(walk).toMatchObject({ alerts: [], instruction: { jumpM: null } });
+  });
+
   it('has the right distance remaining beyond it', () => {
     expect(new GuidedWalk(route).walkPath([0, 0], [600, 0]).remainingM).toBe(400);
   });
@@ -237,22 +243,6 @@ describe('reversing the route', () => {
     const walk = new GuidedWalk(LOLLIPOP_6_KM).walkPath([-1000, 0], [0, 0], [0, 300]);
 
     expect(walk.reverseRoute().remainingM).toBe(4700);
-  });
-});
-
-describe('arrival', () => {
-  it('is not offered 30 m before the finish', () => {
-    expect(new GuidedWalk(STRAIGHT_4_KM).walkPath([3000, 0], [3970, 0]).instruction.kind).toBe('turn');
-  });
-
-  it('is offered at the finish, and does not end the walk', () => {
-    const walk = new GuidedWalk(STRAIGHT_4_KM).walkPath([3000, 0], [3980, 0]);
-
-    expect(walk).toMatchObject({ instruction: { kind: 'arrived' }, guidance: { state: 'active' } });
-  });
-
-  it('stays on offer while the walker moves about near the finish', () => {
-    expect(new GuidedWalk(STRAIGHT_4_KM).walkPath([3000, 0], [3980, 0], [3950, 0]).instruction.kind).toBe('arrived');
   });
 });
 
