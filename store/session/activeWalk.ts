@@ -1,4 +1,4 @@
-import type { GuidanceState } from '@/domain/guidance/guidance';
+import { isRecording, type GuidanceState } from '@/domain/guidance/guidance';
 import { createIndexedRoute, type IndexedRoute } from '@/domain/guidance/indexedRoute';
 import { getInstruction, type Instruction } from '@/domain/guidance/instruction';
 import type { SessionRecord } from '@/domain/guidance/types';
@@ -23,6 +23,10 @@ export function createActiveWalk(
   const indexedRoute = createIndexedRoute(route);
 
   return { id, startedAt, route, indexedRoute, guidance, instruction: getInstruction(indexedRoute, guidance) };
+}
+
+export function isWalkRecording(walk: ActiveWalk | null): boolean {
+  return walk !== null && isRecording(walk.guidance);
 }
 
 export function replaceGuidance(walk: ActiveWalk, guidance: GuidanceState): ActiveWalk {

@@ -17,7 +17,7 @@ import { readChunkedTrack, type ChunkedTrack } from './walkRecorder';
 /** A track point keeps no accuracy, but was good enough to record. */
 const TRACK_POINT_ACCURACY_M = 10;
 
-export type UnfinishedWalk =
+type UnfinishedWalk =
   | { canContinue: true; route: Route; guidance: GuidanceState; track: ChunkedTrack }
   | { canContinue: false; endedRecord: SessionRecord };
 

@@ -1,7 +1,7 @@
-import { isRecording } from '@/domain/guidance/guidance';
 import type { StoreServices } from '@/services/services';
 import { isLocationAllowed } from '@/store/positionStore';
 
+import { isWalkRecording } from './activeWalk';
 import type { SessionDependencies, SessionStore } from './types';
 
 export const TRACKING_RETRY_DELAY_MS = 5000;
@@ -23,7 +23,7 @@ export function observeTracking(
   async function syncTracking(): Promise<void> {
     const { activeWalk } = store.getState();
     const isAllowed = isLocationAllowed(position.getState().permission);
-    const requiredState = activeWalk && isRecording(activeWalk.guidance) && isAllowed ? 'started' : 'stopped';
+    const requiredState = isWalkRecording(activeWalk) && isAllowed ? 'started' : 'stopped';
     if (requiredState === requestedState) return;
 
     requestedState = requiredState;

@@ -8,7 +8,7 @@ import { getChunkKeyPrefix, getChunkRecord, getGuidanceRecord } from './sessionR
 /** Leaves 5 s for the write itself, of the 15 s that a kill may lose. */
 export const SAVE_INTERVAL_MS = 10_000;
 /** Each save rewrites the open chunk, so its size bounds the cost of a save. */
-export const CHUNK_POINT_COUNT = 60;
+const CHUNK_POINT_COUNT = 60;
 
 export interface ChunkedTrack {
   trackPoints: TrackPoint[];

@@ -5,7 +5,7 @@ import { getInstructionWording } from '@/domain/guidance/instructionWording';
 import type { StoreServices } from '@/services/services';
 import type { WatchState } from '@/services/watchLink';
 
-import type { ActiveWalk } from './activeWalk';
+import { isWalkRecording, type ActiveWalk } from './activeWalk';
 import type { SessionDependencies, SessionStore } from './types';
 
 export const WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS = 3000;
@@ -81,7 +81,7 @@ export function observeWatch(
   }
 
   async function launchWatchApp(): Promise<void> {
-    if (!store.getState().activeWalk || settings.getState().watchGuidance !== 'on') return;
+    if (!isWalkRecording(store.getState().activeWalk) || settings.getState().watchGuidance !== 'on') return;
 
     try {
       if ((await watchLink.getStatus()) === 'installed') await watchLink.launchWatchApp();
@@ -95,7 +95,8 @@ export function observeWatch(
     if (!activeWalk || activeWalk === previousWalk) return;
 
     latestDelivery = sendState();
-    if (activeWalk.id !== previousWalk?.id) void launchWatchApp();
+    // Resume launches it too, because the watch ends its workout session during a long pause.
+    if (!isWalkRecording(previousWalk)) void launchWatchApp();
   });
 
   settings.subscribe(({ units, watchGuidance }, previous) => {

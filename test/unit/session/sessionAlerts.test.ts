@@ -93,6 +93,40 @@ describe('the watch', () => {
   });
 });
 
+describe('the watch, when the app is killed during a pause and opened hours later', () => {
+  async function relaunchDuringPause(): Promise<SessionDriver> {
+    const app = await SessionDriver.startWalk();
+    await app.stores.settings.getState().updateSettings({ watchGuidance: 'on' });
+    app.session.pauseWalk();
+    await app.advanceTime(0);
+
+    return app.relaunchApp(4 * 3_600_000);
+  }
+
+  it('shows the walk as paused', async () => {
+    const app = await relaunchDuringPause();
+
+    expect(app.services.watchLink.displayedState?.phase).toBe('paused');
+  });
+
+  it('is not launched, which would end another app’s workout', async () => {
+    const app = await relaunchDuringPause();
+
+    await app.advanceTime(0);
+
+    expect(app.services.watchLink.launchCount).toBe(0);
+  });
+
+  it('is launched by Resume', async () => {
+    const app = await relaunchDuringPause();
+
+    app.session.resumeWalk();
+    await app.advanceTime(0);
+
+    expect(app.services.watchLink.launchCount).toBe(1);
+  });
+});
+
 describe.each([
   ['a departure', 'Off route', leaveRoute],
   ['a loss of GPS', 'Weak GPS signal', (app: SessionDriver) => app.advanceTime(10 * WEAK_SIGNAL_TIMEOUT_MS)],
