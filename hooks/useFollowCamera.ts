@@ -14,7 +14,7 @@ const MIN_FOLLOW_ZOOM = 12.5;
 const RECENTRE_ANIMATION_MS = 500;
 const FOLLOW_ANIMATION_MS = 250;
 
-export interface FollowCamera {
+interface FollowCamera {
   initialTarget: CameraTarget;
   isFollowing: boolean;
   isHeadingUp: boolean;

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import type { Route } from '@/domain/walks/types';
 
-import { useAppNavigation } from './useAppNavigation';
 import { useServices, useStores } from './useAppStore';
 import { useAsyncAction } from './useAsyncAction';
+import { useDebouncedPress } from './useDebouncedPress';
+import { useOpenGuidance } from './useOpenGuidance';
 
 export type StartPrompt =
   'walkInProgress' | 'locationDenied' | 'locationImprecise' | 'notifications' | 'notificationsRefused' | 'watch';
@@ -25,7 +26,7 @@ interface StartFlow {
 export function useStartWalk(route: Route): StartFlow {
   const { linkOpener, notifier, watchLink } = useServices();
   const { position, session, settings } = useStores();
-  const navigation = useAppNavigation();
+  const openGuidance = useOpenGuidance();
   const [prompt, setPrompt] = useState<StartPrompt | null>(null);
 
   const checkActiveWalk: StartStep = async () => (session.getState().activeWalk ? 'walkInProgress' : checkLocation());
@@ -55,7 +56,7 @@ export function useStartWalk(route: Route): StartFlow {
 
   const startWalk: StartStep = async () => {
     await session.getState().startWalk(route);
-    navigation.navigate('Guidance');
+    openGuidance();
     return null;
   };
 
@@ -82,12 +83,14 @@ export function useStartWalk(route: Route): StartFlow {
   }, 'Couldn’t start the walk. Try again.');
 
   const onCancel = prompt ? answers[prompt].onCancel : undefined;
+  // The next prompt's cancel button appears where this one was.
+  const cancelPrompt = useDebouncedPress(() => runStep(onCancel ?? closePrompt));
 
   return {
     prompt,
     isBusy,
     requestStart: () => void runStep(checkActiveWalk),
     confirmPrompt: () => void runStep(prompt ? answers[prompt].onConfirm : closePrompt),
-    cancelPrompt: onCancel && (() => void runStep(onCancel)),
+    cancelPrompt: onCancel && cancelPrompt,
   };
 }

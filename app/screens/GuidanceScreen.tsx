@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
-import { DEFAULT_COLLAPSED_HEIGHT, GuidanceSheet } from '@/components/guidance/GuidanceSheet';
+import { GuidanceSheet } from '@/components/guidance/GuidanceSheet';
+import { useGuidanceLayout } from '@/components/guidance/useGuidanceLayout';
 import { WalkControls } from '@/components/guidance/WalkControls';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
@@ -15,7 +16,7 @@ export function GuidanceScreen() {
   const goBack = useGoBack();
   const walkLine = useWalkLine();
   const [wasOpenedWithWalk] = useState(walkLine !== null);
-  const [sheetHeight, setSheetHeight] = useState(DEFAULT_COLLAPSED_HEIGHT);
+  const { mapTopInset, sheetTopInset, sheetHeight, setBannerHeight, setSheetHeight } = useGuidanceLayout();
 
   // Visible while the Summary screen replaces this one.
   if (!walkLine && wasOpenedWithWalk) return <LoadingView message="Saving your walk" />;
@@ -25,8 +26,18 @@ export function GuidanceScreen() {
   return (
     <View style={styles.screen}>
       <View style={styles.mapArea}>
-        <GuidanceMap walkLine={walkLine} bottomInset={sheetHeight} />
-        <GuidanceSheet walkLine={walkLine} collapsedHeight={sheetHeight} onMeasureCollapsedHeight={setSheetHeight} />
+        <GuidanceMap
+          walkLine={walkLine}
+          topInset={mapTopInset}
+          bottomInset={sheetHeight}
+          onMeasureBannerHeight={setBannerHeight}
+        />
+        <GuidanceSheet
+          walkLine={walkLine}
+          topInset={sheetTopInset}
+          collapsedHeight={sheetHeight}
+          onMeasureCollapsedHeight={setSheetHeight}
+        />
       </View>
       <WalkControls />
     </View>

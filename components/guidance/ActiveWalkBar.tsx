@@ -8,39 +8,50 @@ import { joinDetails } from '@/domain/format/text';
 import { formatLength } from '@/domain/format/units';
 import { getDistanceRemainingM } from '@/domain/guidance/guidance';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useGuidanceStatus } from '@/hooks/useGuidanceStatus';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useOpenGuidance } from '@/hooks/useOpenGuidance';
 import { useUnits } from '@/hooks/useUnits';
 
 import { BannerText } from './BannerText';
 import { StatusTile } from './StatusTile';
 
-/** The walk in progress, above the tab bar. It returns to the Guidance screen. */
-export function ActiveWalkBar() {
-  const navigation = useAppNavigation();
-  const units = useUnits();
-  const status = useGuidanceStatus();
-  const summary = useActiveWalk(({ route, indexedRoute, guidance }) =>
-    joinDetails(`${formatLength(getDistanceRemainingM(indexedRoute, guidance), units)} to go`, route.name),
-  );
+const VERTICAL_PADDING = 10;
 
-  if (!status) return null;
+/** The walk in progress, at the foot of another screen. It returns to the Guidance screen. */
+export function ActiveWalkBar({ bottomInset = 0 }: { bottomInset?: number }) {
+  const openGuidance = useOpenGuidance();
+  const units = useUnits();
+  const isLargeText = useIsLargeText();
+  const status = useGuidanceStatus();
+  const walk = useActiveWalk(({ route, indexedRoute, guidance }) => ({
+    name: route.name,
+    remainingText: `${formatLength(getDistanceRemainingM(indexedRoute, guidance), units)} to go`,
+  }));
+
+  if (!status || !walk) return null;
 
   const headline = joinDetails(status.title, status.kind === 'turn' && status.body);
+  const summary = joinDetails(walk.remainingText, walk.name);
+  // Large text shows only the first part of each line, and wraps it.
+  const maxLineCount = isLargeText ? undefined : 1;
 
   return (
     <Touchable
       aria-label={`Return to guidance. ${headline}. ${summary}`}
-      onPress={() => navigation.navigate('Guidance')}
-      style={[styles.bar, { backgroundColor: BANNER_TONE_COLORS[status.tone] }]}
+      onPress={openGuidance}
+      style={[
+        styles.bar,
+        { backgroundColor: BANNER_TONE_COLORS[status.tone], paddingBottom: Math.max(VERTICAL_PADDING, bottomInset) },
+      ]}
     >
       <StatusTile status={status} size={38} />
       <View style={styles.texts}>
-        <BannerText variant="bodyStrong" numberOfLines={1} isTabular>
-          {headline}
+        <BannerText variant="bodyStrong" numberOfLines={maxLineCount} isTabular={status.kind === 'turn'}>
+          {isLargeText ? status.title : headline}
         </BannerText>
-        <BannerText variant="caption" numberOfLines={1}>
-          {summary}
+        <BannerText variant="caption" numberOfLines={maxLineCount}>
+          {isLargeText ? walk.remainingText : summary}
         </BannerText>
       </View>
       <Icon name="chevron-up" fixedColor={BANNER_COLORS.foreground} />
@@ -54,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 10,
+    paddingTop: VERTICAL_PADDING,
   },
   texts: { flex: 1 },
 });

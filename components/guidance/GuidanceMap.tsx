@@ -20,11 +20,15 @@ import { NextTurnMarker } from './NextTurnMarker';
 import { WalkProgressLayer } from './WalkProgressLayer';
 import { WayBackLine } from './WayBackLine';
 
-/** The usual height of the banner and the controls. A constant, so that the camera holds still as the banner changes. */
-export const OVERLAY_HEIGHT = 164;
+interface GuidanceMapProps {
+  walkLine: WalkLine;
+  topInset: number;
+  bottomInset: number;
+  onMeasureBannerHeight: (height: number) => void;
+}
 
 /** The map that follows the walker, with the banner and the controls that lie over it. */
-export function GuidanceMap({ walkLine, bottomInset }: { walkLine: WalkLine; bottomInset: number }) {
+export function GuidanceMap({ walkLine, topInset, bottomInset, onMeasureBannerHeight }: GuidanceMapProps) {
   const { coordinates } = walkLine.line;
   const navigation = useAppNavigation();
   const controller = useMapController();
@@ -47,7 +51,7 @@ export function GuidanceMap({ walkLine, bottomInset }: { walkLine: WalkLine; bot
       <ParkMap
         controller={controller}
         initialTarget={camera.initialTarget}
-        topInset={top + OVERLAY_HEIGHT}
+        topInset={topInset}
         bottomInset={bottomInset}
         onUserGesture={camera.unlockCamera}
         buttons={cameraButton}
@@ -59,7 +63,7 @@ export function GuidanceMap({ walkLine, bottomInset }: { walkLine: WalkLine; bot
         <UserPositionMarker controller={controller} />
       </ParkMap>
       <View style={[styles.overlay, { top }]}>
-        <GuidanceBanner />
+        <GuidanceBanner onMeasureHeight={onMeasureBannerHeight} />
         <View style={styles.controls}>
           <RoundButton icon="chevron-down" label="Hide guidance" onPress={() => navigation.popTo('Tabs')} />
           <GridReferenceChip />

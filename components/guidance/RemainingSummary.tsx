@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { StatRow } from '@/components/ui/StatRow';
 import { Tag } from '@/components/ui/Tag';
@@ -12,6 +13,7 @@ import { getFinishM } from '@/domain/guidance/routePosition';
 import { getAscentM, type HeightProfile } from '@/domain/walks/elevation';
 import { useActiveWalk, useCompletedM } from '@/hooks/useActiveWalk';
 import { useClockTime } from '@/hooks/useClockTime';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
 const PROGRESS_STEP_M = 10;
@@ -23,9 +25,17 @@ const DAYLIGHT_WARNINGS = {
   sunHasSet: 'The sun has set',
 };
 
+interface RemainingSummaryProps {
+  profile: HeightProfile | null;
+  startPoint: Coordinate;
+  /** Reports the height of the part that stays in view: all of it, or only the first row at large text sizes. */
+  onMeasureHeight: (height: number) => void;
+}
+
 /** The distance to go, the finish time beside sunset, and the walker's position on the elevation profile. */
-export function RemainingSummary({ profile, startPoint }: { profile: HeightProfile | null; startPoint: Coordinate }) {
+export function RemainingSummary({ profile, startPoint, onMeasureHeight }: RemainingSummaryProps) {
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const timeMs = useClockTime(CLOCK_INTERVAL_MS);
   const completedM = useCompletedM(PROGRESS_STEP_M);
   const finishM = useActiveWalk(({ indexedRoute, guidance }) =>
@@ -36,16 +46,29 @@ export function RemainingSummary({ profile, startPoint }: { profile: HeightProfi
   const ascentM = profile ? getAscentM(profile, completedM) : 0;
   const { finishMs, sunsetMs, daylight } = estimateFinish({ lengthM, ascentM }, startPoint, timeMs);
   const warning = DAYLIGHT_WARNINGS[daylight];
+  // At large text sizes the warning is below the collapsed sheet's edge.
+  const finishLabel = isLargeText && warning ? 'After sunset' : 'Finish';
+
+  const stats: ComponentProps<typeof StatRow>['stats'] = [
+    { label: 'To go', ...getDistanceMeasurement(lengthM, units) },
+    { label: finishLabel, value: profile ? formatClockTime(finishMs) : '–', color: warning ? 'warning' : 'text' },
+    { label: 'Sunset', value: formatClockTime(sunsetMs) },
+  ];
+
+  const reportHeight = ({ nativeEvent }: LayoutChangeEvent) => onMeasureHeight(nativeEvent.layout.height);
 
   return (
-    <View style={styles.summary}>
-      <StatRow
-        stats={[
-          { label: 'To go', ...getDistanceMeasurement(lengthM, units) },
-          { label: 'Finish', value: profile ? formatClockTime(finishMs) : '–', color: warning ? 'warning' : 'text' },
-          { label: 'Sunset', value: formatClockTime(sunsetMs) },
-        ]}
-      />
+    <View onLayout={isLargeText ? undefined : reportHeight} style={styles.summary}>
+      {isLargeText ? (
+        <>
+          <View onLayout={reportHeight}>
+            <StatRow stats={stats.slice(0, 2)} />
+          </View>
+          <StatRow stats={stats.slice(2)} />
+        </>
+      ) : (
+        <StatRow stats={stats} />
+      )}
       {warning && (
         <View style={styles.warning}>
           <Tag icon="moon" tone="warning" label={warning} />

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import type { IconName } from '@/components/ui/Icon';
 import { PillButton } from '@/components/ui/PillButton';
+import { areCoordinatesEqual } from '@/domain/geo/line';
 import type { Route } from '@/domain/walks/types';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOpenGuidance } from '@/hooks/useOpenGuidance';
 import { useStartWalk, type StartPrompt } from '@/hooks/useStartWalk';
 
 interface PromptContent {
@@ -50,7 +51,7 @@ const PROMPT_CONTENTS: Record<Exclude<StartPrompt, 'walkInProgress'>, PromptCont
     icon: 'watch',
     title: 'Guide on watch?',
     message:
-      'See each turn on your wrist, and feel a tap if you leave the route. To stay awake, Gritstone runs a workout on your watch, which ends any workout that another app is recording there. Apple Health will ask you to allow workouts.',
+      'See each turn on your wrist, and feel a tap if you leave the route. This runs a workout on your watch, which ends any other app’s workout there. Apple Health will ask you to allow it.',
     confirmLabel: 'Guide on watch',
     cancelLabel: 'Phone only',
   },
@@ -75,15 +76,13 @@ function isSameRoute(first: Route, second: Route): boolean {
   return (
     first.id === second.id &&
     first.geometry.coordinates.length === coordinates.length &&
-    first.geometry.coordinates.every(
-      (point, index) => point[0] === coordinates[index][0] && point[1] === coordinates[index][1],
-    )
+    first.geometry.coordinates.every((point, index) => areCoordinatesEqual(point, coordinates[index]))
   );
 }
 
 /** Starts route, asking first whatever must be asked. It fills the free width of an ActionBar. */
 export function StartWalkButton({ route }: { route: Route }) {
-  const navigation = useAppNavigation();
+  const openGuidance = useOpenGuidance();
   const activeRoute = useActiveWalk((walk) => walk.route);
   const { prompt, isBusy, requestStart, confirmPrompt, cancelPrompt } = useStartWalk(route);
   const isInProgress = activeRoute !== null && isSameRoute(activeRoute, route);
@@ -94,7 +93,7 @@ export function StartWalkButton({ route }: { route: Route }) {
         label={isInProgress ? 'Return to walk' : 'Start walk'}
         icon="navigate"
         isBusy={isBusy && !prompt}
-        onPress={isInProgress ? () => navigation.navigate('Guidance') : requestStart}
+        onPress={isInProgress ? openGuidance : requestStart}
         style={styles.button}
       />
       {prompt && (

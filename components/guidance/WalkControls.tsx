@@ -7,7 +7,9 @@ import { PillButton } from '@/components/ui/PillButton';
 import { formatLength } from '@/domain/format/units';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useDebouncedPress } from '@/hooks/useDebouncedPress';
 import { useEndWalk } from '@/hooks/useEndWalk';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
 /** Pause or Resume, and End with its confirmation. */
@@ -15,6 +17,8 @@ export function WalkControls() {
   const isPaused = useActiveWalk(({ guidance }) => guidance.state === 'paused');
   const pauseWalk = useAppStore('session', (state) => state.pauseWalk);
   const resumeWalk = useAppStore('session', (state) => state.resumeWalk);
+  const togglePause = useDebouncedPress(isPaused ? resumeWalk : pauseWalk);
+  const buttonStyle = useIsLargeText() ? styles.labelWidthButton : styles.equalWidthButton;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   return (
@@ -23,15 +27,15 @@ export function WalkControls() {
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? 'play' : 'pause'}
         variant={isPaused ? 'primary' : 'secondary'}
-        onPress={isPaused ? resumeWalk : pauseWalk}
-        style={styles.button}
+        onPress={togglePause}
+        style={buttonStyle}
       />
       <PillButton
         label="End"
         icon="stop"
         variant="secondary"
         onPress={() => setIsConfirmingEnd(true)}
-        style={styles.button}
+        style={buttonStyle}
       />
       {isConfirmingEnd && <EndWalkDialog onClose={() => setIsConfirmingEnd(false)} />}
     </ActionBar>
@@ -62,5 +66,6 @@ function EndWalkDialog({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  equalWidthButton: { flex: 1 },
+  labelWidthButton: { flexGrow: 1 },
 });
