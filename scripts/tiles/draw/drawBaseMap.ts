@@ -11,8 +11,6 @@ import { drawAreas, drawLines, fillShapes } from './drawShapes';
 import { clipToSheets, drawSheets } from './drawSheets';
 import { createTerrainLayers, drawContours, drawFieldImage, type TerrainLayers } from './drawTerrain';
 
-const ROAD_KINDS: LineKind[] = ['track', 'driveway', 'street', 'lane', 'throughLane', 'bRoad', 'aRoad', 'motorway'];
-
 /** Keeps the dense network of rights of way from hiding the relief when zoomed out. */
 const RIGHT_OF_WAY_OPACITIES: Partial<Record<number, number>> = { 11: 0.55, 12: 0.85 };
 
@@ -35,14 +33,15 @@ function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers:
   drawPattern(context, scene, 'wetland');
   drawPattern(context, scene, 'wood');
   drawFieldImage(context, scene, terrainLayers.relief);
-  drawAreas(context, scene, ['building']);
-  drawContours(context, scene, terrainLayers);
   drawLines(context, scene, ['stream', 'namedStream', 'river']);
-  drawAreas(context, scene, ['water']);
+  drawAreas(context, scene, ['water', 'building']);
   drawLines(context, scene, ['gridLine', 'parkBoundary']);
   // Roads cover the paths that are their pavements.
   drawLines(context, scene, ['otherPath']);
-  drawLines(context, scene, ROAD_KINDS);
+  drawLines(context, scene, ['track', 'driveway', 'street']);
+  // Contours cross streets, which would otherwise hide them in a town.
+  drawContours(context, scene, terrainLayers);
+  drawLines(context, scene, ['lane', 'throughLane', 'bRoad', 'aRoad', 'motorway']);
   drawLines(context, scene, ['railwayTunnel', 'railway']);
   drawRightsOfWay(context, scene);
 }

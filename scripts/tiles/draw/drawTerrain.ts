@@ -16,7 +16,7 @@ import type { BlockScene } from '../blockScene';
 import { sampleHeightField, traceContours, type Contour, type HeightField } from '../heightField';
 import { expandBox, getRangeBox, unprojectFromWorld } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
-import { setStroke } from './drawShapes';
+import { addShapeToPath, setStroke } from './drawShapes';
 
 /** Samples beyond the block, which keep the one-sided slopes and ring closures at the field's edge out of sight. */
 const MARGIN_SAMPLE_COUNT = 4;
@@ -105,12 +105,18 @@ export function drawFieldImage(context: SKRSContext2D, { range }: BlockScene, im
   context.drawImage(image, -marginPt, -marginPt, image.width * sampleStepPt, image.height * sampleStepPt);
 }
 
-export function drawContours(context: SKRSContext2D, { range }: BlockScene, { contours }: TerrainLayers): void {
+export function drawContours(context: SKRSContext2D, { range, shapes }: BlockScene, { contours }: TerrainLayers): void {
   const { contourIntervalM, contourOpacity, lineScale } = getZoomStyle(range.zoom);
   const { minX, minY } = getRangeBox(range);
 
   context.save();
   context.globalAlpha = contourOpacity;
+
+  // The terrain is too coarse to follow a shore, so water is clipped out.
+  context.beginPath();
+  context.rect(0, 0, context.canvas.width, context.canvas.height);
+  addShapeToPath(context, shapes.water?.flat() ?? []);
+  context.clip('evenodd');
 
   for (const { heightM, rings } of contours) {
     const isIndex = contourIntervalM === CONTOUR_INTERVAL_M && heightM % INDEX_CONTOUR_INTERVAL_M === 0;
