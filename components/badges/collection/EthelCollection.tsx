@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { HealthNotice } from '@/components/health/HealthNotice';
@@ -9,25 +9,22 @@ import { SPACING } from '@/constants/theme';
 import { ETHEL_STATUSES, filterByRegion } from '@/domain/badges/ethelEntries';
 import { searchEthels } from '@/domain/badges/ethelSearch';
 import { sortEthels, type EthelSortOrder, type LocatedEthel } from '@/domain/badges/ethelSorting';
-import { formatEthelStatus, STATUS_LABELS } from '@/domain/badges/ethelWording';
-import { formatDate } from '@/domain/format/time';
-import { formatDistance, formatHeight } from '@/domain/format/units';
+import { STATUS_LABELS } from '@/domain/badges/ethelWording';
 import type { Region } from '@/domain/park/types';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
-import { useUnits } from '@/hooks/useUnits';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectReferencePoint } from '@/store/referencePointStore';
 
-import { EthelBadge } from '../EthelBadge';
-import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
 import { BadgeGrid } from './BadgeGrid';
+import { EthelCell } from './EthelCell';
 import { EthelProgressCard } from './EthelProgressCard';
 import { EthelShowcase } from './EthelShowcase';
 import { SortButton } from './SortButton';
 
 export function EthelCollection() {
   const entries = useEthelEntries();
+  const isLargeText = useIsLargeText();
   const origin = useAppStore('referencePoint', (state) => state.position ?? selectReferencePoint(state));
   const [order, setOrder] = useState<EthelSortOrder>('date');
   const [region, setRegion] = useState<Region | null>(null);
@@ -59,7 +56,7 @@ export function EthelCollection() {
         </>
       )}
       <View style={styles.controls}>
-        <View style={styles.searchField}>
+        <View style={isLargeText ? styles.wideSearchField : styles.searchField}>
           <SearchField
             placeholder="Search Ethels"
             value={query ?? ''}
@@ -98,32 +95,9 @@ function getSummitId({ summit }: LocatedEthel): string {
   return summit.id;
 }
 
-const EthelCell = memo(function EthelCell({
-  ethel,
-  hasUserPosition,
-}: {
-  ethel: LocatedEthel;
-  hasUserPosition: boolean;
-}) {
-  const { summit, status, climbedAt, distanceM } = ethel;
-  const navigation = useAppNavigation();
-  const units = useUnits();
-  const location = hasUserPosition ? `${formatDistance(distanceM, units)} away` : summit.region;
-
-  return (
-    <BadgeCell
-      name={summit.name}
-      caption={climbedAt ? formatDate(climbedAt) : location}
-      label={[summit.name, formatHeight(summit.heightM, units), location, formatEthelStatus(ethel)].join(', ')}
-      onPress={() => navigation.navigate('Ethel', { summitId: summit.id })}
-    >
-      <EthelBadge summit={summit} isEarned={status === 'earned'} size={GRID_BADGE_SIZE} />
-    </BadgeCell>
-  );
-});
-
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  controls: { flexDirection: 'row', gap: SPACING.md },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  wideSearchField: { width: '100%' },
   searchField: { flex: 1 },
 });

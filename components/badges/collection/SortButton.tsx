@@ -6,7 +6,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import type { EthelSortOrder } from '@/domain/badges/ethelSorting';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -64,6 +64,7 @@ export function SortButton({ order, onChange }: SortButtonProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
+    minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

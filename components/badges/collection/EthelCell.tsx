@@ -1,0 +1,34 @@
+import { memo } from 'react';
+
+import type { LocatedEthel } from '@/domain/badges/ethelSorting';
+import { formatEthelStatus } from '@/domain/badges/ethelWording';
+import { formatDate } from '@/domain/format/time';
+import { formatDistance, formatHeight } from '@/domain/format/units';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnits } from '@/hooks/useUnits';
+
+import { EthelBadge } from '../EthelBadge';
+import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
+
+interface EthelCellProps {
+  ethel: LocatedEthel;
+  hasUserPosition: boolean;
+}
+
+export const EthelCell = memo(function EthelCell({ ethel, hasUserPosition }: EthelCellProps) {
+  const { summit, status, climbedAt, distanceM } = ethel;
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const location = hasUserPosition ? `${formatDistance(distanceM, units)} away` : summit.region;
+
+  return (
+    <BadgeCell
+      name={summit.name}
+      caption={climbedAt ? formatDate(climbedAt) : location}
+      label={[summit.name, formatHeight(summit.heightM, units), location, formatEthelStatus(ethel)].join(', ')}
+      onPress={() => navigation.navigate('Ethel', { summitId: summit.id })}
+    >
+      <EthelBadge summit={summit} isEarned={status === 'earned'} size={GRID_BADGE_SIZE} />
+    </BadgeCell>
+  );
+});
