@@ -7,7 +7,7 @@ type EdgePosition = Pick<PathPosition, 'edgeIndex' | 'edgeFraction'>;
 
 export type SearchableGraph = Pick<PathGraph, 'arcStartNodes' | 'nodeArcs' | 'nodeArcOffsets' | 'edgeCosts'>;
 
-export interface SearchSource {
+interface SearchSource {
   position: EdgePosition;
   /** The cost already incurred at position. */
   cost: number;
@@ -22,7 +22,7 @@ interface SearchOptions {
   maxAddedCost?: number;
 }
 
-export interface SearchResult {
+interface SearchResult {
   sourceIndex: number;
   /** Includes the source's cost. */
   cost: number;
@@ -40,7 +40,6 @@ interface SearchBuffers {
   /** The arc by which the node was reached, bitwise inverted when that arc contains a source. */
   arrivalArcs: Int32Array;
   sourceIndexes: Uint8Array;
-  expandedFlags: Uint8Array;
 }
 
 /** A least-cost search from several sources. Starting another search of the same graph invalidates it. */
@@ -64,7 +63,6 @@ function getSearchBuffers(graph: SearchableGraph): SearchBuffers {
     costs: new Float64Array(nodeCount),
     arrivalArcs: new Int32Array(nodeCount),
     sourceIndexes: new Uint8Array(nodeCount),
-    expandedFlags: new Uint8Array(nodeCount),
   };
   buffersByGraph.set(graph, buffers);
 
@@ -76,8 +74,9 @@ export function startSearch(
   sources: readonly SearchSource[],
   options: SearchOptions = {},
 ): GraphSearch {
+  const { edgeCosts } = graph;
   const {
-    getEdgeCost = (edgeIndex) => graph.edgeCosts[edgeIndex],
+    getEdgeCost = (edgeIndex) => edgeCosts[edgeIndex],
     estimateCost = () => 0,
     maxAddedCost = Infinity,
   } = options;
@@ -106,7 +105,6 @@ function enqueueNode(search: GraphSearch, node: number, cost: number, arrivalArc
   buffers.costs[node] = cost;
   buffers.arrivalArcs[node] = arrivalArc;
   buffers.sourceIndexes[node] = sourceIndex;
-  buffers.expandedFlags[node] = 0;
 
   // A fifth of all nodes are dead ends, from which there is nothing to expand.
   const { nodeArcOffsets } = search.graph;
@@ -124,13 +122,11 @@ function getNodeCost({ id, buffers }: GraphSearch, node: number): number {
 function expandNodes(search: GraphSearch, costLimit: number, firstStopNode: number, secondStopNode: number): boolean {
   const { id, sources, getEdgeCost, maxAddedCost } = search;
   const { arcStartNodes, nodeArcs, nodeArcOffsets } = search.graph;
-  const { queue, searchIds, costs, sourceIndexes, expandedFlags } = search.buffers;
+  const { queue, searchIds, costs, sourceIndexes } = search.buffers;
 
   while (queue.length > 0 && (queue.peekValue() as number) < costLimit) {
+    // A node whose cost fell is queued twice. That is rare, and its second expansion changes nothing.
     const node = queue.pop() as number;
-    if (expandedFlags[node] === 1) continue;
-    expandedFlags[node] = 1;
-
     const nodeCost = costs[node];
     const sourceIndex = sourceIndexes[node];
     const maxCost = sources[sourceIndex].cost + maxAddedCost;

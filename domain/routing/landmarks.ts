@@ -15,22 +15,36 @@ export const LANDMARK_COST_UNIT = 4;
 /** The stored cost of a node outside the largest connected component, which holds every landmark. */
 export const UNREACHABLE_LANDMARK_COST = 0xffff;
 
-/** More landmarks tighten the bound, but each is read for every node that a search reaches. */
-const ACTIVE_LANDMARK_COUNT = 6;
+/** Each active landmark is read for every node that a search reaches, and neighbouring ones give similar bounds. */
+const ACTIVE_LANDMARK_COUNT = LANDMARK_COUNT / 2;
 
 export function isInLargestComponent(graph: PathGraph, { edgeIndex }: PathPosition): boolean {
   return graph.landmarkCosts[graph.arcStartNodes[2 * edgeIndex] * LANDMARK_COUNT] !== UNREACHABLE_LANDMARK_COST;
 }
 
-/** In units of LANDMARK_COST_UNIT. */
-function getLandmarkCost(graph: PathGraph, { edgeIndex, edgeFraction }: PathPosition, landmarkIndex: number): number {
+/** Of each two neighbouring landmarks, the one with the greater bound at source. Costs are in stored units. */
+function selectLandmarks(graph: PathGraph, source: PathPosition, target: PathPosition) {
   const { landmarkCosts, arcStartNodes } = graph;
-  const edgeCost = graph.edgeCosts[edgeIndex] / LANDMARK_COST_UNIT;
+  const sourceRowOffset = arcStartNodes[2 * source.edgeIndex] * LANDMARK_COUNT;
+  const startRowOffset = arcStartNodes[2 * target.edgeIndex] * LANDMARK_COUNT;
+  const endRowOffset = arcStartNodes[2 * target.edgeIndex + 1] * LANDMARK_COUNT;
+  const edgeCost = graph.edgeCosts[target.edgeIndex] / LANDMARK_COST_UNIT;
+  const landmarks: { index: number; targetCost: number; sourceBound: number }[] = [];
 
-  return Math.min(
-    landmarkCosts[arcStartNodes[2 * edgeIndex] * LANDMARK_COUNT + landmarkIndex] + edgeCost * edgeFraction,
-    landmarkCosts[arcStartNodes[2 * edgeIndex + 1] * LANDMARK_COUNT + landmarkIndex] + edgeCost * (1 - edgeFraction),
-  );
+  for (let index = 0; index < LANDMARK_COUNT; index++) {
+    const targetCost = Math.min(
+      landmarkCosts[startRowOffset + index] + edgeCost * target.edgeFraction,
+      landmarkCosts[endRowOffset + index] + edgeCost * (1 - target.edgeFraction),
+    );
+    const landmark = { index, targetCost, sourceBound: Math.abs(landmarkCosts[sourceRowOffset + index] - targetCost) };
+
+    const pairIndex = index >> 1;
+    if (pairIndex === landmarks.length || landmark.sourceBound > landmarks[pairIndex].sourceBound) {
+      landmarks[pairIndex] = landmark;
+    }
+  }
+
+  return landmarks;
 }
 
 /**
@@ -40,23 +54,15 @@ function getLandmarkCost(graph: PathGraph, { edgeIndex, edgeFraction }: PathPosi
 export function createCostEstimator(graph: PathGraph, source: PathPosition, target: PathPosition, costScale: number) {
   const { landmarkCosts } = graph;
   const unitCost = LANDMARK_COST_UNIT * costScale;
-
-  const landmarks: { index: number; targetCost: number; sourceBound: number }[] = [];
-  for (let index = 0; index < LANDMARK_COUNT; index++) {
-    const targetCost = getLandmarkCost(graph, target, index);
-    landmarks.push({ index, targetCost, sourceBound: Math.abs(getLandmarkCost(graph, source, index) - targetCost) });
-  }
-  landmarks.sort((first, second) => second.sourceBound - first.sourceBound);
-
-  const rankedIndexes = landmarks.map((landmark) => landmark.index);
-  const rankedTargetCosts = landmarks.map((landmark) => landmark.targetCost);
+  const landmarks = selectLandmarks(graph, source, target);
 
   return function estimateCost(nodeIndex: number): number {
     const rowOffset = nodeIndex * LANDMARK_COUNT;
     let bound = 0;
 
-    for (let rank = 0; rank < ACTIVE_LANDMARK_COUNT; rank++) {
-      const difference = landmarkCosts[rowOffset + rankedIndexes[rank]] - rankedTargetCosts[rank];
+    for (let pairIndex = 0; pairIndex < ACTIVE_LANDMARK_COUNT; pairIndex++) {
+      const landmark = landmarks[pairIndex];
+      const difference = landmarkCosts[rowOffset + landmark.index] - landmark.targetCost;
 
       if (difference > bound) bound = difference;
       else if (-difference > bound) bound = -difference;

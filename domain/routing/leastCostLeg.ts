@@ -5,7 +5,7 @@ import type { PathLeg } from './pathLeg';
 import type { PathPosition } from './pathPositions';
 import { MAX_DRAWING_COST_FACTOR } from './ways';
 
-export interface LeastCostLeg extends PathLeg {
+interface LeastCostLeg extends PathLeg {
   cost: number;
 }
 

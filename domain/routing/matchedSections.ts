@@ -1,5 +1,5 @@
 import { simplifyLine } from '@/domain/geo/line';
-import { getDistanceM } from '@/domain/geo/spherical';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findLeastCostLeg } from './leastCostLeg';
@@ -111,6 +111,7 @@ function doesStrokeTurnBack(run: SampleMatch[], sampleIndex: number, radiusM: nu
   return nearbyMatches
     .slice(TURN_BACK_INTERVAL_COUNT)
     .some(
-      ({ sample }, index) => getDistanceM(nearbyMatches[index].sample, sample) < TURN_BACK_CHORD_IN_RADII * radiusM,
+      ({ sample }, index) =>
+        getPlanarDistanceM(nearbyMatches[index].sample, sample) < TURN_BACK_CHORD_IN_RADII * radiusM,
     );
 }

@@ -10,6 +10,9 @@ const Y_OFFSET_M = projectLatitude(0);
 const X_SCALE = (projectLongitude(1) - X_OFFSET_M) / MICRODEGREES_PER_DEGREE;
 const Y_SCALE = (projectLatitude(1) - Y_OFFSET_M) / MICRODEGREES_PER_DEGREE;
 
+/** Most queries are for a point that is already on a path, such as a route's end, and a small radius has few edges. */
+const FIRST_SEARCH_RADIUS_M = 5;
+
 /** The point of an edge that is nearest to a query point. */
 export interface PathPosition {
   edgeIndex: number;
@@ -40,7 +43,9 @@ export function findPathPositions(graph: PathGraph, point: Coordinate, radiusM: 
 }
 
 export function findNearestPathPosition(graph: PathGraph, point: Coordinate, radiusM: number): PathPosition | null {
-  return findPathPositions(graph, point, radiusM)[0] ?? null;
+  const closePositions = findPathPositions(graph, point, Math.min(radiusM, FIRST_SEARCH_RADIUS_M));
+
+  return closePositions[0] ?? findPathPositions(graph, point, radiusM)[0] ?? null;
 }
 
 function projectOntoEdge(graph: PathGraph, edgeIndex: number, x: number, y: number): PathPosition {

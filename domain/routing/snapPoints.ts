@@ -1,5 +1,5 @@
 import { simplifyLine } from '@/domain/geo/line';
-import { getDistanceM } from '@/domain/geo/spherical';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findLeastCostLeg } from './leastCostLeg';
@@ -53,7 +53,7 @@ function splitAtGaps(points: Coordinate[], maxGapM: number): Coordinate[][] {
   const runs = [[points[0]]];
 
   for (let index = 1; index < points.length; index++) {
-    if (isTapPair || getDistanceM(points[index - 1], points[index]) > maxGapM) runs.push([]);
+    if (isTapPair || getPlanarDistanceM(points[index - 1], points[index]) > maxGapM) runs.push([]);
     runs[runs.length - 1].push(points[index]);
   }
 
@@ -78,7 +78,7 @@ function connectPoints(graph: PathGraph, start: Coordinate, end: Coordinate): Ro
   const leg = findLeastCostLeg(graph, from, to);
   if (!leg) return createStraightSection('noConnection');
 
-  const maxLengthM = MAX_DETOUR_RATIO * getDistanceM(start, end) + DETOUR_ALLOWANCE_M;
+  const maxLengthM = MAX_DETOUR_RATIO * getPlanarDistanceM(start, end) + DETOUR_ALLOWANCE_M;
   if (getLegLengthM(graph, leg) > maxLengthM) return createStraightSection('detour');
 
   return { coordinates: getLegCoordinates(graph, leg), isOffPath: false };
