@@ -15,11 +15,11 @@ import {
 import type { SnapFailure } from '@/domain/routing/routeSections';
 import type { RouteLine, UserRoute } from '@/domain/walks/types';
 import type { SnapResult } from '@/services/snapper';
+import { createTaskQueue } from '@/services/taskQueue';
 
 import type { RecordType } from './records/recordType';
 import { coordinateSchema, lineStringSchema, routeLineSchema } from './records/routeSchemas';
 import type { StoreContext } from './storeContext';
-import { createTaskQueue } from '@/services/taskQueue';
 import type { UserRoutesStore } from './userRoutesStore';
 
 /** The draft of an edit has its route's id, so it never replaces the draft of a new route or of another edit. */
@@ -47,6 +47,8 @@ export interface DraftEntry {
 /** The asynchronous actions run one at a time, so each stroke continues from the end of the one before it. */
 interface DraftState {
   entries: Partial<Record<string, DraftEntry>>;
+  /** The taps and strokes that have been drawn, and are not in their draft yet. */
+  pendingStepCount: number;
   isSnappingOn: boolean;
   toggleSnapping(): void;
   /** Resumes the unsaved draft, if any. Otherwise starts from the saved route with that id, or from nothing. */
@@ -59,10 +61,15 @@ interface DraftState {
   saveDraft(draftId: string, name: string): Promise<UserRoute>;
 }
 
-export type DraftStore = StoreApi<DraftState>;
+type DraftStore = StoreApi<DraftState>;
 
 export function hasUnsavedChanges(entry: DraftEntry | undefined): entry is DraftEntry {
   return entry !== undefined && entry.status !== 'unchanged';
+}
+
+/** Whether closing the draft now would lose anything that the user has drawn. */
+export function hasUnsavedWork({ entries, pendingStepCount }: DraftState, draftId: string): boolean {
+  return pendingStepCount > 0 || hasUnsavedChanges(entries[draftId]);
 }
 
 export function createDraftStore(
@@ -74,6 +81,7 @@ export function createDraftStore(
 
   const store: DraftStore = createStore<DraftState>((set) => ({
     entries: {},
+    pendingStepCount: 0,
     isSnappingOn: true,
     toggleSnapping: () => set(({ isSnappingOn }) => ({ isSnappingOn: !isSnappingOn })),
     openDraft: (draftId) => enqueueTask(() => openDraft(draftId)),
@@ -145,10 +153,18 @@ export function createDraftStore(
     if (draft !== previousDraft) await changeDraft(draftId, draft, result.failure);
   }
 
-  function addStroke(draftId: string, stroke: Coordinate[], precisionM: number): Promise<void> {
-    const { isSnappingOn } = store.getState();
+  /** addStep receives the snapping mode in which the step was drawn, which may have changed by the time it runs. */
+  function enqueueStep(addStep: (isSnappingOn: boolean) => Promise<void>): Promise<void> {
+    const { isSnappingOn, pendingStepCount } = store.getState();
+    store.setState({ pendingStepCount: pendingStepCount + 1 });
 
-    return enqueueTask(async () => {
+    return enqueueTask(() => addStep(isSnappingOn)).finally(() =>
+      store.setState((state) => ({ pendingStepCount: state.pendingStepCount - 1 })),
+    );
+  }
+
+  function addStroke(draftId: string, stroke: Coordinate[], precisionM: number): Promise<void> {
+    return enqueueStep(async (isSnappingOn) => {
       const points = getStepPoints(getDraft(draftId), stroke, precisionM);
 
       await appendSnapResult(draftId, await snapper.snap(points, isSnappingOn, precisionM));
@@ -156,9 +172,7 @@ export function createDraftStore(
   }
 
   function returnToStart(draftId: string): Promise<void> {
-    const { isSnappingOn } = store.getState();
-
-    return enqueueTask(async () => {
+    return enqueueStep(async (isSnappingOn) => {
       const draft = getDraft(draftId);
       if (!canReturnToStart(draft)) return;
 

@@ -5,7 +5,7 @@ import { RouteNameDialog } from '@/components/routes/RouteNameDialog';
 import { Dialog } from '@/components/ui/Dialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore, useStores } from '@/hooks/useAppStore';
-import { hasUnsavedChanges, NEW_ROUTE_DRAFT_ID } from '@/store/draftStore';
+import { hasUnsavedWork, NEW_ROUTE_DRAFT_ID } from '@/store/draftStore';
 
 /** Asks for the route's name, saves it, and shows its page. */
 export function SaveDraftDialog({ draftId, onClose }: { draftId: string; onClose: () => void }) {
@@ -35,13 +35,13 @@ export function SaveDraftDialog({ draftId, onClose }: { draftId: string; onClose
 export function DiscardDraftGuard({ draftId }: { draftId: string }) {
   const navigation = useAppNavigation();
   const { draft: draftStore } = useStores();
-  const isUnsaved = useAppStore('draft', ({ entries }) => hasUnsavedChanges(entries[draftId]));
+  const isUnsaved = useAppStore('draft', (state) => hasUnsavedWork(state, draftId));
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isNewRoute = draftId === NEW_ROUTE_DRAFT_ID;
 
   usePreventRemove(isUnsaved, ({ data: { action } }) => {
     // Saving navigates before this component has rendered again, so isUnsaved may be out of date.
-    if (hasUnsavedChanges(draftStore.getState().entries[draftId])) setBlockedAction(action);
+    if (hasUnsavedWork(draftStore.getState(), draftId)) setBlockedAction(action);
     else navigation.dispatch(action);
   });
 

@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-/** Any larger, and the hint would hide the map that it explains. */
-const MAX_HINT_FONT_SCALE = 1.3;
+/** Any larger, and a hint or notice would hide the map that it explains. */
+export const MAX_HINT_FONT_SCALE = 1.3;
 
 export function DrawHint({ text }: { text: string }) {
   const styles = useStyles();

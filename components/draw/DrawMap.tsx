@@ -6,11 +6,10 @@ import { useMapController } from '@/components/map/mapController';
 import { MapTopBar, useMapControlsTop } from '@/components/map/MapTopBar';
 import { MAP_FOOTER_HEIGHT, ParkMap } from '@/components/map/ParkMap';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
-import { FilterChip } from '@/components/ui/FilterChip';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 import type { Coordinate } from '@/domain/geo/types';
-import { canReturnToStart, canSaveDraft } from '@/domain/routing/draft';
+import { canSaveDraft } from '@/domain/routing/draft';
 import type { DraftActions } from '@/hooks/useDraft';
 import type { DraftEntry } from '@/store/draftStore';
 
@@ -20,6 +19,7 @@ import { DraftLayer } from './DraftLayer';
 import { DrawHint } from './DrawHint';
 import { DrawingSurface } from './DrawingSurface';
 import { SnapFailureNotice } from './SnapFailureNotice';
+import { ReturnToStartButton, StepButton } from './StepButtons';
 import { ZoomButtons } from './ZoomButtons';
 
 /** The map continues beneath the panel's rounded corners. */
@@ -72,29 +72,16 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
         <DraftLayer draft={draft} />
       </ParkMap>
       <MapTopBar backIcon="close" backLabel="Close">
-        <DrawHint text={isDrawing ? 'Drag to draw · two fingers to move' : 'Drag to move the map'} />
+        {!snapFailure && <DrawHint text={isDrawing ? 'Drag to draw · two fingers to move' : 'Drag to move the map'} />}
       </MapTopBar>
-      {snapFailure && (
-        <SnapFailureNotice failure={snapFailure} hasLine={canSaveDraft(draft)} top={topInset + SPACING.md} />
-      )}
-      <View style={styles.chips}>
-        {canReturnToStart(draft) && (
-          <FilterChip
-            role="button"
-            icon="sync"
-            label="Return to start"
-            isSelected={false}
-            isFloating
-            onPress={actions.returnToStart}
-          />
-        )}
+      {snapFailure && <SnapFailureNotice failure={snapFailure} hasLine={canSaveDraft(draft)} />}
+      <View style={styles.stepButtons}>
+        <ReturnToStartButton draft={draft} onPress={actions.returnToStart} />
         {!isDrawing && (
-          <FilterChip
-            role="button"
-            icon="add"
+          <StepButton
+            icon="location"
             label="Add point here"
-            isSelected
-            isFloating
+            isPrimary
             onPress={() => actions.addStroke([controller.getVisibleCenter()])}
           />
         )}
@@ -105,12 +92,13 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginBottom: -BOTTOM_INSET },
-  chips: {
+  stepButtons: {
     position: 'absolute',
     left: SCREEN_MARGIN + SIZES.mapButton,
     right: SCREEN_MARGIN + SIZES.mapButton,
     bottom: BOTTOM_INSET + MAP_FOOTER_HEIGHT + SPACING.xs,
     alignItems: 'center',
+    gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
 });

@@ -1,13 +1,17 @@
 import { View } from 'react-native';
 
-import { NoticeCard } from '@/components/ui/NoticeCard';
-import { RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/theme';
+import { useMapControlsTop } from '@/components/map/MapTopBar';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { RADII, SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { formatDistance, type UnitSystem } from '@/domain/format/units';
 import type { SnapFailure } from '@/domain/routing/routeSections';
 import { SNAP_RADIUS_M } from '@/domain/routing/snapTolerances';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
+
+import { MAX_HINT_FONT_SCALE } from './DrawHint';
 
 function getFailureTitle(failure: SnapFailure, units: UnitSystem): string {
   const titles: Record<SnapFailure, string> = {
@@ -23,11 +27,12 @@ interface SnapFailureNoticeProps {
   failure: SnapFailure;
   /** False while the route is only its start. */
   hasLine: boolean;
-  top: number;
 }
 
-export function SnapFailureNotice({ failure, hasLine, top }: SnapFailureNoticeProps) {
+/** Says why the last step did not snap. It sits beside the Close button, to cover as little of the map as it can. */
+export function SnapFailureNotice({ failure, hasLine }: SnapFailureNoticeProps) {
   const styles = useStyles();
+  const top = useMapControlsTop();
   const title = getFailureTitle(failure, useUnits());
   const message = hasLine
     ? 'The dashed leg is straight. Keep it if you can walk there, or undo.'
@@ -36,7 +41,15 @@ export function SnapFailureNotice({ failure, hasLine, top }: SnapFailureNoticePr
 
   return (
     <View style={[styles.notice, { top }]}>
-      <NoticeCard icon="alert-circle" tone="warning" title={title} message={message} />
+      <View style={styles.heading}>
+        <Icon name="alert-circle" size={18} color="warning" />
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE} style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
+        {message}
+      </AppText>
     </View>
   );
 }
@@ -44,12 +57,17 @@ export function SnapFailureNotice({ failure, hasLine, top }: SnapFailureNoticePr
 const useStyles = createThemedStyles((colors) => ({
   notice: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
+    left: SCREEN_MARGIN + SIZES.mapButton + SPACING.md,
     right: SCREEN_MARGIN,
-    padding: SPACING.xs,
-    borderRadius: RADII.banner,
+    gap: 2,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 1.5,
+    borderColor: colors.warning,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
     pointerEvents: 'none',
   },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
 }));

@@ -60,6 +60,17 @@ it('zooms in about the middle of a pinch', async () => {
   expect((await getUserPoint(app)).y - pinchY).toBeGreaterThan(100);
 });
 
+it('adds no point for the second tap of a double tap on "Return to start"', async () => {
+  const { app, start } = await openDrawRoute();
+  await app.page.mouse.click(start.x, start.y);
+  await app.page.mouse.click(start.x, start.y - 150);
+
+  await app.findControl('Return to start').dblclick({ delay: 100 });
+  await app.waitForRendering();
+
+  expect(await getMarkerPoint(app, 'End of your route')).toEqual(await getMarkerPoint(app, 'Start of your route'));
+});
+
 it('pans with a pointer after "Move the map"', async () => {
   const { app, start } = await openDrawRoute();
   await app.pressControl('Move the map');

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
@@ -54,6 +55,12 @@ function getScreenNames(): string[] {
   return navigationRef.getRootState().routes.map((route) => route.name);
 }
 
+function setFontScale(fontScale: number): void {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(1));
+
 it('acceptance check 4: follows the path between two taps with snapping on', async () => {
   await openDrawRoute();
 
@@ -87,6 +94,23 @@ it('returns to the start', async () => {
   await pressControl('Return to start');
 
   expect(screen.getByText('2.8 km')).toBeOnTheScreen();
+});
+
+it('says when the route ends at its start', async () => {
+  await openDrawRoute();
+
+  await tapPoints('0,0 600,800 0,0');
+
+  expect(screen.getByText('Ends at the start')).toBeOnTheScreen();
+});
+
+it('shows the figures in one line at 200% text size', async () => {
+  setFontScale(2);
+  await openDrawRoute();
+
+  await tapPoints('0,0 600,800');
+
+  expect(screen.getByText(/^1\.4 km · 0 m up · /)).toBeOnTheScreen();
 });
 
 it('says why a leg did not snap', async () => {
@@ -167,6 +191,16 @@ it('closes once the walker confirms discarding', async () => {
   await pressControl('Discard');
 
   expect(getScreenNames()).toEqual(['Tabs']);
+});
+
+it('asks before closing while the first tap is still snapping', async () => {
+  const { services } = await openDrawRoute();
+  services.snapper.snap = () => new Promise(() => undefined);
+  await tapPoints('0,0');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard this route?')).toBeOnTheScreen();
 });
 
 it('shows the unfinished route after a restart', async () => {

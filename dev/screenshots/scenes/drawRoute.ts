@@ -38,6 +38,8 @@ export const SCENES: Scene[] = [
     devOptions: { position: EDALE },
     async playScene(app, captureScreen) {
       await app.openScreen('DrawRoute', { center: MAP_CENTER });
+      await captureScreen('draw-empty');
+
       await drawStroke(app, GRINDSBROOK_STROKE, () => captureScreen('draw-trace'));
 
       await drawStroke(app, [GRINDSLOW_MOOR]);
@@ -48,6 +50,10 @@ export const SCENES: Scene[] = [
       await app.pressControl('Move the map');
       await captureScreen('draw-crosshair');
 
+      await app.pressControl('Return to start');
+      await app.pressControl('Draw on the map');
+      await captureScreen('draw-loop');
+
       await app.pressControl('Close');
       await captureScreen('draw-discard');
 
@@ -57,7 +63,7 @@ export const SCENES: Scene[] = [
 
       await app.relaunchApp();
       await app.openScreen('DrawRoute', {});
-      await app.waitForText('Return to start');
+      await app.waitForText('Ends at the start');
       await captureScreen('draw-restored');
     },
   },

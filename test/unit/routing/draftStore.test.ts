@@ -187,6 +187,14 @@ describe('saving and restoring', () => {
     expect((await openEditor(await launchStores(services))).getLine()).toBe('');
   });
 
+  it('does not restore a stroke that was discarded while it was snapping', async () => {
+    const { services, editor } = await drawStrokes();
+
+    await Promise.all([editor.addStrokes('0,100 0,400'), editor.discardChanges()]);
+
+    expect((await openEditor(await launchStores(services))).getLine()).toBe('');
+  });
+
   it('does not restore a draft that was discarded', async () => {
     const { services, editor } = await drawStrokes('0,100', '0,400');
 
