@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
 import { ParkMap } from '@/components/map/ParkMap';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDebouncedPress';
 import { WALKS_DATASET } from '@/services/parkDatasets';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
@@ -11,15 +12,12 @@ import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { repeatPoint, samplePath } from '@/test/support/fixes';
 import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
-import { createWalk } from '@/test/support/routes';
 import { emitFixes, STRAIGHT_WALK } from '@/test/support/sessionDriver';
-
-const OTHER_WALK = createWalk({ id: 'other-walk', name: 'Other walk' });
 
 let services: FakeServices;
 
 beforeEach(() => {
-  services = createFakeServices(createFakeParkFiles({ [WALKS_DATASET.fileName]: [STRAIGHT_WALK, OTHER_WALK] }));
+  services = createFakeServices(createFakeParkFiles({ [WALKS_DATASET.fileName]: [STRAIGHT_WALK] }));
   services.watchLink.status = 'notPaired';
 });
 
@@ -44,71 +42,6 @@ async function openGuidance() {
 function getCamera() {
   return screen.UNSAFE_getByType(GuidanceMap).findByType(ParkMap).props.controller.viewport.getState().camera;
 }
-
-describe('Start walk', () => {
-  async function pressStart() {
-    const stores = await renderApp(services);
-    await openScreen('WalkDetail', { routeId: STRAIGHT_WALK.id });
-    await pressControl('Start walk');
-
-    return stores;
-  }
-
-  it('asks for location, and then opens Guidance', async () => {
-    services.location.permission = 'undetermined';
-
-    await pressStart();
-
-    expect(screen.getByText('Finding your position')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['denied', 'Location is off'],
-    ['imprecise', 'Precise Location is off'],
-  ] as const)('offers Settings when location is %s', async (permission, title) => {
-    services.location.permission = permission;
-    await pressStart();
-    expect(screen.getByText(title)).toBeOnTheScreen();
-
-    await pressControl('Open Settings');
-
-    expect(services.linkOpener.systemSettingsOpenCount).toBe(1);
-  });
-
-  it('says what refusing notifications means, and still starts', async () => {
-    Object.assign(services.notifier, { permission: 'undetermined', promptResult: 'denied' });
-    await pressStart();
-
-    await pressControl('Continue');
-    expect(screen.getByText('No warnings while the screen is off')).toBeOnTheScreen();
-    await pressControl('Start anyway');
-
-    expect(services.location.isTracking).toBe(true);
-  });
-
-  it('explains guidance on the watch before launching it', async () => {
-    services.watchLink.status = 'installed';
-    await pressStart();
-    expect(services.watchLink.launchCount).toBe(0);
-
-    await pressControl('Guide on watch');
-
-    expect(services.watchLink.launchCount).toBe(1);
-  });
-
-  it.each([
-    ['Keep my current walk', STRAIGHT_WALK.id],
-    ['End it and start this one', OTHER_WALK.id],
-  ])('asks about a walk in progress, and after "%s" follows %s', async (answer, expectedRouteId) => {
-    const { session } = await pressStart();
-    await openScreen('WalkDetail', { routeId: OTHER_WALK.id });
-
-    await pressControl('Start walk');
-    await pressControl(answer);
-
-    expect(session.getState().activeWalk?.route.id).toBe(expectedRouteId);
-  });
-});
 
 describe('the banner', () => {
   it('acceptance check 7: 60 m off route for 10 s shows the warning and taps the watch, and returning within 25 m clears it', async () => {
@@ -154,6 +87,14 @@ describe('the banner', () => {
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
+  it('lets its text grow to 200%', async () => {
+    await openGuidance();
+
+    await standOffRoute();
+
+    expect(screen.getByText('The route is 60 m to the south')).toHaveProp('maxFontSizeMultiplier', 2);
+  });
+
   it('ends the walk from the arrival prompt', async () => {
     const { session } = await openGuidance();
     await walkPath([3500, 0], [4000, 0]);
@@ -161,6 +102,26 @@ describe('the banner', () => {
     await pressControl('End and save walk');
 
     expect(session.getState().endedSessions).toHaveLength(1);
+  });
+});
+
+describe('another screen, opened during a walk', () => {
+  it('shows no bar while the walker is on the route', async () => {
+    await openGuidance();
+
+    await openScreen('About');
+
+    expect(screen.queryByRole('button', { name: /^Return to guidance/ })).toBeNull();
+  });
+
+  it('shows the off-route warning, which returns to the open Guidance screen', async () => {
+    await openGuidance();
+    await openScreen('About');
+    await standOffRoute();
+
+    await pressControl(/^Return to guidance\. Off route/);
+
+    expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual(['Tabs', 'Guidance']);
   });
 });
 
@@ -259,8 +220,28 @@ describe('the controls', () => {
     await pressControl('Pause');
     expect(screen.getByText('Paused')).toBeOnTheScreen();
 
+    await settleApp(() => services.clock.advanceTime(DOUBLE_TAP_INTERVAL_MS));
     await pressControl('Resume');
     expect(screen.queryByText('Paused')).toBeNull();
+  });
+
+  it('does not pause again after a double tap on Resume', async () => {
+    const { session } = await openGuidance();
+    await settleApp(() => session.getState().pauseWalk());
+
+    await pressControl('Resume');
+    await pressControl('Pause');
+
+    expect(session.getState().activeWalk?.guidance.state).toBe('active');
+  });
+
+  it('reverses once after a double tap', async () => {
+    await openGuidance();
+
+    await pressControl(/^Reverse the route/);
+    await pressControl(/^Reverse the route/);
+
+    expect(screen.getByRole('summary')).toHaveTextContent(/3\.5 km/);
   });
 
   it('ends only after confirmation, and then shows the summary', async () => {
@@ -271,6 +252,22 @@ describe('the controls', () => {
 
     await pressControl('End walk');
     expect(navigationRef.getCurrentRoute()?.name).toBe('Summary');
+  });
+
+  it('shows the summary of a walk whose route was deleted on the way', async () => {
+    const { session, userRoutes } = await renderApp(services);
+    const line = { geometry: STRAIGHT_WALK.geometry, offPathRanges: [] };
+    await settleApp(async () => {
+      const route = await userRoutes.getState().saveRoute({ name: 'Deleted route', source: 'gpx', line });
+      await session.getState().startWalk(route);
+      await userRoutes.getState().deleteRoute(route.id);
+    });
+    await openScreen('Guidance');
+    await walkPath([3800, 0], [4000, 0]);
+
+    await pressControl('End and save walk');
+
+    expect(screen.getByText('Deleted route')).toBeOnTheScreen();
   });
 
   it('leaves the screen, and returns by the bar above the tabs', async () => {

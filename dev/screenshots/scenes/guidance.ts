@@ -52,6 +52,10 @@ export const SCENES: Scene[] = [
       await captureScreen('guidance-grid-reference');
       await app.pressControl('Close');
 
+      await app.openScreen('WalkDetail', { routeId: WALK_ID });
+      await captureScreen('guidance-warning-bar');
+      await app.pressControl(/^Return to guidance/);
+
       await setPosition(app, LOSE_HILL);
       await captureScreen('guidance-jump');
 
@@ -83,6 +87,7 @@ export const SCENES: Scene[] = [
       await app.pressControl('Show the whole route');
       await captureScreen('guidance-paused');
 
+      await app.advanceTime(1);
       await app.pressControl('Resume');
       await app.pressControl('Hide guidance');
       await app.followRoute(100);
@@ -119,9 +124,11 @@ export const SCENES: Scene[] = [
       await app.pressControl('Continue');
       await captureScreen('start-notifications-refused');
 
+      await app.advanceTime(1);
       await app.pressControl('Start anyway');
       await captureScreen('start-watch');
 
+      await app.advanceTime(1);
       await app.pressControl('Phone only');
       await app.pressControl('Hide guidance');
       await pressStart(app, await app.runInApp(({ stores }) => stores.park.getState().walks.at(-1)?.id));
