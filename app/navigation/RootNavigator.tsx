@@ -12,6 +12,7 @@ import { PastWalksScreen } from '@/app/screens/PastWalksScreen';
 import { RouteBadgeScreen } from '@/app/screens/RouteBadgeScreen';
 import { SummaryScreen } from '@/app/screens/SummaryScreen';
 import { WalkDetailScreen } from '@/app/screens/WalkDetailScreen';
+import { WalkWarningLayout } from '@/components/guidance/WalkWarningLayout';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
 import type { RootParamList } from '@/hooks/useAppNavigation';
 import { useStores } from '@/hooks/useAppStore';
@@ -45,17 +46,19 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
-        <Stack.Screen name="DrawRoute" component={DrawRouteScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="ImportGpx" component={ImportGpxScreen} />
         <Stack.Screen name="Guidance" component={GuidanceScreen} options={{ animation: 'slide_from_bottom' }} />
-        <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="PastWalks" component={PastWalksScreen} />
-        <Stack.Screen name="Ethel" component={EthelScreen} />
-        <Stack.Screen name="EthelMap" component={EthelMapScreen} />
-        <Stack.Screen name="RouteBadge" component={RouteBadgeScreen} />
-        <Stack.Screen name="MapKey" component={MapKeyScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Group screenLayout={({ children }) => <WalkWarningLayout>{children}</WalkWarningLayout>}>
+          <Stack.Screen name="WalkDetail" component={WalkDetailScreen} />
+          <Stack.Screen name="DrawRoute" component={DrawRouteScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="ImportGpx" component={ImportGpxScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="PastWalks" component={PastWalksScreen} />
+          <Stack.Screen name="Ethel" component={EthelScreen} />
+          <Stack.Screen name="EthelMap" component={EthelMapScreen} />
+          <Stack.Screen name="RouteBadge" component={RouteBadgeScreen} />
+          <Stack.Screen name="MapKey" component={MapKeyScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );
