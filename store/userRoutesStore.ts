@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { validateRouteName } from '@/domain/walks/routeName';
 import type { RouteLine, UserRoute } from '@/domain/walks/types';
 import { analyseRouteLine } from '@/services/routeAnalysis';
+import { yieldToInterface } from '@/services/yieldToInterface';
 
 import type { RecordType } from './records/recordType';
 import { routeSchema } from './records/routeSchemas';
@@ -63,6 +64,9 @@ export function createUserRoutesStore({ services, records }: StoreContext): User
 
       async saveRoute({ id = services.createUuid(), name, source, line }) {
         const analysis = await analyseRouteLine(services.parkData, line);
+        // The analysis and the serialisation of every route would otherwise block as one task.
+        await yieldToInterface();
+
         const updatedAt = getCurrentIsoTime();
         const createdAt = get().routes.find((route) => route.id === id)?.createdAt ?? updatedAt;
         const snapped = source === 'drawn' && line.offPathRanges.length === 0;
