@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -13,6 +9,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
 
@@ -71,10 +68,6 @@ function SheetGrip() {
       <View style={sheetStyles.handle} />
     </View>
   );
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.45} />;
 }
 
 const styles = StyleSheet.create({
