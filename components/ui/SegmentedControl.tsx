@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADII.tile + 3, backgroundColor: colors.controlTrack },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.tile + 3, backgroundColor: colors.controlTrack },
   touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADII.tile },
   selectedSegment: { backgroundColor: colors.controlThumb, boxShadow: SHADOWS.card },
