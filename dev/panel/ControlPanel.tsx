@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 
 import type { DevControls } from '@/dev/simulation/devControls';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
+import { formatCount } from '@/domain/format/text';
 
 import { ChoiceRow, ControlRow } from './controls';
 import { WatchPreview } from './WatchPreview';
@@ -80,10 +81,10 @@ function OutputsSection({ controls }: PanelProps) {
 
   return (
     <section>
+      <h2>Watch and alerts</h2>
       <div className="outputs">
         <WatchPreview state={watchLink.displayedState} isReachable={watchLink.isReachable} />
         <div>
-          <h2>Watch and alerts</h2>
           <p>Off-route wrist taps: {watchLink.hapticCount}</p>
           <p>Phone warning haptics: {haptics.playedKinds.filter((kind) => kind === 'warning').length}</p>
           <p>Last notification: {notifier.sentAlerts.at(-1)?.title ?? 'none'}</p>
@@ -141,7 +142,7 @@ function HealthSection({ controls }: PanelProps) {
 
   return (
     <section>
-      <h2>Apple Health ({healthStore.workouts.length} workouts)</h2>
+      <h2>Apple Health ({formatCount(healthStore.workouts.length, 'workout')})</h2>
       <ChoiceRow
         label="Access"
         options={PERMISSION_OPTIONS}

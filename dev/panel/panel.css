@@ -55,11 +55,15 @@
 }
 
 #control-panel {
-  flex: 0 1 420px;
+  flex: 0 1 860px;
   max-height: 100%;
   overflow: auto;
   display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(360px, 100%), 1fr));
   gap: 10px;
+}
+#control-panel header {
+  grid-column: 1 / -1;
 }
 #control-panel h1 {
   margin: 0;
@@ -76,6 +80,7 @@
 }
 #control-panel section {
   display: grid;
+  align-content: start;
   gap: 7px;
   padding: 12px 14px;
   border-radius: 16px;
@@ -109,6 +114,9 @@
   gap: 5px;
 }
 
+#control-panel section:has(.outputs) {
+  grid-template-rows: auto 1fr;
+}
 .outputs {
   display: grid;
   grid-template-columns: auto 1fr;
