@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CoverageKey } from '@/components/coverage/CoverageKey';
 import { CoverageLines, SelectedPathLines } from '@/components/coverage/CoverageLines';
 import { CoverageSheet } from '@/components/coverage/CoverageSheet';
+import { PastWalksButton } from '@/components/coverage/PastWalksButton';
 import { PathCard } from '@/components/coverage/PathCard';
 import { LocationButton } from '@/components/map/LocationButton';
 import { useMapController } from '@/components/map/mapController';
@@ -12,13 +13,11 @@ import { ParkMap } from '@/components/map/ParkMap';
 import { getTapRadiusM } from '@/components/map/tapRadius';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { LoadingView } from '@/components/ui/LoadingView';
-import { PillButton } from '@/components/ui/PillButton';
-import { SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
 import { getInitialView } from '@/domain/progress/coverageMap';
 import type { ProgressDetails } from '@/domain/progress/types';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useProgressDetails } from '@/hooks/useProgressDetails';
 
@@ -33,7 +32,6 @@ export function CoverageScreen() {
 }
 
 function CoverageView({ details }: { details: ProgressDetails }) {
-  const navigation = useAppNavigation();
   const controller = useMapController();
   const controlsTop = useMapControlsTop();
   const windowHeight = useWindowDimensions().height;
@@ -82,14 +80,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         ) : (
           <>
             <CoverageKey />
-            <PillButton
-              label="Past walks"
-              icon="time-outline"
-              variant="inverse"
-              isCompact
-              onPress={() => navigation.navigate('PastWalks')}
-              style={styles.pastWalksButton}
-            />
+            <PastWalksButton />
           </>
         )}
       </View>
@@ -114,5 +105,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  pastWalksButton: { maxWidth: '50%', paddingHorizontal: SPACING.lg, boxShadow: SHADOWS.floating },
 });

@@ -20,10 +20,12 @@ interface BadgePageProps extends BadgeSheetContent {
   mapTarget: CameraTarget;
   mapLayers: ReactNode;
   isMapMuted?: boolean;
+  /** Collapses the sheet to its header, for a target that needs the height. */
+  hasTallMap?: boolean;
 }
 
 /** A map under a badge's sheet. Collapsed, the sheet ends on a whole row. */
-export function BadgePage({ mapTarget, mapLayers, isMapMuted, ...content }: BadgePageProps) {
+export function BadgePage({ mapTarget, mapLayers, isMapMuted, hasTallMap, ...content }: BadgePageProps) {
   const controller = useMapController();
   const topInset = useSafeAreaInsets().top;
   const windowHeight = useWindowDimensions().height;
@@ -31,7 +33,8 @@ export function BadgePage({ mapTarget, mapLayers, isMapMuted, ...content }: Badg
 
   const hasWarning = content.facts.some(({ tone }) => tone === 'warning');
   const maxSheetHeight = Math.max(windowHeight * MAX_SHEET_HEIGHT_RATIO, hasWarning ? WARNING_SHEET_HEIGHT : 0);
-  const blockHeights = [content, ...content.facts].map(({ title }) => heightsByTitle[title] ?? Infinity);
+  const blocks = hasTallMap ? [content] : [content, ...content.facts];
+  const blockHeights = blocks.map(({ title }) => heightsByTitle[title] ?? Infinity);
   const sheetHeight = fitSheetBlocks(BADGE_HANDLE_HEIGHT, blockHeights, maxSheetHeight);
 
   // The target is placed in the area above the sheet, so it also depends on sheetHeight.

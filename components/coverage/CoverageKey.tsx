@@ -6,6 +6,9 @@ import { MAP_COLORS, RADII, SHADOWS, SPACING } from '@/constants/theme';
 
 import { UNWALKED_DASHES } from './CoverageLines';
 
+/** Keeps the key on one line, so that it does not cover the map. */
+const MAX_KEY_FONT_SCALE = 1.5;
+
 const ENTRIES = [
   { label: 'Walked', color: MAP_COLORS.route, widthPt: 4 },
   { label: 'Not yet', color: MAP_COLORS.muted, widthPt: 1.7, dashPattern: UNWALKED_DASHES },
@@ -18,7 +21,7 @@ export function CoverageKey() {
       {ENTRIES.map(({ label, ...lineStyle }) => (
         <View key={label} style={styles.entry}>
           <LineSwatch {...lineStyle} />
-          <AppText variant="captionStrong" style={styles.label}>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE} style={styles.label}>
             {label}
           </AppText>
         </View>

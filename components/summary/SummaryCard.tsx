@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EthelStack } from '@/components/badges/EthelStack';
 import { HealthSaveRow } from '@/components/health/HealthSaveRow';
+import { UnsavedWalkRow } from '@/components/health/UnsavedWalkRow';
 import { MapAttribution } from '@/components/map/MapAttribution';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -18,6 +19,7 @@ import { formatCoveragePercent } from '@/domain/progress/coverage';
 import { getActiveDurationS, sumAscentM } from '@/domain/progress/sessionFigures';
 import type { WalkGains } from '@/domain/progress/walkGains';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useParkDataset } from '@/hooks/useParkDataset';
 import { useSessionLines } from '@/hooks/useSessionLines';
 import { useUnits } from '@/hooks/useUnits';
@@ -33,6 +35,7 @@ const MAX_SHOWN_BADGE_COUNT = 3;
 
 export function SummaryCard({ session, gains }: { session: SessionRecord; gains: WalkGains | null }) {
   const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const isLargeText = useIsLargeText();
   const lines = useSessionLines(session.id);
   const saveStatus = useAppStore('health', (state) => state.saveStatuses[session.id]);
   const hasRoute = lines?.length !== 0;
@@ -58,6 +61,7 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
           {gains && gains.repeatedSummitIds.length > 0 && <RepeatedSummitsRow summitIds={gains.repeatedSummitIds} />}
           {gains && hasRoute && <PathGainRow gains={gains} />}
           {!isUnsaved(saveStatus) && <HealthSaveRow isSaved={saveStatus === 'saved'} hasRoute={hasRoute} />}
+          {isUnsaved(saveStatus) && isLargeText && <UnsavedWalkRow />}
         </RowGroup>
       </View>
     </Card>
@@ -107,7 +111,7 @@ function PathGainRow({ gains: { gainedLengthM, coverageFraction } }: { gains: Wa
 }
 
 const styles = StyleSheet.create({
-  attribution: { position: 'absolute', left: SPACING.sm, bottom: 6 },
+  attribution: { position: 'absolute', left: SPACING.sm, bottom: 2 },
   rows: { paddingHorizontal: SPACING.lg },
   stats: { paddingVertical: SPACING.md },
 });

@@ -12,7 +12,7 @@ import type { LineProgress } from './types';
 export const RIGHTS_OF_WAY_SHAPE_PATH = 'rights-of-way.geojson';
 
 /** As much of the park as a phone can show while the map still fills its width. */
-const PARK_OVERVIEW: { center: Coordinate; zoom: number } = { center: [-1.82, 53.29], zoom: 8.75 };
+const PARK_OVERVIEW: { center: Coordinate; zoom: number } = { center: [-1.82, 53.26], zoom: 8.75 };
 /** Fitting a larger area than this would bring the edge of the map into view. */
 const MAX_FITTED_SPAN_DEG = { longitude: 0.3, latitude: 0.2 };
 

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import type { CameraTarget } from '@/components/map/mapController';
 import { AppText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
+import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { DEFAULT_ROUTE_AREA } from '@/domain/badges/badgeLine';
 import { formatRouteDetails } from '@/domain/badges/routeWording';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
@@ -44,9 +45,14 @@ export function RoutePage({ entry, nextStage, children }: RoutePageProps) {
       mapTarget={mapTarget}
       mapLayers={<RouteProgressLines entry={entry} />}
       isMapMuted={geometry !== null}
+      hasTallMap={route.id === BOUNDARY_WALK_ID}
       badge={<RouteEntryBadge entry={entry} size={SHEET_BADGE_SIZE} hasShadow />}
       title={route.name}
-      subtitle={joinDetails(route.kind === 'stage' && 'Boundary Walk', formatRouteDetails(route, units))}
+      subtitle={joinDetails(
+        route.kind === 'stage' && 'Boundary Walk',
+        formatRouteDetails(route, units),
+        nextStage && `Stage ${nextStage.stageNumber} is next`,
+      )}
       status={
         <>
           <RouteStatusTag entry={entry} />
