@@ -6,8 +6,6 @@ import { createDirectorySources, findSourceDirectory } from '@/scripts/build/rea
 import { runCommand } from '@/scripts/build/runCommand';
 import type { SourceProvider } from '@/scripts/build/types';
 
-import { createSampleSources } from './sample/createSampleSources';
-
 const USAGE = `Usage: npm run data:build -- [options]
 
   --stage NAME   Run only this stage, on what its dependencies last produced. May be repeated.
@@ -22,10 +20,11 @@ const SAMPLE_SOURCES: SourceProvider = {
   description: 'the sample sources',
   isSample: true,
   getFingerprint: () => hashCode(['dev/sample/createSampleSources.ts']),
-  loadSources: async (reportProgress) => createSampleSources(reportProgress),
+  loadSources: async (reportProgress) =>
+    (await import('./sample/createSampleSources')).createSampleSources(reportProgress),
 };
 
-export interface ParkDataOptions {
+interface ParkDataOptions {
   /** Forces the sample. It is also used when there are no real sources. */
   isSample?: boolean;
   outputDirectory?: string;

@@ -15,6 +15,8 @@ export interface KeySection {
   layout: 'rows' | 'grid';
 }
 
+const ROUTE_WIDTH_PT = 5.5;
+
 function createLineSwatch(kind: LineKind): Swatch {
   return { type: 'line', strokes: LINE_STYLES[kind].strokes };
 }
@@ -70,17 +72,17 @@ export const KEY_SECTIONS: KeySection[] = [
       {
         title: 'Route',
         description: 'The arrows show which way to walk.',
-        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, 5.5), marker: [CHEVRON] },
+        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, ROUTE_WIDTH_PT), marker: [CHEVRON] },
       },
       {
         title: 'Already walked',
         description: 'The line turns paler behind you.',
-        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.routeWalked, 5.5) },
+        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.routeWalked, ROUTE_WIDTH_PT) },
       },
       {
         title: 'No mapped path',
         description: 'A straight line across country. Check that it’s safe and allowed.',
-        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, 5.5, [6.6, 5]) },
+        swatch: { type: 'line', strokes: createRouteStrokes(MAP_COLORS.route, ROUTE_WIDTH_PT, [6.6, 5]) },
       },
       {
         title: 'Way back',

@@ -8,7 +8,7 @@ import {
   createDistanceField,
   createField,
   type Field,
-  getCellCentre,
+  getCellCenter,
   getCellIndex,
   getHeightM,
   tracePolygons,
@@ -33,18 +33,18 @@ export interface LandCover {
 
 function createReservoirField(
   terrain: TerrainGrid,
-  centreLine: SketchPosition[],
+  centerLine: SketchPosition[],
   dryDistancesM: Field,
   random: Random,
 ): Field {
   const getShoreNoise = createNoise(random, 700, 2);
   const field = new Float32Array(terrain.heightsM.length).fill(-RESERVOIR_HALF_WIDTH_M);
 
-  for (const point of resampleLine(centreLine.map(convertFromKilometres), terrain.cellSizeM)) {
+  for (const point of resampleLine(centerLine.map(convertFromKilometres), terrain.cellSizeM)) {
     const levelM = getHeightM(terrain, point);
 
     visitCellsNear(terrain, point, 2 * RESERVOIR_HALF_WIDTH_M, (index, distanceM) => {
-      const halfWidthM = RESERVOIR_HALF_WIDTH_M * (1 + 0.45 * getShoreNoise(getCellCentre(terrain, index)));
+      const halfWidthM = RESERVOIR_HALF_WIDTH_M * (1 + 0.45 * getShoreNoise(getCellCenter(terrain, index)));
       const shoreDistanceM = halfWidthM - distanceM - 4 * Math.max(0, terrain.heightsM[index] - levelM);
       field[index] = Math.max(field[index], Math.min(shoreDistanceM, dryDistancesM[index] - DRY_RADIUS_M));
     });
@@ -59,7 +59,7 @@ function createBuiltUpField(terrain: TerrainGrid, random: Random): Field {
 
   for (const settlement of ALL_SETTLEMENTS) {
     visitCellsNear(terrain, settlement, 2 * settlement.radiusM, (index, distanceM) => {
-      const edgeDistanceM = settlement.radiusM * (1 + 0.4 * getNoise(getCellCentre(terrain, index)));
+      const edgeDistanceM = settlement.radiusM * (1 + 0.4 * getNoise(getCellCenter(terrain, index)));
       field[index] = Math.max(field[index], 1 - distanceM / edgeDistanceM);
     });
   }
@@ -72,10 +72,10 @@ function createMoorField(terrain: TerrainGrid, random: Random): Field {
   const openSummits = SUMMITS.filter((summit) => summit.access === 'accessLand');
   const summitDistancesM = createDistanceField(terrain, openSummits, 2000);
 
-  return createField(terrain, (centre, index) => {
+  return createField(terrain, (center, index) => {
     const nearSummitScore = (450 - summitDistancesM[index]) / 8;
 
-    return Math.max(terrain.heightsM[index] - MOOR_EDGE_HEIGHT_M, nearSummitScore) + 28 * getNoise(centre);
+    return Math.max(terrain.heightsM[index] - MOOR_EDGE_HEIGHT_M, nearSummitScore) + 28 * getNoise(center);
   });
 }
 
@@ -90,18 +90,18 @@ function createWoodField(terrain: TerrainGrid, streams: TaggedLine[], random: Ra
     streamReachM,
   );
 
-  return createField(terrain, (centre, index) => {
+  return createField(terrain, (center, index) => {
     const streamScore = 1 - streamDistancesM[index] / streamReachM;
 
-    return getPatchNoise(centre) + 0.3 * getRegionNoise(centre) + 0.85 * streamScore - 0.95;
+    return getPatchNoise(center) + 0.3 * getRegionNoise(center) + 0.85 * streamScore - 0.95;
   });
 }
 
 export function createLandCover(terrain: TerrainGrid, streams: TaggedLine[], random: Random): LandCover {
   const dryDistancesM = createDistanceField(terrain, [...WAYPOINTS, ...CAR_PARKS], 2 * RESERVOIR_HALF_WIDTH_M);
-  const reservoirs = Object.entries(RESERVOIRS).map(([name, centreLine]) => ({
+  const reservoirs = Object.entries(RESERVOIRS).map(([name, centerLine]) => ({
     name,
-    field: createReservoirField(terrain, centreLine, dryDistancesM, random),
+    field: createReservoirField(terrain, centerLine, dryDistancesM, random),
   }));
   const builtUpField = createBuiltUpField(terrain, random);
   const moorField = createMoorField(terrain, random);

@@ -33,10 +33,10 @@ export function pickItem<Item>(random: Random, items: readonly Item[]): Item {
   return items[Math.floor(random() * items.length)];
 }
 
-/** Uniformly distributed over the disc of radiusM around centre. */
-export function pickPointNear(random: Random, centre: Point, radiusM: number): Point {
+/** Uniformly distributed over the disc of radiusM around center. */
+export function pickPointNear(random: Random, center: Point, radiusM: number): Point {
   const angleRad = random() * 2 * Math.PI;
   const distanceM = Math.sqrt(random()) * radiusM;
 
-  return { x: centre.x + Math.cos(angleRad) * distanceM, y: centre.y + Math.sin(angleRad) * distanceM };
+  return { x: center.x + Math.cos(angleRad) * distanceM, y: center.y + Math.sin(angleRad) * distanceM };
 }

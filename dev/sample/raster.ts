@@ -19,7 +19,7 @@ function getGridPoint(grid: TerrainGrid, column: number, row: number): Point {
   return { x: grid.westEastingM + column * grid.cellSizeM, y: grid.northNorthingM - row * grid.cellSizeM };
 }
 
-export function getCellCentre(grid: TerrainGrid, cellIndex: number): Point {
+export function getCellCenter(grid: TerrainGrid, cellIndex: number): Point {
   return getGridPoint(grid, (cellIndex % grid.columnCount) + 0.5, Math.floor(cellIndex / grid.columnCount) + 0.5);
 }
 
@@ -29,23 +29,23 @@ export function getCellIndex(grid: TerrainGrid, { x, y }: Point): number {
   return row * grid.columnCount + Math.floor((x - grid.westEastingM) / grid.cellSizeM);
 }
 
-export function createField(grid: TerrainGrid, getValue: (centre: Point, cellIndex: number) => number): Field {
-  return grid.heightsM.map((_, cellIndex) => getValue(getCellCentre(grid, cellIndex), cellIndex));
+export function createField(grid: TerrainGrid, getValue: (center: Point, cellIndex: number) => number): Field {
+  return grid.heightsM.map((_, cellIndex) => getValue(getCellCenter(grid, cellIndex), cellIndex));
 }
 
 export function visitCellsNear(
   grid: TerrainGrid,
-  centre: Point,
+  center: Point,
   radiusM: number,
   visitCell: (cellIndex: number, distanceM: number) => void,
 ): void {
-  const centreIndex = getCellIndex(grid, centre);
+  const centerIndex = getCellIndex(grid, center);
   const cellRadius = Math.ceil(radiusM / grid.cellSizeM);
 
   for (let rowOffset = -cellRadius; rowOffset <= cellRadius; rowOffset++) {
     for (let columnOffset = -cellRadius; columnOffset <= cellRadius; columnOffset++) {
-      const cellIndex = centreIndex + rowOffset * grid.columnCount + columnOffset;
-      const distanceM = getSeparationM(getCellCentre(grid, cellIndex), centre);
+      const cellIndex = centerIndex + rowOffset * grid.columnCount + columnOffset;
+      const distanceM = getSeparationM(getCellCenter(grid, cellIndex), center);
 
       if (distanceM < radiusM && cellIndex >= 0 && cellIndex < grid.heightsM.length) visitCell(cellIndex, distanceM);
     }

@@ -99,7 +99,7 @@ export const RESERVOIRS: Record<string, SketchPosition[]> = {
   'Damflask Reservoir': [[427, 391.4], [428.4, 390.7]],
 };
 
-export type SettlementRow = [name: string, position: SketchSpotHeight, radiusM: number, postcodeSector: string];
+type SettlementRow = [name: string, position: SketchSpotHeight, radiusM: number, postcodeSector: string];
 
 export const SETTLEMENTS: SettlementRow[] = [
   ['Ashbourne', [418, 346.6, 130], 950, 'DE6 1'],

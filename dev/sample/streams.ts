@@ -5,7 +5,7 @@ import type { Drainage } from './drainage';
 import { RIVER_POINTS } from './landmarks';
 import { createWarp } from './noise';
 import { findNearest, getSeparationM, type Point, smoothLine, type TaggedLine } from './plane';
-import { getCellCentre } from './raster';
+import { getCellCenter } from './raster';
 
 const MOORLAND_HEIGHT_M = 330;
 const MOORLAND_STREAM_CATCHMENT_KM2 = 0.22;
@@ -25,7 +25,7 @@ function getWaterwayTags(start: Point, catchmentKm2: number): OsmTags {
 /** One line from each spring or confluence down to the next confluence. */
 export function traceStreams(terrain: TerrainGrid, drainage: Drainage, random: Random): TaggedLine[] {
   const { receiverIndexes, upstreamOrder, catchmentsKm2 } = drainage;
-  const meander = createWarp(random, 380, 24);
+  const addMeander = createWarp(random, 380, 24);
   const tributaryCounts = new Uint8Array(receiverIndexes.length);
   const startIndexes: number[] = [];
 
@@ -47,7 +47,7 @@ export function traceStreams(terrain: TerrainGrid, drainage: Drainage, random: R
       cellIndexes.push(index);
     }
 
-    const points = cellIndexes.map((cellIndex) => getCellCentre(terrain, cellIndex));
-    return { points: smoothLine(points).map(meander), tags: getWaterwayTags(points[0], catchmentsKm2[startIndex]) };
+    const points = cellIndexes.map((cellIndex) => getCellCenter(terrain, cellIndex));
+    return { points: smoothLine(points).map(addMeander), tags: getWaterwayTags(points[0], catchmentsKm2[startIndex]) };
   });
 }

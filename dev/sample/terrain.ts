@@ -24,7 +24,7 @@ const VALLEY_POINTS = [...RIVER_POINTS, ...STARTS, ...ALL_SETTLEMENTS];
 
 function createTerrainGrid(
   cellSizeM: number,
-  getCellHeightM: (centre: Point, cellIndex: number) => number,
+  getCellHeightM: (center: Point, cellIndex: number) => number,
 ): TerrainGrid {
   const grid = createEmptyTerrain(cellSizeM);
 
@@ -70,10 +70,10 @@ function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
   const spurDistancesM = createDistanceField(grid, spurPoints, SPUR_HALF_WIDTH_M);
   const easeOut = (fraction: number) => fraction * (2 - fraction);
 
-  return createTerrainGrid(CELL_SIZE_M, (centre, index) => {
-    const surfaceM = getHeightM(surface, warp(centre));
+  return createTerrainGrid(CELL_SIZE_M, (center, index) => {
+    const surfaceM = getHeightM(surface, warp(center));
     // Raises ground below 250 m and lowers ground above it.
-    const offsetM = Math.max(-55, Math.min(55, 0.5 * (250 - surfaceM))) + 24 * getHillNoise(centre);
+    const offsetM = Math.max(-55, Math.min(55, 0.5 * (250 - surfaceM))) + 24 * getHillNoise(center);
     const valleyFactor = easeOut(valleyDistancesM[index] / VALLEY_HALF_WIDTH_M);
     const summitFactor = easeOut(summitDistancesM[index] / SUMMIT_RADIUS_M);
     const spurFactor = 0.2 + 0.8 * easeOut(spurDistancesM[index] / SPUR_HALF_WIDTH_M);

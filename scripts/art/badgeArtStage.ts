@@ -7,7 +7,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import { BADGE_ART_SIZES_PX } from '@/domain/park/paths';
 import type { Summit } from '@/domain/park/types';
 import type { BadgeRoute } from '@/domain/walks/types';
-import type { BuildStage } from '@/scripts/build/types';
+import type { StageContext } from '@/scripts/build/types';
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
 import type { TerrainGrid } from '@/scripts/sources/types';
 import { BADGE_ROUTES_DATASET, SUMMITS_DATASET } from '@/services/parkDatasets';
@@ -73,22 +73,22 @@ function drawRouteArt({ geometry, kind }: BadgeRoute, terrain: TerrainGrid): SKR
   return drawBadge(getSmoothedHeightM, ROUTE_RAMPS[kind]);
 }
 
-export const badgeArtStage: BuildStage = {
-  name: 'badgeArt',
-  dependencies: ['summits', 'badgeRoutes'],
-  outputs: ['badges'],
+export async function runBadgeArtStage({
+  loadSources,
+  parkData,
+  outputDirectory,
+  abortSignal,
+  reportProgress,
+}: StageContext): Promise<void> {
+  const { terrain } = await loadSources();
+  const summits = await parkData.loadDataset(SUMMITS_DATASET);
+  const badgeRoutes = await parkData.loadDataset(BADGE_ROUTES_DATASET);
+  const subjects = [...summits, ...badgeRoutes];
 
-  async run({ loadSources, parkData, outputDirectory, abortSignal, reportProgress }) {
-    const { terrain } = await loadSources();
-    const summits = await parkData.loadDataset(SUMMITS_DATASET);
-    const badgeRoutes = await parkData.loadDataset(BADGE_ROUTES_DATASET);
-    const subjects = [...summits, ...badgeRoutes];
-
-    for (const [index, subject] of subjects.entries()) {
-      abortSignal?.throwIfAborted();
-      const context = 'region' in subject ? drawEthelArt(subject, terrain) : drawRouteArt(subject, terrain);
-      await writeBadgeFiles(context, subject.id, outputDirectory);
-      reportProgress((index + 1) / subjects.length);
-    }
-  },
-};
+  for (const [index, subject] of subjects.entries()) {
+    abortSignal?.throwIfAborted();
+    const context = 'region' in subject ? drawEthelArt(subject, terrain) : drawRouteArt(subject, terrain);
+    await writeBadgeFiles(context, subject.id, outputDirectory);
+    reportProgress((index + 1) / subjects.length);
+  }
+}

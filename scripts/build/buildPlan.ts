@@ -4,12 +4,12 @@ import path from 'node:path';
 import type { ParkManifest } from '@/domain/park/types';
 
 import type { BuildReport } from './buildReport';
-import { hashCode, hashValue } from './fingerprint';
-import type { BuildReporter, ListedStage, SourceProvider } from './types';
+import { hashCode, hashPackages, hashValue } from './fingerprint';
+import type { BuildReporter, BuildStage, SourceProvider } from './types';
 
 export interface BuildOptions {
   /** Each stage comes after its dependencies. */
-  stages: ListedStage[];
+  stages: BuildStage[];
   sources: SourceProvider;
   outputDirectory: string;
   tileZooms: ParkManifest['tiles'];
@@ -18,11 +18,11 @@ export interface BuildOptions {
   reporter: BuildReporter;
 }
 
-export interface PlannedStage extends ListedStage {
+export interface PlannedStage extends BuildStage {
   fingerprint: string;
 }
 
-function validateStages(stages: ListedStage[]): void {
+function validateStages(stages: BuildStage[]): void {
   stages.forEach(({ name, dependencies, outputs }, index) => {
     const earlierStages = stages.slice(0, index);
 
@@ -59,8 +59,9 @@ export async function planBuild(options: BuildOptions, report: BuildReport): Pro
   if (stageNames) validateSelection(stageNames, options, report);
 
   const candidates = stages.filter((stage) => stageNames?.includes(stage.name) ?? true);
-  const [sourceFingerprint, ...codeHashes] = await Promise.all([
+  const [sourceFingerprint, packagesHash, ...codeHashes] = await Promise.all([
     sources.getFingerprint(),
+    hashPackages(),
     ...candidates.map((stage) => hashCode(stage.entryPaths)),
   ]);
 
@@ -69,7 +70,13 @@ export async function planBuild(options: BuildOptions, report: BuildReport): Pro
 
   candidates.forEach((stage, index) => {
     const dependencyFingerprints = stage.dependencies.map(getFingerprint);
-    const fingerprint = hashValue([sourceFingerprint, codeHashes[index], tileZooms, dependencyFingerprints]);
+    const fingerprint = hashValue([
+      sourceFingerprint,
+      packagesHash,
+      codeHashes[index],
+      tileZooms,
+      dependencyFingerprints,
+    ]);
     const isUpToDate =
       report[stage.name]?.fingerprint === fingerprint &&
       stage.outputs.every((output) => existsSync(path.join(outputDirectory, output)));

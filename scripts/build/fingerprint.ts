@@ -13,8 +13,13 @@ export function hashValue(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, FINGERPRINT_LENGTH);
 }
 
+/** A hash of the versions of the installed packages. */
+export async function hashPackages(): Promise<string> {
+  return hashValue(await readFile(path.join(PROJECT_DIRECTORY, 'package-lock.json'), 'utf8'));
+}
+
 /**
- * A hash of the entry modules, the project modules that they import, and the versions of the installed packages.
+ * A hash of the entry modules and the project modules that they import.
  * It is taken from a minified bundle, so a change to comments, types or formatting does not alter it.
  */
 export async function hashCode(entryPaths: string[]): Promise<string> {
@@ -30,7 +35,6 @@ export async function hashCode(entryPaths: string[]): Promise<string> {
     outdir: 'generated',
     write: false,
   });
-  const lockfile = await readFile(path.join(PROJECT_DIRECTORY, 'package-lock.json'), 'utf8');
 
-  return hashValue([lockfile, ...outputFiles.map((file) => file.text)]);
+  return hashValue(outputFiles.map((file) => file.text));
 }

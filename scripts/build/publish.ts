@@ -1,8 +1,6 @@
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
-import { lock } from 'proper-lockfile';
 
 import { MANIFEST_DATASET } from '@/services/parkDatasets';
 
@@ -11,9 +9,6 @@ import { BUILD_REPORT_FILE_NAME, type BuildReport, readBuildReport } from './bui
 import { createManifest } from './manifest';
 import { createStagedParkFiles } from './stagedFiles';
 import { writeJsonDataset } from './writeDataset';
-
-/** Waits up to 30 s, which outlasts the 10 s after which the lock of a killed build expires. */
-const LOCK_RETRIES = { retries: 300, factor: 1, minTimeout: 100 };
 
 /**
  * Synchronous, so that no signal handler runs between two renames. The report is removed first and restored last:
@@ -35,31 +30,22 @@ function replaceOutputs(outputs: string[], stagingDirectory: string, outputDirec
 
 /**
  * Moves the outputs of newRecords into outputDirectory, with a new manifest and report, and removes any output that
- * no stage creates any longer. Concurrent builds exclude each other only here.
+ * no stage creates any longer.
  */
 export async function publishOutputs(
   newRecords: BuildReport,
   stagingDirectory: string,
   { stages, outputDirectory }: BuildOptions,
 ): Promise<void> {
-  await mkdir(outputDirectory, { recursive: true });
-  const releaseLock = await lock(outputDirectory, { retries: LOCK_RETRIES });
+  const previousReport = readBuildReport(outputDirectory);
+  const listedRecords = Object.entries(previousReport).filter(([name]) => stages.some((stage) => stage.name === name));
+  const report = { ...Object.fromEntries(listedRecords), ...newRecords };
+  const manifest = await createManifest(report, createStagedParkFiles(stagingDirectory, outputDirectory));
+  await writeJsonDataset(stagingDirectory, MANIFEST_DATASET, manifest);
+  await writeFile(path.join(stagingDirectory, BUILD_REPORT_FILE_NAME), JSON.stringify(report, null, 2));
 
-  try {
-    const previousReport = readBuildReport(outputDirectory);
-    const listedRecords = Object.entries(previousReport).filter(([name]) =>
-      stages.some((stage) => stage.name === name),
-    );
-    const report = { ...Object.fromEntries(listedRecords), ...newRecords };
-    const manifest = await createManifest(report, createStagedParkFiles(stagingDirectory, outputDirectory));
-    await writeJsonDataset(stagingDirectory, MANIFEST_DATASET, manifest);
-    await writeFile(path.join(stagingDirectory, BUILD_REPORT_FILE_NAME), JSON.stringify(report, null, 2));
-
-    const listOutputs = (records: BuildReport) => Object.values(records).flatMap((record) => record.outputs);
-    const obsoleteOutputs = listOutputs(previousReport).filter((output) => !listOutputs(report).includes(output));
-    const outputs = [...obsoleteOutputs, ...listOutputs(newRecords), MANIFEST_DATASET.fileName];
-    replaceOutputs(outputs, stagingDirectory, outputDirectory);
-  } finally {
-    await releaseLock();
-  }
+  const listOutputs = (records: BuildReport) => Object.values(records).flatMap((record) => record.outputs);
+  const obsoleteOutputs = listOutputs(previousReport).filter((output) => !listOutputs(report).includes(output));
+  const outputs = [...obsoleteOutputs, ...listOutputs(newRecords), MANIFEST_DATASET.fileName];
+  replaceOutputs(outputs, stagingDirectory, outputDirectory);
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { listSourceFiles, loadSources } from '@/scripts/sources/loadSources';
+import { listSourceFiles } from '@/scripts/sources/sourcePaths';
 
 import { hashCode, hashValue } from './fingerprint';
 import { DOWNLOAD_DIRECTORY, SNAPSHOT_DIRECTORY } from './projectPaths';
@@ -38,6 +38,7 @@ export function createDirectorySources(directory: string): SourceProvider {
     description: directory,
     isSample: false,
     getFingerprint,
-    loadSources: (reportProgress) => loadSources(directory, reportProgress),
+    loadSources: async (reportProgress) =>
+      (await import('@/scripts/sources/loadSources')).loadSources(directory, reportProgress),
   };
 }

@@ -12,7 +12,7 @@ export interface StageContext {
   /** The directory in which the stage creates its outputs. */
   outputDirectory: string;
   /** Aborted when another stage fails. A long stage stops early, since its outputs will be discarded. */
-  abortSignal?: AbortSignal;
+  abortSignal: AbortSignal;
   reportProgress(fraction: number): void;
   /** Prints a problem that does not fail the build, such as an omitted walk. */
   reportWarning(message: string): void;
@@ -24,12 +24,9 @@ export interface BuildStage {
   dependencies: string[];
   /** Names of the files and directories that the stage creates in outputDirectory. */
   outputs: string[];
-  run(context: StageContext): Promise<void>;
-}
-
-export interface ListedStage extends BuildStage {
   /** The stage's module and any worker that it starts. With all that they import, they are part of its fingerprint. */
   entryPaths: string[];
+  run(context: StageContext): Promise<void>;
 }
 
 /** Where a build gets its sources. */

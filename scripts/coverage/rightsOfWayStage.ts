@@ -2,22 +2,16 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createNetworkShape, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverageMap';
-import type { BuildStage } from '@/scripts/build/types';
+import type { StageContext } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';
 
 import { buildRightsOfWay } from './buildRightsOfWay';
 
-export const rightsOfWayStage: BuildStage = {
-  name: 'rightsOfWay',
-  dependencies: [],
-  outputs: [RIGHTS_OF_WAY_DATASET.fileName, RIGHTS_OF_WAY_SHAPE_PATH],
+export async function runRightsOfWayStage({ loadSources, outputDirectory }: StageContext): Promise<void> {
+  const rightsOfWay = buildRightsOfWay(await loadSources());
+  const shape = createNetworkShape(rightsOfWay.map(({ geometry }) => geometry));
 
-  async run({ loadSources, outputDirectory }) {
-    const rightsOfWay = buildRightsOfWay(await loadSources());
-    const shape = createNetworkShape(rightsOfWay.map(({ geometry }) => geometry));
-
-    await writeJsonDataset(outputDirectory, RIGHTS_OF_WAY_DATASET, rightsOfWay);
-    await writeFile(path.join(outputDirectory, RIGHTS_OF_WAY_SHAPE_PATH), JSON.stringify(shape));
-  },
-};
+  await writeJsonDataset(outputDirectory, RIGHTS_OF_WAY_DATASET, rightsOfWay);
+  await writeFile(path.join(outputDirectory, RIGHTS_OF_WAY_SHAPE_PATH), JSON.stringify(shape));
+}

@@ -13,7 +13,7 @@ import type { PublisherUrls } from './publishers';
 
 export const MAX_ATTEMPT_COUNT = 4;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   directory: string;
   urls: PublisherUrls;
   hasRasterSheets: boolean;

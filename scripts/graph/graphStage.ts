@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { encodePathGraph } from '@/domain/routing/pathGraph';
-import type { BuildStage } from '@/scripts/build/types';
+import type { StageContext } from '@/scripts/build/types';
 import type { OsmPoint, ParkSources } from '@/scripts/sources/types';
 import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';
 
@@ -44,14 +44,8 @@ export function buildPathGraphBytes({ ways, points, hikingRoutes }: GraphSources
   return encodePathGraph(buildGraphArrays(edges, findNamedSpots(points)));
 }
 
-export const graphStage: BuildStage = {
-  name: 'graph',
-  dependencies: [],
-  outputs: [PATH_GRAPH_DATASET.fileName],
+export async function runGraphStage({ loadSources, outputDirectory }: StageContext): Promise<void> {
+  const bytes = buildPathGraphBytes(await loadSources());
 
-  async run({ loadSources, outputDirectory }) {
-    const bytes = buildPathGraphBytes(await loadSources());
-
-    await writeFile(path.join(outputDirectory, PATH_GRAPH_DATASET.fileName), bytes);
-  },
-};
+  await writeFile(path.join(outputDirectory, PATH_GRAPH_DATASET.fileName), bytes);
+}

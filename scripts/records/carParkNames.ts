@@ -1,7 +1,7 @@
 import { formatCompassPoint } from '@/domain/format/text';
+import { createPointIndex } from '@/domain/geo/pointIndex';
 import { getBearingDeg } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
-import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { OsmTags, ParkSources } from '@/scripts/sources/types';
 
 const STATION_RADIUS_M = 120;

@@ -1,9 +1,9 @@
 import { OPERATED_CAR_PARKS, type OperatedCarPark } from '@/data/carParkOperators';
 import { roundCoordinate } from '@/domain/geo/line';
-import type { CarPark } from '@/domain/park/types';
-import type { BuildStage } from '@/scripts/build/types';
-import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import { createPointIndex } from '@/domain/geo/pointIndex';
+import type { CarPark } from '@/domain/park/types';
+import type { StageContext } from '@/scripts/build/types';
+import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import type { OsmPoint } from '@/scripts/sources/types';
 import { CAR_PARKS_DATASET } from '@/services/parkDatasets';
 
@@ -56,16 +56,11 @@ export function createCarParks(
   };
 }
 
-export const carParksStage: BuildStage = {
-  name: 'carParks',
-  dependencies: [],
-  outputs: [CAR_PARKS_DATASET.fileName],
-  async run({ loadSources, outputDirectory, reportWarning }) {
-    const { carParks, unmatchedRows } = createCarParks(await loadSources(), OPERATED_CAR_PARKS);
+export async function runCarParksStage({ loadSources, outputDirectory, reportWarning }: StageContext): Promise<void> {
+  const { carParks, unmatchedRows } = createCarParks(await loadSources(), OPERATED_CAR_PARKS);
 
-    for (const { name } of unmatchedRows) {
-      reportWarning(`no car park is mapped within ${TABLE_MATCH_RADIUS_M} m of "${name}" in OPERATED_CAR_PARKS`);
-    }
-    await writeJsonDataset(outputDirectory, CAR_PARKS_DATASET, carParks);
-  },
-};
+  for (const { name } of unmatchedRows) {
+    reportWarning(`no car park is mapped within ${TABLE_MATCH_RADIUS_M} m of "${name}" in OPERATED_CAR_PARKS`);
+  }
+  await writeJsonDataset(outputDirectory, CAR_PARKS_DATASET, carParks);
+}

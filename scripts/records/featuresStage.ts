@@ -1,6 +1,6 @@
 import { roundCoordinate } from '@/domain/geo/line';
 import type { Feature } from '@/domain/park/types';
-import type { BuildStage } from '@/scripts/build/types';
+import type { StageContext } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import type { OsmPoint } from '@/scripts/sources/types';
 import { FEATURES_DATASET } from '@/services/parkDatasets';
@@ -32,11 +32,6 @@ export function createFeatures(points: readonly OsmPoint[]): Feature[] {
   return [...barriers, ...removeNearDuplicates(pubs, DUPLICATE_PUB_RADIUS_M, (pub) => pub.name)];
 }
 
-export const featuresStage: BuildStage = {
-  name: 'features',
-  dependencies: [],
-  outputs: [FEATURES_DATASET.fileName],
-  async run({ loadSources, outputDirectory }) {
-    await writeJsonDataset(outputDirectory, FEATURES_DATASET, createFeatures((await loadSources()).points));
-  },
-};
+export async function runFeaturesStage({ loadSources, outputDirectory }: StageContext): Promise<void> {
+  await writeJsonDataset(outputDirectory, FEATURES_DATASET, createFeatures((await loadSources()).points));
+}

@@ -1,5 +1,5 @@
-import type { Coordinate } from '@/domain/geo/types';
 import { createPointIndex } from '@/domain/geo/pointIndex';
+import type { Coordinate } from '@/domain/geo/types';
 
 /** Drops each item that is within radiusM of an earlier, retained item with the same key. */
 export function removeNearDuplicates<Item extends { point: Coordinate }>(

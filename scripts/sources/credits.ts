@@ -28,7 +28,7 @@ const GEONAMES_CREDIT: SourceCredit = {
   attribution: 'Station names from GeoNames, CC BY 4.0 (geonames.org).',
 };
 
-export interface CreditedSources {
+interface CreditedSources {
   directory: string;
   extracts: OsmExtract[];
   dates: Record<'terrain' | 'openNames' | 'codePoint', string | null>;

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getErrorMessage } from '@/scripts/build/errorMessage';
@@ -10,22 +9,11 @@ import { readAccessLand, readParkBoundary } from './geoJson';
 import { readOpenNames } from './openNames';
 import { mergeExtracts } from './osm/mergeExtracts';
 import { type OsmExtract, readOsmExtract } from './osm/osmExtract';
-import { SOURCE_PATHS } from './sourcePaths';
+import { listSourceFiles, SOURCE_PATHS } from './sourcePaths';
 import { readTerrain50 } from './terrain50';
 import type { ParkSources } from './types';
 
-const SOURCE_FILE_PATTERN = /\.(osm\.pbf|zip|geojson|tiff?)$/i;
 const NON_OSM_FILE_COUNT = 5;
-
-/** The sorted paths of the files under directory that the readers may use. */
-export async function listSourceFiles(directory: string): Promise<string[]> {
-  const relativePaths = await readdir(directory, { recursive: true });
-
-  return relativePaths
-    .filter((relativePath) => SOURCE_FILE_PATTERN.test(relativePath))
-    .sort()
-    .map((relativePath) => path.resolve(directory, relativePath));
-}
 
 function createMissingSourceError(filePath: string): Error {
   return new Error(`Source ${filePath} is missing. Run "npm run data:download" to fetch it.`);

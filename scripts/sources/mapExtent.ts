@@ -3,25 +3,17 @@ import OsGridRef from 'geodesy/osgridref.js';
 import { getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/types';
 
-import { projectToGrid } from './gridProjection';
+import { getGridBox } from './gridBox';
 import type { TerrainGrid } from './types';
 
 /** Lets relief and contours be interpolated right up to the map's edge. */
 const MARGIN_M = 1000;
 
-const MAP_CORNERS = [MAP_BOUNDS.west, MAP_BOUNDS.east].flatMap((longitude) =>
-  [MAP_BOUNDS.south, MAP_BOUNDS.north].map((latitude) => projectToGrid([longitude, latitude])),
-);
-
-function getPaddedRange(valuesM: number[]): [number, number] {
-  return [
-    (Math.floor(Math.min(...valuesM) / MARGIN_M) - 1) * MARGIN_M,
-    (Math.ceil(Math.max(...valuesM) / MARGIN_M) + 1) * MARGIN_M,
-  ];
-}
-
-const [WEST_M, EAST_M] = getPaddedRange(MAP_CORNERS.map((corner) => corner.eastingM));
-const [SOUTH_M, NORTH_M] = getPaddedRange(MAP_CORNERS.map((corner) => corner.northingM));
+const MAP_BOX = getGridBox(MAP_BOUNDS);
+const WEST_M = (Math.floor(MAP_BOX.minX / MARGIN_M) - 1) * MARGIN_M;
+const SOUTH_M = (Math.floor(MAP_BOX.minY / MARGIN_M) - 1) * MARGIN_M;
+const EAST_M = (Math.ceil(MAP_BOX.maxX / MARGIN_M) + 1) * MARGIN_M;
+const NORTH_M = (Math.ceil(MAP_BOX.maxY / MARGIN_M) + 1) * MARGIN_M;
 
 /** Whether the bounding box of coordinates intersects MAP_BOUNDS. */
 export function intersectsMap(coordinates: readonly Coordinate[]): boolean {

@@ -1,42 +1,36 @@
 import type { TerrainGrid } from './types';
 
-/** The Catmull-Rom spline through four equally spaced values, at a fraction of the way from start to end. */
-function interpolateCubic(before: number, start: number, end: number, after: number, fraction: number): number {
-  const cubicTerm = 3 * (start - end) + after - before;
-  const quadraticTerm = 2 * before - 5 * start + 4 * end - after;
-
-  return start + 0.5 * fraction * (end - before + fraction * (quadraticTerm + fraction * cubicTerm));
+/** The Catmull-Rom kernel: the weight of a cell at a distance of 0 to 2 cells. */
+function getWeight(distance: number): number {
+  return distance < 1
+    ? (1.5 * distance - 2.5) * distance * distance + 1
+    : ((-0.5 * distance + 2.5) * distance - 4) * distance + 2;
 }
 
 function clampIndex(index: number, count: number): number {
   return Math.max(0, Math.min(count - 1, index));
 }
 
-function sampleRowM(terrain: TerrainGrid, row: number, column: number, fraction: number): number {
-  const { heightsM, columnCount, rowCount } = terrain;
-  const rowOffset = clampIndex(row, rowCount) * columnCount;
-
-  return interpolateCubic(
-    heightsM[rowOffset + clampIndex(column - 1, columnCount)],
-    heightsM[rowOffset + column],
-    heightsM[rowOffset + clampIndex(column + 1, columnCount)],
-    heightsM[rowOffset + clampIndex(column + 2, columnCount)],
-    fraction,
-  );
-}
-
 /** The bicubically interpolated height. A position outside the grid has the height of the nearest edge. */
 export function sampleTerrainM(terrain: TerrainGrid, eastingM: number, northingM: number): number {
-  const x = clampIndex((eastingM - terrain.westEastingM) / terrain.cellSizeM - 0.5, terrain.columnCount);
-  const y = clampIndex((terrain.northNorthingM - northingM) / terrain.cellSizeM - 0.5, terrain.rowCount);
+  const { westEastingM, northNorthingM, cellSizeM, columnCount, rowCount, heightsM } = terrain;
+  const x = clampIndex((eastingM - westEastingM) / cellSizeM - 0.5, columnCount);
+  const y = clampIndex((northNorthingM - northingM) / cellSizeM - 0.5, rowCount);
   const column = Math.floor(x);
-  const row = Math.floor(y);
+  const columnFraction = x - column;
+  const firstRow = Math.floor(y) - 1;
+  let heightM = 0;
 
-  return interpolateCubic(
-    sampleRowM(terrain, row - 1, column, x - column),
-    sampleRowM(terrain, row, column, x - column),
-    sampleRowM(terrain, row + 1, column, x - column),
-    sampleRowM(terrain, row + 2, column, x - column),
-    y - row,
-  );
+  for (let row = firstRow; row < firstRow + 4; row++) {
+    const rowOffset = clampIndex(row, rowCount) * columnCount;
+    const rowHeightM =
+      getWeight(1 + columnFraction) * heightsM[rowOffset + clampIndex(column - 1, columnCount)] +
+      getWeight(columnFraction) * heightsM[rowOffset + column] +
+      getWeight(1 - columnFraction) * heightsM[rowOffset + clampIndex(column + 1, columnCount)] +
+      getWeight(2 - columnFraction) * heightsM[rowOffset + clampIndex(column + 2, columnCount)];
+
+    heightM += getWeight(Math.abs(y - row)) * rowHeightM;
+  }
+
+  return heightM;
 }

@@ -13,9 +13,6 @@ import { drawLabels } from './draw/drawLabels';
 import type { PlannedTile } from './tilePlan';
 import { TILE_SIZE_PX } from './worldPlane';
 
-/** The next effort level doubles the encoding time and saves 2% of the size. */
-const WEBP_EFFORT = 2;
-
 const THUMBNAIL_QUALITY = 60;
 
 export interface BlockJob {
@@ -28,7 +25,7 @@ export interface BlockJob {
 export async function renderBlock({ scene, tiles, outputDirectory }: BlockJob): Promise<void> {
   const context = (await drawBaseMap(scene)).getContext('2d');
 
-  async function writeTile({ zoom, x, y, quality }: PlannedTile, getPath: typeof getTilePath): Promise<void> {
+  async function writeTile({ zoom, x, y, quality, effort }: PlannedTile, getPath: typeof getTilePath): Promise<void> {
     const filePath = path.join(outputDirectory, getPath(zoom, x, y));
     const left = (x - scene.range.minX) * TILE_SIZE_PX;
     const top = (y - scene.range.minY) * TILE_SIZE_PX;
@@ -37,7 +34,7 @@ export async function renderBlock({ scene, tiles, outputDirectory }: BlockJob): 
     await mkdir(path.dirname(filePath), { recursive: true });
     await sharp(data, { raw: { width, height, channels: 4 } })
       .removeAlpha()
-      .webp({ quality, effort: WEBP_EFFORT })
+      .webp({ quality, effort })
       .toFile(filePath);
   }
 

@@ -1,5 +1,3 @@
-import { contours } from 'd3-contour';
-
 import { projectToGrid } from '@/scripts/sources/gridProjection';
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
 import type { TerrainGrid } from '@/scripts/sources/types';
@@ -13,13 +11,7 @@ export interface HeightField {
   stepPt: number;
   columnCount: number;
   rowCount: number;
-  heightsM: number[];
-}
-
-export interface Contour {
-  heightM: number;
-  /** A ring that reaches the edge of the field is closed along that edge. */
-  rings: WorldPoint[][];
+  heightsM: Float64Array;
 }
 
 export function sampleHeightField(terrain: TerrainGrid, zoom: number, box: WorldBox, stepPt: number): HeightField {
@@ -30,35 +22,14 @@ export function sampleHeightField(terrain: TerrainGrid, zoom: number, box: World
 
   const longitudes = Array.from({ length: columnCount }, (_, column) => getCellCenter(column, 0)[0]);
   const latitudes = Array.from({ length: rowCount }, (_, row) => getCellCenter(0, row)[1]);
-  const heightsM: number[] = [];
+  const heightsM = new Float64Array(columnCount * rowCount);
 
-  for (const latitude of latitudes) {
-    for (const longitude of longitudes) {
-      const { eastingM, northingM } = projectToGrid([longitude, latitude]);
-      heightsM.push(sampleTerrainM(terrain, eastingM, northingM));
+  for (let row = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++) {
+      const { eastingM, northingM } = projectToGrid([longitudes[column], latitudes[row]]);
+      heightsM[row * columnCount + column] = sampleTerrainM(terrain, eastingM, northingM);
     }
   }
 
   return { zoom, box, stepPt, columnCount, rowCount, heightsM };
-}
-
-export function traceContours(
-  { box, stepPt, columnCount, rowCount, heightsM }: HeightField,
-  intervalM: number,
-): Contour[] {
-  const minHeightM = heightsM.reduce((minimum, heightM) => Math.min(minimum, heightM));
-  const maxHeightM = heightsM.reduce((maximum, heightM) => Math.max(maximum, heightM));
-  const thresholdsM: number[] = [];
-
-  for (let level = Math.floor(minHeightM / intervalM) + 1; level * intervalM < maxHeightM; level++) {
-    thresholdsM.push(level * intervalM);
-  }
-
-  const polygons = contours().size([columnCount, rowCount]).thresholds(thresholdsM)(heightsM);
-  const getWorldPoint = ([column, row]: number[]) => ({ x: box.minX + column * stepPt, y: box.minY + row * stepPt });
-
-  return polygons.map(({ value, coordinates }) => ({
-    heightM: value,
-    rings: coordinates.flat().map((ring) => ring.map(getWorldPoint)),
-  }));
 }

@@ -1,4 +1,5 @@
-import { getGridBox, type GridBox } from './gridBox';
+import { getGridBox, type GridBox } from '@/scripts/sources/gridBox';
+
 import { intersectsBox, unprojectBox, type WorldBox } from './worldPlane';
 
 /** Sheets have 2.5 m pixels. Their text is illegible at a lower zoom, which is drawn from the vector sources instead. */

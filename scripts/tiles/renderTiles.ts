@@ -4,10 +4,11 @@ import { Piscina } from 'piscina';
 
 import type { StageContext } from '@/scripts/build/types';
 
-import { createBlockScene, type MapModel } from './blockScene';
+import { createBlockScene } from './blockScene';
 import type { BlockJob } from './blockWorker';
 import { groupByKeys } from './groupByKeys';
 import { placeLabels } from './labels/placeLabels';
+import type { MapModel } from './mapModel';
 import { groupIntoBlocks } from './tileBlocks';
 import type { PlannedTile } from './tilePlan';
 
@@ -32,7 +33,7 @@ export async function renderTiles(
   model: MapModel,
   tiles: PlannedTile[],
   outputDirectory: string,
-  { abortSignal, reportProgress }: Partial<Pick<StageContext, 'abortSignal' | 'reportProgress'>> = {},
+  { abortSignal, reportProgress }: Pick<StageContext, 'abortSignal' | 'reportProgress'>,
 ): Promise<void> {
   const threadCount = Math.min(MAX_THREAD_COUNT, availableParallelism());
   const pool = new Piscina<BlockJob, void>({
@@ -50,10 +51,10 @@ export async function renderTiles(
   // All loops share one generator. A failed job closes it, which ends the other loops.
   async function runJobs(): Promise<void> {
     for (const job of jobs) {
-      abortSignal?.throwIfAborted();
+      abortSignal.throwIfAborted();
       await pool.run(job);
       writtenTileCount += job.tiles.length;
-      reportProgress?.(writtenTileCount / tiles.length);
+      reportProgress(writtenTileCount / tiles.length);
     }
   }
 

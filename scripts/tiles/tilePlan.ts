@@ -16,8 +16,12 @@ const PARK_MARGIN_M = 2000;
 const QUALITIES = { overview: 80, nearPark: 70, farFromPark: 30, detail: 42 };
 const MAX_OVERVIEW_ZOOM = 12;
 
+/** WebP effort levels. The compact one doubles the encoding time to save 15% of the size, which only the phone needs. */
+const EFFORTS = { fast: 0, compact: 2 };
+
 export interface PlannedTile extends TileAddress {
   quality: number;
+  effort: number;
 }
 
 /** Returns a test of whether a tile covers any of the park or of PARK_MARGIN_M around it. */
@@ -48,6 +52,7 @@ export function planTiles(
   const zooms = Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
   const baseTiles = zooms.flatMap((zoom) => listTiles(getTileRange(bounds, zoom)));
   const detailTiles = detailZoom === null ? [] : listTiles(getTileRange(bounds, detailZoom)).filter(isNearPark);
+  const effort = detailZoom === null ? EFFORTS.fast : EFFORTS.compact;
 
   function getQuality(tile: TileAddress): number {
     if (tile.zoom <= MAX_OVERVIEW_ZOOM) return QUALITIES.overview;
@@ -56,5 +61,5 @@ export function planTiles(
     return isNearPark(tile) ? QUALITIES.nearPark : QUALITIES.farFromPark;
   }
 
-  return [...baseTiles, ...detailTiles].map((tile) => ({ ...tile, quality: getQuality(tile) }));
+  return [...baseTiles, ...detailTiles].map((tile) => ({ ...tile, quality: getQuality(tile), effort }));
 }

@@ -8,7 +8,7 @@ import {
 import { createLineString, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import type { BadgeRoute, RouteLine } from '@/domain/walks/types';
-import type { BuildStage } from '@/scripts/build/types';
+import type { StageContext } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
 import { BADGE_ROUTES_DATASET } from '@/services/parkDatasets';
 
@@ -17,17 +17,11 @@ import { LINE_TOLERANCE_M } from './simplifyRoute';
 
 type BadgeRouteFacts = Pick<BadgeRoute, 'id' | 'name' | 'description' | 'stageNumber' | 'publishedLengthM'>;
 
-export const badgeRoutesStage: BuildStage = {
-  name: 'badgeRoutes',
-  dependencies: ['graph', 'summits'],
-  outputs: [BADGE_ROUTES_DATASET.fileName],
+export async function runBadgeRoutesStage(context: StageContext): Promise<void> {
+  const badgeRoutes = buildBadgeRoutes(await createLineBuilder(context));
 
-  async run(context) {
-    const badgeRoutes = buildBadgeRoutes(await createLineBuilder(context));
-
-    await writeJsonDataset(context.outputDirectory, BADGE_ROUTES_DATASET, badgeRoutes);
-  },
-};
+  await writeJsonDataset(context.outputDirectory, BADGE_ROUTES_DATASET, badgeRoutes);
+}
 
 /** A waymarked route that the sources lack is omitted. An event without a line remains, for the walker to import one. */
 export function buildBadgeRoutes({

@@ -4,10 +4,11 @@ import { getBounds } from '@/domain/geo/bounds';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { TileRange } from '@/domain/park/tileGrid';
 import type { OsmTags, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
-import { createBlockScene, createMapModel, type MapModel } from '@/scripts/tiles/blockScene';
+import { getGridBox } from '@/scripts/sources/gridBox';
+import { createBlockScene } from '@/scripts/tiles/blockScene';
 import { drawBaseMap } from '@/scripts/tiles/draw/drawBaseMap';
 import { drawLabels } from '@/scripts/tiles/draw/drawLabels';
-import { getGridBox } from '@/scripts/tiles/gridBox';
+import { createMapModel, type MapModel } from '@/scripts/tiles/mapModel';
 import type { MapRecords } from '@/scripts/tiles/labels/pointFeatures';
 import type { Label } from '@/scripts/tiles/labels/types';
 

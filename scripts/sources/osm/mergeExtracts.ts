@@ -3,7 +3,7 @@ import type { OsmHikingRoute, ParkSources } from '../types';
 import type { OsmExtract } from './osmExtract';
 import { findMainLine } from './routeMainLine';
 
-export type OsmFeatures = Pick<ParkSources, 'points' | 'ways' | 'areas' | 'hikingRoutes'>;
+type OsmFeatures = Pick<ParkSources, 'points' | 'ways' | 'areas' | 'hikingRoutes'>;
 
 function indexById<Item extends { id: string | number }>(lists: Item[][]): Map<Item['id'], Item> {
   const itemsById = new Map<Item['id'], Item>();

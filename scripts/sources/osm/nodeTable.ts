@@ -4,7 +4,7 @@ const INITIAL_CAPACITY = 1024;
 /** The id, longitude and latitude. */
 const FIELD_COUNT = 3;
 
-export interface NodeTable {
+interface NodeTable {
   /** Nodes must be added in ascending order of id, as every published extract has them. */
   addNode(id: number, longitude: number, latitude: number): void;
   findCoordinate(id: number): Coordinate | undefined;

@@ -19,7 +19,7 @@ import { assembleRings, isRing, type NodeChain } from './wayJoining';
 /** Most areas are anonymous buildings, which share one object instead of each keeping its address tags. */
 const PLAIN_BUILDING_TAGS: OsmTags = { building: 'yes' };
 
-export interface RouteRelation {
+interface RouteRelation {
   id: number;
   tags: OsmTags;
   mainWayIds: number[];
@@ -38,7 +38,7 @@ export interface OsmExtract {
   routeWays: (NodeChain & { id: number })[];
 }
 
-function getCentre(rings: Rings): Coordinate {
+function getCenter(rings: Rings): Coordinate {
   const { west, south, east, north } = getBounds(rings.flat());
 
   return [(west + east) / 2, (south + north) / 2];
@@ -75,7 +75,7 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
 
     if (isAreaFeature(tags))
       extract.areas.push(new PackedArea(id, rings, isPlainBuilding ? PLAIN_BUILDING_TAGS : tags));
-    if (isFacility(tags)) addPoint(id, getCentre(rings), tags);
+    if (isFacility(tags)) addPoint(id, getCenter(rings), tags);
   }
 
   function visitHeader(header: PbfHeader): void {

@@ -35,7 +35,7 @@ export interface PbfRelation {
   tags?: OsmTags;
 }
 
-export type PbfElement = PbfHeader | PbfNode | PbfWay | PbfRelation;
+type PbfElement = PbfHeader | PbfNode | PbfWay | PbfRelation;
 
 /** OSMTransform throws on bad input, which would be an uncaught exception. This makes it a stream error. */
 class PbfParser extends OSMTransform {

@@ -1,6 +1,6 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { AREA_STYLES, FEATURE_COLORS, type LineKind } from '@/constants/mapStyle';
+import { AREA_STYLES, FEATURE_COLORS } from '@/constants/mapStyle';
 
 import type { BlockScene } from '../blockScene';
 import { SHEET_PRODUCTS } from '../rasterSheets';

@@ -3,9 +3,9 @@ import sharp from 'sharp';
 
 import { TILE_SIZE_PT } from '@/domain/park/paths';
 import { listTiles, type TileRange } from '@/domain/park/tileGrid';
+import { getGridBox, type GridBox } from '@/scripts/sources/gridBox';
 import { projectToGrid, projectFromGrid } from '@/scripts/sources/gridProjection';
 
-import { getGridBox, type GridBox } from '../gridBox';
 import { throwSheetError, type RasterSheet } from '../rasterSheets';
 import {
   expandBox,

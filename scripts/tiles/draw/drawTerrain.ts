@@ -13,12 +13,13 @@ import {
 import { getDistanceM } from '@/domain/geo/spherical';
 
 import type { BlockScene } from '../blockScene';
-import { sampleHeightField, traceContours, type Contour, type HeightField } from '../heightField';
+import { traceContours, type Contour } from '../contours';
+import { sampleHeightField, type HeightField } from '../heightField';
 import { expandBox, getRangeBox, unprojectFromWorld } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { addShapeToPath, setStroke } from './drawShapes';
 
-/** Samples beyond the block, which keep the one-sided slopes and ring closures at the field's edge out of sight. */
+/** Samples beyond the block, which keep the one-sided slopes and contour ends at the field's edge out of sight. */
 const MARGIN_SAMPLE_COUNT = 4;
 
 /** A unit vector towards a light 45° above the north-west horizon, with y increasing southwards. */
@@ -118,13 +119,13 @@ export function drawContours(context: SKRSContext2D, { range, shapes }: BlockSce
   addShapeToPath(context, shapes.water?.flat() ?? []);
   context.clip('evenodd');
 
-  for (const { heightM, rings } of contours) {
+  for (const { heightM, lines } of contours) {
     const isIndex = contourIntervalM === CONTOUR_INTERVAL_M && heightM % INDEX_CONTOUR_INTERVAL_M === 0;
     setStroke(context, isIndex ? INDEX_CONTOUR_STROKE : CONTOUR_STROKE, isIndex ? lineScale : Math.max(1, lineScale));
 
-    for (const ring of rings) {
+    for (const line of lines) {
       context.beginPath();
-      for (const { x, y } of ring) context.lineTo(x - minX, y - minY);
+      for (const { x, y } of line) context.lineTo(x - minX, y - minY);
       context.stroke();
     }
   }

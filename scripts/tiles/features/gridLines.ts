@@ -1,7 +1,6 @@
 import type { Bounds, Coordinate } from '@/domain/geo/types';
+import { getGridBox } from '@/scripts/sources/gridBox';
 import { projectFromGrid } from '@/scripts/sources/gridProjection';
-
-import { getGridBox } from '../gridBox';
 
 const GRID_SPACING_M = 1000;
 

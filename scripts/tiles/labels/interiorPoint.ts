@@ -1,5 +1,5 @@
 import { getBounds } from '@/domain/geo/bounds';
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { Rings } from '@/scripts/sources/types';
@@ -28,12 +28,5 @@ export function findInteriorPoint(rings: Rings): Coordinate {
 }
 
 function getClearanceM(point: Coordinate, vertices: Coordinate[]): number {
-  const x = projectLongitude(point[0]);
-  const y = projectLatitude(point[1]);
-
-  return vertices.reduce(
-    (minimumM, vertex) =>
-      Math.min(minimumM, Math.hypot(projectLongitude(vertex[0]) - x, projectLatitude(vertex[1]) - y)),
-    Infinity,
-  );
+  return vertices.reduce((minimumM, vertex) => Math.min(minimumM, getPlanarDistanceM(point, vertex)), Infinity);
 }

@@ -2,10 +2,11 @@ import { INDEX_CONTOUR_INTERVAL_M, type LineKind } from '@/constants/mapStyle';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { OsmHikingRoute, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
 
+import { traceContours } from '../contours';
 import { classifyWay } from '../features/classifyFeatures';
 import { joinWaysByKey } from '../features/joinWays';
 import { groupByKeys } from '../groupByKeys';
-import { sampleHeightField, traceContours } from '../heightField';
+import { sampleHeightField } from '../heightField';
 import { projectBounds, unprojectFromWorld } from '../worldPlane';
 import type { NamedLineKind } from './labelStyles';
 import { collectPointFeatures, type MapRecords, type PointFeature } from './pointFeatures';
@@ -16,7 +17,7 @@ const CONTOUR_TRACING_ZOOM = 11;
 /** OpenStreetMap's international, national and regional walking networks. */
 const LONG_DISTANCE_NETWORKS = ['iwn', 'nwn', 'rwn'];
 
-export const NUMBERED_ROAD_KINDS = ['motorway', 'aRoad', 'bRoad'] as const;
+const NUMBERED_ROAD_KINDS = ['motorway', 'aRoad', 'bRoad'] as const;
 
 export interface NamedLine {
   name: string;
@@ -55,10 +56,10 @@ function collectTrails(routes: OsmHikingRoute[]): NamedLine[] {
 function collectIndexContours(terrain: TerrainGrid, bounds: Bounds): NamedLine[] {
   const field = sampleHeightField(terrain, CONTOUR_TRACING_ZOOM, projectBounds(bounds, CONTOUR_TRACING_ZOOM), 1);
 
-  return traceContours(field, INDEX_CONTOUR_INTERVAL_M).flatMap(({ heightM, rings }) =>
-    rings.map((ring) => ({
+  return traceContours(field, INDEX_CONTOUR_INTERVAL_M).flatMap(({ heightM, lines }) =>
+    lines.map((line) => ({
       name: String(heightM),
-      coordinates: ring.map((point) => unprojectFromWorld(point, CONTOUR_TRACING_ZOOM)),
+      coordinates: line.map((point) => unprojectFromWorld(point, CONTOUR_TRACING_ZOOM)),
     })),
   );
 }

@@ -46,7 +46,7 @@ export interface NameRule {
   maxCounts?: number[];
 }
 
-export interface PointRule {
+interface PointRule {
   symbol?: { kind: SymbolKind; minZoom: number };
   /** Marks the named point at zooms where a name is kilometres long. It is drawn only with its name. */
   overviewSymbol?: { kind: SymbolKind; maxZoom: number };

@@ -2,7 +2,7 @@ import { createCenteredBox, type WorldPoint } from '../worldPlane';
 import { BASELINE_OFFSET_EM, measureTextWidthPt } from './fonts';
 import type { TextLabel, TextStyle } from './types';
 
-export const SAMPLE_SPACING_PT = 4;
+const SAMPLE_SPACING_PT = 4;
 
 /** The least ratio of chord to length for a stretch that carries text. */
 const MIN_STRAIGHTNESS = 0.96;

@@ -1,4 +1,4 @@
-import type { MapModel } from '../blockScene';
+import type { MapModel } from '../mapModel';
 import { LINE_RULES, type NamedLineKind, type PointKind } from './labelStyles';
 import { placeLineNames, placeRoadNumbers, placeTrailSymbols } from './placeLines';
 import { createPlacementContext } from './placementContext';

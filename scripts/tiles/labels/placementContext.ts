@@ -1,4 +1,4 @@
-import type { MapModel } from '../blockScene';
+import type { MapModel } from '../mapModel';
 import { findSheets, type SheetProduct } from '../rasterSheets';
 import {
   containsBox,

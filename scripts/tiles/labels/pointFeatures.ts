@@ -1,10 +1,10 @@
 import { getBounds } from '@/domain/geo/bounds';
+import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { CarPark, Summit } from '@/domain/park/types';
 import { normaliseText } from '@/domain/search/normaliseText';
 import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
-import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { OsmArea, OsmPoint, ParkSources } from '@/scripts/sources/types';
 

@@ -7,8 +7,8 @@ import type { ParkManifest } from '@/domain/park/types';
 import type { BuildOptions } from '@/scripts/build/buildPlan';
 import { BUILD_REPORT_FILE_NAME } from '@/scripts/build/buildReport';
 import { runBuild } from '@/scripts/build/runBuild';
-import { sourcesStage } from '@/scripts/build/sourcesStage';
-import type { ListedStage, SourceProvider, StageContext } from '@/scripts/build/types';
+import { STAGES } from '@/scripts/build/stages';
+import type { BuildStage, SourceProvider, StageContext } from '@/scripts/build/types';
 import type { ParkSources } from '@/scripts/sources/types';
 import { defineJsonDataset } from '@/services/parkData';
 import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
@@ -41,7 +41,7 @@ function createStage(
   name: string,
   getValue: (context: StageContext) => unknown,
   dependencies: string[] = [],
-): ListedStage {
+): BuildStage {
   return {
     name,
     dependencies,
@@ -57,7 +57,7 @@ function createStage(
 }
 
 /** "walks" copies the output of "graph", whose code imports facts.ts. "summits" is independent. */
-function createStages(value = 'old'): ListedStage[] {
+function createStages(value = 'old'): BuildStage[] {
   return [
     { ...createStage('graph', () => value), entryPaths: [path.join(directory, 'stage.ts')] },
     createStage('walks', ({ parkData }) => parkData.loadDataset(defineJsonDataset('graph.json')), ['graph']),
@@ -97,7 +97,7 @@ const readOutputs = () => readdirSync(outputDirectory).map((fileName) => [fileNa
 
 describe('a first build', () => {
   it('writes a manifest with the zooms and the credits', async () => {
-    await build({ stages: [{ ...sourcesStage, entryPaths: [] }] });
+    await build({ stages: STAGES.filter(({ name }) => name === 'sources') });
 
     expect(readManifest()).toEqual({
       version: expect.any(String),
@@ -116,7 +116,7 @@ describe('a first build', () => {
   });
 
   it('stops a running stage when another fails', async () => {
-    const longStage = createStage('tiles', ({ abortSignal }) => once(abortSignal!, 'abort'));
+    const longStage = createStage('tiles', ({ abortSignal }) => once(abortSignal, 'abort'));
 
     await expect(build({ stages: [longStage, createFailingStage()] })).rejects.toThrow('Stage "art" failed: disk full');
   });
@@ -246,12 +246,6 @@ describe('a build of single stages', () => {
     await build({ sources: CHANGED_SOURCES, stageNames: ['walks'] });
 
     expect((await build({ sources: CHANGED_SOURCES })).stageNames).toContain('walks');
-  });
-
-  it('records both of two concurrent builds', async () => {
-    await Promise.all(['graph', 'summits'].map((name) => build({ sources: CHANGED_SOURCES, stageNames: [name] })));
-
-    expect((await build({ sources: CHANGED_SOURCES })).stageNames).toEqual(['walks']);
   });
 
   it('lists the stages when the name is unknown', async () => {

@@ -1,7 +1,7 @@
 import { ETHELS } from '@/data/ethels';
 import type { Coordinate } from '@/domain/geo/types';
+import { getGridBox } from '@/scripts/sources/gridBox';
 import type { NamedPlace } from '@/scripts/sources/types';
-import { getGridBox } from '@/scripts/tiles/gridBox';
 import { MIN_TEXT_SIZE_PT } from '@/scripts/tiles/labels/labelStyles';
 import { placeLabels } from '@/scripts/tiles/labels/placeLabels';
 import type { Label } from '@/scripts/tiles/labels/types';

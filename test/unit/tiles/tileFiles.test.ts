@@ -48,7 +48,10 @@ describe('renderTiles', () => {
 
   beforeAll(async () => {
     const model = await createTestMapModel({ namedPlaces: [{ name: 'Buxton', localType: 'Town', point }] });
-    await renderTiles(model, [{ zoom, x, y, quality: 80 }], directory);
+    await renderTiles(model, [{ zoom, x, y, quality: 80, effort: 2 }], directory, {
+      abortSignal: new AbortController().signal,
+      reportProgress: jest.fn(),
+    });
   });
 
   it('writes a 512-pixel WebP tile from a worker thread', async () => {

@@ -1,7 +1,8 @@
 import type { BBox } from 'rbush';
 
 import type { Bounds, Coordinate } from '@/domain/geo/types';
-import { projectToGrid } from '@/scripts/sources/gridProjection';
+
+import { projectToGrid } from './gridProjection';
 
 /** A rectangle of the National Grid in metres: x is the easting and y the northing. */
 export type GridBox = BBox;
