@@ -21,14 +21,14 @@ export function UserPositionMarker({ controller }: { controller: MapController }
       <View accessible role="img" aria-label="Your position" style={styles.marker}>
         <View style={styles.halo} />
         <View style={styles.dot}>
-          <HeadingArrow controller={controller} />
+          <CompassArrow controller={controller} />
         </View>
       </View>
     </MapMarker>
   );
 }
 
-function HeadingArrow({ controller }: { controller: MapController }) {
+function CompassArrow({ controller }: { controller: MapController }) {
   const headingDeg = useAppStore('compass', (state) => state.headingDeg);
   const cameraHeadingDeg = useStore(controller.viewport, ({ camera }) => Math.round(camera.headingDeg));
 

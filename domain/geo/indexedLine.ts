@@ -44,7 +44,7 @@ export function findProjections(line: IndexedLine, point: Coordinate, radiusM: n
 
   return line.segmentTree
     .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-    .map((segmentIndex) => projectOntoSegment(line, segmentIndex, x, y))
+    .map((segmentIndex) => getSegmentProjection(line, segmentIndex, x, y))
     .filter((projection) => projection.distanceFromLineM <= radiusM);
 }
 
@@ -54,7 +54,7 @@ export function findNearestProjection(line: IndexedLine, point: Coordinate): Lin
 
   // The segment with the nearest bounding box gives an upper bound, but is not always the nearest segment.
   const [nearestBoxIndex] = line.segmentTree.neighbors(x, y, 1);
-  let nearest = projectOntoSegment(line, nearestBoxIndex, x, y);
+  let nearest = getSegmentProjection(line, nearestBoxIndex, x, y);
 
   for (const projection of findProjections(line, point, nearest.distanceFromLineM)) {
     if (projection.distanceFromLineM < nearest.distanceFromLineM) nearest = projection;
@@ -63,7 +63,7 @@ export function findNearestProjection(line: IndexedLine, point: Coordinate): Lin
   return nearest;
 }
 
-function projectOntoSegment(line: IndexedLine, segmentIndex: number, x: number, y: number): LineProjection {
+function getSegmentProjection(line: IndexedLine, segmentIndex: number, x: number, y: number): LineProjection {
   const { xs, ys, vertexDistancesM } = line;
   const pointX = x - xs[segmentIndex];
   const pointY = y - ys[segmentIndex];

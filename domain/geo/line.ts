@@ -33,7 +33,7 @@ export function findSegmentIndex({ vertexDistancesM }: MeasuredLine, distanceAlo
   let highIndex = vertexDistancesM.length - 2;
 
   while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
     if (vertexDistancesM[middleIndex] <= distanceAlongM) lowIndex = middleIndex;
     else highIndex = middleIndex - 1;
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { FIXED_PLACES } from '@/dev/standIns/fixedPlaceSearch';
