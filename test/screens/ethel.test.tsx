@@ -111,6 +111,19 @@ describe('Ethel screen', () => {
     expect(stores.loggedAscents.getState().ascents).toEqual([{ summitId: MAM_TOR.id, date: '2025-12-26' }]);
   });
 
+  it('takes the second tap of a double tap on Log before the sheet closes', async () => {
+    const { stores } = await launchApp();
+    await openEthel(MAM_TOR);
+    await pressControl('Log an old ascent');
+    await pressControl('Saturday 2 January 2027');
+    await pressControl('Log 2 Jan 2027');
+
+    await pressControl('Logged');
+
+    expect(screen.queryByText(/already logged/)).toBeNull();
+    expect(stores.loggedAscents.getState().ascents).toHaveLength(1);
+  });
+
   it('disables tomorrow in the calendar', async () => {
     await launchApp();
     await openEthel(MAM_TOR);

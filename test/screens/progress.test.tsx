@@ -4,6 +4,7 @@ import { SHORT_ATTRIBUTION } from '@/components/map/MapAttribution';
 import { FakeMapLine, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import type { FakeHealthStore } from '@/test/fakes/fakeHealthStore';
 import { createPoint, createPoints } from '@/test/support/coordinates';
+import { setFontScale } from '@/test/support/fontScale';
 import {
   addWorkouts,
   createBadgeLine,
@@ -47,6 +48,8 @@ async function finishWalk(app: ProgressApp, line = FOOTPATH_LINE): Promise<void>
 function openLatestSummary({ stores }: ProgressApp): Promise<void> {
   return openScreen('Summary', { sessionId: stores.session.getState().endedSessions[0].id });
 }
+
+beforeEach(() => setFontScale(1));
 
 describe('Coverage', () => {
   async function openCoverageAfter(...lines: (typeof FOOTPATH_LINE)[]): Promise<ProgressApp> {
@@ -184,7 +187,8 @@ describe('Summary', () => {
     expect(screen.getByText(/^No track was recorded/)).toBeOnTheScreen();
   });
 
-  it('saves a walk to Health after a failure', async () => {
+  it.each([1, 2])('saves a walk to Health after a failure, at a font scale of %i', async (fontScale) => {
+    setFontScale(fontScale);
     const app = await renderParkApp({ isFailing: true });
     await finishWalk(app);
     await openLatestSummary(app);
