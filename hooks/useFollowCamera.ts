@@ -7,6 +7,7 @@ import { getDefaultFollowZoom, getInstructionZoom } from '@/domain/guidance/foll
 import type { AppStores } from '@/store/appStores';
 
 import { useServices, useStores } from './useAppStore';
+import { useCompass } from './useCompass';
 import { useParkManifest } from './useParkManifest';
 
 /** Recentring keeps the walker's own zoom unless it is too far out to tell paths apart. */
@@ -38,6 +39,7 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
   /** null while the camera is unlocked. */
   const [followZoom, setFollowZoom] = useState<number | null>(defaultZoom);
   const [isHeadingUp, setIsHeadingUp] = useState(true);
+  useCompass();
 
   useEffect(() => {
     if (followZoom === null) return undefined;
