@@ -2,7 +2,7 @@ import { projectToGrid } from '@/scripts/sources/gridProjection';
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
 import type { TerrainGrid } from '@/scripts/sources/types';
 
-import { unprojectFromWorld, type WorldBox, type WorldPoint } from './worldPlane';
+import { unprojectFromWorld, type WorldBox } from './worldPlane';
 
 /** Heights at the centres of the square cells that fill a box, row by row from north to south. */
 export interface HeightField {

@@ -7,12 +7,12 @@ import type { TerrainGrid } from '@/scripts/sources/types';
 import { createRandom } from '@/test/support/random';
 
 const SIDE_CELL_COUNT = 40;
-const CENTRE = { x: 412_000, y: 378_000 };
-const [WEST, EAST] = [-1500, 1500].map((offsetM) => ({ ...CENTRE, x: CENTRE.x + offsetM }));
-const [SOUTH, NORTH] = [-1500, 1500].map((offsetM) => ({ ...CENTRE, y: CENTRE.y + offsetM }));
+const CENTER = { x: 412_000, y: 378_000 };
+const [WEST, EAST] = [-1500, 1500].map((offsetM) => ({ ...CENTER, x: CENTER.x + offsetM }));
+const [SOUTH, NORTH] = [-1500, 1500].map((offsetM) => ({ ...CENTER, y: CENTER.y + offsetM }));
 const PATH = { tags: { highway: 'path' }, steepGradient: 0.3, newEdgeCostFactor: 1.3 };
 
-/** 4 km square, around CENTRE. */
+/** 4 km square, around CENTER. */
 function createTerrain(getHeightM: () => number): TerrainGrid {
   return {
     westEastingM: 410_000,
@@ -63,7 +63,7 @@ it('lays no second way along a route that has one', () => {
 });
 
 it('routes around a reservoir', () => {
-  const isWater = (point: Point) => getSeparationM(point, CENTRE) < 500;
+  const isWater = (point: Point) => getSeparationM(point, CENTER) < 500;
 
   expect(createFlatNetwork([], isWater).addRoute([WEST, EAST], PATH).filter(isWater)).toEqual([]);
 });

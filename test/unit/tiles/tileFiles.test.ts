@@ -33,6 +33,12 @@ describe('planTiles', () => {
 
     expect(tiles.filter((tile) => tile.x === x && tile.y === y)).toHaveLength(expectedCount);
   });
+
+  it('encodes with less effort when there is no detail zoom', () => {
+    const [tile] = planTiles(MAP_BOUNDS, { minZoom: 8, maxZoom: 8, detailZoom: null }, parkBoundary);
+
+    expect(tile.effort).toBeLessThan(tiles[0].effort);
+  });
 });
 
 describe('renderTiles', () => {
