@@ -169,7 +169,7 @@ describe('rendering', () => {
     return [...new Set(parentTypes.flatMap((type) => (typeof type === 'function' ? [type.name] : [])))];
   }
 
-  const PARTS = /Screen$|^(Guidance|Walk|Remaining|Upcoming|GridReference|ParkMap|Compass|HeadingArrow|UserPosition)/;
+  const PARTS = /Screen$|^(Guidance|Walk|Remaining|Upcoming|GridReference|ParkMap|Compass|UserPosition)/;
 
   it('renders no screen again for a heading update, only the two arrows that show it', async () => {
     await openGuidance();
@@ -177,7 +177,7 @@ describe('rendering', () => {
 
     const names = listRenderedComponents(() => services.location.emitHeading(120));
 
-    expect(names.filter((name) => PARTS.test(name)).sort()).toEqual(['CompassNeedle', 'HeadingArrow']);
+    expect(names.filter((name) => PARTS.test(name)).sort()).toEqual(['CompassArrow', 'CompassNeedle']);
   });
 
   it('renders only the components that display a fix', async () => {
