@@ -9,7 +9,7 @@ import type { StoreContext } from './storeContext';
 
 export const loggedAscentsBackupSchema = z.array(z.object({ summitId: z.string(), date: z.iso.date() }));
 
-export const LOGGED_ASCENTS_RECORD: RecordType<LoggedAscent[]> = {
+const LOGGED_ASCENTS_RECORD: RecordType<LoggedAscent[]> = {
   key: 'loggedAscents',
   label: 'your logged ascents',
   schema: loggedAscentsBackupSchema,

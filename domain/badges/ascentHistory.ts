@@ -3,7 +3,7 @@ import type { Ascent } from '@/domain/progress/types';
 import { compareNewestFirst } from './ethelSorting';
 import type { LoggedAscent } from './types';
 
-export type ListedAscent = (Ascent & { kind: 'recorded' }) | (LoggedAscent & { kind: 'logged'; climbedAt: string });
+type ListedAscent = (Ascent & { kind: 'recorded' }) | (LoggedAscent & { kind: 'logged'; climbedAt: string });
 
 /** One summit's recorded and logged ascents, newest first. loggedAscents may hold other summits' too. */
 export function listAscents(

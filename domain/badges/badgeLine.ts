@@ -10,7 +10,7 @@ const LINE_EXTENT_FRACTION = 0.62;
 const TOLERANCE_FRACTION = 0.012;
 
 /** A route fitted into a badge. The build draws the terrain of this circle, and the app draws the line over it. */
-export interface BadgeLine {
+interface BadgeLine {
   center: Coordinate;
   radiusM: number;
   /** Offsets from the badge's centre in radii, with y increasing southwards. */

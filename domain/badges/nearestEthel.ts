@@ -4,7 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { LocatedEthel } from './ethelSorting';
 import type { EthelEntry } from './types';
 
-export const SUMMIT_CHIP_RADIUS_M = 300;
+const SUMMIT_CHIP_RADIUS_M = 300;
 
 /** The app never directs a walker to a top that is reported private. */
 function canSuggestEthel({ summit }: EthelEntry): boolean {

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@/domain/geo/types';
 
 import { SECTION_SEGMENT_COUNT, type LineNetwork, type LineSection, type NetworkLine } from './lineNetwork';
-import { projectLine, splitLine, type PlanarLine } from './planarLine';
+import { mergeBoxes, projectLine, splitLine, type PlanarLine } from './planarLine';
 import type { Interval } from './types';
 
 export const MATCH_RADIUS_M = 25;
@@ -17,10 +17,15 @@ export function matchLines<Line extends NetworkLine>(
   network: LineNetwork<Line>,
   trackSections: readonly PlanarLine[],
 ): LineMatch<Line>[] {
+  const sections = network.findSections(mergeBoxes(trackSections), MATCH_RADIUS_M);
   const matches: LineMatch<Line>[] = [];
 
   for (const track of trackSections) {
-    for (const section of network.findSections(track, MATCH_RADIUS_M)) {
+    for (const section of sections) {
+      const { minX, minY, maxX, maxY } = section.planarLine;
+      if (!isNearRange(minX, maxX, track.minX, track.maxX) || !isNearRange(minY, maxY, track.minY, track.maxY))
+        continue;
+
       const intervals = matchSection(network, section, track);
       if (intervals.length > 0) matches.push({ line: section.line, intervals });
     }

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { measureLine } from '@/domain/geo/line';
 import type { Coordinate, LineString } from '@/domain/geo/types';
 
-import { findNearestPosition, projectLine, splitLine, type PlanarLine } from './planarLine';
+import { findNearestPosition, projectLine, splitLine, type PlanarBox, type PlanarLine } from './planarLine';
 
 /** Short enough that a section's bounding box is tight, and long enough that most rights of way are one section. */
 export const SECTION_SEGMENT_COUNT = 24;
@@ -23,8 +23,8 @@ export interface LineSection<Line extends NetworkLine> {
 
 /** Lines, indexed for proximity queries. */
 export interface LineNetwork<Line extends NetworkLine> {
-  /** The sections whose bounding box is within marginM of the bounding box of target. */
-  findSections(target: PlanarLine, marginM: number): LineSection<Line>[];
+  /** The sections whose bounding box is within marginM of box. */
+  findSections(box: PlanarBox, marginM: number): LineSection<Line>[];
   /** Measured on first use, because a walker comes near few of the lines. */
   getVertexDistancesM(line: Line): Float64Array;
 }

@@ -10,7 +10,7 @@ import { findWalkedRuns } from './walkedRuns';
 const WINDOW_DURATION_MS = 300_000;
 
 /** The end of a track that is still being recorded. */
-export interface LiveTrack {
+interface LiveTrack {
   points: TrackPoint[];
   pauses: TimeInterval[];
   /** Summits that were passed at speed, and wait until the fast stretch proves to be a ride or only a burst. */

@@ -1,17 +1,22 @@
-import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
+import { getBounds } from '@/domain/geo/bounds';
+import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 
 export const EAST_M_PER_DEG = projectLongitude(1) - projectLongitude(0);
 export const NORTH_M_PER_DEG = projectLatitude(1) - projectLatitude(0);
 
-/** A line and its bounding box, in the metres of the planar projection. */
-export interface PlanarLine {
-  xs: number[];
-  ys: number[];
+/** In the metres of the planar projection. */
+export interface PlanarBox {
   minX: number;
   minY: number;
   maxX: number;
   maxY: number;
+}
+
+/** A line and its bounding box. */
+export interface PlanarLine extends PlanarBox {
+  xs: number[];
+  ys: number[];
 }
 
 export function projectLine(coordinates: readonly Coordinate[]): PlanarLine {
@@ -42,12 +47,22 @@ export function isOffsetLongerThan(eastDeg: number, northDeg: number, distanceM:
   return eastM * eastM + northM * northM > distanceM * distanceM;
 }
 
-/** The line's bounding box in degrees, extended by marginM on every side. */
-export function getPaddedBounds({ minX, minY, maxX, maxY }: PlanarLine, marginM: number): Bounds {
-  const [west, south] = unprojectPoint(minX - marginM, minY - marginM);
-  const [east, north] = unprojectPoint(maxX + marginM, maxY + marginM);
+/** The bounding box of coordinates, extended by marginM on every side. */
+export function getPaddedBounds(coordinates: readonly Coordinate[], marginM: number): Bounds {
+  const { west, south, east, north } = getBounds(coordinates);
+  const eastDeg = marginM / EAST_M_PER_DEG;
+  const northDeg = marginM / NORTH_M_PER_DEG;
 
-  return { west, south, east, north };
+  return { west: west - eastDeg, south: south - northDeg, east: east + eastDeg, north: north + northDeg };
+}
+
+export function mergeBoxes(boxes: readonly PlanarBox[]): PlanarBox {
+  return boxes.reduce((merged, box) => ({
+    minX: Math.min(merged.minX, box.minX),
+    minY: Math.min(merged.minY, box.minY),
+    maxX: Math.max(merged.maxX, box.maxX),
+    maxY: Math.max(merged.maxY, box.maxY),
+  }));
 }
 
 /** The position on the line that is nearest to point: the index of its segment, plus the fraction along it. */

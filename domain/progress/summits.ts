@@ -26,11 +26,14 @@ export function findSummitPasses(
   summits: readonly Summit[],
   radiusM: number,
 ): SummitPass[] {
-  const line = projectLine(coordinates);
-  const { west, south, east, north } = getPaddedBounds(line, radiusM * PLANAR_MARGIN_RATIO);
+  const { west, south, east, north } = getPaddedBounds(coordinates, radiusM * PLANAR_MARGIN_RATIO);
+  const nearbySummits = summits.filter(
+    ({ point }) => point[1] >= south && point[1] <= north && point[0] >= west && point[0] <= east,
+  );
+  if (nearbySummits.length === 0) return [];
 
-  return summits
-    .filter(({ point }) => point[0] >= west && point[0] <= east && point[1] >= south && point[1] <= north)
+  const line = projectLine(coordinates);
+  return nearbySummits
     .map((summit) => findNearestPass(coordinates, line, summit))
     .filter((pass) => pass.distanceM <= radiusM)
     .sort((first, second) => first.fractionalIndex - second.fractionalIndex);

@@ -39,7 +39,7 @@ export interface EarnedBadge extends Badge {
 export type BadgesByRefId = Partial<Record<string, EarnedBadge>>;
 
 /** Identifies a walk. Everything that the walk earns is dated by its start. */
-export interface TrackSource {
+interface TrackSource {
   /** The session's id for a walk recorded by this app, and otherwise the workout's healthUuid. */
   id: string;
   startedAt: string;

@@ -1,6 +1,6 @@
 import type { HealthSyncState } from './healthSyncStore';
 
-export type HealthNoticeKind = 'unavailable' | 'explain' | 'importing' | 'failed' | 'imported' | 'noAccess';
+type HealthNoticeKind = 'unavailable' | 'explain' | 'importing' | 'failed' | 'imported' | 'noAccess';
 
 /** null when the walker has nothing to do or to know. */
 export function selectHealthNoticeKind(state: HealthSyncState): HealthNoticeKind | null {

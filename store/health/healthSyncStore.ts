@@ -40,8 +40,6 @@ export interface HealthSyncState {
   acknowledgeFirstImport(): Promise<void>;
 }
 
-export type HealthSyncStore = StoreApi<HealthSyncState>;
-
 interface HealthSyncDependencies {
   progress: ProgressStore;
   session: SessionStore;
@@ -51,7 +49,7 @@ interface HealthSyncDependencies {
 export function createHealthSyncStore(
   context: StoreContext,
   { progress, session, toast }: HealthSyncDependencies,
-): HealthSyncStore {
+): StoreApi<HealthSyncState> {
   const { records } = context;
   const { clock, healthStore, lifecycle } = context.services;
   // Separate queues, so that a walk that ends during a long import does not wait for it.

@@ -20,8 +20,8 @@ import { parseRecordsInBatches } from './parseRecordsInBatches';
 
 /* The domain's matching, cut into batches that each take Hermes a few tens of milliseconds at most. */
 
-const LINES_PER_BATCH = 2000;
-const PARTS_PER_BATCH = 4;
+const LINES_PER_BATCH = 1000;
+const PARTS_PER_BATCH = 3;
 const SECTIONS_PER_BATCH = 24;
 
 const BATCHED_RIGHTS_OF_WAY_DATASET: ParkDataset<Promise<RightOfWay[]>> = {

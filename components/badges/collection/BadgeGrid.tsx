@@ -8,7 +8,7 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 /** Above this text size, a third of the screen is too narrow for the longest names. */
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
-export interface GridSection<Item> {
+interface GridSection<Item> {
   title: string;
   items: Item[];
 }
