@@ -6,10 +6,9 @@ import { MapMarker } from '@/components/map/mapElements';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, MAP_COLORS, SHADOWS, SIZES } from '@/constants/theme';
 import { clusterItems } from '@/domain/walks/clustering';
+import type { RouteCarPark } from '@/domain/walks/parking';
 import { getGroundDistanceM } from '@/domain/walks/startMarks';
-import type { RouteAnalysis } from '@/domain/walks/types';
 import { useDirections } from '@/hooks/useDirections';
-import { useRouteCarParks } from '@/hooks/useRouteCarParks';
 
 import { useClusteringZoom } from '../viewportHooks';
 
@@ -18,15 +17,15 @@ const POST_HEIGHT_PT = 14;
 
 interface CarParkSignsProps {
   controller: MapController;
-  route: RouteAnalysis;
+  routeCarParks: RouteCarPark[];
 }
 
 /**
  * Each sign stands on a post, so that it shows above a start pin at the same point.
  * Of signs that would overlap, the one nearest to the route's end is shown until the map is zoomed in.
  */
-export const CarParkSigns = memo(function CarParkSigns({ controller, route }: CarParkSignsProps) {
-  const carParks = useRouteCarParks(route)?.map(({ carPark }) => carPark) ?? [];
+export const CarParkSigns = memo(function CarParkSigns({ controller, routeCarParks }: CarParkSignsProps) {
+  const carParks = routeCarParks.map(({ carPark }) => carPark);
   const signSizeM = getGroundDistanceM(SIGN_SIZE_PT, useClusteringZoom(controller));
   const openDirections = useDirections();
 
