@@ -48,12 +48,13 @@ async function captureScene(browser: Browser, url: string, scene: Scene, phone: 
   const devOptions = { parkDirectoryName: flags.park, ...scene.devOptions };
   const app = await AppDriver.openApp(browser, { url, phone, devOptions, deviceScaleFactor: Number(flags.scale) });
 
-  async function captureScreen(pictureName: string): Promise<void> {
+  async function captureScreen(pictureName: string, showToast?: () => Promise<void>): Promise<void> {
     const fileName = phone === 'small' ? `${pictureName}-small.png` : `${pictureName}.png`;
 
     for (const colorScheme of colorSchemes) {
       await app.setColorScheme(colorScheme);
       await app.waitForRendering();
+      await showToast?.();
       await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, colorScheme, fileName) });
     }
     console.log(fileName);

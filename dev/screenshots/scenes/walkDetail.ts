@@ -40,8 +40,7 @@ export const SCENES: Scene[] = [
 
       await app.pressControl('Reverse direction');
       await app.waitForText('Reversed');
-      await app.pressControl(/^Drive to/);
-      await captureScreen('walk-detail-offline');
+      await captureScreen('walk-detail-offline', () => app.pressControl(/^Drive to/));
     },
   },
   {

@@ -89,8 +89,7 @@ export const SCENES: Scene[] = [
       await captureScreen('walks-list-far-away-miles');
 
       await app.pressControl('Map');
-      await app.pressControl('Show my location');
-      await captureScreen('walks-map-far-away');
+      await captureScreen('walks-map-far-away', () => app.pressControl('Show my location'));
     },
   },
 ];
