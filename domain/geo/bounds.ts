@@ -10,11 +10,15 @@ export function isWithinBounds([longitude, latitude]: Coordinate, bounds: Bounds
 export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
 
-  for (const [longitude, latitude] of coordinates) {
-    bounds.west = Math.min(bounds.west, longitude);
-    bounds.south = Math.min(bounds.south, latitude);
-    bounds.east = Math.max(bounds.east, longitude);
-    bounds.north = Math.max(bounds.north, latitude);
+  // It runs for every point of every workout, and destructuring and Math calls are slow on Hermes.
+  for (const coordinate of coordinates) {
+    const longitude = coordinate[0];
+    const latitude = coordinate[1];
+
+    if (longitude < bounds.west) bounds.west = longitude;
+    if (longitude > bounds.east) bounds.east = longitude;
+    if (latitude < bounds.south) bounds.south = latitude;
+    if (latitude > bounds.north) bounds.north = latitude;
   }
 
   return bounds;
