@@ -78,6 +78,46 @@ it('acceptance check 4: draws straight between two taps with snapping off', asyn
   expect(screen.getByText('1.0 km')).toBeOnTheScreen();
 });
 
+describe('a drawn route in the list', () => {
+  async function listDrawnRoute(): Promise<void> {
+    await openDrawRoute();
+    await drawStroke(PATH);
+    await saveRoute('Ridge loop');
+    await pressControl('Back');
+    await pressControl('List');
+  }
+
+  it('acceptance check 5: appears once it is saved', async () => {
+    await listDrawnRoute();
+
+    expect(screen.getByText('Ridge loop')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 5: changes name when it is renamed', async () => {
+    await listDrawnRoute();
+
+    await pressControl(/Ridge loop/);
+    await pressControl('Rename');
+    fireEvent.changeText(screen.getByLabelText('Route name'), 'Great Ridge');
+    await pressControl('Save');
+    await pressControl('Back');
+
+    expect(screen.getByText('Great Ridge')).toBeOnTheScreen();
+    expect(screen.queryByText('Ridge loop')).toBeNull();
+  });
+
+  it('acceptance check 5: disappears when it is deleted', async () => {
+    await listDrawnRoute();
+
+    await pressControl(/Ridge loop/);
+    await pressControl('Delete');
+    await pressControl('Delete route');
+
+    expect(getScreenNames()).toEqual(['Tabs']);
+    expect(screen.queryByText('Ridge loop')).toBeNull();
+  });
+});
+
 it('removes a whole stroke with Undo, leaving nothing to save', async () => {
   await openDrawRoute();
   await drawStroke(PATH);
