@@ -11,15 +11,14 @@ import type { ZoomScaled } from '@/services/mapRenderer';
 export const UNWALKED_DASHES: [number, number] = [3, 1.2];
 
 const UNWALKED_WIDTH_PT: ZoomScaled = [
-  [8, 0.5],
-  [11, 0.9],
+  [8, 0.6],
+  [11, 1],
   [15, 2.4],
 ];
-/** Covers the dashes that the tiles have along the same paths, which would otherwise show through the gaps. */
+/** Covers the tiles' own dashes, which would show through the gaps. At low zooms it would cut through place names. */
 const UNWALKED_CASING_WIDTH_PT: ZoomScaled = [
-  [9, 0],
-  [10, 1.6],
-  [12, 2.8],
+  [11, 0],
+  [12, 3],
   [15, 6],
 ];
 const WALKED_WIDTH_PT: ZoomScaled = [
