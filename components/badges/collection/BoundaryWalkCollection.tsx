@@ -14,7 +14,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { RouteEntryBadge } from '../route/RouteEntryBadge';
 import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
 import { BadgeGrid } from './BadgeGrid';
-import { RouteCard } from './RouteCard';
+import { RouteBadgeCard } from './RouteBadgeCard';
 import { RouteOverview } from './RouteOverview';
 
 export function BoundaryWalkCollection() {
@@ -32,7 +32,7 @@ export function BoundaryWalkCollection() {
       header={
         <View style={styles.header}>
           <RouteOverview kind="stage" entries={stages} />
-          {wholeWalk && <RouteCard entry={wholeWalk} />}
+          {wholeWalk && <RouteBadgeCard entry={wholeWalk} />}
         </View>
       }
     />

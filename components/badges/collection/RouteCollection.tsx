@@ -5,7 +5,7 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { useRouteBadgeEntries } from '@/hooks/useRouteBadgeEntries';
 
-import { RouteCard } from './RouteCard';
+import { RouteBadgeCard } from './RouteBadgeCard';
 import { RouteOverview } from './RouteOverview';
 
 export function RouteCollection() {
@@ -18,7 +18,7 @@ export function RouteCollection() {
     <ScrollView contentContainerStyle={styles.content}>
       <RouteOverview kind="route" entries={routes} />
       {routes.map((entry) => (
-        <RouteCard key={entry.route.id} entry={entry} />
+        <RouteBadgeCard key={entry.route.id} entry={entry} />
       ))}
     </ScrollView>
   );

@@ -11,7 +11,7 @@ import { BadgeRow, ROW_BADGE_SIZE } from '../BadgeRow';
 import { RouteEntryBadge } from '../route/RouteEntryBadge';
 import { RouteStatusTag } from '../route/RouteStatusTag';
 
-export function RouteCard({ entry }: { entry: RouteBadgeEntry }) {
+export function RouteBadgeCard({ entry }: { entry: RouteBadgeEntry }) {
   const navigation = useAppNavigation();
   const units = useUnits();
 
