@@ -4,7 +4,7 @@ import type { Feature } from '@/domain/park/types';
 import { filterNearBounds } from './nearBounds';
 
 const BARRIER_RADIUS_M = 5;
-export const PUB_RADIUS_M = 100;
+const PUB_RADIUS_M = 100;
 
 interface RouteFeature {
   feature: Feature;

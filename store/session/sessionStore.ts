@@ -35,7 +35,7 @@ import type { SessionDependencies, SessionStore, SessionStoreState, TrackPointEv
 import { createWalkRecorder, type WalkRecorder } from './walkRecorder';
 import { observeWatch } from './watchObserver';
 
-export type { SessionStore, TrackPointEvent };
+export type { SessionStore };
 
 export function createSessionStore(context: StoreContext, dependencies: SessionDependencies): SessionStore {
   const { records, services } = context;

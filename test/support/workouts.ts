@@ -4,7 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { TrackPoint } from '@/domain/guidance/types';
 import type { Workout } from '@/domain/progress/types';
 
-export const DEFAULT_WORKOUT_START = '2026-06-06T09:00:00.000Z';
+const DEFAULT_WORKOUT_START = '2026-06-06T09:00:00.000Z';
 
 interface TrackOptions {
   startTimeMs?: number;
