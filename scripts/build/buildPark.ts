@@ -4,6 +4,7 @@ import type { ParkManifest } from '@/domain/park/types';
 
 import type { BuildOptions } from './buildPlan';
 import { createConsoleReporter } from './consoleReporter';
+import { checkPhoneDataSize } from './phoneDataSize';
 import { PARK_DATA_DIRECTORY } from './projectPaths';
 import { createDirectorySources, findSourceDirectory } from './realSources';
 import { runBuild } from './runBuild';
@@ -35,4 +36,7 @@ export async function buildPhoneParkData(sourceDirectory = findSourceDirectory()
   }
 
   await buildPark(createDirectorySources(sourceDirectory), { tileZooms: PHONE_TILE_ZOOMS });
+
+  const sizeMb = checkPhoneDataSize(PARK_DATA_DIRECTORY);
+  console.error(`The app will bundle ${sizeMb} MB of park data.`);
 }
