@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BoundaryWalkCollection } from '@/components/badges/collection/BoundaryWalkCollection';
 import { EthelCollection } from '@/components/badges/collection/EthelCollection';
 import { RouteCollection } from '@/components/badges/collection/RouteCollection';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
@@ -21,7 +21,7 @@ export function BadgesScreen() {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title="Badges" />
+      <TitleBar title="Badges" />
       <View style={styles.segments}>
         <SegmentedControl options={COLLECTION_OPTIONS} value={collectionName} onChange={setCollectionName} />
       </View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PastWalkRow } from '@/components/summary/PastWalkRow';
 import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { StatRow } from '@/components/ui/StatRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatDuration } from '@/domain/format/time';
@@ -23,7 +23,7 @@ export function PastWalksScreen() {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title="Past walks" hasBackButton />
+      <TitleBar title="Past walks" hasBackButton />
       {sessions.length === 0 ? (
         <EmptyView
           icon="footsteps"

@@ -4,15 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** A titled screen of sections. */
-export function ScrollScreen({ children, ...headerProps }: ScreenHeaderProps & { children: ReactNode }) {
+export function ScrollScreen({ children, ...titleProps }: TitleBarProps & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
+      <TitleBar {...titleProps} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
         {children}
       </ScrollView>

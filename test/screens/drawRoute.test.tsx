@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
@@ -9,6 +8,7 @@ import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createPoint } from '@/test/support/coordinates';
+import { setFontScale } from '@/test/support/fontScale';
 import { parseLine } from '@/test/support/lineText';
 import { createPathGraphBytes } from '@/test/support/pathGraphs';
 import { MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
@@ -53,10 +53,6 @@ async function saveRoute(name: string): Promise<void> {
 
 function getScreenNames(): string[] {
   return navigationRef.getRootState().routes.map((route) => route.name);
-}
-
-function setFontScale(fontScale: number): void {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 }
 
 beforeEach(() => setFontScale(1));

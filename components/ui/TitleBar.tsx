@@ -9,13 +9,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface ScreenHeaderProps {
+export interface TitleBarProps {
   title: string;
   hasBackButton?: boolean;
 }
 
 /** The title of a screen that has no map, below the status bar. */
-export function ScreenHeader({ title, hasBackButton }: ScreenHeaderProps) {
+export function TitleBar({ title, hasBackButton }: TitleBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
