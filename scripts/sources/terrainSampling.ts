@@ -32,5 +32,6 @@ export function sampleTerrainM(terrain: TerrainGrid, eastingM: number, northingM
     heightM += getWeight(Math.abs(y - row)) * rowHeightM;
   }
 
-  return heightM;
+  // The weights sum to 1 only within rounding error, which would draw contours on level ground at a contour's height.
+  return Math.fround(heightM);
 }

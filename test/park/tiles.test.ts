@@ -28,8 +28,6 @@ import { getZoomStyle } from '@/scripts/tiles/zoomStyles';
 const PIXEL_SIZE_PT = TILE_SIZE_PT / TILE_SIZE_PX;
 const SAMPLED_ROW_SPACING_PX = 24;
 const NEIGHBOUR_OFFSET_PX = 3;
-/** A reservoir that lies exactly at a contour height crosses it only by rounding. */
-const ROUNDING_ERROR_M = 0.001;
 const MIN_CROSSING_COUNT = 50;
 const SUFFICIENT_CROSSING_COUNT = 150;
 /** The median ignores the crossings that a road or a label covers. */
@@ -77,8 +75,7 @@ function findContourPixels(tile: TileAddress): number[] {
 
     for (let column = NEIGHBOUR_OFFSET_PX; column < TILE_SIZE_PX - NEIGHBOUR_OFFSET_PX; column++) {
       const x = box.minX + column * PIXEL_SIZE_PT;
-      const isCrossing =
-        levels[column] !== levels[column + 1] && Math.abs(heightsM[column] - heightsM[column + 1]) > ROUNDING_ERROR_M;
+      const isCrossing = levels[column] !== levels[column + 1];
       if (isCrossing && containsBox(extent, { ...rowBox, minX: x, maxX: x }))
         pixelIndexes.push(row * TILE_SIZE_PX + column);
     }

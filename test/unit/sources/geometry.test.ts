@@ -61,6 +61,15 @@ describe('terrain sampling', () => {
     expect(sampleTerrainM(terrain, 100, 100)).toBe(150 + 1.5 ** 2);
   });
 
+  it('gives level ground exactly its height', () => {
+    const levelTerrain = { ...terrain, heightsM: terrain.heightsM.map(() => 340) };
+    const heightsM = Array.from({ length: 100 }, (_, index) =>
+      sampleTerrainM(levelTerrain, terrain.westEastingM + 1.3 * index, terrain.northNorthingM - 1.7 * index),
+    );
+
+    expect(new Set(heightsM)).toEqual(new Set([340]));
+  });
+
   it('gives the nearest edge height outside the grid', () => {
     expect(sampleTerrainM(terrain, 9000, -9000)).toBe(309);
   });
