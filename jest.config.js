@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 /** Packages that ship only ES modules, which Jest must transform. */
@@ -54,25 +56,24 @@ function createNodeProject(name, overrides) {
   };
 }
 
-/** A project of tests that import React Native or Expo. */
-function createNativeProject(name) {
-  return {
-    displayName: name,
-    preset: 'jest-expo',
-    testMatch: [`<rootDir>/test/${name}/**/*.test.ts?(x)`],
-    modulePathIgnorePatterns: ['<rootDir>/generated/'],
-    moduleNameMapper,
-    transformIgnorePatterns: createIgnorePatterns([...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES]),
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeMocks.js'],
-  };
-}
+/** The tests that import React Native or Expo. One project, so that they share Babel's cache. */
+const nativeProject = {
+  displayName: 'native',
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/{screens,phone}/**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/generated/'],
+  moduleNameMapper,
+  transformIgnorePatterns: createIgnorePatterns([...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES]),
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeMocks.js'],
+};
 
 module.exports = {
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit'),
-    createNativeProject('screens'),
-    createNativeProject('phone'),
+    nativeProject,
     createNodeProject('e2e'),
     createNodeProject('park'),
     createNodeProject('ios'),

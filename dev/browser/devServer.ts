@@ -30,8 +30,14 @@ export async function acquireDevServer(): Promise<DevServer> {
   const stopServer = () => void expo.kill();
   process.once('exit', stopServer);
 
-  await pRetry(() => fetch(`${url}/status`), { retries: 120, factor: 1, minTimeout: 500 });
+  await pRetry(() => assertServerAnswers(url), { retries: 120, factor: 1, minTimeout: 500 });
   return { url, stopServer };
+}
+
+async function assertServerAnswers(url: string): Promise<void> {
+  const response = await fetch(`${url}/status`).catch(() => null);
+
+  if (!response?.ok) throw new Error(`The dev server at ${url} does not answer`);
 }
 
 async function findFreePort(): Promise<number> {
