@@ -1,11 +1,16 @@
 import { decodeXML } from 'entities';
 import { XMLParser, type X2jOptions } from 'fast-xml-parser';
 
-/** An element as fast-xml-parser returns it: attributes under "@name", and child elements in arrays under their name. */
-export type XmlElement = string | { [key: string]: string | XmlElement[] | undefined };
-
 const TEXT_KEY = '#text';
-const ATTRIBUTE_PREFIX = '@';
+const ATTRIBUTES_KEY = ':@';
+
+/** A node of the parser's ordered output: a text, or an element with its child nodes under its own name. */
+type XmlNode = Partial<Record<string, unknown>>;
+
+export interface XmlElement {
+  attributes?: Partial<Record<string, string>>;
+  childNodes: XmlNode[];
+}
 
 /** The parser accepts a truncated file, and its validator rejects files that real apps write, such as a bare "&". */
 const CLOSING_TAG_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>/;
@@ -18,15 +23,20 @@ const POINT_TAG_PATTERN = /<(?:\w+:)?(?:trkpt|rtept)\s/g;
 function ignoreCall(): void {}
 
 const PARSER_OPTIONS: X2jOptions = {
-  attributeNamePrefix: ATTRIBUTE_PREFIX,
+  attributeNamePrefix: '',
+  // Returning nothing keeps each value as it was written.
+  attributeValueProcessor: ignoreCall,
   ignoreAttributes: false,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
   jPath: false,
   parseTagValue: false,
-  removeNSPrefix: true,
+  // Skips the parser's second pass, which regroups every element by name.
+  preserveOrder: true,
+  processEntities: { allowedTags: ['name'] },
+  // Removes a namespace prefix. The removeNSPrefix option would also split the name of every attribute, twice.
+  transformTagName: (name) => name.slice(name.indexOf(':') + 1),
   // Decodes the predefined and numeric entities only. Those that the document defines are never expanded.
   entityDecoder: {
-    decode: (text) => (text.includes('&') ? decodeXML(text) : text),
+    decode: decodeXML,
     addInputEntities: ignoreCall,
     setExternalEntities: ignoreCall,
     setXmlVersion: ignoreCall,
@@ -34,16 +44,13 @@ const PARSER_OPTIONS: X2jOptions = {
   },
 };
 
-/**
- * The gpx element, or null when text is not a complete GPX document.
- * The content of each element that matches unparsedPaths stays raw text, which is several times faster.
- */
-export function parseGpxDocument(text: string, unparsedPaths: string[] = []): XmlElement | null {
+/** The gpx element, or null when text is not a complete GPX document. */
+export function parseGpxDocument(text: string): XmlElement | null {
   if (!CLOSING_TAG_PATTERN.test(text.slice(-CLOSING_TAG_SEARCH_LENGTH))) return null;
 
   try {
-    const document: XmlElement = new XMLParser({ ...PARSER_OPTIONS, stopNodes: unparsedPaths }).parse(text);
-    const roots = getChildren(document, 'gpx');
+    const childNodes: XmlNode[] = new XMLParser(PARSER_OPTIONS).parse(text);
+    const roots = getChildren({ childNodes }, 'gpx');
     return roots.length === 1 && containsEveryPoint(roots[0], text) ? roots[0] : null;
   } catch {
     return null;
@@ -59,10 +66,10 @@ function containsEveryPoint(gpx: XmlElement, text: string): boolean {
   return pointCount >= pointTagCount;
 }
 
-export function getChildren(element: XmlElement, name: string): XmlElement[] {
-  const children = typeof element === 'string' ? undefined : element[name];
-
-  return Array.isArray(children) ? children : [];
+export function getChildren({ childNodes }: XmlElement, name: string): XmlElement[] {
+  return childNodes
+    .filter((node) => node[name] !== undefined)
+    .map((node) => ({ attributes: node[ATTRIBUTES_KEY], childNodes: node[name] }) as XmlElement);
 }
 
 /** The elements at the end of a path of child names, in document order. */
@@ -72,18 +79,7 @@ export function getDescendants(element: XmlElement, ...path: string[]): XmlEleme
 
 /** The text of the first element at path; empty when there is none. */
 export function getText(element: XmlElement, ...path: string[]): string {
-  const [target = ''] = getDescendants(element, ...path);
+  const childNodes = getDescendants(element, ...path).at(0)?.childNodes ?? [];
 
-  return typeof target === 'string' ? target : getString(target, TEXT_KEY);
-}
-
-/** Empty when the attribute is absent. */
-export function getAttribute(element: XmlElement, name: `${typeof ATTRIBUTE_PREFIX}${string}`): string {
-  return getString(element, name);
-}
-
-function getString(element: XmlElement, key: string): string {
-  const value = typeof element === 'string' ? undefined : element[key];
-
-  return typeof value === 'string' ? value : '';
+  return childNodes.map((node) => node[TEXT_KEY] ?? '').join('');
 }

@@ -4,12 +4,14 @@ import type { Coordinate } from '@/domain/geo/types';
 import { normaliseRouteName, shortenRouteName } from '@/domain/walks/routeName';
 import type { RouteLine } from '@/domain/walks/types';
 
-import { getAttribute, getChildren, getDescendants, getText, parseGpxDocument, type XmlElement } from './gpxDocument';
+import { getChildren, getDescendants, getText, parseGpxDocument, type XmlElement } from './gpxDocument';
 import { MAX_GPX_POINT_COUNT, MAX_GPX_SIZE_BYTES, type GpxErrorCode } from './gpxErrors';
 import { joinPartsWithGaps, joinSegmentsIntoParts } from './gpxParts';
 
 const DEFAULT_ROUTE_NAME = 'Imported route';
 const POINT_TAG_PATTERN = /<(?:[\w.-]+:)?(?:trkpt|rtept|rpt)\b/g;
+/** A trkpt's opening tag, then its content and closing tag. A point that holds a comment or CDATA does not match. */
+const TRACK_POINT_PATTERN = /(<trkpt\s[^<>/]*)>[^<]*(?:<(?!!|\/?trk)[^<]*)*<\/trkpt>\s*/g;
 const SHORTEST_POINT_TAG = '<rpt lat="0" lon="0"/>';
 
 export interface GpxRoute {
@@ -26,7 +28,7 @@ export function parseGpx(text: string, fileName: string): GpxParseResult {
   if (text.length > MAX_GPX_SIZE_BYTES) return { ok: false, errorCode: 'tooLarge' };
   if (exceedsPointLimit(text)) return { ok: false, errorCode: 'tooManyPoints' };
 
-  const gpx = parseGpxDocument(text, ['gpx.trk.trkseg.trkpt', 'gpx.wpt']);
+  const gpx = parseGpxDocument(removeTrackPointContent(text));
   if (gpx === null) return { ok: false, errorCode: 'invalid' };
 
   const paths = findPaths(gpx);
@@ -45,6 +47,11 @@ export function parseGpx(text: string, fileName: string): GpxParseResult {
 interface GpxPath {
   name: string;
   segments: Coordinate[][];
+}
+
+/** A point's elevation, time and extensions are unused, and take most of the parser's time, even as stop nodes. */
+function removeTrackPointContent(text: string): string {
+  return text.replace(TRACK_POINT_PATTERN, '$1/>');
 }
 
 function exceedsPointLimit(text: string): boolean {
@@ -74,11 +81,8 @@ function expandGarminRoutePoint(routePoint: XmlElement): XmlElement[] {
 }
 
 /** null for a point with no coordinates. A value that is not a number becomes NaN. */
-export function readCoordinate(point: XmlElement): Coordinate | null {
-  const longitude = getAttribute(point, '@lon');
-  const latitude = getAttribute(point, '@lat');
-
-  return longitude === '' || latitude === '' ? null : [Number(longitude), Number(latitude)];
+export function readCoordinate({ attributes }: XmlElement): Coordinate | null {
+  return attributes?.lon && attributes.lat ? [Number(attributes.lon), Number(attributes.lat)] : null;
 }
 
 function readCoordinates(points: XmlElement[]): Coordinate[] {
