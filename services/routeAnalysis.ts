@@ -1,3 +1,4 @@
+import { findTurns } from '@/domain/routing/turns';
 import { analyseRoute } from '@/domain/walks/analyseRoute';
 import { reverseRouteLine } from '@/domain/walks/routeLine';
 import type { Route, RouteAnalysis, RouteLine } from '@/domain/walks/types';
@@ -10,6 +11,7 @@ import {
   PATH_GRAPH_DATASET,
   SUMMITS_DATASET,
 } from './parkDatasets';
+import { yieldToInterface } from './yieldToInterface';
 
 export async function analyseRouteLine(parkData: ParkData, line: RouteLine): Promise<RouteAnalysis> {
   const [carParks, features, graph, heightGrid, summits] = await Promise.all([
@@ -20,7 +22,10 @@ export async function analyseRouteLine(parkData: ParkData, line: RouteLine): Pro
     parkData.loadDataset(SUMMITS_DATASET),
   ]);
 
-  return analyseRoute(line, { carParks, features, graph, heightGrid, summits });
+  const figures = analyseRoute(line, { carParks, features, heightGrid, summits });
+  await yieldToInterface();
+
+  return { ...figures, turns: findTurns(line, graph, features) };
 }
 
 /** The same route, with the same id, walked from its finish to its start. */

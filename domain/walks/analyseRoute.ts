@@ -1,8 +1,6 @@
 import { createIndexedLine } from '@/domain/geo/indexedLine';
 import type { CarPark, Feature, Summit } from '@/domain/park/types';
 import { findSummitsOnLine } from '@/domain/progress/summits';
-import type { PathGraph } from '@/domain/routing/pathGraph';
-import { findTurns } from '@/domain/routing/turns';
 
 import { createHeightProfile, getAscentM } from './elevation';
 import type { HeightGrid } from './heightGrid';
@@ -14,13 +12,15 @@ import type { RouteAnalysis, RouteLine } from './types';
 interface AnalysisDatasets {
   carParks: CarPark[];
   features: Feature[];
-  graph: PathGraph;
   heightGrid: HeightGrid;
   summits: Summit[];
 }
 
 /** The one source of a route's figures, whether it is bundled, drawn or imported. */
-export function analyseRoute({ geometry, offPathRanges }: RouteLine, datasets: AnalysisDatasets): RouteAnalysis {
+export function analyseRoute(
+  { geometry, offPathRanges }: RouteLine,
+  datasets: AnalysisDatasets,
+): Omit<RouteAnalysis, 'turns'> {
   const { coordinates } = geometry;
   const line = createIndexedLine(coordinates);
   const profile = createHeightProfile(line, datasets.heightGrid);
@@ -43,6 +43,5 @@ export function analyseRoute({ geometry, offPathRanges }: RouteLine, datasets: A
     nearNTParking: startOperators.includes('NT'),
     nearNPParking: startOperators.includes('NP'),
     summitIds: findSummitsOnLine(coordinates, datasets.summits).map((summit) => summit.id),
-    turns: findTurns({ geometry, offPathRanges }, datasets.graph, datasets.features),
   };
 }
