@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { LngLat, Map as MaplibreMap } from 'maplibre-gl';
+import { LngLat, Map as MaplibreMap, type StyleSpecification } from 'maplibre-gl';
 import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
@@ -25,6 +25,7 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MaplibreMap>(null);
   const cameraRef = useRef(props.initialCamera);
+  const [initialStyleJson] = useState(styleJson);
   const [loadedMap, setLoadedMap] = useState<MaplibreMap | null>(null);
 
   const reportCameraChange = useEffectEvent(props.onCameraChange);
@@ -42,9 +43,8 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
     [],
   );
 
-  // A new style creates a new map, so that its children add their layers again.
   useEffect(() => {
-    const map = createMap(containerRef.current!, styleJson, cameraRef.current);
+    const map = createMap(containerRef.current!, initialStyleJson, cameraRef.current);
 
     map.on('move', ({ originalEvent }) => {
       cameraRef.current = { center: map.getCenter().toArray(), zoom: map.getZoom(), headingDeg: map.getBearing() };
@@ -70,7 +70,11 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
       setLoadedMap(null);
       map.remove();
     };
-  }, [styleJson, chevronImageUri]);
+  }, [initialStyleJson, chevronImageUri]);
+
+  useEffect(() => {
+    if (loadedMap) applyPaintProperties(loadedMap, styleJson);
+  }, [loadedMap, styleJson]);
 
   useEffect(() => {
     if (loadedMap) enableGestures(loadedMap, gestures);
@@ -90,7 +94,7 @@ function convertCamera({ center, zoom, headingDeg }: MapCamera) {
 function createMap(container: HTMLElement, styleJson: string, camera: MapCamera): MaplibreMap {
   return new MaplibreMap({
     container,
-    style: JSON.parse(styleJson),
+    style: { ...JSON.parse(styleJson), transition: { duration: 0 } },
     ...convertCamera(camera),
     maxPitch: 0,
     attributionControl: false,
@@ -100,6 +104,15 @@ function createMap(container: HTMLElement, styleJson: string, camera: MapCamera)
       zoom: Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom)),
     }),
   });
+}
+
+/** The app's styles differ only in paint. setStyle would also remove the layers that the children have added. */
+function applyPaintProperties(map: MaplibreMap, styleJson: string): void {
+  const style: StyleSpecification = JSON.parse(styleJson);
+
+  for (const { id, paint = {} } of style.layers) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
 }
 
 function enableGestures(map: MaplibreMap, gestures: MapViewProps['gestures']): void {
