@@ -20,8 +20,8 @@ export function WalkGainsRow({ route }: { route: Pick<Route, 'geometry' | 'summi
     return (
       <InfoRow
         leading={<EthelStack summits={summits} isEarned={false} maxCount={MAX_SHOWN_BADGE_COUNT} />}
-        title={formatCount(summits.length, 'new Ethel')}
-        subtitle={joinDetails(formatList(summits.map(({ name }) => name)), newPaths)}
+        title={joinDetails(formatCount(summits.length, 'new Ethel'), newPaths)}
+        subtitle={formatList(summits.map(({ name }) => name))}
       />
     );
   }
