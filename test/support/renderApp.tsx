@@ -13,6 +13,9 @@ import { flushPromises } from './flushPromises';
 
 export const MAP_LAYOUT = { x: 0, y: 0, width: 393, height: 760 };
 
+/** The most times that one action on a test's small inputs yields to the interface. */
+const MAX_YIELD_COUNT = 4;
+
 /** Launches the whole app on services, and waits for its first screen. */
 export async function renderApp(services: StoreServices): Promise<AppStores> {
   const stores = await launchStores(services);
@@ -31,7 +34,7 @@ export async function renderApp(services: StoreServices): Promise<AppStores> {
 export async function settleApp(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
-    await flushPromises();
+    for (let yieldCount = 0; yieldCount <= MAX_YIELD_COUNT; yieldCount++) await flushPromises();
   });
 
   for (const map of screen.queryAllByTestId('park-map'))

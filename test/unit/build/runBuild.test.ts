@@ -68,7 +68,7 @@ function createStages(value = 'old'): BuildStage[] {
 const createFailingStage = (dependencies?: string[]) =>
   createStage('art', () => Promise.reject(new Error('disk full')), dependencies);
 
-async function build(overrides: Partial<BuildOptions> = {}) {
+async function buildStages(overrides: Partial<BuildOptions> = {}) {
   const result = { stageNames: [] as string[], warnings: [] as string[] };
   const reporter: BuildOptions['reporter'] = {
     startBuild: jest.fn(),
@@ -97,7 +97,7 @@ const readOutputs = () => readdirSync(outputDirectory).map((fileName) => [fileNa
 
 describe('a first build', () => {
   it('writes a manifest with the zooms and the credits', async () => {
-    await build({ stages: STAGES.filter(({ name }) => name === 'sources') });
+    await buildStages({ stages: STAGES.filter(({ name }) => name === 'sources') });
 
     expect(readManifest()).toEqual({
       version: expect.any(String),
@@ -110,7 +110,7 @@ describe('a first build', () => {
   it('parses the sources once for all stages', async () => {
     const loadSources = jest.fn(createSources().loadSources);
     const stages = ['graph', 'tiles'].map((name) => createStage(name, (context) => context.loadSources()));
-    await build({ stages, sources: createSources({ loadSources }) });
+    await buildStages({ stages, sources: createSources({ loadSources }) });
 
     expect(loadSources).toHaveBeenCalledTimes(1);
   });
@@ -118,77 +118,81 @@ describe('a first build', () => {
   it('stops a running stage when another fails', async () => {
     const longStage = createStage('tiles', ({ abortSignal }) => once(abortSignal, 'abort'));
 
-    await expect(build({ stages: [longStage, createFailingStage()] })).rejects.toThrow('Stage "art" failed: disk full');
+    await expect(buildStages({ stages: [longStage, createFailingStage()] })).rejects.toThrow(
+      'Stage "art" failed: disk full',
+    );
   });
 
   it('fails when a stage does not create an output', async () => {
     const stages = [{ ...createStage('tiles', () => 1), outputs: ['symbols'] }];
 
-    await expect(build({ stages })).rejects.toThrow('output "symbols" was not created');
+    await expect(buildStages({ stages })).rejects.toThrow('output "symbols" was not created');
   });
 
   it('rejects a stage listed before its dependency', async () => {
-    await expect(build({ stages: createStages().reverse() })).rejects.toThrow('must be listed after its dependency');
+    await expect(buildStages({ stages: createStages().reverse() })).rejects.toThrow(
+      'must be listed after its dependency',
+    );
   });
 
   it('rejects a single stage whose dependency was never built', async () => {
-    await expect(build({ stageNames: ['walks'] })).rejects.toThrow('needs stage "graph"');
+    await expect(buildStages({ stageNames: ['walks'] })).rejects.toThrow('needs stage "graph"');
   });
 
   it('removes the staging directory of a process that has ended', async () => {
     const { pid } = spawnSync(process.execPath, ['--version']);
     mkdirSync(path.join(directory, `generated/.park-staging-${pid}-abc`), { recursive: true });
-    await build();
+    await buildStages();
 
     expect(readdirSync(path.join(directory, 'generated'))).toEqual(['park']);
   });
 });
 
 describe('a later build', () => {
-  beforeEach(() => build());
+  beforeEach(() => buildStages());
 
   it('runs nothing when nothing changed', async () => {
-    expect((await build()).stageNames).toEqual([]);
+    expect((await buildStages()).stageNames).toEqual([]);
   });
 
   it('runs every stage when the sources change', async () => {
-    expect((await build({ sources: CHANGED_SOURCES })).stageNames).toEqual(['graph', 'summits', 'walks']);
+    expect((await buildStages({ sources: CHANGED_SOURCES })).stageNames).toEqual(['graph', 'summits', 'walks']);
   });
 
   it('runs a stage and its dependants when a module that it imports changes', async () => {
     writeFileSync(path.join(directory, 'facts.ts'), 'export const COUNT = 2;');
 
-    expect((await build()).stageNames).toEqual(['graph', 'walks']);
+    expect((await buildStages()).stageNames).toEqual(['graph', 'walks']);
   });
 
   it('runs nothing when only a comment changes', async () => {
     writeFileSync(path.join(directory, 'facts.ts'), '/** A count. */\nexport const COUNT = 1;');
 
-    expect((await build()).stageNames).toEqual([]);
+    expect((await buildStages()).stageNames).toEqual([]);
   });
 
   it('runs a stage whose output was deleted', async () => {
     rmSync(path.join(outputDirectory, 'summits.json'));
 
-    expect((await build()).stageNames).toEqual(['summits']);
+    expect((await buildStages()).stageNames).toEqual(['summits']);
   });
 
   it('runs every stage when the report is corrupt', async () => {
     writeFileSync(path.join(outputDirectory, BUILD_REPORT_FILE_NAME), '{"graph":');
 
-    expect((await build()).stageNames).toHaveLength(3);
+    expect((await buildStages()).stageNames).toHaveLength(3);
   });
 
   it('restores a deleted manifest', async () => {
     const expectedManifest = readManifest();
     rmSync(path.join(outputDirectory, 'manifest.json'));
-    await build();
+    await buildStages();
 
     expect(readManifest()).toEqual(expectedManifest);
   });
 
   it("gives a stage its dependency's new output", async () => {
-    await build({ stages: createStages('new'), sources: CHANGED_SOURCES });
+    await buildStages({ stages: createStages('new'), sources: CHANGED_SOURCES });
 
     expect(readOutput('walks.json')).toBe('new');
   });
@@ -196,44 +200,44 @@ describe('a later build', () => {
   it('changes no output when its last stage fails', async () => {
     const expectedOutputs = readOutputs();
     const stages = [...createStages('new'), createFailingStage(['walks'])];
-    await expect(build({ stages, sources: CHANGED_SOURCES })).rejects.toThrow('disk full');
+    await expect(buildStages({ stages, sources: CHANGED_SOURCES })).rejects.toThrow('disk full');
 
     expect(readOutputs()).toEqual(expectedOutputs);
   });
 
   it('removes the output of a stage that is no longer listed', async () => {
-    await build({ stages: createStages().slice(0, 2), sources: CHANGED_SOURCES });
+    await buildStages({ stages: createStages().slice(0, 2), sources: CHANGED_SOURCES });
 
     expect(existsSync(path.join(outputDirectory, 'summits.json'))).toBe(false);
   });
 
   it('repeats the warnings of a stage that is up to date', async () => {
     const stages = [createStage('art', ({ reportWarning }) => reportWarning('no line'))];
-    await build({ stages });
+    await buildStages({ stages });
 
-    expect(await build({ stages })).toEqual({ stageNames: [], warnings: ['art: no line'] });
+    expect(await buildStages({ stages })).toEqual({ stageNames: [], warnings: ['art: no line'] });
   });
 
   it('changes the version when the summits change', async () => {
     const { version } = readManifest();
-    await build({ stages: createStages('new'), stageNames: ['summits'] });
+    await buildStages({ stages: createStages('new'), stageNames: ['summits'] });
 
     expect(readManifest().version).not.toBe(version);
   });
 
   it('keeps the version when only other records change', async () => {
     const { version } = readManifest();
-    await build({ stages: createStages('new'), stageNames: ['graph', 'walks'] });
+    await buildStages({ stages: createStages('new'), stageNames: ['graph', 'walks'] });
 
     expect(readManifest().version).toBe(version);
   });
 });
 
 describe('a build of single stages', () => {
-  beforeEach(() => build());
+  beforeEach(() => buildStages());
 
   it('uses what a stale dependency last produced', async () => {
-    const { stageNames } = await build({
+    const { stageNames } = await buildStages({
       stages: createStages('new'),
       sources: CHANGED_SOURCES,
       stageNames: ['walks'],
@@ -243,18 +247,18 @@ describe('a build of single stages', () => {
   });
 
   it('leaves the stage stale if its dependency was', async () => {
-    await build({ sources: CHANGED_SOURCES, stageNames: ['walks'] });
+    await buildStages({ sources: CHANGED_SOURCES, stageNames: ['walks'] });
 
-    expect((await build({ sources: CHANGED_SOURCES })).stageNames).toContain('walks');
+    expect((await buildStages({ sources: CHANGED_SOURCES })).stageNames).toContain('walks');
   });
 
   it('lists the stages when the name is unknown', async () => {
-    await expect(build({ stageNames: ['grpah'] })).rejects.toThrow('Stages: graph, walks, summits.');
+    await expect(buildStages({ stageNames: ['grpah'] })).rejects.toThrow('Stages: graph, walks, summits.');
   });
 
   it('refuses to mix sample and real data', async () => {
     const sources = createSources({ isSample: true });
 
-    await expect(build({ sources, stageNames: ['graph'] })).rejects.toThrow('would mix sample and real data');
+    await expect(buildStages({ sources, stageNames: ['graph'] })).rejects.toThrow('would mix sample and real data');
   });
 });

@@ -37,7 +37,7 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-async function download({ hasRasterSheets = false } = {}) {
+async function runDownload({ hasRasterSheets = false } = {}) {
   const display = { reportProgress: jest.fn(), finishTask: jest.fn(), stop: jest.fn() };
   await downloadSources({ directory, urls, hasRasterSheets, retryDelayMs: 0, createDisplay: () => display });
 
@@ -47,19 +47,19 @@ async function download({ hasRasterSheets = false } = {}) {
 const readSourceFile = (relativePath: string) => readFileSync(path.join(directory, relativePath));
 
 it('produces a directory that the build can read', async () => {
-  await download();
+  await runDownload();
 
   expect(await loadSources(directory)).toMatchObject({ ways: [{ id: 1 }], postcodes: [{ code: 'S33 7ZA' }] });
 });
 
 it('downloads six county extracts', async () => {
-  await download();
+  await runDownload();
 
   expect(readdirSync(path.join(directory, SOURCE_PATHS.osmDirectory))).toHaveLength(6);
 });
 
 it("reports a file's progress", async () => {
-  expect((await download()).reportProgress).toHaveBeenCalledWith(SOURCE_PATHS.terrain, 1);
+  expect((await runDownload()).reportProgress).toHaveBeenCalledWith(SOURCE_PATHS.terrain, 1);
 });
 
 it('joins the pages of a layer, past an empty one', async () => {
@@ -70,27 +70,27 @@ it('joins the pages of a layer, past an empty one', async () => {
   };
   const sendPage: Responder = (response, url) => sendJson(pages[url.searchParams.get('resultOffset')!])(response, url);
   server.overrideResponses('/access/query', [sendPage, sendPage, sendPage]);
-  await download();
+  await runDownload();
 
   expect(JSON.parse(readSourceFile(SOURCE_PATHS.accessLand).toString()).features).toEqual(['a', 'b']);
 });
 
 describe('raster sheets', () => {
   it('extracts only those that cover the map', async () => {
-    await download({ hasRasterSheets: true });
+    await runDownload({ hasRasterSheets: true });
     const fileNames = readdirSync(path.join(directory, SOURCE_PATHS.vectorMapDirectory));
 
     expect(fileNames.filter((name) => name.endsWith('.tif'))).toEqual(['SD90.tif', 'SE00.tif', 'SJ97.tif', 'SK18.tif']);
   });
 
   it('takes the full colour edition', async () => {
-    await download({ hasRasterSheets: true });
+    await runDownload({ hasRasterSheets: true });
 
     expect(readSourceFile(`${SOURCE_PATHS.vectorMapDirectory}/SK18.tif`).toString()).toBe('Full Colour');
   });
 
   it('requests none when they are switched off', async () => {
-    await download({ hasRasterSheets: false });
+    await runDownload({ hasRasterSheets: false });
 
     expect(server.countRequests('/os/VectorMapDistrict/downloads')).toBe(0);
   });
@@ -105,7 +105,7 @@ describe('failures', () => {
     ['a wrong checksum', sendWrongBytes],
   ])('retries after %s', async (_, responder) => {
     server.overrideResponses(NAMES_URL_PATH, [responder]);
-    await download();
+    await runDownload();
 
     expect(readSourceFile(SOURCE_PATHS.openNames)).toEqual(NAMES_CONTENT);
   });
@@ -113,32 +113,32 @@ describe('failures', () => {
   it('gives up after the last attempt, and names the file', async () => {
     server.overrideResponses(NAMES_URL_PATH, repeatForEveryAttempt(sendWrongBytes));
 
-    await expect(download()).rejects.toThrow(`Download of ${SOURCE_PATHS.openNames} failed: MD5 checksum`);
+    await expect(runDownload()).rejects.toThrow(`Download of ${SOURCE_PATHS.openNames} failed: MD5 checksum`);
   });
 
   it('does not retry an address that does not exist', async () => {
     server.overrideResponses(NAMES_URL_PATH, [sendStatus(404)]);
 
-    await expect(download()).rejects.toThrow('HTTP 404');
+    await expect(runDownload()).rejects.toThrow('HTTP 404');
   });
 
   it('quotes an error that a layer returns with HTTP 200', async () => {
     server.overrideResponses('/parks/query', repeatForEveryAttempt(sendJson({ error: { message: 'Invalid URL' } })));
 
-    await expect(download()).rejects.toThrow('Invalid URL');
+    await expect(runDownload()).rejects.toThrow('Invalid URL');
   });
 
   it('names a product that is no longer listed', async () => {
     server.overrideResponses('/os/OpenNames/downloads', repeatForEveryAttempt(sendJson([])));
 
-    await expect(download()).rejects.toThrow(/OpenNames.* lists no CSV file/);
+    await expect(runDownload()).rejects.toThrow(/OpenNames.* lists no CSV file/);
   });
 });
 
 describe('after a failed first download', () => {
   beforeEach(async () => {
     server.overrideResponses(NAMES_URL_PATH, repeatForEveryAttempt(dropConnection));
-    await expect(download()).rejects.toThrow(SOURCE_PATHS.openNames);
+    await expect(runDownload()).rejects.toThrow(SOURCE_PATHS.openNames);
   });
 
   it('leaves no source directory for the build to find', () => {
@@ -150,18 +150,18 @@ describe('after a failed first download', () => {
   });
 
   it('resumes without fetching the finished files again', async () => {
-    await download();
+    await runDownload();
 
     expect(server.countRequests('/files/CodePointOpen')).toBe(1);
   });
 });
 
 describe('a refresh', () => {
-  beforeEach(() => download({ hasRasterSheets: true }));
+  beforeEach(() => runDownload({ hasRasterSheets: true }));
 
   it('leaves the park data up to date when nothing changed', async () => {
     const fingerprint = await createDirectorySources(directory).getFingerprint();
-    await download({ hasRasterSheets: true });
+    await runDownload({ hasRasterSheets: true });
 
     expect(await createDirectorySources(directory).getFingerprint()).toBe(fingerprint);
   });
@@ -169,7 +169,7 @@ describe('a refresh', () => {
   it('keeps the previous file when its replacement fails', async () => {
     writeFileSync(path.join(directory, SOURCE_PATHS.openNames), 'previous release');
     server.overrideResponses(NAMES_URL_PATH, repeatForEveryAttempt(dropConnection));
-    await expect(download()).rejects.toThrow(SOURCE_PATHS.openNames);
+    await expect(runDownload()).rejects.toThrow(SOURCE_PATHS.openNames);
 
     expect(readSourceFile(SOURCE_PATHS.openNames).toString()).toBe('previous release');
   });
