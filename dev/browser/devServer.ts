@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 
 import pRetry from 'p-retry';
 
@@ -14,7 +15,9 @@ export interface DevServer {
 
 /** Serves the dev entry on the loopback interface. */
 export function spawnExpo(extraArguments: string[], stdio: StdioOptions): ChildProcess {
-  const command = [EXPO_CLI_PATH, 'start', 'dev', '--localhost', ...extraArguments];
+  // Metro's default would leave one of two cores idle during the first bundle.
+  const workerArguments = ['--max-workers', String(availableParallelism())];
+  const command = [EXPO_CLI_PATH, 'start', 'dev', '--localhost', ...workerArguments, ...extraArguments];
   const env = { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'development' as const };
 
   return spawn(process.execPath, command, { cwd: PROJECT_DIRECTORY, env, stdio });
