@@ -114,6 +114,15 @@ describe('another screen, opened during a walk', () => {
     expect(screen.queryByRole('button', { name: /^Return to guidance/ })).toBeNull();
   });
 
+  it('shows the off-route warning while a route is being drawn', async () => {
+    await openGuidance();
+    await openScreen('DrawRoute', {});
+
+    await standOffRoute();
+
+    expect(screen.getByRole('button', { name: /^Return to guidance\. Off route/ })).toBeOnTheScreen();
+  });
+
   it('shows the off-route warning, which returns to the open Guidance screen', async () => {
     await openGuidance();
     await openScreen('About');

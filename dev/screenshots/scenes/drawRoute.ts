@@ -4,7 +4,8 @@ import type { Coordinate } from '@/domain/geo/types';
 
 const MAP_CENTER: Coordinate = [-1.8245, 53.3768];
 const EDALE: Coordinate = [-1.8165, 53.3697];
-const GRINDSLOW_MOOR: Coordinate = [-1.8315, 53.3768];
+/** Over 50 m from any path, on the real map and on the sample. */
+const GRINDSLOW_MOOR: Coordinate = [-1.8305, 53.3785];
 
 const GRINDSBROOK_STROKE: Coordinate[] = [
   [-1.8171, 53.3711],
