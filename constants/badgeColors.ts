@@ -33,7 +33,7 @@ export const KEY_BAND_INDEXES = { light: 3, dark: 5 };
 /** Of a badge's radius. */
 export const RIM_WIDTH_FRACTION = 0.075;
 
-export const GOLD = { highlight: '#FBEBB0', base: '#DDB253', shade: '#A97A26' };
+export const RIM_COLORS = { highlight: '#FBEBB0', base: '#DDB253', shade: '#A97A26' };
 
 export const ROUTE_LINE_COLOR = '#FFF3CF';
 

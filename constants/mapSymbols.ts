@@ -13,7 +13,7 @@ export interface SymbolPart {
   stroke?: { color: string; widthPt: number };
 }
 
-const WHITE = '#FFFFFF';
+const SYMBOL_WHITE = '#FFFFFF';
 const STATION_COLOR = '#C9302C';
 export const SUMMIT_COLOR = '#54341C';
 export const REFRESHMENT_COLOR = '#9A5410';
@@ -28,19 +28,21 @@ function createCirclePath(x: number, y: number, radius: number): string {
 
 function createOutlinedShape(path: string, fill: string): SymbolPart[] {
   return [
-    { path, stroke: { color: WHITE, widthPt: 2 } },
+    { path, stroke: { color: SYMBOL_WHITE, widthPt: 2 } },
     { path, fill },
   ];
 }
 
 function createWhiteLine(path: string, widthPt: number): SymbolPart {
-  return { path, stroke: { color: WHITE, widthPt } };
+  return { path, stroke: { color: SYMBOL_WHITE, widthPt } };
 }
 
 const mapSymbols = {
   ethel: createOutlinedShape('M0-6.4L6 4H-6z', SUMMIT_COLOR),
   peak: createOutlinedShape(createCirclePath(0, 0, 2), SUMMIT_COLOR),
-  settlement: [{ path: createCirclePath(0, 0, 3.2), fill: WHITE, stroke: { color: MAP_COLORS.text, widthPt: 1.8 } }],
+  settlement: [
+    { path: createCirclePath(0, 0, 3.2), fill: SYMBOL_WHITE, stroke: { color: MAP_COLORS.text, widthPt: 1.8 } },
+  ],
   trail: createOutlinedShape('M0-4L4 0 0 4-4 0z', FEATURE_COLORS.rightOfWay),
   carPark: [
     ...createOutlinedShape(ROUNDED_SQUARE, MAP_COLORS.parking),
@@ -48,11 +50,11 @@ const mapSymbols = {
   ],
   pub: [
     ...createOutlinedShape(createCirclePath(0, 0, 7), REFRESHMENT_COLOR),
-    { path: 'M-3.1-4.2h6.2l-.15 1.6h-5.9zM-2.9-1.8h5.8L2.2 3.8q-.1.6-.7.6h-3q-.6 0-.7-.6z', fill: WHITE },
+    { path: 'M-3.1-4.2h6.2l-.15 1.6h-5.9zM-2.9-1.8h5.8L2.2 3.8q-.1.6-.7.6h-3q-.6 0-.7-.6z', fill: SYMBOL_WHITE },
   ],
   cafe: [
     ...createOutlinedShape(createCirclePath(0, 0, 7), REFRESHMENT_COLOR),
-    { path: 'M-3.8-3h6v2.8a2.3 2.3 0 0 1-2.3 2.3h-1.4a2.3 2.3 0 0 1-2.3-2.3z', fill: WHITE },
+    { path: 'M-3.8-3h6v2.8a2.3 2.3 0 0 1-2.3 2.3h-1.4a2.3 2.3 0 0 1-2.3-2.3z', fill: SYMBOL_WHITE },
     createWhiteLine('M2.2-2.4h.8a1.3 1.3 0 0 1 0 2.6H2M-3.6 3.5h6.2', 1),
   ],
   toilets: [
@@ -63,7 +65,7 @@ const mapSymbols = {
     ...createOutlinedShape(createCirclePath(0, 0, 7), STATION_COLOR),
     {
       path: 'M-1.7-4.3h3.4a1.5 1.5 0 0 1 1.5 1.5v4a1.4 1.4 0 0 1-1.4 1.4h-3.6a1.4 1.4 0 0 1-1.4-1.4v-4a1.5 1.5 0 0 1 1.5-1.5z',
-      fill: WHITE,
+      fill: SYMBOL_WHITE,
     },
     {
       path: `M-2.2-2.9h4.4v2.3h-4.4z${createCirclePath(-1.5, 1, 0.65)}${createCirclePath(1.5, 1, 0.65)}`,
@@ -87,5 +89,5 @@ export const AREA_PATTERNS = {
 };
 
 /** Points right, and fits inside a route line. */
-export const CHEVRON = { path: 'M-.9-1.7L.9 0-.9 1.7', stroke: { color: WHITE, widthPt: 1.3 } };
+export const CHEVRON = { path: 'M-.9-1.7L.9 0-.9 1.7', stroke: { color: SYMBOL_WHITE, widthPt: 1.3 } };
 export const CHEVRON_SIZE_PT = 8;

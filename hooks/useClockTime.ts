@@ -8,11 +8,11 @@ export function useClockTime(intervalMs: number): number {
   const [timeMs, setTimeMs] = useState(() => clock.getTimeMs());
 
   useEffect(() => {
-    let cancelTimer = clock.startTimer(handleTimeout, intervalMs);
+    let cancelTimer = clock.scheduleTimeout(handleTimeout, intervalMs);
 
     function handleTimeout(): void {
       setTimeMs(clock.getTimeMs());
-      cancelTimer = clock.startTimer(handleTimeout, intervalMs);
+      cancelTimer = clock.scheduleTimeout(handleTimeout, intervalMs);
     }
 
     return () => cancelTimer();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 
 import { useServices, useStores } from './useAppStore';
 import { useAsyncAction } from './useAsyncAction';
@@ -23,7 +23,7 @@ interface StartFlow {
 }
 
 /** Asks, in turn, about a walk in progress, location, notifications and the watch, and then starts route. */
-export function useStartWalk(route: Route): StartFlow {
+export function useStartWalk(route: FollowableRoute): StartFlow {
   const { linkOpener, notifier, watchLink } = useServices();
   const { position, session, settings } = useStores();
   const openGuidance = useOpenGuidance();

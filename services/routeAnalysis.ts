@@ -1,7 +1,7 @@
 import { findTurns } from '@/domain/routing/turns';
 import { analyseRoute } from '@/domain/walks/analyseRoute';
 import { reverseRouteLine } from '@/domain/walks/routeLine';
-import type { Route, RouteAnalysis, RouteLine } from '@/domain/walks/types';
+import type { FollowableRoute, RouteAnalysis, RouteLine } from '@/domain/walks/types';
 
 import type { ParkData } from './parkData';
 import {
@@ -29,6 +29,9 @@ export async function analyseRouteLine(parkData: ParkData, line: RouteLine): Pro
 }
 
 /** The same route, with the same id, walked from its finish to its start. */
-export async function reverseRoute<Reversed extends Route>(parkData: ParkData, route: Reversed): Promise<Reversed> {
+export async function reverseRoute<Reversed extends FollowableRoute>(
+  parkData: ParkData,
+  route: Reversed,
+): Promise<Reversed> {
   return { ...route, ...(await analyseRouteLine(parkData, reverseRouteLine(route))) };
 }

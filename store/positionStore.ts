@@ -53,7 +53,7 @@ export function createPositionStore({ services: { location, lifecycle, clock } }
 
   function waitForFix(): Promise<LocationFix | 'timeout'> {
     return new Promise((resolve) => {
-      const cancelTimer = clock.startTimer(() => finishWaiting('timeout'), FIRST_FIX_TIMEOUT_MS);
+      const cancelTimer = clock.scheduleTimeout(() => finishWaiting('timeout'), FIRST_FIX_TIMEOUT_MS);
       const unsubscribe = store.subscribe(({ fix }) => fix && finishWaiting(fix));
 
       function finishWaiting(result: LocationFix | 'timeout'): void {

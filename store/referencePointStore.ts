@@ -15,7 +15,7 @@ interface ReferencePointState {
   selection: ReferencePoint | null;
   position: ReferencePoint | null;
   mapCenter: ReferencePoint;
-  selectPlace(place: Place): void;
+  setReferencePlace(place: Place): void;
   dropPin(point: Coordinate): void;
   clearSelection(): void;
   setMapCenter(point: Coordinate): void;
@@ -32,7 +32,7 @@ export function createReferencePointStore(stores: { position: PositionStore }): 
     selection: null,
     position: null,
     mapCenter: { kind: 'mapCenter', point: HOME_CAMERA.center },
-    selectPlace: ({ name, point }) => set({ selection: { kind: 'place', name, point } }),
+    setReferencePlace: ({ name, point }) => set({ selection: { kind: 'place', name, point } }),
     dropPin: (point) => set({ selection: { kind: 'pin', point } }),
     clearSelection: () => set({ selection: null }),
     setMapCenter: (point) => set({ mapCenter: { kind: 'mapCenter', point } }),

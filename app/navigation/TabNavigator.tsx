@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
-import { BadgesScreen } from '@/app/screens/BadgesScreen';
+import { BadgeCollectionScreen } from '@/app/screens/BadgeCollectionScreen';
 import { CoverageScreen } from '@/app/screens/CoverageScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 import { WalksScreen } from '@/app/screens/WalksScreen';
@@ -28,7 +28,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Walks" component={WalksScreen} />
       <Tab.Screen name="Coverage" component={CoverageScreen} />
-      <Tab.Screen name="Badges" component={BadgesScreen} />
+      <Tab.Screen name="Badges" component={BadgeCollectionScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -3,13 +3,13 @@ import { CreditsSection } from '@/components/settings/CreditsSection';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 
 export function AboutScreen() {
   return (
     <ScrollScreen title="About" hasBackButton>
       <AppIdentity />
-      <Section title="Privacy">
+      <TitledSection title="Privacy">
         <RowCard>
           <InfoRow
             icon="lock-closed"
@@ -17,8 +17,8 @@ export function AboutScreen() {
             subtitle="Gritstone never connects to the internet. Your location, searches and walks stay on this phone, unless you share a file or save a walk to Apple Health."
           />
         </RowCard>
-      </Section>
-      <Section title="On the hill">
+      </TitledSection>
+      <TitledSection title="On the hill">
         <RowCard>
           <InfoRow
             icon="footsteps"
@@ -31,7 +31,7 @@ export function AboutScreen() {
             subtitle="Contours, relief, names and the grid are Ordnance Survey open data. OS’s open maps show no footpaths, so paths, roads and land cover come from OpenStreetMap. Where OS map sheets are included, they replace the land cover. It is not the legal record of rights of way."
           />
         </RowCard>
-      </Section>
+      </TitledSection>
       <CreditsSection />
     </ScrollScreen>
   );

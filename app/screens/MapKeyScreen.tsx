@@ -2,15 +2,15 @@ import { KeyCard } from '@/components/mapKey/KeyCard';
 import { KEY_SECTIONS } from '@/components/mapKey/keySections';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 
 export function MapKeyScreen() {
   return (
     <ScrollScreen title="Map key" hasBackButton>
       {KEY_SECTIONS.map((section) => (
-        <Section key={section.title} title={section.title}>
+        <TitledSection key={section.title} title={section.title}>
           <KeyCard section={section} />
-        </Section>
+        </TitledSection>
       ))}
       <NoticeCard
         icon="trail-sign"

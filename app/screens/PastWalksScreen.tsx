@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PastWalkRow } from '@/components/summary/PastWalkRow';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { StatRow } from '@/components/ui/StatRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { formatDuration } from '@/domain/format/time';
+import { formatHoursAndMinutes } from '@/domain/format/time';
 import { getLengthMeasurement } from '@/domain/format/units';
 import type { SessionRecord } from '@/domain/guidance/types';
 import { getActiveDurationS } from '@/domain/progress/sessionFigures';
@@ -54,15 +54,15 @@ function TotalsCard({ sessions }: { sessions: readonly SessionRecord[] }) {
   const durationS = sessions.reduce((sum, session) => sum + getActiveDurationS(session), 0);
 
   return (
-    <Card style={styles.item}>
+    <SurfaceCard style={styles.item}>
       <StatRow
         stats={[
           { label: sessions.length === 1 ? 'Walk' : 'Walks', value: String(sessions.length) },
           { label: 'Walked', ...getLengthMeasurement(distanceM, units) },
-          { label: 'Time', value: formatDuration(durationS) },
+          { label: 'Time', value: formatHoursAndMinutes(durationS) },
         ]}
       />
-    </Card>
+    </SurfaceCard>
   );
 }
 

@@ -4,7 +4,7 @@ import { WatchSection } from '@/components/settings/WatchSection';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -22,13 +22,13 @@ export function SettingsScreen() {
 
   return (
     <ScrollScreen title="Settings">
-      <Section title="Units">
+      <TitledSection title="Units">
         <SegmentedControl options={UNIT_OPTIONS} value={units} onChange={(value) => updateSettings({ units: value })} />
-      </Section>
+      </TitledSection>
       <PermissionsSection />
       <WatchSection />
       <BackupSection />
-      <Section title="More">
+      <TitledSection title="More">
         <RowCard>
           <InfoRow icon="time" title="Past walks" onPress={() => navigation.navigate('PastWalks')} />
           <InfoRow icon="map" title="Map key" onPress={() => navigation.navigate('MapKey')} />
@@ -39,7 +39,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('About')}
           />
         </RowCard>
-      </Section>
+      </TitledSection>
     </ScrollScreen>
   );
 }

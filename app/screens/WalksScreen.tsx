@@ -23,7 +23,7 @@ export function WalksScreen() {
   const navigation = useAppNavigation();
   const controller = useMapController();
   const routes = useFilteredRoutes();
-  const selectPlace = useAppStore('referencePoint', (state) => state.selectPlace);
+  const setReferencePlace = useAppStore('referencePoint', (state) => state.setReferencePlace);
   const [isMapShown, setIsMapShown] = useState(true);
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
@@ -38,7 +38,7 @@ export function WalksScreen() {
   function showPlace(place: Place): void {
     if (place.kind === 'walk') return openRoute(place);
 
-    selectPlace(place);
+    setReferencePlace(place);
     controller.showTarget({ center: place.point, zoom: PLACE_ZOOM });
   }
 

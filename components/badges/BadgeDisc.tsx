@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, Text, View } from 'react-native';
 
-import { BADGE_SHADOW, GOLD, ON_BADGE_COLORS, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
+import { BADGE_SHADOW, RIM_COLORS, ON_BADGE_COLORS, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
 import { FONTS, RADII } from '@/constants/theme';
 import { BADGE_ART_SIZES_PX, getBadgeArtPath } from '@/domain/park/paths';
 import { useServices } from '@/hooks/useAppStore';
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   // Locked art runs from black to white, so blending it with the surface suits both colour schemes.
   lockedArt: { opacity: 0.36 },
   lockedRim: { position: 'absolute', borderColor: colors.sheetHandle },
-  pill: { position: 'absolute', borderRadius: RADII.pill, borderColor: GOLD.base },
+  pill: { position: 'absolute', borderRadius: RADII.pill, borderColor: RIM_COLORS.base },
   lockedPill: { borderColor: colors.sheetHandle, backgroundColor: colors.surface },
   label: { color: ON_BADGE_COLORS.text, fontFamily: FONTS.bold },
   lockedLabel: { color: colors.textSecondary },

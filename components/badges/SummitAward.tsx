@@ -6,7 +6,7 @@ import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withSpring } 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { GOLD, ON_BADGE_COLORS, REGION_RAMPS } from '@/constants/badgeColors';
+import { RIM_COLORS, ON_BADGE_COLORS, REGION_RAMPS } from '@/constants/badgeColors';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { countEthels } from '@/domain/badges/ethelEntries';
 import type { Summit } from '@/domain/park/types';
@@ -37,7 +37,7 @@ export function SummitAward({ summit }: { summit: Summit }) {
     if (!isVisible) return;
 
     entryFraction.set(withSpring(1, ENTRY_SPRING));
-    return clock.startTimer(dismissLiveAward, AWARD_DURATION_MS);
+    return clock.scheduleTimeout(dismissLiveAward, AWARD_DURATION_MS);
   }, [isVisible, entryFraction, clock, dismissLiveAward]);
 
   const badgeStyle = useAnimatedStyle(() => ({
@@ -89,9 +89,9 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.floating,
     overflow: 'hidden',
   },
-  halo: { position: 'absolute', inset: 0, borderRadius: RADII.pill, backgroundColor: GOLD.highlight },
+  halo: { position: 'absolute', inset: 0, borderRadius: RADII.pill, backgroundColor: RIM_COLORS.highlight },
   texts: { flex: 1 },
-  overline: { color: GOLD.base },
+  overline: { color: RIM_COLORS.base },
   name: { color: ON_BADGE_COLORS.text },
   count: { color: ON_BADGE_COLORS.textSecondary },
 });

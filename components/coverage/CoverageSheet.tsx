@@ -6,7 +6,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 import { SPACING } from '@/constants/theme';
 import { formatDistance } from '@/domain/format/units';
@@ -64,7 +64,7 @@ function CoverageRules() {
   const radius = formatDistance(MATCH_RADIUS_M, useUnits());
 
   return (
-    <Section title="How coverage works">
+    <TitledSection title="How coverage works">
       <RowGroup>
         <InfoRow
           icon="git-network"
@@ -82,7 +82,7 @@ function CoverageRules() {
           subtitle="Walks, hikes and runs in Apple Health count if they have a route. Rides and drives don’t."
         />
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -26,7 +26,7 @@ export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
   const firstWalkedAt = progress?.firstWalkedAt ?? null;
 
   return (
-    <Card padding="rows" style={styles.card}>
+    <SurfaceCard padding="rows" style={styles.card}>
       <InfoRow
         icon={firstWalkedAt ? 'checkmark-circle' : 'footsteps'}
         tone={firstWalkedAt ? 'success' : 'accent'}
@@ -43,7 +43,7 @@ export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
           <ProgressBar fraction={fraction} label="Share of this path walked" />
         </View>
       )}
-    </Card>
+    </SurfaceCard>
   );
 }
 

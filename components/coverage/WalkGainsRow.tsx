@@ -2,7 +2,7 @@ import { EthelStack } from '@/components/badges/EthelStack';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { formatCount, formatList, joinDetails } from '@/domain/format/text';
 import { formatLength } from '@/domain/format/units';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import { useNewSummits } from '@/hooks/useNewSummits';
 import { useRouteGainM } from '@/hooks/useRouteGainM';
 import { useUnits } from '@/hooks/useUnits';
@@ -10,7 +10,7 @@ import { useUnits } from '@/hooks/useUnits';
 const MAX_SHOWN_BADGE_COUNT = 3;
 
 /** What walking a route would add to the walker's Ethels and coverage. */
-export function WalkGainsRow({ route }: { route: Pick<Route, 'geometry' | 'summitIds'> }) {
+export function WalkGainsRow({ route }: { route: Pick<FollowableRoute, 'geometry' | 'summitIds'> }) {
   const units = useUnits();
   const summits = useNewSummits(route.summitIds);
   const gainM = useRouteGainM(route.geometry.coordinates);

@@ -24,14 +24,14 @@ export function GuidanceBanner({ onMeasureHeight }: { onMeasureHeight: (height: 
       style={[styles.banner, { backgroundColor: BANNER_TONE_COLORS[status.tone] }]}
     >
       <View accessible role={status.tone === 'danger' ? 'alert' : 'summary'}>
-        {isLargeText ? <LargeTextMessage status={status} /> : <Message status={status} />}
+        {isLargeText ? <LargeTextMessage status={status} /> : <StandardTextMessage status={status} />}
       </View>
       <BannerFooter kind={status.kind} />
     </View>
   );
 }
 
-function Message({ status }: { status: GuidanceStatus }) {
+function StandardTextMessage({ status }: { status: GuidanceStatus }) {
   const { kind, title, body } = status;
 
   return (

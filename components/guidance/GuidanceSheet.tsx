@@ -1,6 +1,6 @@
 import { AppText } from '@/components/ui/AppText';
 import { MapSheet } from '@/components/ui/MapSheet';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 import { SPACING } from '@/constants/theme';
 import type { WalkLine } from '@/domain/guidance/walkLine';
@@ -40,12 +40,12 @@ export function GuidanceSheet({ walkLine, topInset, collapsedHeight, onMeasureCo
         {routeName}
       </AppText>
       <WalkedStats profile={profile} />
-      <Section title="Coming up">
+      <TitledSection title="Coming up">
         <UpcomingTurnList />
-      </Section>
-      <Section title="Options">
+      </TitledSection>
+      <TitledSection title="Options">
         <WalkOptions />
-      </Section>
+      </TitledSection>
     </MapSheet>
   );
 }

@@ -4,7 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import type { IconName } from '@/components/ui/Icon';
 import { PillButton } from '@/components/ui/PillButton';
 import { areCoordinatesEqual } from '@/domain/geo/line';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useOpenGuidance } from '@/hooks/useOpenGuidance';
 import { useStartWalk, type StartPrompt } from '@/hooks/useStartWalk';
@@ -70,7 +70,7 @@ function getPromptContent(prompt: StartPrompt, activeRouteName = 'your walk'): P
 }
 
 /** A reversed or edited route keeps its id, so the lines are compared too. */
-function isSameRoute(first: Route, second: Route): boolean {
+function isSameRoute(first: FollowableRoute, second: FollowableRoute): boolean {
   const { coordinates } = second.geometry;
 
   return (
@@ -81,7 +81,7 @@ function isSameRoute(first: Route, second: Route): boolean {
 }
 
 /** Starts route, asking first whatever must be asked. It fills the free width of an ActionBar. */
-export function StartWalkButton({ route }: { route: Route }) {
+export function StartWalkButton({ route }: { route: FollowableRoute }) {
   const openGuidance = useOpenGuidance();
   const activeRoute = useActiveWalk((walk) => walk.route);
   const { prompt, isBusy, requestStart, confirmPrompt, cancelPrompt } = useStartWalk(route);

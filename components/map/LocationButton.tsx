@@ -39,7 +39,7 @@ export function LocationButton({ controller, onLocated }: LocationButtonProps) {
     onLocated?.();
   }
 
-  async function handlePress(): Promise<void> {
+  async function centerOnUser(): Promise<void> {
     setStatus('locating');
     const result = await locateUser();
     setStatus(result === 'denied' ? 'denied' : 'idle');
@@ -55,7 +55,7 @@ export function LocationButton({ controller, onLocated }: LocationButtonProps) {
 
   return (
     <>
-      <RoundButton icon="locate" label="Show my location" isBusy={status === 'locating'} onPress={handlePress} />
+      <RoundButton icon="locate" label="Show my location" isBusy={status === 'locating'} onPress={centerOnUser} />
       {status === 'denied' && (
         <Dialog
           icon="location"

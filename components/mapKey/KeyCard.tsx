@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { SPACING } from '@/constants/theme';
@@ -31,7 +31,7 @@ export function KeyCard({ section: { entries, layout } }: { section: KeySection 
   }
 
   return (
-    <Card style={styles.grid}>
+    <SurfaceCard style={styles.grid}>
       {entries.map(({ title, swatch }) => (
         <View key={title} style={styles.cell}>
           <KeySwatch swatch={swatch} width={96} />
@@ -40,7 +40,7 @@ export function KeyCard({ section: { entries, layout } }: { section: KeySection 
           </AppText>
         </View>
       ))}
-    </Card>
+    </SurfaceCard>
   );
 }
 

@@ -42,7 +42,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
     onChangeText(null);
   }
 
-  function selectPlace(place: Place): void {
+  function submitPlace(place: Place): void {
     closeSearch();
     onSelect(place);
   }
@@ -52,7 +52,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
     if (query === '') return closeSearch();
 
     const [place] = await findPlaces(query);
-    if (place) selectPlace(place);
+    if (place) submitPlace(place);
   }, SEARCH_FAILURE_MESSAGE);
 
   function clearSearch(): void {
@@ -79,7 +79,7 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
         </View>
         {isOpen ? <SearchBarButton label="Cancel" isFloating onPress={closeSearch} /> : children}
       </View>
-      {isOpen && <SearchResults result={result} onSelect={selectPlace} />}
+      {isOpen && <SearchResults result={result} onSelect={submitPlace} />}
     </KeyboardAvoidingView>
   );
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { MAX_BACKUP_SIZE_MB, type RestoreResult } from '@/store/backupStore';
@@ -40,7 +40,7 @@ export function BackupSection() {
   }, 'Couldn’t open that file. Choose a Gritstone backup.');
 
   return (
-    <Section title="Backup">
+    <TitledSection title="Backup">
       <RowCard>
         <InfoRow
           icon="share"
@@ -65,6 +65,6 @@ export function BackupSection() {
           onConfirm={() => setRestoreResult(null)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }

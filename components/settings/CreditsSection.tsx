@@ -1,7 +1,7 @@
 import { InfoRow } from '@/components/ui/InfoRow';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowCard } from '@/components/ui/RowCard';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { joinDetails } from '@/domain/format/text';
 import { formatPartialDate } from '@/domain/format/time';
 import { useParkManifest } from '@/hooks/useParkManifest';
@@ -10,7 +10,7 @@ export function CreditsSection() {
   const { isSample, sources } = useParkManifest();
 
   return (
-    <Section title="Data and credits">
+    <TitledSection title="Data and credits">
       {isSample && (
         <NoticeCard
           icon="warning"
@@ -28,6 +28,6 @@ export function CreditsSection() {
           subtitle="Map display © Mapbox. Inter typeface under the SIL Open Font Licence. Ionicons under the MIT Licence."
         />
       </RowCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,7 +4,7 @@ import { HealthExplanationDialog } from '@/components/health/HealthExplanationDi
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { TextButton, type ButtonAction } from '@/components/ui/TextButton';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useSystemStatus } from '@/hooks/useSystemStatus';
@@ -43,7 +43,7 @@ export function PermissionsSection() {
   const [isExplainingHealth, setIsExplainingHealth] = useState(false);
 
   return (
-    <Section title="Permissions">
+    <TitledSection title="Permissions">
       <RowCard>
         <PermissionRow
           icon="navigate"
@@ -67,7 +67,7 @@ export function PermissionsSection() {
         />
       </RowCard>
       {isExplainingHealth && <HealthExplanationDialog onClose={() => setIsExplainingHealth(false)} />}
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -1,6 +1,6 @@
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useSystemStatus } from '@/hooks/useSystemStatus';
@@ -19,7 +19,7 @@ export function WatchSection() {
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
 
   return (
-    <Section title="Apple Watch">
+    <TitledSection title="Apple Watch">
       <RowCard>
         {status === 'installed' ? (
           <SwitchRow
@@ -33,6 +33,6 @@ export function WatchSection() {
           <InfoRow icon="watch" tone="neutral" {...UNAVAILABLE_TEXTS[status]} />
         )}
       </RowCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatCount, joinDetails } from '@/domain/format/text';
-import { formatDuration, formatLongDate } from '@/domain/format/time';
+import { formatHoursAndMinutes, formatLongDate } from '@/domain/format/time';
 import { formatLength } from '@/domain/format/units';
 import type { SessionRecord } from '@/domain/guidance/types';
 import { listBadges } from '@/domain/progress/badges';
@@ -33,7 +33,7 @@ export function PastWalkRow({ session }: { session: SessionRecord }) {
 
   return (
     <Touchable onPress={() => navigation.navigate('Summary', { sessionId: session.id })}>
-      <Card style={styles.card}>
+      <SurfaceCard style={styles.card}>
         <View style={styles.thumbnail}>
           <TrackThumbnail lines={lines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
         </View>
@@ -43,14 +43,14 @@ export function PastWalkRow({ session }: { session: SessionRecord }) {
             {formatLongDate(session.startedAt)}
           </AppText>
           <AppText variant="label">
-            {joinDetails(formatLength(session.distanceM, units), formatDuration(getActiveDurationS(session)))}
+            {joinDetails(formatLength(session.distanceM, units), formatHoursAndMinutes(getActiveDurationS(session)))}
           </AppText>
           <View style={styles.tags}>
             {badgeCount > 0 && <Tag icon="ribbon" label={formatCount(badgeCount, 'badge')} />}
             {isUnsaved(saveStatus) && <Tag icon="heart-dislike" tone="warning" label="Not in Health" />}
           </View>
         </View>
-      </Card>
+      </SurfaceCard>
     </Touchable>
   );
 }

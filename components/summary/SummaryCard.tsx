@@ -5,13 +5,13 @@ import { EthelStack } from '@/components/badges/EthelStack';
 import { HealthSaveRow } from '@/components/health/HealthSaveRow';
 import { UnsavedWalkRow } from '@/components/health/UnsavedWalkRow';
 import { MapAttribution } from '@/components/map/MapAttribution';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StatRow } from '@/components/ui/StatRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatList } from '@/domain/format/text';
-import { formatDuration } from '@/domain/format/time';
+import { formatHoursAndMinutes } from '@/domain/format/time';
 import { formatLength, getHeightMeasurement, getLengthMeasurement } from '@/domain/format/units';
 import type { Coordinate } from '@/domain/geo/types';
 import type { SessionRecord } from '@/domain/guidance/types';
@@ -41,7 +41,7 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
   const hasRoute = lines?.length !== 0;
 
   return (
-    <Card padding="none">
+    <SurfaceCard padding="none">
       <View>
         <TrackThumbnail
           lines={lines}
@@ -64,7 +64,7 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
           {isUnsaved(saveStatus) && isLargeText && <UnsavedWalkRow />}
         </RowGroup>
       </View>
-    </Card>
+    </SurfaceCard>
   );
 }
 
@@ -79,7 +79,7 @@ function SessionStats({ session, lines }: { session: SessionRecord; lines: Coord
         stats={[
           { label: 'Walked', ...getLengthMeasurement(session.distanceM, units) },
           { label: 'Ascent', ...(ascentM === null ? { value: '–' } : getHeightMeasurement(ascentM, units)) },
-          { label: 'Time', value: formatDuration(getActiveDurationS(session)) },
+          { label: 'Time', value: formatHoursAndMinutes(getActiveDurationS(session)) },
         ]}
       />
     </View>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Card } from './Card';
+import { SurfaceCard } from './SurfaceCard';
 import { RowGroup } from './RowGroup';
 
 /** A card of separated rows. */
 export function RowCard({ children }: { children: ReactNode }) {
   return (
-    <Card padding="rows">
+    <SurfaceCard padding="rows">
       <RowGroup>{children}</RowGroup>
-    </Card>
+    </SurfaceCard>
   );
 }

@@ -8,7 +8,7 @@ const MIN_OPEN_INDEX = -0.005;
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
 
-  function handlePress(): void {
+  function closeOpenSheet(): void {
     if (props.animatedIndex.get() >= MIN_OPEN_INDEX) close();
   }
 
@@ -27,7 +27,7 @@ export function SheetBackdrop(props: BottomSheetBackdropProps) {
         testID="sheet-backdrop"
         aria-hidden
         tabIndex={-1}
-        onPress={handlePress}
+        onPress={closeOpenSheet}
         style={StyleSheet.absoluteFill}
       />
     </>

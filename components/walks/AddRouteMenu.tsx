@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MapController } from '@/components/map/mapController';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -38,12 +38,12 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
   return (
     <>
       {isOpen && (
-        <Card padding="rows" style={[styles.menu, { width: menuWidth }]}>
+        <SurfaceCard padding="rows" style={[styles.menu, { width: menuWidth }]}>
           <RowGroup>
             <InfoRow icon="pencil" title="Draw a route" subtitle="Trace it with a finger" onPress={drawRoute} />
             <InfoRow icon="document-text" title="Import GPX" subtitle="Choose a file" onPress={importGpx} />
           </RowGroup>
-        </Card>
+        </SurfaceCard>
       )}
       <RoundButton
         icon={isOpen ? 'close' : 'add'}

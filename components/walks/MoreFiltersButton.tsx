@@ -6,7 +6,7 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { PillButton } from '@/components/ui/PillButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format/text';
@@ -54,7 +54,7 @@ function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose
 
   return (
     <ModalSheet title="More filters" onClose={onClose}>
-      <Section title="Length">
+      <TitledSection title="Length">
         <View role="radiogroup" style={styles.lengthBands}>
           {LENGTH_BANDS.map((lengthBand) => (
             <FilterChip
@@ -67,7 +67,7 @@ function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose
             />
           ))}
         </View>
-      </Section>
+      </TitledSection>
       <RowGroup>
         {SWITCHES.map(({ filterName, ...rowProps }) => (
           <SwitchRow

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { TextButton } from '@/components/ui/TextButton';
@@ -34,9 +34,9 @@ export function NoMatchesBanner({ top }: { top: number }) {
   const clearFilters = useAppStore('filters', (state) => state.clearFilters);
 
   return (
-    <Card padding="rows" style={[styles.banner, { top }]}>
+    <SurfaceCard padding="rows" style={[styles.banner, { top }]}>
       <InfoRow icon="trail-sign" title={TITLE} trailing={<TextButton label={ACTION_LABEL} onPress={clearFilters} />} />
-    </Card>
+    </SurfaceCard>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ListedRoute } from '@/domain/walks/types';
 import { formatSharedStart } from '@/domain/walks/wording';
 
 import { PagedRows } from './PagedRows';
-import { WalkRow } from './WalkRow';
+import { WalkListItem } from './WalkListItem';
 
 interface SharedStartSheetProps {
   routes: ListedRoute[];
@@ -24,7 +24,7 @@ export function SharedStartSheet({ routes, onOpenRoute, onClose }: SharedStartSh
     <ModalSheet title={formatSharedStart(routes)} onClose={onClose}>
       <PagedRows
         items={sortedRoutes}
-        renderRow={(route) => <WalkRow key={route.id} route={route} isFlat onPress={openRoute} />}
+        renderRow={(route) => <WalkListItem key={route.id} route={route} isFlat onPress={openRoute} />}
       />
     </ModalSheet>
   );

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { NoMatchesView } from './NoMatches';
 import { VIEW_TOGGLE_CLEARANCE } from './ViewToggle';
 import { WalkListHeader } from './WalkListHeader';
-import { WalkRow } from './WalkRow';
+import { WalkListItem } from './WalkListItem';
 
 /** FlashList would otherwise follow the first visible row to its new index when the order changes. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -50,7 +50,7 @@ export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }
           keyExtractor={({ route }) => route.id}
           renderItem={({ item }) => (
             <View style={styles.item}>
-              <WalkRow {...item} onPress={onOpenRoute} />
+              <WalkListItem {...item} onPress={onOpenRoute} />
             </View>
           )}
           ListHeaderComponent={<WalkListHeader referencePoint={referencePoint} walkCount={routes.length} />}

@@ -2,14 +2,14 @@ import FlatQueue from 'flatqueue';
 
 import type { TerrainGrid } from '@/scripts/sources/types';
 
-import type { Field } from './raster';
+import type { ScalarField } from './raster';
 
 export interface Drainage {
   /** The cell into which each cell drains. A cell on the grid's edge drains into itself. */
   receiverIndexes: Int32Array;
   /** Every cell, each after its receiver. */
   upstreamOrder: number[];
-  catchmentsKm2: Field;
+  catchmentsKm2: ScalarField;
 }
 
 /** Floods the grid inwards from its edge, lowest cell first, so that even a hollow has a way out. */

@@ -7,7 +7,7 @@ import { convertFromKilometres, type Point, resampleLine, type TaggedLine } from
 import {
   createDistanceField,
   createField,
-  type Field,
+  type ScalarField,
   getCellCenter,
   getCellIndex,
   getHeightM,
@@ -34,9 +34,9 @@ export interface LandCover {
 function createReservoirField(
   terrain: TerrainGrid,
   centerLine: SketchPosition[],
-  dryDistancesM: Field,
+  dryDistancesM: ScalarField,
   random: Random,
-): Field {
+): ScalarField {
   const getShoreNoise = createNoise(random, 700, 2);
   const field = new Float32Array(terrain.heightsM.length).fill(-RESERVOIR_HALF_WIDTH_M);
 
@@ -53,7 +53,7 @@ function createReservoirField(
   return field;
 }
 
-function createBuiltUpField(terrain: TerrainGrid, random: Random): Field {
+function createBuiltUpField(terrain: TerrainGrid, random: Random): ScalarField {
   const getNoise = createNoise(random, 1100, 3);
   const field = new Float32Array(terrain.heightsM.length).fill(-1);
 
@@ -67,7 +67,7 @@ function createBuiltUpField(terrain: TerrainGrid, random: Random): Field {
   return field;
 }
 
-function createMoorField(terrain: TerrainGrid, random: Random): Field {
+function createMoorField(terrain: TerrainGrid, random: Random): ScalarField {
   const getNoise = createNoise(random, 2200, 3);
   const openSummits = SUMMITS.filter((summit) => summit.access === 'accessLand');
   const summitDistancesM = createDistanceField(terrain, openSummits, 2000);
@@ -80,7 +80,7 @@ function createMoorField(terrain: TerrainGrid, random: Random): Field {
 }
 
 /** Woods grow in scattered patches, and more readily beside streams. */
-function createWoodField(terrain: TerrainGrid, streams: TaggedLine[], random: Random): Field {
+function createWoodField(terrain: TerrainGrid, streams: TaggedLine[], random: Random): ScalarField {
   const streamReachM = 230;
   const getPatchNoise = createNoise(random, 1100, 3);
   const getRegionNoise = createNoise(random, 7000);
@@ -109,8 +109,9 @@ export function createLandCover(terrain: TerrainGrid, streams: TaggedLine[], ran
     Math.min(value, -builtUpField[index], -moorField[index] / 50),
   );
 
-  const traceAreas = (field: Field, tags: OsmTags) => tracePolygons(terrain, field).map((rings) => ({ rings, tags }));
-  const isCovered = (field: Field, point: Point) => field[getCellIndex(terrain, point)] > 0;
+  const traceAreas = (field: ScalarField, tags: OsmTags) =>
+    tracePolygons(terrain, field).map((rings) => ({ rings, tags }));
+  const isCovered = (field: ScalarField, point: Point) => field[getCellIndex(terrain, point)] > 0;
 
   return {
     areas: [

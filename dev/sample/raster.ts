@@ -9,7 +9,7 @@ import { convertToCoordinate, getSeparationM, type Point, smoothLine } from './p
 const MIN_RING_VERTEX_COUNT = 8;
 
 /** One value for each cell of a TerrainGrid. */
-export type Field = Float32Array;
+export type ScalarField = Float32Array;
 
 export function getHeightM(terrain: TerrainGrid, { x, y }: Point): number {
   return sampleTerrainM(terrain, x, y);
@@ -29,7 +29,7 @@ export function getCellIndex(grid: TerrainGrid, { x, y }: Point): number {
   return row * grid.columnCount + Math.floor((x - grid.westEastingM) / grid.cellSizeM);
 }
 
-export function createField(grid: TerrainGrid, getValue: (center: Point, cellIndex: number) => number): Field {
+export function createField(grid: TerrainGrid, getValue: (center: Point, cellIndex: number) => number): ScalarField {
   return grid.heightsM.map((_, cellIndex) => getValue(getCellCenter(grid, cellIndex), cellIndex));
 }
 
@@ -53,7 +53,7 @@ export function visitCellsNear(
 }
 
 /** The distance to the nearest of points, capped at maxDistanceM. */
-export function createDistanceField(grid: TerrainGrid, points: readonly Point[], maxDistanceM: number): Field {
+export function createDistanceField(grid: TerrainGrid, points: readonly Point[], maxDistanceM: number): ScalarField {
   const distancesM = new Float32Array(grid.heightsM.length).fill(maxDistanceM);
 
   for (const point of points) {
@@ -66,7 +66,7 @@ export function createDistanceField(grid: TerrainGrid, points: readonly Point[],
 }
 
 /** The polygons within which field is positive. */
-export function tracePolygons(grid: TerrainGrid, field: Field): Rings[] {
+export function tracePolygons(grid: TerrainGrid, field: ScalarField): Rings[] {
   const { coordinates } = contours().size([grid.columnCount, grid.rowCount]).contour(Array.from(field), 0);
   const convertRing = (ring: number[][]) =>
     smoothLine(ring.map(([column, row]) => getGridPoint(grid, column, row))).map(convertToCoordinate);

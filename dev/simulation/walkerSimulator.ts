@@ -26,7 +26,7 @@ export interface WalkerState {
   distanceFromRouteM: number;
 }
 
-const INITIAL_STATE: WalkerState = {
+const DEFAULT_WALKER_STATE: WalkerState = {
   point: null,
   headingDeg: 0,
   movement: 'standing',
@@ -43,7 +43,7 @@ export function createWalkerSimulator(
   initialState: Partial<WalkerState>,
 ) {
   const store = createStore<WalkerState>()(
-    persist(() => ({ ...INITIAL_STATE, ...initialState }), {
+    persist(() => ({ ...DEFAULT_WALKER_STATE, ...initialState }), {
       name: 'walker',
       storage: createJSONStorage(() => sessionStorage),
     }),

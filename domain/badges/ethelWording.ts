@@ -1,5 +1,5 @@
 import { joinDetails } from '@/domain/format/text';
-import { formatDate } from '@/domain/format/time';
+import { formatShortDate } from '@/domain/format/time';
 import { formatDistance, formatHeight, type UnitSystem } from '@/domain/format/units';
 import type { Summit, SummitAccess } from '@/domain/park/types';
 import { SUMMIT_RADIUS_M } from '@/domain/progress/summits';
@@ -55,7 +55,7 @@ export function formatSummitDetails(summit: Summit, summits: readonly Summit[], 
 
 /** "Earned 9 Jan 2027", "Logged by you · 1 Jun 2019" or "Still to climb" */
 export function formatEthelStatus({ status, climbedAt }: EthelEntry): string {
-  const date = climbedAt && formatDate(climbedAt);
+  const date = climbedAt && formatShortDate(climbedAt);
 
   return status === 'earned' ? `${STATUS_LABELS.earned} ${date}` : joinDetails(STATUS_LABELS[status], date);
 }
@@ -97,7 +97,7 @@ export function describeClosestApproach(
 
   return {
     title: `Closest so far: ${distance} from the top`,
-    message: `On ${formatDate(walkedAt)}, recorded by ${sourceName}. The badge needs ${radius} or closer.`,
+    message: `On ${formatShortDate(walkedAt)}, recorded by ${sourceName}. The badge needs ${radius} or closer.`,
   };
 }
 
@@ -112,7 +112,7 @@ export function describeEthels(totalCount: number, units: UnitSystem): Wording {
 export function describeCompletion(entries: readonly EthelEntry[]): Wording {
   const ascents = [...entries]
     .sort(compareNewestFirst)
-    .flatMap(({ summit, climbedAt }) => (climbedAt ? `${summit.name} on ${formatDate(climbedAt)}` : []));
+    .flatMap(({ summit, climbedAt }) => (climbedAt ? `${summit.name} on ${formatShortDate(climbedAt)}` : []));
 
   return {
     title: `All ${entries.length} Ethels climbed`,

@@ -1,5 +1,5 @@
 import { joinDetails } from '@/domain/format/text';
-import { formatDate } from '@/domain/format/time';
+import { formatShortDate } from '@/domain/format/time';
 import { formatLength, type UnitSystem } from '@/domain/format/units';
 import { EVENT_LENGTH_TOLERANCE, ROUTE_BADGE_FRACTION } from '@/domain/progress/badgeRoutes';
 import { formatWholePercent } from '@/domain/progress/wording';
@@ -52,7 +52,7 @@ export function formatRouteDetails(
 }
 
 export function formatRouteStatus({ route, fraction, earnedAt }: RouteBadgeEntry): string {
-  if (earnedAt) return `Earned ${formatDate(earnedAt)}`;
+  if (earnedAt) return `Earned ${formatShortDate(earnedAt)}`;
   if (!route.geometry) return 'Needs a GPX file';
 
   return fraction > 0 ? `${formatWholePercent(fraction)} walked` : 'Still to walk';

@@ -29,7 +29,7 @@ function formatInParkTime(instant: Instant, pattern: string): string {
 }
 
 /** "9 Jan 2027" */
-export function formatDate(instant: Instant): string {
+export function formatShortDate(instant: Instant): string {
   return formatInParkTime(instant, 'd MMM yyyy');
 }
 
@@ -44,7 +44,7 @@ export function formatClockTime(instant: Instant): string {
 }
 
 /** "45 min" or "4 h 05" */
-export function formatDuration(durationS: number): string {
+export function formatHoursAndMinutes(durationS: number): string {
   const minuteCount = Math.round(durationS / 60);
   if (minuteCount < 60) return `${minuteCount} min`;
 

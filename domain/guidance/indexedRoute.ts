@@ -2,7 +2,7 @@ import { createIndexedLine, type IndexedLine } from '@/domain/geo/indexedLine';
 import { getTurnAngleDeg } from '@/domain/routing/corners';
 import { getTurnDirection } from '@/domain/routing/turns';
 import { getTurnText, TURN_BACK_TEXT } from '@/domain/routing/turnText';
-import type { Route, TurnDirection } from '@/domain/walks/types';
+import type { FollowableRoute, TurnDirection } from '@/domain/walks/types';
 
 const MIN_TURN_BACK_ANGLE_DEG = 165;
 const START_NAME = 'the route’s start';
@@ -28,7 +28,7 @@ export interface IndexedRoute {
   turnsThroughStart: IndexedTurn[];
 }
 
-export function createIndexedRoute(route: Pick<Route, 'geometry' | 'circular' | 'turns'>): IndexedRoute {
+export function createIndexedRoute(route: Pick<FollowableRoute, 'geometry' | 'circular' | 'turns'>): IndexedRoute {
   const { coordinates } = route.geometry;
   const isLoop = route.circular;
   const line = createIndexedLine(isLoop ? coordinates.concat([coordinates[0]]) : coordinates);

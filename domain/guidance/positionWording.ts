@@ -1,5 +1,5 @@
 import { formatCount } from '@/domain/format/text';
-import { formatDuration } from '@/domain/format/time';
+import { formatHoursAndMinutes } from '@/domain/format/time';
 import type { Coordinate } from '@/domain/geo/types';
 
 const JUST_NOW_MS = 5000;
@@ -35,5 +35,5 @@ export function formatFixAge(ageMs: number): string {
   if (ageMs < JUST_NOW_MS) return 'just now';
 
   const ageS = Math.floor(ageMs / 1000);
-  return `${ageS < 60 ? formatCount(ageS, 'second') : formatDuration(ageS)} ago`;
+  return `${ageS < 60 ? formatCount(ageS, 'second') : formatHoursAndMinutes(ageS)} ago`;
 }

@@ -1,5 +1,5 @@
 import { formatCount } from '@/domain/format/text';
-import { formatClockTime, formatDate } from '@/domain/format/time';
+import { formatClockTime, formatShortDate } from '@/domain/format/time';
 
 import { RIGHT_OF_WAY_FRACTION } from './coverage';
 import type { EarnedBadge } from './types';
@@ -24,9 +24,9 @@ export function formatImportTitle(ethelCount: number, walkCount: number): string
 
 /** "today at 14:20" or "3 Jan 2027 at 14:20" */
 export function formatRefreshTime(refreshedAt: string, nowMs: number): string {
-  const date = formatDate(refreshedAt);
+  const date = formatShortDate(refreshedAt);
 
-  return `${date === formatDate(nowMs) ? 'today' : date} at ${formatClockTime(refreshedAt)}`;
+  return `${date === formatShortDate(nowMs) ? 'today' : date} at ${formatClockTime(refreshedAt)}`;
 }
 
 /** Rounds down, so that a line that is just short never shows the percentage at which it counts. */
@@ -36,7 +36,7 @@ export function formatWholePercent(fraction: number): string {
 }
 
 export function formatPathProgress(fraction: number, firstWalkedAt: string | null): string {
-  if (firstWalkedAt !== null) return `First walked ${formatDate(firstWalkedAt)}`;
+  if (firstWalkedAt !== null) return `First walked ${formatShortDate(firstWalkedAt)}`;
   if (fraction === 0) return 'Not walked yet';
 
   return `${formatWholePercent(fraction)} done. It counts at ${formatWholePercent(RIGHT_OF_WAY_FRACTION)}.`;

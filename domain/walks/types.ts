@@ -40,19 +40,19 @@ export interface RouteAnalysis extends RouteLine {
 }
 
 /** Anything that can be followed. */
-export interface Route extends RouteAnalysis {
+export interface FollowableRoute extends RouteAnalysis {
   id: string;
   name: string;
 }
 
-export interface Walk extends Route {
+export interface Walk extends FollowableRoute {
   source: 'bundled';
   kind: 'day' | 'stage';
   description: string;
   startName: string;
 }
 
-export interface UserRoute extends Route {
+export interface UserRoute extends FollowableRoute {
   source: 'drawn' | 'gpx';
   snapped: boolean;
   createdAt: string;

@@ -1,5 +1,5 @@
 import { formatCount, joinDetails } from '@/domain/format/text';
-import { formatDuration } from '@/domain/format/time';
+import { formatHoursAndMinutes } from '@/domain/format/time';
 import {
   formatDistance,
   formatHeight,
@@ -64,7 +64,7 @@ export function formatEffort(effort: RouteEffort, units: UnitSystem): string {
   return joinDetails(
     formatLength(effort.lengthM, units),
     `${formatHeight(effort.ascentM, units)} up`,
-    formatDuration(getRoundedWalkingTimeS(effort)),
+    formatHoursAndMinutes(getRoundedWalkingTimeS(effort)),
   );
 }
 
@@ -81,7 +81,7 @@ export function formatBarrierCounts({ stiles, gates }: Pick<RouteAnalysis, 'stil
 
 export function formatGradeFormula(units: UnitSystem): string {
   const [easyEffort, moderateEffort] = [EASY_LIMITS, MODERATE_LIMITS].map(
-    ({ timeS, ascentM }) => `${formatDuration(timeS)} and ${formatHeight(ascentM, units)} of ascent`,
+    ({ timeS, ascentM }) => `${formatHoursAndMinutes(timeS)} and ${formatHeight(ascentM, units)} of ascent`,
   );
   const maxHeight = formatHeight(EASY_LIMITS.maxHeightM, units);
   const offPathLength = formatDistance(EASY_LIMITS.offPathLengthM, units);

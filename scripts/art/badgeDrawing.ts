@@ -1,6 +1,6 @@
 import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { GOLD, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
+import { RIM_COLORS, RIM_WIDTH_FRACTION, type ColorRamp } from '@/constants/badgeColors';
 
 import type { ContourBand } from './contourBands';
 
@@ -92,7 +92,7 @@ function fillAnnulus(context: SKRSContext2D, innerRadius: number, outerRadius: n
 
 /** The gold extends past the badge's edge, so that clipping to a circle leaves no dark fringe. */
 export function drawRim(context: SKRSContext2D, ramp: ColorRamp): void {
-  const { highlight, base, shade } = GOLD;
+  const { highlight, base, shade } = RIM_COLORS;
 
   fillAnnulus(context, RIM_INNER_RADIUS - KEYLINE_WIDTH, RIM_INNER_RADIUS + 0.01, [ramp[0], ramp[0]]);
   fillAnnulus(context, RIM_INNER_RADIUS, 1.05, [base, highlight, base, base, shade, base]);

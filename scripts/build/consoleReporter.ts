@@ -13,7 +13,7 @@ export function createConsoleReporter(): BuildReporter {
     },
     reportProgress: (stageName, fraction) => display?.reportProgress(stageName, fraction),
     finishStage: (stageName, durationMs) => display?.finishTask(stageName, durationMs),
-    stopProgress: () => display?.stop(),
+    stopProgress: () => display?.closeDisplay(),
     finishBuild(outputDirectory, warnings) {
       const outcome = display ? `was built in ${formatSeconds(performance.now() - startTimeMs)}` : 'is up to date';
 

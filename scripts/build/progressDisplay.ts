@@ -10,7 +10,7 @@ export function formatSeconds(durationMs: number): string {
 export interface ProgressDisplay {
   reportProgress(taskName: string, fraction: number): void;
   finishTask(taskName: string, durationMs: number): void;
-  stop(): void;
+  closeDisplay(): void;
 }
 
 function createBarDisplay(taskNames: string[]): ProgressDisplay {
@@ -30,7 +30,7 @@ function createBarDisplay(taskNames: string[]): ProgressDisplay {
       multiBar.update();
     },
     finishTask: (taskName, durationMs) => bars[taskName].update(100, { elapsed: formatSeconds(durationMs) }),
-    stop: () => multiBar.stop(),
+    closeDisplay: () => multiBar.stop(),
   };
 }
 
@@ -45,7 +45,7 @@ function createLogDisplay(): ProgressDisplay {
       console.error(`  ${taskName}: ${Math.floor(fraction * 100)}%`);
     },
     finishTask: (taskName, durationMs) => console.error(`  ${taskName}: done in ${formatSeconds(durationMs)}`),
-    stop: () => undefined,
+    closeDisplay: () => undefined,
   };
 }
 

@@ -57,7 +57,7 @@ export async function downloadSources(options: DownloadOptions): Promise<void> {
   try {
     for (const task of tasks) await runTask(task, workingDirectory, retryDelayMs, display);
   } finally {
-    display.stop();
+    display.closeDisplay();
   }
 
   if (workingDirectory !== directory) await rename(workingDirectory, directory);

@@ -14,10 +14,10 @@ const SUMMIT_LINK_THRESHOLD_M = 15;
 type RoutingResult = { ok: true; line: RouteLine } | { ok: false; fault: string };
 
 /** Consecutive legs along ways, or a single point on open ground. */
-type Section = Coordinate[];
+type LineSection = Coordinate[];
 
 export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRouter): RoutingResult {
-  const sections: Section[] = [];
+  const sections: LineSection[] = [];
 
   for (let index = 0; index < waypoints.length - 1; index++) {
     const from = waypoints[index];
@@ -35,10 +35,10 @@ export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRout
 
 /** arriving or departing is undefined where that leg is off path. */
 function joinAtWaypoint(
-  arriving: Section | undefined,
+  arriving: LineSection | undefined,
   waypoint: ResolvedWaypoint,
-  departing: Section | undefined,
-): Section[] {
+  departing: LineSection | undefined,
+): LineSection[] {
   const pointOnWay = arriving?.at(-1) ?? departing?.[0];
   const isOnOpenGround =
     !pointOnWay || (waypoint.isSummit && getDistanceM(pointOnWay, waypoint.point) > SUMMIT_LINK_THRESHOLD_M);
@@ -57,6 +57,6 @@ function joinAtWaypoint(
 }
 
 /** Joins each section to the next with a straight, off-path link. */
-export function linkSections(sections: Section[]): RouteLine {
+export function linkSections(sections: LineSection[]): RouteLine {
   return joinSections(sections.map((coordinates) => ({ coordinates, isOffPath: coordinates.length === 1 })));
 }

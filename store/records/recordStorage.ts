@@ -69,7 +69,7 @@ export function createRecordStorage(storage: KeyValueStorage, clock: Clock): Rec
     const hasFailedWrites = failedWrites.size > 0;
     if (hasFailedWrites !== status.getState().hasFailedWrites) status.setState({ hasFailedWrites });
 
-    if (hasFailedWrites) cancelRetry ??= clock.startTimer(flushWrites, WRITE_RETRY_DELAY_MS);
+    if (hasFailedWrites) cancelRetry ??= clock.scheduleTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
     else stopRetryTimer();
   }
 

@@ -2,14 +2,14 @@ import { isRecording, type GuidanceState } from '@/domain/guidance/guidance';
 import { createIndexedRoute, type IndexedRoute } from '@/domain/guidance/indexedRoute';
 import { getInstruction, type Instruction } from '@/domain/guidance/instruction';
 import type { SessionRecord } from '@/domain/guidance/types';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 
 /** The walk in progress. Each fix replaces guidance and instruction; the other fields keep their identity. */
 export interface ActiveWalk {
   id: string;
   startedAt: string;
   /** The session's own copy, which outlives an edit or deletion of the listed route. */
-  route: Route;
+  route: FollowableRoute;
   indexedRoute: IndexedRoute;
   guidance: GuidanceState;
   instruction: Instruction;
@@ -17,7 +17,7 @@ export interface ActiveWalk {
 
 export function createActiveWalk(
   { id, startedAt }: Pick<SessionRecord, 'id' | 'startedAt'>,
-  route: Route,
+  route: FollowableRoute,
   guidance: GuidanceState,
 ): ActiveWalk {
   const indexedRoute = createIndexedRoute(route);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { GuidanceState } from '@/domain/guidance/guidance';
 import type { SessionRecord, TrackPoint } from '@/domain/guidance/types';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import type { RecordType } from '@/store/records/recordType';
 import { coordinateSchema, routeSchema } from '@/store/records/routeSchemas';
 
@@ -80,7 +80,7 @@ export const SESSIONS_RECORD: RecordType<SessionRecord[]> = {
   schema: z.array(sessionRecordSchema),
 };
 
-export function getRouteRecord(sessionId: string): RecordType<Route> {
+export function getRouteRecord(sessionId: string): RecordType<FollowableRoute> {
   return { key: `session/${sessionId}/route`, label: 'the route of a walk', schema: routeSchema };
 }
 

@@ -15,7 +15,7 @@ import {
 } from '@/domain/guidance/guidance';
 import { isTrackPoint } from '@/domain/guidance/odometer';
 import type { LocationFix, Session, SessionRecord, TrackPoint } from '@/domain/guidance/types';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import { createListenerSet } from '@/services/listenerSet';
 import { reverseRoute } from '@/services/routeAnalysis';
 import type { StoreContext } from '@/store/storeContext';
@@ -78,7 +78,7 @@ export function createSessionStore(context: StoreContext, dependencies: SessionD
     cancelSignalTimer =
       deadlineMs === null
         ? null
-        : clock.startTimer(
+        : clock.scheduleTimeout(
             () => applyTransition((guidance) => checkSignal(guidance, deadlineMs)),
             deadlineMs - clock.getTimeMs(),
           );
@@ -174,7 +174,7 @@ export function createSessionStore(context: StoreContext, dependencies: SessionD
     return { ...record, trackPoints: await readEndedTrack(records, sessionId) };
   }
 
-  async function startWalk(route: Route): Promise<void> {
+  async function startWalk(route: FollowableRoute): Promise<void> {
     while (store.getState().activeWalk) await endWalk();
 
     const startMs = clock.getTimeMs();

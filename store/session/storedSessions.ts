@@ -2,7 +2,7 @@ import { measureLine } from '@/domain/geo/line';
 import { startGuidance, updateGuidance, type GuidanceState } from '@/domain/guidance/guidance';
 import { createIndexedRoute } from '@/domain/guidance/indexedRoute';
 import type { SessionRecord, TrackPoint } from '@/domain/guidance/types';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import type { RecordStorage } from '@/store/records/recordStorage';
 
 import {
@@ -18,7 +18,7 @@ import { readChunkedTrack, type ChunkedTrack } from './walkRecorder';
 const TRACK_POINT_ACCURACY_M = 10;
 
 type UnfinishedWalk =
-  | { canContinue: true; route: Route; guidance: GuidanceState; track: ChunkedTrack }
+  | { canContinue: true; route: FollowableRoute; guidance: GuidanceState; track: ChunkedTrack }
   | { canContinue: false; endedRecord: SessionRecord };
 
 /** A walk whose route is unreadable cannot be guided, so it ends at its last track point. */
@@ -42,7 +42,7 @@ export async function readUnfinishedWalk(records: RecordStorage, record: Session
 }
 
 /** Rebuilds the progress and distance of a walk whose guidance record is missing or unreadable. */
-function replayTrack({ startedAt }: SessionRecord, route: Route, trackPoints: TrackPoint[]): GuidanceState {
+function replayTrack({ startedAt }: SessionRecord, route: FollowableRoute, trackPoints: TrackPoint[]): GuidanceState {
   const indexedRoute = createIndexedRoute(route);
   let guidance = startGuidance(Date.parse(startedAt));
 

@@ -34,7 +34,7 @@ export function observeTracking(
       setTrackingFailed(false);
     } catch {
       setTrackingFailed(requestedState === 'started');
-      cancelRetry = clock.startTimer(repeatRequest, TRACKING_RETRY_DELAY_MS);
+      cancelRetry = clock.scheduleTimeout(repeatRequest, TRACKING_RETRY_DELAY_MS);
     }
   }
 

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Session, SessionRecord, TrackPoint } from '@/domain/guidance/types';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import type { PositionStore } from '@/store/positionStore';
 import type { SettingsStore } from '@/store/settingsStore';
 import type { ToastStore } from '@/store/toastStore';
@@ -26,11 +26,11 @@ export interface SessionStoreState {
   loadSessions(): Promise<void>;
   /** Rejects when sessionId is neither ended nor in progress. */
   loadSession(sessionId: string): Promise<Session>;
-  loadSessionRoute(sessionId: string): Promise<Route | null>;
+  loadSessionRoute(sessionId: string): Promise<FollowableRoute | null>;
   /** Returns the unsubscribe function. */
   addTrackPointListener(listener: (event: TrackPointEvent) => void): () => void;
   /** Ends and saves the walk in progress first, if there is one. */
-  startWalk(route: Route): Promise<void>;
+  startWalk(route: FollowableRoute): Promise<void>;
   pauseWalk(): void;
   resumeWalk(): void;
   /** Continues the walk in the opposite direction, from the walker's position. */

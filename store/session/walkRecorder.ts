@@ -72,7 +72,7 @@ export function createWalkRecorder(
     unsavedGuidance = guidance;
 
     if (delayMs <= 0) saveProgress(guidance);
-    else cancelTimer ??= clock.startTimer(() => saveProgress(unsavedGuidance), delayMs);
+    else cancelTimer ??= clock.scheduleTimeout(() => saveProgress(unsavedGuidance), delayMs);
   }
 
   return { trackPoints, addTrackPoint: (point) => void trackPoints.push(point), scheduleSave, saveProgress };

@@ -108,7 +108,7 @@ export function observeWatch(
 
   return {
     async waitForAcknowledgement() {
-      const timeout = new Promise<void>((resolve) => clock.startTimer(resolve, WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS));
+      const timeout = new Promise<void>((resolve) => clock.scheduleTimeout(resolve, WATCH_ACKNOWLEDGEMENT_TIMEOUT_MS));
 
       return (await Promise.race([latestDelivery, timeout])) === 'acknowledged';
     },

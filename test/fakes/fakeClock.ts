@@ -17,7 +17,7 @@ export class FakeClock implements Clock {
     return this.timeMs;
   }
 
-  startTimer(onTimeout: () => void, delayMs: number): () => void {
+  scheduleTimeout(onTimeout: () => void, delayMs: number): () => void {
     const timer = { dueTimeMs: this.timeMs + delayMs, onTimeout };
     this.timers.add(timer);
 

@@ -1,7 +1,7 @@
 import { findNewAlert, type AlertKind } from '@/domain/guidance/alerts';
 import { getDistanceRemainingM, startGuidance, updateGuidance } from '@/domain/guidance/guidance';
 import { createIndexedRoute } from '@/domain/guidance/indexedRoute';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 
 import { addNoise, createFixes, samplePath, WALKING_SPEED_M_PER_S } from './fixes';
 import type { Random } from './random';
@@ -17,7 +17,7 @@ interface SimulationResult {
 
 /** Walks route from its start to its end, with 5 m of GPS noise. */
 export function simulateWalk(
-  route: Pick<Route, 'geometry' | 'circular'>,
+  route: Pick<FollowableRoute, 'geometry' | 'circular'>,
   intervalS: number,
   random: Random,
 ): SimulationResult {

@@ -80,7 +80,7 @@ export class PublisherServer {
     };
   }
 
-  async stop(): Promise<void> {
+  async stopServer(): Promise<void> {
     this.server.close().closeAllConnections();
     await once(this.server, 'close');
   }

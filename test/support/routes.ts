@@ -2,7 +2,7 @@ import { createLineString, measureLine } from '@/domain/geo/line';
 import type { CarPark, Feature } from '@/domain/park/types';
 import { createHeightGrid, encodeHeightGrid } from '@/domain/walks/heightGrid';
 import { isCircular } from '@/domain/walks/routeLine';
-import type { Route, UserRoute, Walk } from '@/domain/walks/types';
+import type { FollowableRoute, UserRoute, Walk } from '@/domain/walks/types';
 
 import { createPoint, createPoints } from './coordinates';
 
@@ -14,7 +14,9 @@ const FLAT_HEIGHT_M = 200;
 export const FLAT_HEIGHT_GRID_BYTES = encodeHeightGrid(createHeightGrid(() => FLAT_HEIGHT_M, FLAT_GRID_SPACING_M));
 
 /** The length, ends and circular flag follow geometry, which defaults to 1 km due east of the test origin. */
-function createRoute(geometry = createLineString(createPoints([0, 0], [1000, 0]))): Omit<Route, 'id' | 'name'> {
+function createRoute(
+  geometry = createLineString(createPoints([0, 0], [1000, 0])),
+): Omit<FollowableRoute, 'id' | 'name'> {
   const { coordinates } = geometry;
 
   return {

@@ -1,7 +1,7 @@
 import { createLineString } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import { getDistanceRemainingM } from '@/domain/guidance/guidance';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import type { AppStores } from '@/store/appStores';
 import type { ActiveWalk } from '@/store/session/activeWalk';
 import { FakeClock } from '@/test/fakes/fakeClock';
@@ -38,7 +38,7 @@ export class SessionDriver {
     return new SessionDriver(services, await launchStores(services));
   }
 
-  static async startWalk(route: Route = STRAIGHT_WALK, services?: FakeServices): Promise<SessionDriver> {
+  static async startWalk(route: FollowableRoute = STRAIGHT_WALK, services?: FakeServices): Promise<SessionDriver> {
     const driver = await SessionDriver.launchApp(services);
     await driver.session.startWalk(route);
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { GOLD, ON_BADGE_COLORS, type ColorRamp } from '@/constants/badgeColors';
+import { RIM_COLORS, ON_BADGE_COLORS, type ColorRamp } from '@/constants/badgeColors';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Wording } from '@/domain/badges/types';
 
@@ -80,7 +80,7 @@ function GoldRays({ length }: { length: number }) {
       {...BACKDROP_CENTER}
       r={length / 2}
       fill="none"
-      stroke={GOLD.base}
+      stroke={RIM_COLORS.base}
       strokeWidth={length}
       strokeDasharray={[dashLength, dashLength]}
       opacity={0.055}
@@ -90,11 +90,11 @@ function GoldRays({ length }: { length: number }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl, borderRadius: RADII.card, overflow: 'hidden' },
-  celebrationCard: { borderWidth: 2, borderColor: GOLD.base },
+  celebrationCard: { borderWidth: 2, borderColor: RIM_COLORS.base },
   backdrop: { position: 'absolute', top: SPACING.xl + BADGE_SIZES[0] / 2 - BACKDROP_RADIUS },
   badges: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.md },
   badge: { marginHorizontal: -7 },
   title: { color: ON_BADGE_COLORS.text },
-  celebrationTitle: { color: GOLD.highlight },
+  celebrationTitle: { color: RIM_COLORS.highlight },
   message: { color: ON_BADGE_COLORS.textSecondary },
 });

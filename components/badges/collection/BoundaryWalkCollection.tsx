@@ -6,7 +6,7 @@ import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { filterStages } from '@/domain/badges/routeProgress';
 import { formatRouteDetails, formatRouteStatus } from '@/domain/badges/routeWording';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
-import { formatDate } from '@/domain/format/time';
+import { formatShortDate } from '@/domain/format/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteBadgeEntries } from '@/hooks/useRouteBadgeEntries';
 import { useUnits } from '@/hooks/useUnits';
@@ -48,7 +48,7 @@ function StageCell({ entry }: { entry: RouteBadgeEntry }) {
     <BadgeCell
       name={route.name}
       hasLongName
-      caption={earnedAt ? formatDate(earnedAt) : `Stage ${route.stageNumber}`}
+      caption={earnedAt ? formatShortDate(earnedAt) : `Stage ${route.stageNumber}`}
       label={[route.name, details, formatRouteStatus(entry)].join(', ')}
       onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: route.id })}
     >

@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import type { LocatedEthel } from '@/domain/badges/ethelSorting';
 import { formatEthelStatus } from '@/domain/badges/ethelWording';
-import { formatDate } from '@/domain/format/time';
+import { formatShortDate } from '@/domain/format/time';
 import { formatDistance, formatHeight } from '@/domain/format/units';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnits } from '@/hooks/useUnits';
@@ -24,7 +24,7 @@ export const EthelCell = memo(function EthelCell({ ethel, hasUserPosition }: Eth
   return (
     <BadgeCell
       name={summit.name}
-      caption={climbedAt ? formatDate(climbedAt) : location}
+      caption={climbedAt ? formatShortDate(climbedAt) : location}
       label={[summit.name, formatHeight(summit.heightM, units), location, formatEthelStatus(ethel)].join(', ')}
       onPress={() => navigation.navigate('Ethel', { summitId: summit.id })}
     >

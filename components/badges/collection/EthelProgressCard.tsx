@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TextButton } from '@/components/ui/TextButton';
@@ -34,7 +34,7 @@ export function EthelProgressCard({ entries, origin, selectedRegion, onSelectReg
   const counts = countEthels(entries);
 
   return (
-    <Card padding="rows">
+    <SurfaceCard padding="rows">
       <View style={styles.headline}>
         <CountHeadline count={counts.earned} totalCount={counts.total} noun="Ethels" />
         <TextButton label="Show on map" onPress={() => navigation.navigate('EthelMap')} />
@@ -57,7 +57,7 @@ export function EthelProgressCard({ entries, origin, selectedRegion, onSelectReg
         ))}
       </View>
       <NearestToClimbRow entries={filterByRegion(entries, selectedRegion)} origin={origin} />
-    </Card>
+    </SurfaceCard>
   );
 }
 

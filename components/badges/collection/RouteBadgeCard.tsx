@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { formatRouteDetails } from '@/domain/badges/routeWording';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
@@ -16,7 +16,7 @@ export function RouteBadgeCard({ entry }: { entry: RouteBadgeEntry }) {
   const units = useUnits();
 
   return (
-    <Card padding="rows">
+    <SurfaceCard padding="rows">
       <BadgeRow
         badge={<RouteEntryBadge entry={entry} size={ROW_BADGE_SIZE} />}
         title={entry.route.name}
@@ -25,7 +25,7 @@ export function RouteBadgeCard({ entry }: { entry: RouteBadgeEntry }) {
         onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: entry.route.id })}
         style={styles.row}
       />
-    </Card>
+    </SurfaceCard>
   );
 }
 

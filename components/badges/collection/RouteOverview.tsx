@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { HealthNotice } from '@/components/health/HealthNotice';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ROUTE_RAMPS } from '@/constants/badgeColors';
 import { SPACING } from '@/constants/theme';
@@ -39,13 +39,13 @@ export function RouteOverview({ kind, entries }: { kind: BadgeRoute['kind']; ent
       )}
       <HealthNotice />
       {earnedCount > 0 && (
-        <Card style={styles.card}>
+        <SurfaceCard style={styles.card}>
           <CountHeadline count={earnedCount} totalCount={entries.length} noun={noun} />
           <ProgressBar fraction={earnedCount / entries.length} label="Badges earned" />
           <AppText variant="caption" color="textSecondary">
             {earnedCount === entries.length ? 'You have walked every one.' : ROUTE_BADGE_RULE}
           </AppText>
-        </Card>
+        </SurfaceCard>
       )}
     </>
   );

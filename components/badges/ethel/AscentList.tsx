@@ -7,13 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { PillButton } from '@/components/ui/PillButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { listAscents } from '@/domain/badges/ascentHistory';
 import { STATUS_LABELS } from '@/domain/badges/ethelWording';
 import type { LoggedAscent } from '@/domain/badges/types';
-import { formatDate, formatLongDate } from '@/domain/format/time';
+import { formatShortDate, formatLongDate } from '@/domain/format/time';
 import { formatDistance } from '@/domain/format/units';
 import type { Summit } from '@/domain/park/types';
 import { SUMMIT_RADIUS_M } from '@/domain/progress/summits';
@@ -38,7 +38,7 @@ export function AscentList({ summit, recordedAscents }: AscentListProps) {
   const ascents = listAscents(summit.id, recordedAscents ?? [], loggedAscents);
 
   return (
-    <Section title="Your ascents">
+    <TitledSection title="Your ascents">
       <RowGroup>
         {recordedAscents === null && (
           <ActivityIndicator aria-label="Loading your ascents" color={colors.accent} style={styles.padded} />
@@ -71,14 +71,14 @@ export function AscentList({ summit, recordedAscents }: AscentListProps) {
         onPress={() => setIsLogging(true)}
       />
       {isLogging && <LogAscentSheet summit={summit} onClose={() => setIsLogging(false)} />}
-    </Section>
+    </TitledSection>
   );
 }
 
 function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitName: string }) {
   const removeAscent = useAppStore('loggedAscents', (state) => state.removeAscent);
   const [isConfirming, setIsConfirming] = useState(false);
-  const date = formatDate(ascent.date);
+  const date = formatShortDate(ascent.date);
 
   return (
     <>

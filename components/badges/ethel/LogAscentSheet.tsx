@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { PillButton } from '@/components/ui/PillButton';
-import { formatDate, formatIsoDate } from '@/domain/format/time';
+import { formatShortDate, formatIsoDate } from '@/domain/format/time';
 import type { Summit } from '@/domain/park/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
@@ -50,7 +50,7 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
     else setErrorMessage(ERROR_MESSAGES[result.errorCode]);
   }
 
-  const actionLabel = date === null ? 'Choose a day' : `Log ${formatDate(date)}`;
+  const actionLabel = date === null ? 'Choose a day' : `Log ${formatShortDate(date)}`;
 
   return (
     <ModalSheet title="Log an old ascent" onClose={onClose}>

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { formatList, joinDetails } from '@/domain/format/text';
 import { formatLength } from '@/domain/format/units';
 import type { Summit } from '@/domain/park/types';
@@ -29,7 +29,7 @@ export function SummitWalks({ summit }: { summit: Summit }) {
   }
 
   return (
-    <Section title="Walks that climb it">
+    <TitledSection title="Walks that climb it">
       <RowGroup>
         {routes.length === 0 && (
           <AppText variant="caption" color="textSecondary">
@@ -48,6 +48,6 @@ export function SummitWalks({ summit }: { summit: Summit }) {
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

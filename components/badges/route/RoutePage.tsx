@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import type { CameraTarget } from '@/components/map/mapController';
 import { AppText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { DEFAULT_ROUTE_AREA } from '@/domain/badges/badgeLine';
 import { formatRouteDetails } from '@/domain/badges/routeWording';
@@ -61,9 +61,9 @@ export function RoutePage({ entry, nextStage, children }: RoutePageProps) {
       }
       facts={facts}
     >
-      <Section title="The route">
+      <TitledSection title="The route">
         <AppText variant="paragraph">{route.description}</AppText>
-      </Section>
+      </TitledSection>
       {children}
     </BadgePage>
   );

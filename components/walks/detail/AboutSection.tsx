@@ -1,8 +1,8 @@
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { formatDuration } from '@/domain/format/time';
+import { TitledSection } from '@/components/ui/TitledSection';
+import { formatHoursAndMinutes } from '@/domain/format/time';
 import { formatDistance } from '@/domain/format/units';
 import { getGrade } from '@/domain/walks/grade';
 import type { ListedRoute } from '@/domain/walks/types';
@@ -18,7 +18,7 @@ export function AboutSection({ route }: { route: ListedRoute }) {
   const grade = getGrade(route);
 
   return (
-    <Section title="About this walk">
+    <TitledSection title="About this walk">
       {route.source === 'bundled' && <AppText variant="paragraph">{route.description}</AppText>}
       <RowGroup>
         {route.offPathLengthM > 0 && (
@@ -33,10 +33,10 @@ export function AboutSection({ route }: { route: ListedRoute }) {
         <InfoRow
           icon="time"
           tone="neutral"
-          title={`${formatDuration(getRoundedWalkingTimeS(route))} without stops`}
+          title={`${formatHoursAndMinutes(getRoundedWalkingTimeS(route))} without stops`}
           subtitle={formatTimeFormula(units)}
         />
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,7 +1,7 @@
 import { EthelBadge } from '@/components/badges/EthelBadge';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { joinDetails } from '@/domain/format/text';
 import { formatHeight } from '@/domain/format/units';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -22,7 +22,7 @@ export function EthelsSection({ summitIds }: { summitIds: string[] }) {
   if (summits.length === 0) return null;
 
   return (
-    <Section title="Ethels on this walk">
+    <TitledSection title="Ethels on this walk">
       <RowGroup>
         {summits.map((summit) => {
           const isEarned = !newSummits.includes(summit);
@@ -38,6 +38,6 @@ export function EthelsSection({ summitIds }: { summitIds: string[] }) {
           );
         })}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

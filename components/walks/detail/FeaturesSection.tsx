@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { Section } from '@/components/ui/Section';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { createIndexedLine } from '@/domain/geo/indexedLine';
 import { collapseGateRuns, findRouteFeatures, type FeatureRun } from '@/domain/walks/routeFeatures';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import { describeFeatureRun, formatBarrierCounts, formatDistanceAlong } from '@/domain/walks/wording';
 import { useParkDataset } from '@/hooks/useParkDataset';
 import { useUnits } from '@/hooks/useUnits';
@@ -15,7 +15,7 @@ import { PagedRows } from '../PagedRows';
 import { FeatureIcon } from './FeatureIcon';
 
 /** The stiles, gates and pubs of a route in walking order, each with its distance from the start. */
-export function FeaturesSection({ route }: { route: Route }) {
+export function FeaturesSection({ route }: { route: FollowableRoute }) {
   const features = useParkDataset(FEATURES_DATASET);
   const runs = useMemo(
     () =>
@@ -24,12 +24,12 @@ export function FeaturesSection({ route }: { route: Route }) {
   );
 
   return (
-    <Section title="Stiles, gates and pubs">
+    <TitledSection title="Stiles, gates and pubs">
       <AppText variant="caption" color="textSecondary">
         {formatBarrierCounts(route)}. Many farmland stiles are not on the map, so expect more.
       </AppText>
       <PagedRows items={runs} renderRow={(run) => <FeatureRow key={run.first.feature.id} run={run} />} />
-    </Section>
+    </TitledSection>
   );
 }
 

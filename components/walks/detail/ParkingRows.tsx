@@ -7,14 +7,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
 import { formatCount } from '@/domain/format/text';
 import { selectMainCarParks } from '@/domain/walks/parking';
-import type { Route } from '@/domain/walks/types';
+import type { FollowableRoute } from '@/domain/walks/types';
 import { formatCarParkDetails } from '@/domain/walks/wording';
 import { useDirections } from '@/hooks/useDirections';
 import { useRouteCarParks } from '@/hooks/useRouteCarParks';
 import { useUnits } from '@/hooks/useUnits';
 
 interface ParkingRowsProps {
-  route: Route;
+  route: FollowableRoute;
   onFirstRowLayout: ViewProps['onLayout'];
 }
 

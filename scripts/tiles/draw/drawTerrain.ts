@@ -23,7 +23,7 @@ import { addShapeToPath, setStroke } from './drawShapes';
 const MARGIN_SAMPLE_COUNT = 4;
 
 /** A unit vector towards a light 45° above the north-west horizon, with y increasing southwards. */
-const LIGHT = { x: -0.5, y: -0.5, z: Math.SQRT1_2 };
+const SUN_DIRECTION = { x: -0.5, y: -0.5, z: Math.SQRT1_2 };
 const SHADOW_CONTRAST = 2.4;
 
 /** The lowland tint is full below the first height and absent above the second. */
@@ -89,10 +89,13 @@ function shadeRelief(field: HeightField, exaggeration: number): Canvas {
       const index = row * columnCount + column;
       const slopeX = (heightsM[index + 1] - heightsM[index - 1]) * slopeScale;
       const slopeY = (heightsM[index + columnCount] - heightsM[index - columnCount]) * slopeScale;
-      const illumination = (LIGHT.z - slopeX * LIGHT.x - slopeY * LIGHT.y) / Math.sqrt(1 + slopeX ** 2 + slopeY ** 2);
+      const illumination =
+        (SUN_DIRECTION.z - slopeX * SUN_DIRECTION.x - slopeY * SUN_DIRECTION.y) /
+        Math.sqrt(1 + slopeX ** 2 + slopeY ** 2);
 
-      if (illumination > LIGHT.z) setPixel(pixels, index, RELIEF_HIGHLIGHT, (illumination - LIGHT.z) / (1 - LIGHT.z));
-      else setPixel(pixels, index, RELIEF_SHADOW, Math.tanh(SHADOW_CONTRAST * (LIGHT.z - illumination)));
+      if (illumination > SUN_DIRECTION.z)
+        setPixel(pixels, index, RELIEF_HIGHLIGHT, (illumination - SUN_DIRECTION.z) / (1 - SUN_DIRECTION.z));
+      else setPixel(pixels, index, RELIEF_SHADOW, Math.tanh(SHADOW_CONTRAST * (SUN_DIRECTION.z - illumination)));
     }
   }
 

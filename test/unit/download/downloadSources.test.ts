@@ -35,10 +35,10 @@ beforeEach(async () => {
   directory = path.join(createTemporaryDirectory(), 'sources');
 });
 
-afterEach(() => server.stop());
+afterEach(() => server.stopServer());
 
 async function runDownload({ hasRasterSheets = false } = {}) {
-  const display = { reportProgress: jest.fn(), finishTask: jest.fn(), stop: jest.fn() };
+  const display = { reportProgress: jest.fn(), finishTask: jest.fn(), stopServer: jest.fn() };
   await downloadSources({ directory, urls, hasRasterSheets, retryDelayMs: 0, createDisplay: () => display });
 
   return display;

@@ -1,5 +1,5 @@
 import { formatCompassPoint, formatCount, formatList } from '@/domain/format/text';
-import { formatDate, formatDuration } from '@/domain/format/time';
+import { formatShortDate, formatHoursAndMinutes } from '@/domain/format/time';
 import { formatDistance, formatHeight, formatLength } from '@/domain/format/units';
 
 it.each([
@@ -25,7 +25,7 @@ it('formats a height in feet', () => {
 });
 
 it('dates a late summer evening by British Summer Time', () => {
-  expect(formatDate('2026-06-20T23:30:00Z')).toBe('21 Jun 2026');
+  expect(formatShortDate('2026-06-20T23:30:00Z')).toBe('21 Jun 2026');
 });
 
 it.each([
@@ -33,7 +33,7 @@ it.each([
   [3590, '1 h 00'],
   [14_700, '4 h 05'],
 ])('formats a duration of %d s as %s', (durationS, expected) => {
-  expect(formatDuration(durationS)).toBe(expected);
+  expect(formatHoursAndMinutes(durationS)).toBe(expected);
 });
 
 it('uses the singular only for a count of one', () => {

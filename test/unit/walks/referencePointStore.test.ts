@@ -56,7 +56,7 @@ describe('the reference point', () => {
   it('prefers a searched place to the position', async () => {
     const { actions, emitFix, getReferencePoint } = await launchApp();
 
-    actions.selectPlace(FIXED_PLACES[0]);
+    actions.setReferencePlace(FIXED_PLACES[0]);
     emitFix(0);
 
     expect(getReferencePoint()).toMatchObject({ kind: 'place', name: 'Castleton' });

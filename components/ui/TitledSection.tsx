@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+export function TitledSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
       <AppText variant="cardTitle" role="heading">

@@ -3,12 +3,12 @@ import { View, type ViewProps } from 'react-native';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-interface CardProps extends ViewProps {
+interface SurfaceCardProps extends ViewProps {
   /** 'rows' leaves the vertical padding to the InfoRows inside. */
   padding?: 'full' | 'rows' | 'none';
 }
 
-export function Card({ padding = 'full', style, ...props }: CardProps) {
+export function SurfaceCard({ padding = 'full', style, ...props }: SurfaceCardProps) {
   const styles = useStyles();
 
   return <View style={[styles.card, styles[padding], style]} {...props} />;

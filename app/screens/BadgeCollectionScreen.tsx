@@ -16,7 +16,7 @@ const COLLECTION_OPTIONS = [
 
 type CollectionName = (typeof COLLECTION_OPTIONS)[number]['value'];
 
-export function BadgesScreen() {
+export function BadgeCollectionScreen() {
   const [collectionName, setCollectionName] = useState<CollectionName>('ethels');
 
   return (

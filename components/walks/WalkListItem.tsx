@@ -19,7 +19,7 @@ import { GRADE_TONES } from './gradeTones';
 
 const THUMBNAIL_SIZE = { width: 100, height: 112 };
 
-interface WalkRowProps {
+interface WalkListItemProps {
   route: ListedRoute;
   distanceToStartM?: number;
   /** Omits the card, for use on a sheet. */
@@ -27,7 +27,12 @@ interface WalkRowProps {
   onPress: (route: ListedRoute) => void;
 }
 
-export const WalkRow = memo(function WalkRow({ route, distanceToStartM, isFlat, onPress }: WalkRowProps) {
+export const WalkListItem = memo(function WalkListItem({
+  route,
+  distanceToStartM,
+  isFlat,
+  onPress,
+}: WalkListItemProps) {
   const styles = useStyles();
   const units = useUnits();
   const isLargeText = useIsLargeText();
