@@ -12,7 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CrashView } from '@/components/app/CrashView';
 import { FloatingNotices } from '@/components/app/FloatingNotices';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 import { AppEnvironmentContext, useAppStore, useServices, type AppEnvironment } from '@/hooks/useAppStore';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -56,7 +56,7 @@ function AppContent() {
 
   if (status === 'failed') {
     return (
-      <EmptyView
+      <EmptyScreen
         icon="map-outline"
         tone="danger"
         title="Gritstone couldn’t start"

@@ -6,15 +6,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import type { TabParamList } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const TAB_ICONS = { Walks: 'map', Coverage: 'analytics', Badges: 'ribbon', Settings: 'settings' } as const;
 
-/** Four labels fit side by side up to this scale. Beyond it, iOS shows a held tab's name enlarged. */
-const MAX_LABEL_FONT_SCALE = 1.5;
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  // Large labels fit only when each tab is as wide as its own label, so a bolder one would move the others.
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.sm) }]}>
@@ -37,17 +37,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, !isLargeText && styles.equalWidthTab]}
           >
             <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
             </View>
-            <AppText
-              variant="footnote"
-              color={color}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-              style={isSelected && styles.selectedLabel}
-            >
+            <AppText variant="footnote" color={color} style={isSelected && !isLargeText && styles.selectedLabel}>
               {name}
             </AppText>
           </Touchable>
@@ -59,7 +54,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  equalWidthTab: { flexBasis: 0 },
   iconPill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
   selectedIconPill: { backgroundColor: colors.accentSubtle },
   selectedLabel: { fontFamily: FONTS.bold },

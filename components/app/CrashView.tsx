@@ -1,11 +1,11 @@
 import type { FallbackProps } from 'react-error-boundary';
 
-import { EmptyView } from '@/components/ui/EmptyView';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 
 /** The stores live outside React, so a walk keeps recording and warning while this shows. */
 export function CrashView({ resetErrorBoundary }: FallbackProps) {
   return (
-    <EmptyView
+    <EmptyScreen
       icon="construct-outline"
       tone="danger"
       title="Something went wrong"
