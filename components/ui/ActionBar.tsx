@@ -12,11 +12,7 @@ export function ActionBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
-  return (
-    <View testID="action-bar" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

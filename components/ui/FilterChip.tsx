@@ -29,7 +29,7 @@ export function FilterChip(props: FilterChipProps) {
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.touchTarget}
     >
       <View

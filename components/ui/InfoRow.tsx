@@ -49,7 +49,7 @@ export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPres
     );
 
   return (
-    <Touchable onPress={() => onPress()} onLayout={onLayout} style={rowStyle}>
+    <Touchable onPress={onPress} onLayout={onLayout} style={rowStyle}>
       {content}
     </Touchable>
   );

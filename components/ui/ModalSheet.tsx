@@ -46,7 +46,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
                 <AppText variant="heading" role="heading" style={styles.title}>
                   {title}
                 </AppText>
-                <Touchable aria-label="Close" onPress={() => onClose()} style={styles.closeButton}>
+                <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
                   <Icon name="close" size={24} color="textSecondary" />
                 </Touchable>
               </View>

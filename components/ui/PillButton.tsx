@@ -30,7 +30,7 @@ export function PillButton(props: PillButtonProps) {
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={isBusy ? undefined : onPress}
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}

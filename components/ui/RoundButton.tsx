@@ -16,9 +16,11 @@ interface RoundButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, variant = 'floating', isDisabled, isBusy }: RoundButtonProps) {
+export function RoundButton(props: RoundButtonProps) {
+  const { icon, label, onPress, variant = 'floating', isDisabled, isBusy, isRepeatable } = props;
   const styles = useStyles();
   const colors = useColors();
   const color = variant === 'floating' ? 'accent' : 'text';
@@ -28,7 +30,8 @@ export function RoundButton({ icon, label, onPress, variant = 'floating', isDisa
       aria-label={label}
       disabled={isDisabled}
       aria-busy={isBusy}
-      onPress={isBusy ? undefined : () => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={isBusy ? undefined : onPress}
       style={[styles.button, styles[variant]]}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} size={24} color={color} />}

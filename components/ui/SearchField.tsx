@@ -36,7 +36,7 @@ export function SearchField({ onClear, isFloating, ...inputProps }: SearchFieldP
         {...inputProps}
       />
       {inputProps.value !== '' && (
-        <Touchable aria-label="Clear search" onPress={() => onClear()} style={styles.clearButton}>
+        <Touchable aria-label="Clear search" onPress={onClear} style={styles.clearButton}>
           <Icon name="close-circle" color="textSecondary" />
         </Touchable>
       )}

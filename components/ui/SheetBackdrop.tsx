@@ -1,16 +1,12 @@
 import { BottomSheetBackdrop, useBottomSheet, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { Pressable, StyleSheet } from 'react-native';
 
-/** animatedIndex runs from -1 when the sheet is closed to 0 when it is open. */
-const MIN_OPEN_INDEX = -0.005;
+import { useSingleTap } from '@/hooks/useSingleTap';
 
-/** A press closes the sheet only once it is open, so that a double tap on its button does not also close it. */
+/** The library's own press behaviour would let a double tap open the sheet and close it again. */
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
-
-  function closeOpenSheet(): void {
-    if (props.animatedIndex.get() >= MIN_OPEN_INDEX) close();
-  }
+  const tapHandlers = useSingleTap(close);
 
   return (
     <>
@@ -23,13 +19,7 @@ export function SheetBackdrop(props: BottomSheetBackdropProps) {
         opacity={0.45}
         pressBehavior="none"
       />
-      <Pressable
-        testID="sheet-backdrop"
-        aria-hidden
-        tabIndex={-1}
-        onPress={closeOpenSheet}
-        style={StyleSheet.absoluteFill}
-      />
+      <Pressable testID="sheet-backdrop" aria-hidden tabIndex={-1} {...tapHandlers} style={StyleSheet.absoluteFill} />
     </>
   );
 }

@@ -12,7 +12,7 @@ export interface ButtonAction {
 
 export function TextButton({ label, onPress, color = 'accent' }: ButtonAction & { color?: ColorName }) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <AppText variant="bodyStrong" color={color}>
         {label}
       </AppText>

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import pRetry from 'p-retry';
 import type { Browser, Locator, Page } from 'playwright-core';
 
@@ -5,6 +7,7 @@ import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import type { DevControls } from '@/dev/simulation/devControls';
 import { DEV_OPTIONS_KEY, type DevOptions } from '@/dev/simulation/devOptions';
 import type { RootParamList } from '@/hooks/useAppNavigation';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useSingleTap';
 import { DEFAULT_TIME_MS } from '@/test/fakes/fakeClock';
 
 export const PHONES = {
@@ -42,6 +45,7 @@ export class AppDriver {
   /** Console errors, console warnings and uncaught exceptions. */
   readonly consoleProblems: string[] = [];
   readonly requestedUrls: string[] = [];
+  private doubleTapTimeout = Promise.resolve();
 
   private constructor(readonly page: Page) {
     page.on('request', (request) => this.requestedUrls.push(request.url()));
@@ -96,8 +100,11 @@ export class AppDriver {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
+  /** Waits first if need be, so that this press and the previous one are no double tap. */
   async pressControl(name: string | RegExp): Promise<void> {
+    await this.doubleTapTimeout;
     await this.findControl(name).click();
+    this.doubleTapTimeout = setTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   /** Presses a control that opens the document picker, and picks a file with the given text. */

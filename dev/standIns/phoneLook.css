@@ -31,13 +31,3 @@ div:has(> input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
-/* iOS ignores touches while a screen slides in, so a double tap on Save cannot reach the next screen's main button. */
-[data-testid='action-bar'] {
-  animation: screen-transition 400ms;
-}
-@keyframes screen-transition {
-  from,
-  to {
-    pointer-events: none;
-  }
-}

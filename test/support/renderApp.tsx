@@ -10,6 +10,7 @@ import { fakeMapRenderer } from '@/test/fakes/fakeMapRenderer';
 import { launchStores } from '@/test/fakes/launchStores';
 
 import { flushPromises } from './flushPromises';
+import { tapElement } from './taps';
 
 export const MAP_LAYOUT = { x: 0, y: 0, width: 393, height: 760 };
 
@@ -46,10 +47,22 @@ export function openScreen<Name extends keyof RootParamList>(name: Name, params?
   return settleApp(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
 }
 
-/** Presses the last control whose accessible name is, or matches, name. */
-export async function pressControl(name: string | RegExp): Promise<void> {
+/** The last control whose accessible name is, or matches, name. */
+function getControl(name: string | RegExp) {
   const controls = screen.getAllByRole(/^(button|tab|checkbox|radio|link)$/, { name });
 
-  fireEvent.press(controls[controls.length - 1]);
+  return controls[controls.length - 1];
+}
+
+export async function pressControl(name: string | RegExp): Promise<void> {
+  tapElement(getControl(name));
+  await settleApp();
+}
+
+/** Taps twice at one point. secondName is the control that is under the finger by the second tap. */
+export async function doubleTapControl(name: string | RegExp, secondName = name): Promise<void> {
+  await pressControl(name);
+
+  tapElement(getControl(secondName), { delayMs: 150 });
   await settleApp();
 }
