@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import { buildPhoneParkData } from '@/scripts/build/buildPark';
 import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
 import { runCommand } from '@/scripts/build/runCommand';
+
+import { runExpo } from './expoCli';
 
 /** A release build carries its JavaScript, so it works away from the Mac. Arguments to `npm run ios` replace these. */
 const DEFAULT_RUN_ARGUMENTS = ['--device', '--configuration', 'Release'];
@@ -11,23 +11,16 @@ const DEFAULT_RUN_ARGUMENTS = ['--device', '--configuration', 'Release'];
 const RUN_FAILURE_MESSAGE =
   'expo run:ios failed. If it found no provisioning profile, open ios/Gritstone.xcworkspace and run the app once from Xcode.';
 
-function runExpo(...expoArguments: string[]): void {
-  const env = { ...process.env, EXPO_NO_TELEMETRY: '1' };
-
-  execFileSync('npx', ['expo', ...expoArguments], { cwd: PROJECT_DIRECTORY, env, stdio: 'inherit' });
-}
-
 runCommand(async () => {
   await buildPhoneParkData();
-  if (process.platform !== 'darwin')
+  if (process.platform !== 'darwin') {
     throw new Error('The park data is ready, but building the app needs a Mac with Xcode.');
-
-  const runArguments = process.argv.slice(2);
-  runExpo('prebuild', '--platform', 'ios');
-
-  try {
-    runExpo('run:ios', ...(runArguments.length > 0 ? runArguments : DEFAULT_RUN_ARGUMENTS));
-  } catch (error) {
-    throw new Error(RUN_FAILURE_MESSAGE, { cause: error });
   }
+
+  const runArguments = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_RUN_ARGUMENTS;
+
+  await runExpo(['prebuild', '--platform', 'ios']);
+  await runExpo(['run:ios', ...runArguments]).catch((cause: unknown) => {
+    throw new Error(RUN_FAILURE_MESSAGE, { cause });
+  });
 });

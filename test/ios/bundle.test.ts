@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { FONTS } from '@/constants/theme';
 import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
-import { runExpo } from '@/test/support/runExpo';
+import { runExpoOffline } from '@/test/support/offlineExpo';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated/ios-export');
 const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, '_expo/static/js/ios');
@@ -12,10 +12,10 @@ const EXPORT_TIMEOUT_MS = 900_000;
 /** The source map lists every bundled module, by its path from the project root. */
 let modulePaths: string[];
 
-beforeAll(() => {
+beforeAll(async () => {
   // The Hermes compiler is not published for Linux on Arm.
   const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  runExpo(PROJECT_DIRECTORY, [
+  await runExpoOffline(PROJECT_DIRECTORY, [
     'export',
     '--platform',
     'ios',

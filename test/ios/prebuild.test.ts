@@ -5,7 +5,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 
 import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
-import { runExpo } from '@/test/support/runExpo';
+import { runExpoOffline } from '@/test/support/offlineExpo';
 import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'constants', 'package.json', 'plugins', 'targets'];
@@ -29,13 +29,14 @@ function readPropertyList(pathSuffix: string) {
   return plist.parse(readOutput(pathSuffix));
 }
 
-beforeAll(() => {
-  for (const input of PREBUILD_INPUTS)
+beforeAll(async () => {
+  for (const input of PREBUILD_INPUTS) {
     cpSync(path.join(PROJECT_DIRECTORY, input), path.join(directory, input), { recursive: true });
+  }
   symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
 
   const environment = { IOS_BUNDLE_IDENTIFIER: 'org.test.walks', APPLE_TEAM_ID: 'TEAM123456' };
-  runExpo(directory, ['prebuild', '--platform', 'ios', '--no-install'], environment);
+  await runExpoOffline(directory, ['prebuild', '--platform', 'ios', '--no-install'], environment);
 });
 
 describe('the iPhone app', () => {
@@ -80,7 +81,7 @@ describe('the iPhone app', () => {
     expect(manifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
   });
 
-  it('copies the park data as a folder', () => {
+  it('copies the park data as one folder reference', () => {
     expect(readOutput('project.pbxproj')).toMatch(
       /\/\* park \*\/ = \{(?=.*lastKnownFileType = folder;)(?!.*explicitFileType).*generated\/park/,
     );

@@ -26,8 +26,10 @@ function listMatches(text: string, pattern: RegExp): string[] {
 
 function getSwiftDeclaration(filePath: string, typeName: string): string {
   const declarations = parser.parse(readSource(filePath)).rootNode.descendantsOfType('class_declaration');
+  const declaration = declarations.find((node) => node.childForFieldName('name')?.text === typeName);
+  if (!declaration) throw new Error(`${filePath} has no type ${typeName}`);
 
-  return declarations.find((node) => node.childForFieldName('name')?.text === typeName)?.text ?? '';
+  return declaration.text;
 }
 
 function listInterfaceMembers(filePath: string, interfaceName: string): string[] {
@@ -89,7 +91,7 @@ it('decodes every phase that the phone can send', () => {
 it('decodes every symbol that the phone can send', () => {
   const symbols = [
     ...listStringLiterals('domain/walks/types.ts', 'type TurnDirection ='),
-    ...listStringLiterals('services/watchLink.ts', 'type WatchArrow ='),
+    ...listStringLiterals('domain/guidance/indexedRoute.ts', 'type TurnArrow ='),
     ...listStringLiterals('services/watchMessage.ts', 'type WatchSymbol ='),
   ];
 
