@@ -41,7 +41,7 @@ function createRedirect(location: string): Responder {
 
 /** A stand-in for the publishers on 127.0.0.1. It follows their documentation, and has not been compared with them. */
 export class PublisherServer {
-  readonly requestedPaths: string[] = [];
+  private readonly requestedPaths: string[] = [];
   private readonly responders = new Map<string, Responder>();
   private readonly overrides = new Map<string, Responder[]>();
   private origin = '';
@@ -56,7 +56,7 @@ export class PublisherServer {
     else response.writeHead(404).end();
   });
 
-  async start(): Promise<PublisherUrls> {
+  async startServer(): Promise<PublisherUrls> {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     this.origin = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
 

@@ -31,14 +31,14 @@ let directory: string;
 
 beforeEach(async () => {
   server = new PublisherServer();
-  urls = await server.start();
+  urls = await server.startServer();
   directory = path.join(createTemporaryDirectory(), 'sources');
 });
 
 afterEach(() => server.stopServer());
 
 async function runDownload({ hasRasterSheets = false } = {}) {
-  const display = { reportProgress: jest.fn(), finishTask: jest.fn(), stopServer: jest.fn() };
+  const display = { reportProgress: jest.fn(), finishTask: jest.fn(), closeDisplay: jest.fn() };
   await downloadSources({ directory, urls, hasRasterSheets, retryDelayMs: 0, createDisplay: () => display });
 
   return display;
