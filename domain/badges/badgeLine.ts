@@ -1,6 +1,7 @@
-import { getBounds } from '@/domain/geo/bounds';
-import { simplifyLine } from '@/domain/geo/line';
+import { getBounds, getBoundsCenter } from '@/domain/geo/bounds';
+import { decimateLine } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 
 /** More than a badge can show. The limit makes the cost independent of the route's length. */
@@ -20,17 +21,9 @@ interface BadgeLine {
 /** The Derwent valley at Chatsworth, shown for the event that has no bundled line. */
 export const DEFAULT_ROUTE_AREA: Omit<BadgeLine, 'points'> = { center: [-1.63, 53.225], radiusM: 6000 };
 
-function decimateLine(coordinates: readonly Coordinate[]): readonly Coordinate[] {
-  if (coordinates.length <= MAX_VERTEX_COUNT) return coordinates;
-
-  const stride = (coordinates.length - 1) / (MAX_VERTEX_COUNT - 1);
-  return Array.from({ length: MAX_VERTEX_COUNT }, (_, index) => coordinates[Math.round(index * stride)]);
-}
-
 export function fitLineToBadge(coordinates: readonly Coordinate[]): BadgeLine {
-  const vertices = decimateLine(coordinates);
-  const { west, south, east, north } = getBounds(vertices);
-  const center: Coordinate = [(west + east) / 2, (south + north) / 2];
+  const vertices = decimateLine(coordinates, MAX_VERTEX_COUNT);
+  const center = getBoundsCenter(getBounds(vertices));
 
   const getOffsetM = ([longitude, latitude]: Coordinate) => [
     projectLongitude(longitude) - projectLongitude(center[0]),

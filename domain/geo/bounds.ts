@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/util/clamp';
+
 import type { Bounds, Coordinate } from './types';
 
 /** Larger than the legal boundary, which several Ethels, the Boundary Walk and the Limestone Way leave. */
@@ -24,7 +26,11 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   return bounds;
 }
 
+export function getBoundsCenter({ west, south, east, north }: Bounds): Coordinate {
+  return [(west + east) / 2, (south + north) / 2];
+}
+
 /** The point of bounds that is nearest to a coordinate. */
 export function clampToBounds([longitude, latitude]: Coordinate, { west, south, east, north }: Bounds): Coordinate {
-  return [Math.min(east, Math.max(west, longitude)), Math.min(north, Math.max(south, latitude))];
+  return [clamp(longitude, west, east), clamp(latitude, south, north)];
 }

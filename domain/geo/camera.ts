@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/util/clamp';
+
 import type { Bounds, Coordinate } from './types';
 
 /** The width of the world at zoom 0, as Mapbox and MapLibre define their camera. A 256-point tile's zoom is one higher. */
@@ -42,6 +44,10 @@ export function projectToMercator([longitude, latitude]: Coordinate): ScreenPoin
 
 export function unprojectFromMercator({ x, y }: ScreenPoint): Coordinate {
   return [(x - 0.5) * 360, Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEG];
+}
+
+export function clampZoom(zoom: number): number {
+  return clamp(zoom, MIN_CAMERA_ZOOM, MAX_CAMERA_ZOOM);
 }
 
 function getWorldSizePt(zoom: number): number {
@@ -91,7 +97,7 @@ export function fitCameraToBounds(bounds: Bounds, size: ViewSize, insets: EdgeIn
   const visibleHeight = Math.max(1, size.height - insets.top - insets.bottom);
 
   const worldSizePt = Math.min(visibleWidth / (southEast.x - northWest.x), visibleHeight / (southEast.y - northWest.y));
-  const zoom = Math.max(MIN_CAMERA_ZOOM, Math.min(MAX_FITTED_ZOOM, Math.log2(worldSizePt / WORLD_SIZE_PT)));
+  const zoom = clamp(Math.log2(worldSizePt / WORLD_SIZE_PT), MIN_CAMERA_ZOOM, MAX_FITTED_ZOOM);
   const center = unprojectFromMercator({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 });
 
   return centerCameraInInsets({ center, zoom, headingDeg: 0 }, insets);

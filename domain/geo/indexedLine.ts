@@ -2,12 +2,13 @@ import Flatbush from 'flatbush';
 
 import { measureLine, type MeasuredLine } from './line';
 import { getNearestFraction, projectLatitude, projectLongitude } from './planar';
+import { projectLine } from './planarLine';
 import type { Coordinate } from './types';
 
 /** A line prepared for repeated proximity queries. */
 export interface IndexedLine extends MeasuredLine {
-  xs: Float64Array;
-  ys: Float64Array;
+  xs: number[];
+  ys: number[];
   segmentTree: Flatbush;
 }
 
@@ -20,8 +21,7 @@ export interface LineProjection {
 export function createIndexedLine(coordinates: readonly Coordinate[]): IndexedLine {
   if (coordinates.length < 2) throw new RangeError(`coordinates.length ${coordinates.length} is less than 2`);
 
-  const xs = new Float64Array(coordinates.map((coordinate) => projectLongitude(coordinate[0])));
-  const ys = new Float64Array(coordinates.map((coordinate) => projectLatitude(coordinate[1])));
+  const { xs, ys } = projectLine(coordinates);
   const segmentTree = new Flatbush(coordinates.length - 1);
 
   for (let index = 0; index < coordinates.length - 1; index++) {

@@ -1,8 +1,5 @@
-import simplify from 'simplify-js';
-
-import { projectLatitude, projectLongitude } from './planar';
 import { getDistanceM } from './spherical';
-import type { Coordinate, LineString } from './types';
+import type { Coordinate, LineString, Vertex } from './types';
 
 /** A line with the distance from its start to each vertex. */
 export interface MeasuredLine {
@@ -63,24 +60,39 @@ export function sliceLine(line: MeasuredLine, startM: number, endM: number): Coo
   return [getCoordinateAtDistance(line, startM), ...innerVertices, getCoordinateAtDistance(line, endM)];
 }
 
-/** Douglas-Peucker simplification. Returns a subset of points, so values after the latitude are preserved. */
-export function simplifyLine<Point extends readonly [number, number, ...number[]]>(
-  points: readonly Point[],
-  toleranceM: number,
-): Point[] {
-  const projectedPoints = points.map((point) => ({
-    x: projectLongitude(point[0]),
-    y: projectLatitude(point[1]),
-    point,
-  }));
-  const retainedPoints = simplify(projectedPoints, toleranceM, true) as typeof projectedPoints;
+/** Equally spaced points, at most maxIntervalM apart along the line, from its start to its end. */
+export function resampleLine(coordinates: readonly Coordinate[], maxIntervalM: number): Coordinate[] {
+  const line = measureLine(coordinates);
+  const intervalCount = Math.max(1, Math.ceil(line.lengthM / maxIntervalM));
 
-  return retainedPoints.map(({ point }) => point);
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    getCoordinateAtDistance(line, (line.lengthM * index) / intervalCount),
+  );
+}
+
+/** At most maxVertexCount vertices at equal steps of index, with both ends. Its cost does not grow with the line. */
+export function decimateLine(coordinates: readonly Coordinate[], maxVertexCount: number): Coordinate[] {
+  if (coordinates.length <= maxVertexCount) return [...coordinates];
+
+  const stride = (coordinates.length - 1) / (maxVertexCount - 1);
+  return Array.from({ length: maxVertexCount }, (_, index) => coordinates[Math.round(index * stride)]);
+}
+
+/** Cuts a line into parts of at most segmentCount segments. Consecutive parts share a vertex. */
+export function splitLine<Vertex>(vertices: readonly Vertex[], segmentCount: number): Vertex[][] {
+  const partCount = Math.max(1, Math.ceil((vertices.length - 1) / segmentCount));
+  const parts: Vertex[][] = [];
+
+  for (let index = 0; index < partCount; index++) {
+    parts.push(vertices.slice(index * segmentCount, (index + 1) * segmentCount + 1));
+  }
+
+  return parts;
 }
 
 /** Rounds to six decimal places, about 0.1 m, to keep JSON small. */
-export function roundCoordinate([longitude, latitude]: Coordinate): Coordinate {
-  return [Math.round(longitude * 1e6) / 1e6, Math.round(latitude * 1e6) / 1e6];
+export function roundCoordinate(vertex: Vertex): Coordinate {
+  return [Math.round(vertex[0] * 1e6) / 1e6, Math.round(vertex[1] * 1e6) / 1e6];
 }
 
 export function areCoordinatesEqual(first: Coordinate, second: Coordinate): boolean {
@@ -92,3 +104,5 @@ export function removeRepeatedVertices(coordinates: readonly Coordinate[]): Coor
     (coordinate, index) => index === 0 || !areCoordinatesEqual(coordinate, coordinates[index - 1]),
   );
 }
+
+export { simplifyLine } from './simplifyLine';

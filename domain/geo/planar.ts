@@ -8,8 +8,8 @@ import type { Coordinate } from './types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const CENTER_LATITUDE_RAD = ((MAP_BOUNDS.south + MAP_BOUNDS.north) / 2) * (Math.PI / 180);
-const METRES_PER_LATITUDE_DEG = EARTH_RADIUS_M * (Math.PI / 180);
-const METRES_PER_LONGITUDE_DEG = METRES_PER_LATITUDE_DEG * Math.cos(CENTER_LATITUDE_RAD);
+export const METRES_PER_LATITUDE_DEG = EARTH_RADIUS_M * (Math.PI / 180);
+export const METRES_PER_LONGITUDE_DEG = METRES_PER_LATITUDE_DEG * Math.cos(CENTER_LATITUDE_RAD);
 
 export function projectLongitude(longitude: number): number {
   return (longitude - MAP_BOUNDS.west) * METRES_PER_LONGITUDE_DEG;
@@ -25,6 +25,14 @@ export function unprojectPoint(x: number, y: number): Coordinate {
 
 export function getPlanarDistanceM(from: Coordinate, to: Coordinate): number {
   return Math.hypot((to[0] - from[0]) * METRES_PER_LONGITUDE_DEG, (to[1] - from[1]) * METRES_PER_LATITUDE_DEG);
+}
+
+/** It runs for every recorded point, so it allocates nothing and takes no square root. */
+export function isOffsetLongerThan(eastDeg: number, northDeg: number, distanceM: number): boolean {
+  const eastM = eastDeg * METRES_PER_LONGITUDE_DEG;
+  const northM = northDeg * METRES_PER_LATITUDE_DEG;
+
+  return eastM * eastM + northM * northM > distanceM * distanceM;
 }
 
 /**

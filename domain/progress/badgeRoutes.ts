@@ -1,4 +1,5 @@
-import { createLineString, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import { createLineString, measureLine, roundCoordinate } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate, LineString } from '@/domain/geo/types';
 import type { BadgeRoute } from '@/domain/walks/types';
 

@@ -1,12 +1,11 @@
 import polyline from '@mapbox/polyline';
 
-import { roundCoordinate } from '@/domain/geo/line';
+import { roundCoordinate, splitLine } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 import type { TrackPoint } from '@/domain/guidance/types';
 import type { Summit } from '@/domain/park/types';
 
-import { splitLine } from './planarLine';
-import { simplifyTrack } from './simplifyTrack';
 import { findSummitPasses, SUMMIT_RADIUS_M } from './summits';
 import type { Recording } from './types';
 import { findWalkedRuns } from './walkedRuns';
@@ -25,19 +24,14 @@ export function findTrackParts({ trackPoints, pauses }: Recording): TrackPoint[]
 
 /** A part that may reach a summit keeps every point, so that simplification can neither earn nor lose an Ethel. */
 export function encodeTrackPart(points: readonly TrackPoint[], summits: readonly Summit[]): string {
-  const simplified = simplifyTrack(points, SIMPLIFY_TOLERANCE_M);
+  const simplified = simplifyLine(points, SIMPLIFY_TOLERANCE_M).map(roundCoordinate);
   const isNearSummit = findSummitPasses(simplified, summits, SUMMIT_RADIUS_M + 2 * SIMPLIFY_TOLERANCE_M).length > 0;
 
-  return polyline.encode(isNearSummit ? roundTrackPoints(points) : simplified, POLYLINE_PRECISION);
+  return polyline.encode(isNearSummit ? points.map(roundCoordinate) : simplified, POLYLINE_PRECISION);
 }
 
 export function decodeTrackPart(encodedPart: string): Coordinate[] {
   return polyline.decode(encodedPart, POLYLINE_PRECISION);
-}
-
-/** The coordinates as the compact copy stores them. */
-export function roundTrackPoints(points: readonly TrackPoint[]): Coordinate[] {
-  return points.map((point) => roundCoordinate([point[0], point[1]]));
 }
 
 /** Changes when a point or a pause is added, removed or moved. It is far cheaper than compacting the recording. */

@@ -57,6 +57,6 @@ export function formatCoveragePercent(fraction: number): string {
   return `${getCoveragePercent(fraction).toFixed(1)}%`;
 }
 
-export function sumLengthsM(rightsOfWay: readonly RightOfWay[]): number {
-  return rightsOfWay.reduce((sum, { lengthM }) => sum + lengthM, 0);
+export function sumLengthsM(lines: readonly { lengthM: number }[]): number {
+  return lines.reduce((sum, { lengthM }) => sum + lengthM, 0);
 }

@@ -1,6 +1,5 @@
+import { isOffsetLongerThan } from '@/domain/geo/planar';
 import type { TrackPoint } from '@/domain/guidance/types';
-
-import { isOffsetLongerThan } from './planarLine';
 
 const MAX_SPEED_KMH = 25;
 const MIN_RIDE_DURATION_MS = 60_000;

@@ -1,7 +1,9 @@
+import { splitLine } from '@/domain/geo/line';
+import { mergeBoxes, projectLine, type PlanarLine } from '@/domain/geo/planarLine';
 import type { Coordinate } from '@/domain/geo/types';
+import { clamp } from '@/domain/util/clamp';
 
 import { SECTION_SEGMENT_COUNT, type LineNetwork, type LineSection, type NetworkLine } from './lineNetwork';
-import { mergeBoxes, projectLine, splitLine, type PlanarLine } from './planarLine';
 import type { Interval } from './types';
 
 export const MATCH_RADIUS_M = 25;
@@ -119,7 +121,7 @@ function getFurthestReach(startAlong: number, startAcross: number, endAlong: num
   if (deltaAcross !== 0) {
     const lengthM = Math.sqrt(deltaAlong * deltaAlong + deltaAcross * deltaAcross);
     const optimalAcross = (MATCH_RADIUS_M * (deltaAcross > 0 ? deltaAlong : -deltaAlong)) / lengthM;
-    fraction = Math.max(0, Math.min(1, (optimalAcross - startAcross) / deltaAcross));
+    fraction = clamp((optimalAcross - startAcross) / deltaAcross, 0, 1);
   }
 
   const across = startAcross + fraction * deltaAcross;

@@ -1,9 +1,8 @@
 import Flatbush from 'flatbush';
 
-import { measureLine } from '@/domain/geo/line';
+import { measureLine, splitLine } from '@/domain/geo/line';
+import { findNearestPosition, projectLine, type PlanarBox, type PlanarLine } from '@/domain/geo/planarLine';
 import type { Coordinate, LineString } from '@/domain/geo/types';
-
-import { findNearestPosition, projectLine, splitLine, type PlanarBox, type PlanarLine } from './planarLine';
 
 /** Short enough that a section's bounding box is tight, and long enough that most rights of way are one section. */
 export const SECTION_SEGMENT_COUNT = 24;

@@ -1,7 +1,7 @@
+import { roundCoordinate } from '@/domain/geo/line';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 import type { Summit } from '@/domain/park/types';
 
-import { roundTrackPoints } from './compactTrack';
 import { canExtendStretch, findFastStretches, isRide } from './fastStretches';
 import { findSummitsOnLine } from './summits';
 import { findWalkedRuns } from './walkedRuns';
@@ -38,14 +38,15 @@ export function extendLiveTrack(track: LiveTrack, step: TrackStep, summits: read
   const pauses = track.pauses.filter(([, endMs]) => endMs >= windowStartMs);
   if (lastPoint && !previousPoint) pauses.push([lastPoint[2], point[2]]);
 
-  const passedSummits = findSummitsOnLine(roundTrackPoints(stepPoints), summits);
+  // Rounded as in the compact copy, so that the ended walk earns the same badges.
+  const passedSummits = findSummitsOnLine(stepPoints.map(roundCoordinate), summits);
   const pendingSummits = [...new Set([...track.pendingSummits, ...passedSummits])];
   if (pendingSummits.length === 0 || mayBecomeRide(points, point[2])) {
     return { points, pauses, pendingSummits, reachedSummits: [] };
   }
 
   const runs = findWalkedRuns(points, pauses);
-  const reachedSummits = new Set(runs.flatMap((run) => findSummitsOnLine(roundTrackPoints(run), pendingSummits)));
+  const reachedSummits = new Set(runs.flatMap((run) => findSummitsOnLine(run.map(roundCoordinate), pendingSummits)));
 
   return { points, pauses, pendingSummits: [], reachedSummits: [...reachedSummits] };
 }

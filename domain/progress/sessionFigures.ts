@@ -1,11 +1,11 @@
-import { measureLine } from '@/domain/geo/line';
+import { measureLine, roundCoordinate } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 import { getRecordedDurationS } from '@/domain/guidance/duration';
 import type { Session, SessionRecord } from '@/domain/guidance/types';
 import { createHeightProfile, getAscentM } from '@/domain/walks/elevation';
 import type { HeightGrid } from '@/domain/walks/heightGrid';
 
-import { simplifyTrack } from './simplifyTrack';
 import { findWalkedRuns } from './walkedRuns';
 
 const DISPLAY_TOLERANCE_M = 5;
@@ -19,7 +19,7 @@ export function getActiveDurationS({ startedAt, endedAt, pauses }: SessionRecord
 export function getSessionLines({ trackPoints, pauses }: Session): Coordinate[][] {
   return findWalkedRuns(trackPoints, pauses)
     .filter((run) => run.length > 1)
-    .map((run) => simplifyTrack(run, DISPLAY_TOLERANCE_M));
+    .map((run) => simplifyLine(run, DISPLAY_TOLERANCE_M).map(roundCoordinate));
 }
 
 export function sumAscentM(lines: readonly Coordinate[][], heightGrid: HeightGrid): number {

@@ -1,16 +1,13 @@
 import { interpolateCoordinate } from '@/domain/geo/line';
+import { filterNearBounds } from '@/domain/geo/nearBounds';
+import { findNearestPosition, projectLine, type PlanarLine } from '@/domain/geo/planarLine';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit } from '@/domain/park/types';
 
-import { findNearestPosition, getPaddedBounds, projectLine, type PlanarLine } from './planarLine';
-
 export const SUMMIT_RADIUS_M = 30;
 /** A walk that misses a summit by less than this is reported as the closest approach. */
 export const APPROACH_RADIUS_M = 200;
-
-/** Widens the planar filter by more than the projection's scale error. */
-const PLANAR_MARGIN_RATIO = 1.02;
 
 /** The point at which a line comes nearest to a summit. */
 export interface SummitPass {
@@ -26,10 +23,7 @@ export function findSummitPasses(
   summits: readonly Summit[],
   radiusM: number,
 ): SummitPass[] {
-  const { west, south, east, north } = getPaddedBounds(coordinates, radiusM * PLANAR_MARGIN_RATIO);
-  const nearbySummits = summits.filter(
-    ({ point }) => point[1] >= south && point[1] <= north && point[0] >= west && point[0] <= east,
-  );
+  const nearbySummits = filterNearBounds(summits, coordinates, radiusM);
   if (nearbySummits.length === 0) return [];
 
   const line = projectLine(coordinates);

@@ -1,9 +1,9 @@
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
+import { isOffsetLongerThan } from '@/domain/geo/planar';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
 
 import { findFastStretches, isRide } from './fastStretches';
-import { isOffsetLongerThan } from './planarLine';
 
 const MAX_JOINED_DISTANCE_M = 250;
 const MAX_JOINED_DURATION_MS = 180_000;
@@ -21,7 +21,7 @@ export function findWalkedRuns(trackPoints: readonly TrackPoint[], pauses: reado
   const rides = findFastStretches(points)
     .filter(isRide)
     .map(({ startMs, endMs }): TimeInterval => [startMs, endMs]);
-  const runs = splitIntoRuns(points, [...pauses, ...rides]);
+  const runs = joinPoints(points, [...pauses, ...rides]);
 
   // The first and last points of a ride count only as the end of a walked line.
   const rideEndTimesMs = new Set(rides.flat());
@@ -45,7 +45,7 @@ function sortByTime(points: readonly TrackPoint[]): readonly TrackPoint[] {
 }
 
 /** The loop reads each value once and copies no point, because array access is most of its cost on Hermes. */
-function splitIntoRuns(points: readonly TrackPoint[], excludedPeriods: readonly TimeInterval[]): TrackPoint[][] {
+function joinPoints(points: readonly TrackPoint[], excludedPeriods: readonly TimeInterval[]): TrackPoint[][] {
   const remainingPeriods = [...excludedPeriods].sort((first, second) => second[0] - first[0]);
   const runs: IndexRange[] = [];
   let period = remainingPeriods.pop();

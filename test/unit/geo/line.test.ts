@@ -1,4 +1,11 @@
-import { getCoordinateAtDistance, measureLine, simplifyLine, sliceLine } from '@/domain/geo/line';
+import {
+  decimateLine,
+  getCoordinateAtDistance,
+  measureLine,
+  resampleLine,
+  sliceLine,
+  splitLine,
+} from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 
@@ -16,8 +23,21 @@ it('slices a line around a corner', () => {
   expect(measureLine(sliceLine(CORNER_LINE, 100, 500)).lengthM).toBeCloseTo(400, 0);
 });
 
-it('removes only the vertices within the tolerance', () => {
-  const points = createPoints([0, 0], [100, 1], [200, 0], [200, 100]);
+it('resamples a line at equal steps that include both ends', () => {
+  const { vertexDistancesM } = measureLine(resampleLine(createPoints([0, 0], [0, 90]), 40));
 
-  expect(simplifyLine(points, 2)).toEqual([points[0], points[2], points[3]]);
+  expect([...vertexDistancesM].map(Math.round)).toEqual([0, 30, 60, 90]);
+});
+
+it('keeps both ends of a line that it decimates', () => {
+  const points = createPoints([0, 0], [1, 0], [2, 0], [3, 0], [4, 0]);
+
+  expect(decimateLine(points, 3)).toEqual([points[0], points[2], points[4]]);
+});
+
+it('splits a line into parts that share their ends', () => {
+  expect(splitLine(['a', 'b', 'c', 'd'], 2)).toEqual([
+    ['a', 'b', 'c'],
+    ['c', 'd'],
+  ]);
 });

@@ -5,7 +5,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import { mergeIntervals } from '@/domain/progress/intervals';
 import { createTrackSections, MATCH_RADIUS_M, matchLines } from '@/domain/progress/lineMatcher';
 import { createLineNetwork, createLineSections } from '@/domain/progress/lineNetwork';
-import { findNearestPosition, projectLine } from '@/domain/progress/planarLine';
+import { findNearestPosition, projectLine } from '@/domain/geo/planarLine';
 import type { Workout } from '@/domain/progress/types';
 import { createPoints } from '@/test/support/coordinates';
 import {

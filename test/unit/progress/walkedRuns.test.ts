@@ -1,9 +1,8 @@
 import { MAP_BOUNDS } from '@/domain/geo/bounds';
-import { measureLine } from '@/domain/geo/line';
+import { measureLine, roundCoordinate } from '@/domain/geo/line';
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { TimeInterval, TrackPoint } from '@/domain/guidance/types';
-import { roundTrackPoints } from '@/domain/progress/compactTrack';
 import { findWalkedRuns } from '@/domain/progress/walkedRuns';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { addNoise, samplePath } from '@/test/support/fixes';
@@ -26,7 +25,7 @@ function createJourney(...legs: [speedKmh: number, durationS: number][]): TrackP
 }
 
 function getRunLengthsM(points: TrackPoint[], pauses: TimeInterval[] = []): number[] {
-  return findWalkedRuns(points, pauses).map((run) => Math.round(measureLine(roundTrackPoints(run)).lengthM));
+  return findWalkedRuns(points, pauses).map((run) => Math.round(measureLine(run.map(roundCoordinate)).lengthM));
 }
 
 describe('consecutive points', () => {

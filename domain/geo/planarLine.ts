@@ -1,9 +1,5 @@
-import { getBounds } from '@/domain/geo/bounds';
-import { getNearestFraction, projectLatitude, projectLongitude } from '@/domain/geo/planar';
-import type { Bounds, Coordinate } from '@/domain/geo/types';
-
-export const EAST_M_PER_DEG = projectLongitude(1) - projectLongitude(0);
-export const NORTH_M_PER_DEG = projectLatitude(1) - projectLatitude(0);
+import { getNearestFraction, projectLatitude, projectLongitude } from './planar';
+import type { Coordinate } from './types';
 
 /** In the metres of the planar projection. */
 export interface PlanarBox {
@@ -39,23 +35,6 @@ export function projectLine(coordinates: readonly Coordinate[]): PlanarLine {
   return line;
 }
 
-/** It runs for every recorded point, so it allocates nothing and takes no square root. */
-export function isOffsetLongerThan(eastDeg: number, northDeg: number, distanceM: number): boolean {
-  const eastM = eastDeg * EAST_M_PER_DEG;
-  const northM = northDeg * NORTH_M_PER_DEG;
-
-  return eastM * eastM + northM * northM > distanceM * distanceM;
-}
-
-/** The bounding box of coordinates, extended by marginM on every side. */
-export function getPaddedBounds(coordinates: readonly Coordinate[], marginM: number): Bounds {
-  const { west, south, east, north } = getBounds(coordinates);
-  const eastDeg = marginM / EAST_M_PER_DEG;
-  const northDeg = marginM / NORTH_M_PER_DEG;
-
-  return { west: west - eastDeg, south: south - northDeg, east: east + eastDeg, north: north + northDeg };
-}
-
 export function mergeBoxes(boxes: readonly PlanarBox[]): PlanarBox {
   return boxes.reduce((merged, box) => ({
     minX: Math.min(merged.minX, box.minX),
@@ -89,16 +68,4 @@ export function findNearestPosition({ xs, ys }: PlanarLine, point: Coordinate) {
   }
 
   return { fractionalIndex, distanceM: Math.sqrt(nearestSquaredDistance) };
-}
-
-/** Cuts a line into parts of at most segmentCount segments. Consecutive parts share a vertex. */
-export function splitLine<Vertex>(vertices: readonly Vertex[], segmentCount: number): Vertex[][] {
-  const partCount = Math.max(1, Math.ceil((vertices.length - 1) / segmentCount));
-  const parts: Vertex[][] = [];
-
-  for (let index = 0; index < partCount; index++) {
-    parts.push(vertices.slice(index * segmentCount, (index + 1) * segmentCount + 1));
-  }
-
-  return parts;
 }
