@@ -1,13 +1,11 @@
 import type { UnitSystem } from '@/domain/format/units';
-import type { TurnDirection } from '@/domain/walks/types';
-
-export type WatchArrow = TurnDirection | 'turn back' | 'finish';
+import type { TurnArrow } from '@/domain/guidance/indexedRoute';
 
 export interface WatchState {
   phase: 'idle' | 'walking' | 'paused' | 'finished';
   /** null when no turn is being counted down, as when off route. */
   distanceToTurnM: number | null;
-  arrow: WatchArrow | null;
+  arrow: TurnArrow | null;
   offRoute: boolean;
   /** Unique to one departure from the route, so that the watch plays its haptic once. null while on route. */
   offRouteEventId: string | null;

@@ -1,8 +1,10 @@
-import { formatDistance, formatLength } from '@/domain/format/units';
+import { formatLength } from '@/domain/format/units';
+import type { TurnArrow } from '@/domain/guidance/indexedRoute';
+import { formatTurnDistance } from '@/domain/guidance/instructionWording';
 
-import type { WatchArrow, WatchState } from './watchLink';
+import type { WatchState } from './watchLink';
 
-export type WatchSymbol = WatchArrow | 'idle' | 'paused' | 'finished' | 'offRoute' | 'searching';
+export type WatchSymbol = TurnArrow | 'idle' | 'paused' | 'finished' | 'offRoute' | 'searching';
 
 /** What the watch receives. The phone words it, so that units and texts are not written a second time in Swift. */
 export interface WatchMessage {
@@ -37,8 +39,10 @@ function getWatchDisplay(state: WatchState): WatchDisplay {
 
   if (phase !== 'walking') return PHASE_DISPLAYS[phase];
   if (state.offRoute) return { symbol: 'offRoute', title: 'Off route', detail: instruction };
-  if (arrow === null || distanceToTurnM === null)
-    return { symbol: arrow ?? 'searching', title: instruction, detail: '' };
 
-  return { symbol: arrow, title: formatDistance(distanceToTurnM, units), detail: instruction };
+  const symbol = arrow ?? 'searching';
+  const isAtFinish = arrow === 'finish' && distanceToTurnM === 0;
+  if (distanceToTurnM === null || isAtFinish) return { symbol, title: instruction, detail: '' };
+
+  return { symbol, title: formatTurnDistance(distanceToTurnM, units), detail: instruction };
 }

@@ -7,7 +7,12 @@ import { getInstructionWording, getJumpWording, type Wording } from './instructi
 /** The events that must reach a walker whose phone is in a pocket. */
 export type AlertKind = 'departure' | 'signalLoss' | 'wrongWay' | 'jump';
 
-const WARNING_KINDS: Instruction['kind'][] = ['offRoute', 'notJoined', 'weakSignal', 'wrongWay'];
+const INSTRUCTION_ALERTS: Partial<Record<Instruction['kind'], AlertKind>> = {
+  offRoute: 'departure',
+  notJoined: 'departure',
+  weakSignal: 'signalLoss',
+  wrongWay: 'wrongWay',
+};
 
 /** The most urgent event that began between two states of one walk and has not ended. */
 export function findNewAlert(previous: GuidanceState, current: GuidanceState): AlertKind | null {
@@ -19,8 +24,11 @@ export function findNewAlert(previous: GuidanceState, current: GuidanceState): A
   return jump && !jump.isExplained && jump !== previous.match?.lastJump ? 'jump' : null;
 }
 
-export function hasActiveAlert(instruction: Instruction): boolean {
-  return instruction.kind === 'turn' ? instruction.jumpM !== null : WARNING_KINDS.includes(instruction.kind);
+/** The alert whose cause instruction describes. */
+export function findActiveAlert(instruction: Instruction): AlertKind | null {
+  if (instruction.kind === 'turn' && instruction.jumpM !== null) return 'jump';
+
+  return INSTRUCTION_ALERTS[instruction.kind] ?? null;
 }
 
 export function getAlertWording(kind: AlertKind, instruction: Instruction, units: UnitSystem): Wording {

@@ -47,7 +47,7 @@ function getMoveCostM(unexplainedM: number): number {
 }
 
 /** The candidates of the first fix on the route. The nearer one is to the start, the cheaper it is. */
-export function createCandidates(route: IndexedRoute, projections: LineProjection[]): Candidate[] {
+export function createJoinCandidates(route: IndexedRoute, projections: LineProjection[]): Candidate[] {
   return projections.map(({ distanceAlongM, distanceFromLineM }) => {
     const { originM, progressM } = getJoinPosition(route, distanceAlongM);
     // Being behind the start costs what walking backwards from it would.

@@ -5,7 +5,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import { hasPassedFinish, hasReachedFinish } from './arrival';
 import {
   advanceCandidates,
-  createCandidates,
+  createJoinCandidates,
   findCheapestCandidate,
   pruneCandidates,
   type Candidate,
@@ -67,7 +67,7 @@ export function updateMatch(
   projections: LineProjection[],
   wasOffRoute: boolean,
 ): RouteMatch {
-  if (!match) return createMatch(createCandidates(route, projections), fix);
+  if (!match) return createMatch(createJoinCandidates(route, projections), fix);
 
   const stepM = getPlanarDistanceM(match.step.point, fix.point);
   const candidates = advanceCandidates(route, match.step.candidates, projections, stepM);
@@ -79,7 +79,7 @@ export function updateMatch(
   if (isJump) {
     if (fix.timestampMs - match.fix.timestampMs < JUMP_DELAY_MS) return match;
 
-    const newMatch = createMatch(createCandidates(route, projections), fix);
+    const newMatch = createMatch(createJoinCandidates(route, projections), fix);
     if (wasCrossedBeforeStart(match, newMatch)) return newMatch;
   }
 

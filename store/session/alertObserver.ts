@@ -1,4 +1,4 @@
-import { findNewAlert, getAlertWording, hasActiveAlert, type AlertKind } from '@/domain/guidance/alerts';
+import { findActiveAlert, findNewAlert, getAlertWording, type AlertKind } from '@/domain/guidance/alerts';
 import type { StoreServices } from '@/services/services';
 
 import type { ActiveWalk } from './activeWalk';
@@ -18,7 +18,9 @@ export function observeAlerts(
   async function raiseAlert(kind: AlertKind, { instruction }: ActiveWalk): Promise<void> {
     if (lifecycle.isInForeground()) return haptics.playHaptic('warning');
     if (WATCH_ALERT_KINDS.includes(kind) && (await watchDelivery.waitForAcknowledgement())) return;
-    if (!isAlerting(store.getState().activeWalk)) return;
+
+    const latestWalk = store.getState().activeWalk;
+    if (!latestWalk || !findActiveAlert(latestWalk.instruction)) return;
 
     try {
       await notifier.sendAlert(getAlertWording(kind, instruction, settings.getState().units));
@@ -28,15 +30,16 @@ export function observeAlerts(
   }
 
   store.subscribe(({ activeWalk }, { activeWalk: previousWalk }) => {
-    // A warning left on the lock screen would be read as current. Failing to remove it changes nothing else.
-    if (isAlerting(previousWalk) && !isAlerting(activeWalk)) void Promise.allSettled([notifier.dismissAlerts()]);
     if (!activeWalk || activeWalk.id !== previousWalk?.id) return;
 
-    const kind = findNewAlert(previousWalk.guidance, activeWalk.guidance);
-    if (kind) void raiseAlert(kind, activeWalk);
-  });
-}
+    const newAlert = findNewAlert(previousWalk.guidance, activeWalk.guidance);
+    const previousAlert = findActiveAlert(previousWalk.instruction);
 
-function isAlerting(walk: ActiveWalk | null): boolean {
-  return walk !== null && hasActiveAlert(walk.instruction);
+    if (newAlert) {
+      void raiseAlert(newAlert, activeWalk);
+    } else if (previousAlert && previousAlert !== findActiveAlert(activeWalk.instruction)) {
+      // A warning left on the lock screen would be read as current. Failing to remove it changes nothing else.
+      void Promise.allSettled([notifier.dismissAlerts()]);
+    }
+  });
 }

@@ -28,7 +28,7 @@ export interface WatchDelivery {
   waitForAcknowledgement(): Promise<boolean>;
 }
 
-function getWatchDisplay(instruction: Instruction, units: UnitSystem): Pick<WatchState, 'arrow' | 'instruction'> {
+function getArrowAndText(instruction: Instruction, units: UnitSystem): Pick<WatchState, 'arrow' | 'instruction'> {
   const { title, body } = getInstructionWording(instruction, units);
 
   switch (instruction.kind) {
@@ -62,7 +62,7 @@ function createWatchState(walk: ActiveWalk | null, units: UnitSystem, timestampM
     distanceRemainingM: getDistanceRemainingM(indexedRoute, guidance),
     units,
     timestampMs,
-    ...getWatchDisplay(instruction, units),
+    ...getArrowAndText(instruction, units),
   };
 }
 
@@ -72,12 +72,10 @@ export function observeWatch(
   store: SessionStore,
   { settings, toast }: SessionDependencies,
 ): WatchDelivery {
-  let latestDelivery = sendState();
+  let latestDelivery = sendWalk(store.getState().activeWalk);
 
-  function sendState(): Promise<'acknowledged' | 'queued'> {
-    const { activeWalk } = store.getState();
-
-    return watchLink.sendState(createWatchState(activeWalk, settings.getState().units, clock.getTimeMs()));
+  function sendWalk(walk: ActiveWalk | null): Promise<'acknowledged' | 'queued'> {
+    return watchLink.sendState(createWatchState(walk, settings.getState().units, clock.getTimeMs()));
   }
 
   async function launchWatchApp(): Promise<void> {
@@ -94,14 +92,21 @@ export function observeWatch(
     // After End the watch keeps showing the finished state.
     if (!activeWalk || activeWalk === previousWalk) return;
 
-    latestDelivery = sendState();
+    latestDelivery = sendWalk(activeWalk);
     // Resume launches it too, because the watch ends its workout session during a long pause.
     if (!isWalkRecording(previousWalk)) void launchWatchApp();
   });
 
   settings.subscribe(({ units, watchGuidance }, previous) => {
-    if (units !== previous.units && store.getState().activeWalk) latestDelivery = sendState();
-    if (watchGuidance !== previous.watchGuidance) void launchWatchApp();
+    const { activeWalk } = store.getState();
+    if (!activeWalk) return;
+
+    if (units !== previous.units) latestDelivery = sendWalk(activeWalk);
+    if (watchGuidance === previous.watchGuidance) return;
+
+    // The idle state ends the watch's workout session, and so its haptics with the wrist down.
+    if (watchGuidance === 'off') void sendWalk(null);
+    else void launchWatchApp();
   });
 
   void launchWatchApp();

@@ -37,10 +37,11 @@ describe('connectivity', () => {
 });
 
 describe('notifier', () => {
-  it('sends an immediate, time-sensitive notification with sound', async () => {
+  it('sends an immediate, time-sensitive notification with sound, under the identifier that replaces the last', async () => {
     await expoNotifier.sendAlert({ title: 'Off route', body: 'The route is 60 m to the north' });
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'walk-alert',
       content: {
         title: 'Off route',
         body: 'The route is 60 m to the north',

@@ -39,6 +39,16 @@ it('sends distances in the user’s units', async () => {
   expect(await getSentMessage({ units: 'imperial' })).toMatchObject({ title: '880 ft', remainingText: '3.5 mi to go' });
 });
 
+it('says "Now" at a junction, as the phone does', async () => {
+  expect(await getSentMessage({ distanceToTurnM: 4 })).toMatchObject({ title: 'Now' });
+});
+
+it('counts nothing down at the finish', async () => {
+  const message = await getSentMessage({ arrow: 'finish', distanceToTurnM: 0, instruction: 'You’ve arrived' });
+
+  expect(message).toMatchObject({ title: 'You’ve arrived', detail: '' });
+});
+
 it('sends the event id and the timestamp with an off-route state', async () => {
   const message = await getSentMessage({ offRoute: true, offRouteEventId: 'departure-1' });
 

@@ -5,7 +5,7 @@ import { createPoints } from '@/test/support/coordinates';
 import { createFixes, samplePath } from '@/test/support/fixes';
 import { SessionDriver, STRAIGHT_WALK } from '@/test/support/sessionDriver';
 
-async function startInPocket({ isWatchReachable }: { isWatchReachable: boolean }): Promise<SessionDriver> {
+async function startInBackground({ isWatchReachable }: { isWatchReachable: boolean }): Promise<SessionDriver> {
   const app = await SessionDriver.startWalk();
   app.services.watchLink.setReachable(isWatchReachable);
   await app.setForeground(false);
@@ -82,6 +82,15 @@ describe('the watch', () => {
     expect(app.services.watchLink.launchCount).toBe(expectedCount);
   });
 
+  it('is sent the idle state, which ends its workout session, when Guide on watch is switched off', async () => {
+    const app = await SessionDriver.startWalk();
+    await app.stores.settings.getState().updateSettings({ watchGuidance: 'on' });
+
+    await app.stores.settings.getState().updateSettings({ watchGuidance: 'off' });
+
+    expect(app.services.watchLink.displayedState?.phase).toBe('idle');
+  });
+
   it('is reported when it cannot be launched', async () => {
     const app = await SessionDriver.startWalk();
     jest.spyOn(app.services.watchLink, 'launchWatchApp').mockRejectedValue(new Error('Injected failure'));
@@ -140,7 +149,7 @@ describe.each([
   });
 
   it('gives one notification in the background', async () => {
-    const app = await startInPocket({ isWatchReachable: false });
+    const app = await startInBackground({ isWatchReachable: false });
 
     await causeAlert(app);
 
@@ -148,7 +157,7 @@ describe.each([
   });
 
   it('gives no notification when the watch acknowledges', async () => {
-    const app = await startInPocket({ isWatchReachable: true });
+    const app = await startInBackground({ isWatchReachable: true });
 
     await causeAlert(app);
 
@@ -158,7 +167,7 @@ describe.each([
 
 describe('a notification', () => {
   it('is sent when the watch never answers', async () => {
-    const app = await startInPocket({ isWatchReachable: true });
+    const app = await startInBackground({ isWatchReachable: true });
     jest.spyOn(app.services.watchLink, 'sendState').mockReturnValue(new Promise(() => undefined));
 
     await leaveRoute(app);
@@ -168,7 +177,7 @@ describe('a notification', () => {
   });
 
   it('is sent for the wrong way, for which the watch does not tap', async () => {
-    const app = await startInPocket({ isWatchReachable: true });
+    const app = await startInBackground({ isWatchReachable: true });
 
     await app.walkPath([500, 0], [400, 0]);
 
@@ -176,10 +185,28 @@ describe('a notification', () => {
   });
 
   it('is withdrawn on returning to the route', async () => {
-    const app = await startInPocket({ isWatchReachable: false });
+    const app = await startInBackground({ isWatchReachable: false });
     await leaveRoute(app);
 
     await app.walkPath([100, 100], [100, 0]);
+
+    expect(app.services.notifier).toMatchObject({ sentAlerts: [{ title: 'Off route' }], visibleAlertCount: 0 });
+  });
+
+  it('is withdrawn on rejoining further along, while the banner says what was skipped', async () => {
+    const app = await startInBackground({ isWatchReachable: false });
+    await leaveRoute(app);
+
+    await app.walkPath([100, 100], [600, 100], [600, 0]);
+
+    expect(app.services.notifier).toMatchObject({ sentAlerts: [{ title: 'Off route' }], visibleAlertCount: 0 });
+  });
+
+  it('is withdrawn by End', async () => {
+    const app = await startInBackground({ isWatchReachable: false });
+    await leaveRoute(app);
+
+    await app.session.endWalk();
 
     expect(app.services.notifier).toMatchObject({ sentAlerts: [{ title: 'Off route' }], visibleAlertCount: 0 });
   });
