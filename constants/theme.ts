@@ -55,7 +55,7 @@ export const MAP_COLORS = {
   route: LIGHT_COLORS.accent,
   routeWalked: '#B79BCB',
   casing: '#FFFFFF',
-  labelPlate: 'rgba(255, 255, 255, 0.8)',
+  labelPlate: 'rgba(255, 255, 255, 0.92)',
   danger: LIGHT_COLORS.danger,
   warning: LIGHT_COLORS.warning,
   success: LIGHT_COLORS.success,

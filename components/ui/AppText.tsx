@@ -1,6 +1,8 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { joinFiguresToUnits } from '@/domain/format/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useColors } from '@/hooks/useTheme';
 
 export const MAX_FONT_SCALE = 2;
@@ -13,12 +15,16 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function AppText({ variant = 'body', color = 'text', isCentered, isTabular, style, ...props }: AppTextProps) {
+export function AppText(props: AppTextProps) {
+  const { variant = 'body', color = 'text', isCentered, isTabular, style, children, ...textProps } = props;
   const colors = useColors();
+  // Large text has so few words to a line that a figure would often end one.
+  const shouldJoinFigures = useIsLargeText() && typeof children === 'string';
 
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },
@@ -26,8 +32,10 @@ export function AppText({ variant = 'body', color = 'text', isCentered, isTabula
         isTabular && styles.tabular,
         style,
       ]}
-      {...props}
-    />
+      {...textProps}
+    >
+      {shouldJoinFigures ? joinFiguresToUnits(children) : children}
+    </Text>
   );
 }
 

@@ -5,6 +5,10 @@ input:focus {
 #root * {
   scrollbar-width: none;
 }
+/* iOS's standard line breaking avoids a last line of one word. */
+[dir='auto'] {
+  text-wrap-style: pretty;
+}
 /* The iOS switch, in place of the Android-style one that react-native-web draws. */
 div:has(> input[role='switch']) {
   width: 51px !important;

@@ -17,6 +17,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Makes the spaces within "8.6 km" and "2 h 25" non-breaking. */
+export function joinFiguresToUnits(text: string): string {
+  return text.replace(/\d (km|m|mi|ft|min|h \d\d)\b/g, (figure) => figure.replaceAll(' ', '\u00A0'));
+}
+
 /** The nearest of the eight compass points to a bearing in [0, 360). */
 export function formatCompassPoint(bearingDeg: number): string {
   return COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
