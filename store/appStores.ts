@@ -17,6 +17,7 @@ import { createSessionStore } from './session/sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
 import { createUserRoutesStore } from './userRoutesStore';
+import { createWalkBarStore } from './walkBarStore';
 
 /** Creates every store outside React, so that the background task can deliver fixes with no screen mounted. */
 export function createAppStores(services: StoreServices) {
@@ -66,6 +67,7 @@ export function createAppStores(services: StoreServices) {
     storageStatus: records.status,
     toast,
     userRoutes,
+    walkBar: createWalkBarStore(),
   };
 }
 

@@ -31,13 +31,14 @@ export function Dialog(props: DialogProps) {
   const { title, message, icon, confirmLabel, onConfirm, cancelLabel = 'Cancel', onCancel, isDestructive } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dismissDialog = onCancel ?? onConfirm;
 
   return (
-    <Modal transparent onRequestClose={onCancel ?? onConfirm}>
+    <Modal transparent onRequestClose={dismissDialog}>
       <Animated.View entering={ENTRY_ANIMATION} style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
           <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled" bounces={false}>
-            <View accessibilityViewIsModal style={styles.card}>
+            <View accessibilityViewIsModal onAccessibilityEscape={dismissDialog} style={styles.card}>
               <View style={styles.header}>
                 {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
                 <CenteredMessage title={title} message={message} />

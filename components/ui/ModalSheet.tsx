@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
@@ -20,42 +20,55 @@ interface ModalSheetProps {
 }
 
 /** A sheet as tall as its content, above everything else. It is visible while it is mounted. */
-export function ModalSheet({ title, onClose, children }: ModalSheetProps) {
-  const sheetStyles = useSheetStyles();
-  const insets = useSafeAreaInsets();
+export function ModalSheet(props: ModalSheetProps) {
   const isScreenFocused = useIsFocused();
 
   // A Modal would also cover a screen that opens meanwhile, as Import does for a file from another app.
   if (!isScreenFocused) return null;
 
+  // The insets of the screen differ from the window's while it has a warning bar at its foot.
   return (
-    <Modal transparent onRequestClose={onClose}>
-      <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose
-          topInset={insets.top + SPACING.xxl}
-          onClose={onClose}
-          backdropComponent={SheetBackdrop}
-          backgroundStyle={sheetStyles.background}
-          handleComponent={SheetGrip}
-        >
-          <BottomSheetScrollView>
-            <View style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              <View style={styles.header}>
-                <AppText variant="heading" role="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
-                  <Icon name="close" size={24} color="textSecondary" />
-                </Touchable>
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+    <Modal transparent onRequestClose={props.onClose}>
+      <SafeAreaProvider>
+        <GestureHandlerRootView>
+          <TitledSheet {...props} />
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
+  );
+}
+
+function TitledSheet({ title, onClose, children }: ModalSheetProps) {
+  const sheetStyles = useSheetStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <BottomSheet
+      accessible={false}
+      enablePanDownToClose
+      topInset={insets.top + SPACING.xxl}
+      onClose={onClose}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={sheetStyles.background}
+      handleComponent={SheetGrip}
+    >
+      <BottomSheetScrollView>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
+              <Icon name="close" size={24} color="textSecondary" />
+            </Touchable>
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
   );
 }
 

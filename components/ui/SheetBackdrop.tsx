@@ -6,7 +6,7 @@ import { useSingleTap } from '@/hooks/useSingleTap';
 /** The library's own press behaviour would let a double tap open the sheet and close it again. */
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { close } = useBottomSheet();
-  const tapHandlers = useSingleTap(close);
+  const tapHandlers = useSingleTap(() => close());
 
   return (
     <>

@@ -11,7 +11,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onP
 
 /** The base of every control: a button role, a pressed state, a disabled state, and one press for a double tap. */
 export function Touchable({ style, disabled, onPress, isRepeatable, ...props }: TouchableProps) {
-  const tapHandlers = useSingleTap(onPress, isRepeatable);
+  const tapHandlers = useSingleTap(() => onPress?.(), isRepeatable);
 
   return (
     <Pressable
