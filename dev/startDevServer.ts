@@ -1,6 +1,6 @@
 import { runCommand } from '@/scripts/build/runCommand';
 
-import { spawnExpo } from './browser/devServer';
+import { spawnDevServer } from './browser/devServer';
 import { buildParkData } from './buildParkData';
 
 /* Usage: npm run dev -- [--port NUMBER] */
@@ -8,5 +8,5 @@ import { buildParkData } from './buildParkData';
 runCommand(async () => {
   await buildParkData();
 
-  spawnExpo(process.argv.slice(2), 'inherit').on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  spawnDevServer(process.argv.slice(2), 'inherit').on('exit', (exitCode) => process.exit(exitCode ?? 0));
 });

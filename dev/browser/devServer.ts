@@ -1,12 +1,11 @@
-import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
+import type { ChildProcess, StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { availableParallelism } from 'node:os';
 
 import pRetry from 'p-retry';
 
-import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
-import { EXPO_CLI_PATH, OFFLINE_EXPO_ENVIRONMENT } from '@/scripts/ios/expoCli';
+import { OFFLINE_EXPO_ENVIRONMENT, spawnExpo } from '@/scripts/ios/expoCli';
 
 export interface DevServer {
   url: string;
@@ -14,13 +13,12 @@ export interface DevServer {
 }
 
 /** Serves the dev entry on the loopback interface. */
-export function spawnExpo(extraArguments: string[], stdio: StdioOptions): ChildProcess {
+export function spawnDevServer(extraArguments: string[], stdio: StdioOptions): ChildProcess {
   // Metro's default would leave one of two cores idle during the first bundle.
   const workerArguments = ['--max-workers', String(availableParallelism())];
-  const command = [EXPO_CLI_PATH, 'start', 'dev', '--localhost', ...workerArguments, ...extraArguments];
-  const env = { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'development' as const };
+  const environment = { ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'development' } as const;
 
-  return spawn(process.execPath, command, { cwd: PROJECT_DIRECTORY, env, stdio });
+  return spawnExpo(['start', 'dev', '--localhost', ...workerArguments, ...extraArguments], { environment, stdio });
 }
 
 /** Starts a server on a free port, unless DEV_SERVER_URL names one that is already running. */
@@ -29,7 +27,7 @@ export async function acquireDevServer(): Promise<DevServer> {
 
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const expo = spawnExpo(['--port', String(port)], ['ignore', 'ignore', 'inherit']);
+  const expo = spawnDevServer(['--port', String(port)], ['ignore', 'ignore', 'inherit']);
   const stopServer = () => void expo.kill();
   process.once('exit', stopServer);
 

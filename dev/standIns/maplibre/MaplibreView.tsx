@@ -4,7 +4,7 @@ import { LngLat, Map as MaplibreMap, type StyleSpecification } from 'maplibre-gl
 import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
-import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@/domain/geo/camera';
+import { clampZoom, type MapCamera } from '@/domain/geo/camera';
 import { CHEVRON_PIXELS_PER_POINT } from '@/domain/park/paths';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
@@ -101,7 +101,7 @@ function createMap(container: HTMLElement, styleJson: string, camera: MapCamera)
     // Mapbox's maxBounds limits the centre, where MapLibre's limits the whole view.
     transformConstrain: (center, zoom) => ({
       center: LngLat.convert(clampToBounds(center.toArray(), MAP_BOUNDS)),
-      zoom: Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom)),
+      zoom: clampZoom(zoom),
     }),
   });
 }
@@ -121,11 +121,6 @@ function enableGestures(map: MaplibreMap, gestures: MapViewProps['gestures']): v
     else handler.enable();
   }
 
-  if (gestures === 'all') {
-    map.dragRotate.enable();
-    map.touchZoomRotate.enableRotation();
-  } else {
-    map.dragRotate.disable();
-    map.touchZoomRotate.disableRotation();
-  }
+  map.dragRotate.disable();
+  map.touchZoomRotate.disableRotation();
 }
