@@ -5,9 +5,8 @@ import type { MapController } from '@/components/map/mapController';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { clampZoom } from '@/domain/geo/camera';
 import { createThemedStyles } from '@/hooks/useTheme';
-
-import { clampZoom } from './cameraMoves';
 
 const ZOOM_ANIMATION_MS = 200;
 
@@ -41,7 +40,7 @@ function ZoomButton({ controller, icon, label, zoomChange }: ZoomButtonProps) {
   }
 
   return (
-    <Touchable aria-label={label} disabled={isAtLimit} onPress={changeZoom} style={styles.button}>
+    <Touchable aria-label={label} disabled={isAtLimit} isRepeatable onPress={changeZoom} style={styles.button}>
       <Icon name={icon} size={24} color="accent" />
     </Touchable>
   );

@@ -1,9 +1,8 @@
 import type { CameraTarget } from '@/components/map/mapController';
 import { clampToBounds, getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import {
+  clampZoom,
   getCoordinateAtScreenPoint,
-  MAX_CAMERA_ZOOM,
-  MIN_CAMERA_ZOOM,
   type MapCamera,
   type ScreenPoint,
   type ViewSize,
@@ -24,10 +23,6 @@ export function getInitialTarget(coordinates: readonly Coordinate[], defaultCent
   const marginY = (north - south) * ROUTE_MARGIN_SHARE;
 
   return { bounds: { west: west - marginX, south: south - marginY, east: east + marginX, north: north + marginY } };
-}
-
-export function clampZoom(zoom: number): number {
-  return Math.min(MAX_CAMERA_ZOOM, Math.max(MIN_CAMERA_ZOOM, zoom));
 }
 
 /** The camera after the map has been dragged by translation. Its centre stays on the map. */

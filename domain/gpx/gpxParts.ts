@@ -1,6 +1,8 @@
-import { createLineString, measureLine, removeRepeatedVertices, simplifyLine } from '@/domain/geo/line';
+import { createLineString, measureLine, removeRepeatedVertices } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
+import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 import type { RouteLine, VertexRange } from '@/domain/walks/types';
 
 /** A recording that was paused resumes within this distance. A larger gap is not a walked line. */
@@ -13,15 +15,10 @@ const MAX_DENSE_SPACING_M = 8;
 
 /** Joins consecutive segments that nearly meet, removes repeated points, and simplifies dense recordings. */
 export function joinSegmentsIntoParts(segments: Coordinate[][]): Coordinate[][] {
-  const segmentGroups: Coordinate[][][] = [];
-  let previousEnd: Coordinate | null = null;
-
-  for (const segment of segments.filter((candidate) => candidate.length > 0)) {
-    if (!previousEnd || getDistanceM(previousEnd, segment[0]) > MAX_JOINED_GAP_M) segmentGroups.push([]);
-
-    segmentGroups[segmentGroups.length - 1].push(segment);
-    previousEnd = segment[segment.length - 1];
-  }
+  const segmentGroups = splitIntoRuns(
+    segments.filter((segment) => segment.length > 0),
+    (previous, next) => getDistanceM(previous[previous.length - 1], next[0]) > MAX_JOINED_GAP_M,
+  );
 
   return segmentGroups.map((group) => simplifyDenseRecording(removeRepeatedVertices(group.flat())));
 }

@@ -1,12 +1,11 @@
 import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
-import { areCoordinatesEqual, createLineString, measureLine, roundCoordinate } from '@/domain/geo/line';
+import { areCoordinatesEqual, createLineString, measureLine, resampleLine, roundCoordinate } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RouteAnalysis, RouteLine, VertexRange } from '@/domain/walks/types';
 
 import { JOIN_TOLERANCE_M, joinSections, splitIntoSections } from './routeSections';
 import { getStrokeTolerances } from './snapTolerances';
-import { resampleLine } from './strokeMatching';
 
 /** The lengths between which Undo shortens a saved route, whose strokes are not stored. */
 const MIN_SAVED_STEP_M = 200;

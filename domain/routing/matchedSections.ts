@@ -1,6 +1,7 @@
-import { simplifyLine } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
+import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 
 import { findLeastCostLeg } from './leastCostLeg';
 import type { PathGraph } from './pathGraph';
@@ -30,8 +31,9 @@ export function createMatchedSections(
   const runs = groupMatches(groupMatches(matches).flatMap(unmatchDistantRun));
 
   return runs.map((run, runIndex) => {
-    if (run.every(isPathMatch))
+    if (run.every(isPathMatch)) {
       return { coordinates: getPathCoordinates(graph, run, tolerances.radiusM), isOffPath: false };
+    }
 
     const from = runs[runIndex - 1]?.at(-1)?.position ?? null;
     const to = runs[runIndex + 1]?.[0].position ?? null;
@@ -46,14 +48,7 @@ export function createMatchedSections(
 }
 
 function groupMatches(matches: SampleMatch[]): SampleMatch[][] {
-  const runs: SampleMatch[][] = [];
-
-  matches.forEach((match, index) => {
-    if (index === 0 || isPathMatch(match) !== isPathMatch(matches[index - 1])) runs.push([]);
-    runs[runs.length - 1].push(match);
-  });
-
-  return runs;
+  return splitIntoRuns(matches, (previous, next) => isPathMatch(previous) !== isPathMatch(next));
 }
 
 /** A stroke on a zoomed-out map may stray beyond SNAP_RADIUS_M, but it snaps only to paths that it came that close to. */

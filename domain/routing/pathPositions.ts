@@ -1,5 +1,12 @@
 import { roundCoordinate } from '@/domain/geo/line';
-import { getNearestFraction, projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
+import {
+  getNearestFraction,
+  METRES_PER_LATITUDE_DEG,
+  METRES_PER_LONGITUDE_DEG,
+  projectLatitude,
+  projectLongitude,
+  unprojectPoint,
+} from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findNearbyEdges, MICRODEGREES_PER_DEGREE, type PathGraph } from './pathGraph';
@@ -7,8 +14,8 @@ import { findNearbyEdges, MICRODEGREES_PER_DEGREE, type PathGraph } from './path
 /* The planar projection as a scale and an offset, which an inner loop can apply to microdegrees without a call. */
 const X_OFFSET_M = projectLongitude(0);
 const Y_OFFSET_M = projectLatitude(0);
-const X_SCALE = (projectLongitude(1) - X_OFFSET_M) / MICRODEGREES_PER_DEGREE;
-const Y_SCALE = (projectLatitude(1) - Y_OFFSET_M) / MICRODEGREES_PER_DEGREE;
+const X_SCALE = METRES_PER_LONGITUDE_DEG / MICRODEGREES_PER_DEGREE;
+const Y_SCALE = METRES_PER_LATITUDE_DEG / MICRODEGREES_PER_DEGREE;
 
 /** Most queries are for a point that is already on a path, such as a route's end, and a small radius has few edges. */
 const FIRST_SEARCH_RADIUS_M = 5;

@@ -1,6 +1,7 @@
-import { simplifyLine } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import { getPlanarDistanceM } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
+import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 
 import { findLeastCostLeg } from './leastCostLeg';
 import { createMatchedSections } from './matchedSections';
@@ -50,14 +51,8 @@ export function* snapPoints(
 
 function splitAtGaps(points: Coordinate[], maxGapM: number): Coordinate[][] {
   const isTapPair = points.length === 2;
-  const runs = [[points[0]]];
 
-  for (let index = 1; index < points.length; index++) {
-    if (isTapPair || getPlanarDistanceM(points[index - 1], points[index]) > maxGapM) runs.push([]);
-    runs[runs.length - 1].push(points[index]);
-  }
-
-  return runs;
+  return splitIntoRuns(points, (previous, next) => isTapPair || getPlanarDistanceM(previous, next) > maxGapM);
 }
 
 function snapPoint(graph: PathGraph, point: Coordinate): RouteSection {

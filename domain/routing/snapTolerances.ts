@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/util/clamp';
+
 /** A point with no path within this distance is not snapped. */
 export const SNAP_RADIUS_M = 50;
 
@@ -18,7 +20,7 @@ export interface StrokeTolerances {
 
 /** precisionM is how far a finger may miss its aim, which is further when the map is zoomed out. */
 export function getStrokeTolerances(precisionM: number): StrokeTolerances {
-  const radiusM = Math.min(MAX_STROKE_RADIUS_M, Math.max(SNAP_RADIUS_M, 2 * precisionM));
+  const radiusM = clamp(2 * precisionM, SNAP_RADIUS_M, MAX_STROKE_RADIUS_M);
 
   return { radiusM, maxTracedGapM: 2 * radiusM, simplificationM: precisionM };
 }

@@ -1,4 +1,5 @@
-import { getCoordinateAtDistance, measureLine, simplifyLine } from '@/domain/geo/line';
+import { resampleLine } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { findPathTo, startSearch } from './graphSearch';
@@ -44,15 +45,6 @@ export function isPathMatch(match: SampleMatch): match is PathMatch {
   return match.position !== null;
 }
 
-export function resampleLine(coordinates: readonly Coordinate[], maxIntervalM: number): Coordinate[] {
-  const line = measureLine(coordinates);
-  const intervalCount = Math.max(1, Math.ceil(line.lengthM / maxIntervalM));
-
-  return Array.from({ length: intervalCount + 1 }, (_, index) =>
-    getCoordinateAtDistance(line, (line.lengthM * index) / intervalCount),
-  );
-}
-
 /** Includes the stroke's corners, so that the match reaches the very tip of a spur. */
 function sampleStroke(stroke: Coordinate[], radiusM: number): Coordinate[] {
   const samples = [stroke[0]];
@@ -84,8 +76,9 @@ export function* matchStroke(graph: PathGraph, stroke: Coordinate[], radiusM: nu
   }
 
   const bestMatches: SampleMatch[] = [];
-  for (let match: SampleMatch | null = findCheapestMatch(matches); match; match = match.previous)
+  for (let match: SampleMatch | null = findCheapestMatch(matches); match; match = match.previous) {
     bestMatches.push(match);
+  }
 
   return bestMatches.reverse();
 }

@@ -1,7 +1,7 @@
 import { getCoordinateAtDistance, measureLine, type MeasuredLine } from '@/domain/geo/line';
+import { filterNearBounds } from '@/domain/geo/nearBounds';
 import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Feature } from '@/domain/park/types';
-import { filterNearBounds } from '@/domain/walks/nearBounds';
 import type { RouteLine, Turn, TurnDirection } from '@/domain/walks/types';
 
 import { BEARING_SPAN_M, findCorners, getTurnAngleDeg, MIN_TURN_ANGLE_DEG, type Corner } from './corners';

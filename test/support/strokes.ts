@@ -1,9 +1,9 @@
 import { createNoise2D } from 'simplex-noise';
 
 import { createIndexedLine, findProjections } from '@/domain/geo/indexedLine';
+import { resampleLine } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude, unprojectPoint } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
-import { resampleLine } from '@/domain/routing/strokeMatching';
 
 import type { Random } from './random';
 

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
-import { removeRepeatedVertices } from '@/domain/geo/line';
+import { removeRepeatedVertices, resampleLine } from '@/domain/geo/line';
 import { appendStep, EMPTY_DRAFT, getStepPoints, removeLastStep, type Draft } from '@/domain/routing/draft';
 import { decodePathGraph } from '@/domain/routing/pathGraph';
 import { findNearestPathPosition } from '@/domain/routing/pathPositions';
 import { splitIntoSections } from '@/domain/routing/routeSections';
-import { resampleLine } from '@/domain/routing/strokeMatching';
 import { createGraphSnapper } from '@/services/graphSnapper';
 import { createParkData } from '@/services/parkData';
 import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';

@@ -1,4 +1,4 @@
-import { resampleLine } from '@/domain/routing/strokeMatching';
+import { resampleLine } from '@/domain/geo/line';
 import { createGraphSnapper } from '@/services/graphSnapper';
 import { createParkData } from '@/services/parkData';
 import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';

@@ -1,8 +1,7 @@
-import { createLineString } from '@/domain/geo/line';
+import { createLineString, resampleLine } from '@/domain/geo/line';
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Feature } from '@/domain/park/types';
-import { resampleLine } from '@/domain/routing/strokeMatching';
 import { findTurns } from '@/domain/routing/turns';
 import type { VertexRange } from '@/domain/walks/types';
 import type { NamedSpot } from '@/scripts/graph/buildGraphArrays';
