@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { CameraTarget, MapController } from '@/components/map/mapController';
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
@@ -38,7 +39,10 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
   const defaultZoom = getDefaultFollowZoom(useParkManifest().tiles);
   /** null while the camera is unlocked. */
   const [followZoom, setFollowZoom] = useState<number | null>(defaultZoom);
-  const [isHeadingUp, setIsHeadingUp] = useState(true);
+  const [followsHeading, setFollowsHeading] = useState(true);
+  const isRotated = useStore(controller.viewport, ({ camera }) => camera.headingDeg !== 0);
+  // Showing the whole route turns the map north up, whatever was chosen for following.
+  const isHeadingUp = followZoom === null ? isRotated : followsHeading;
   useCompass();
 
   useEffect(() => {
@@ -46,7 +50,7 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
 
     const moveCamera = (durationMs: number) => {
       const center = findWalkerPoint(stores) ?? fallbackCenter;
-      const headingDeg = isHeadingUp ? (stores.compass.getState().headingDeg ?? undefined) : 0;
+      const headingDeg = followsHeading ? (stores.compass.getState().headingDeg ?? undefined) : 0;
       const zoom = getInstructionZoom(followZoom, stores.session.getState().activeWalk?.instruction);
       controller.showTarget({ center, zoom, headingDeg }, durationMs, 'linear');
     };
@@ -57,7 +61,7 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
     );
 
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [controller, lifecycle, stores, fallbackCenter, followZoom, isHeadingUp]);
+  }, [controller, lifecycle, stores, fallbackCenter, followZoom, followsHeading]);
 
   function recentreCamera(): void {
     const { zoom } = controller.viewport.getState().camera;
@@ -65,7 +69,7 @@ export function useFollowCamera(controller: MapController, fallbackCenter: Coord
   }
 
   function toggleOrientation(): void {
-    setIsHeadingUp(!isHeadingUp);
+    setFollowsHeading(!isHeadingUp);
     if (followZoom !== null) return;
 
     if (isHeadingUp) controller.showTarget({ center: controller.getVisibleCenter(), headingDeg: 0 });

@@ -1,6 +1,5 @@
 import { useStores } from './useAppStore';
 import { useAsyncAction } from './useAsyncAction';
-import { useDebouncedPress } from './useDebouncedPress';
 
 /** Reverses the walk in progress and reports the result. The new turns need the path graph, which may have to load. */
 export function useReverseWalk(): { isReversing: boolean; reverseWalk(): void } {
@@ -11,5 +10,5 @@ export function useReverseWalk(): { isReversing: boolean; reverseWalk(): void } 
     toast.getState().showToast('Now following the route the other way', 'success');
   }, 'Couldn’t reverse the route. Try again.');
 
-  return { isReversing: isRunning, reverseWalk: useDebouncedPress(runAction) };
+  return { isReversing: isRunning, reverseWalk: runAction };
 }

@@ -4,7 +4,6 @@ import type { FollowableRoute } from '@/domain/walks/types';
 
 import { useServices, useStores } from './useAppStore';
 import { useAsyncAction } from './useAsyncAction';
-import { useDebouncedPress } from './useDebouncedPress';
 import { useOpenGuidance } from './useOpenGuidance';
 
 export type StartPrompt =
@@ -83,14 +82,12 @@ export function useStartWalk(route: FollowableRoute): StartFlow {
   }, 'Couldn’t start the walk. Try again.');
 
   const onCancel = prompt ? answers[prompt].onCancel : undefined;
-  // The next prompt's cancel button appears where this one was.
-  const cancelPrompt = useDebouncedPress(() => runStep(onCancel ?? closePrompt));
 
   return {
     prompt,
     isBusy,
     requestStart: () => void runStep(checkActiveWalk),
     confirmPrompt: () => void runStep(prompt ? answers[prompt].onConfirm : closePrompt),
-    cancelPrompt: onCancel && cancelPrompt,
+    cancelPrompt: onCancel && (() => void runStep(onCancel)),
   };
 }

@@ -1,6 +1,5 @@
-import { formatLength } from '@/domain/format/units';
 import type { TurnArrow } from '@/domain/guidance/indexedRoute';
-import { formatTurnDistance } from '@/domain/guidance/instructionWording';
+import { formatDistanceRemaining, formatTurnDistance } from '@/domain/guidance/instructionWording';
 
 import type { WatchState } from './watchLink';
 
@@ -29,7 +28,7 @@ const PHASE_DISPLAYS = {
 export function createWatchMessage(state: WatchState): WatchMessage {
   const { phase, distanceRemainingM, units, offRouteEventId, weakSignalEventId, timestampMs } = state;
   const showsRemaining = distanceRemainingM !== null && phase !== 'finished' && !state.offRoute;
-  const remainingText = showsRemaining ? `${formatLength(distanceRemainingM, units)} to go` : null;
+  const remainingText = showsRemaining ? formatDistanceRemaining(distanceRemainingM, units) : null;
 
   return { phase, ...getWatchDisplay(state), remainingText, offRouteEventId, weakSignalEventId, timestampMs };
 }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
 import { GuidanceSheet } from '@/components/guidance/GuidanceSheet';
+import { SummaryRedirect } from '@/components/guidance/SummaryRedirect';
 import { useGuidanceLayout } from '@/components/guidance/useGuidanceLayout';
 import { WalkControls } from '@/components/guidance/WalkControls';
-import { EmptyView } from '@/components/ui/EmptyView';
-import { LoadingView } from '@/components/ui/LoadingView';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 import { useWalkLine } from '@/hooks/useActiveWalk';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -18,10 +18,9 @@ export function GuidanceScreen() {
   const [wasOpenedWithWalk] = useState(walkLine !== null);
   const { mapTopInset, sheetTopInset, sheetHeight, setBannerHeight, setSheetHeight } = useGuidanceLayout();
 
-  // Visible while the Summary screen replaces this one.
-  if (!walkLine && wasOpenedWithWalk) return <LoadingView message="Saving your walk" />;
+  if (!walkLine && wasOpenedWithWalk) return <SummaryRedirect />;
   if (!walkLine)
-    return <EmptyView icon="walk" title="No walk in progress" action={{ label: 'Back', onPress: goBack }} />;
+    return <EmptyScreen icon="walk" title="No walk in progress" action={{ label: 'Back', onPress: goBack }} />;
 
   return (
     <View style={styles.screen}>

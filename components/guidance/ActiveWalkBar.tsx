@@ -1,15 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { BANNER_COLORS, BANNER_TONE_COLORS } from '@/constants/bannerColors';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { joinDetails } from '@/domain/format/text';
-import { formatLength } from '@/domain/format/units';
 import { getDistanceRemainingM } from '@/domain/guidance/guidance';
+import { formatDistanceRemaining } from '@/domain/guidance/instructionWording';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useGuidanceStatus } from '@/hooks/useGuidanceStatus';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenGuidance } from '@/hooks/useOpenGuidance';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -22,24 +23,23 @@ const VERTICAL_PADDING = 10;
 export function ActiveWalkBar({ bottomInset = 0 }: { bottomInset?: number }) {
   const openGuidance = useOpenGuidance();
   const units = useUnits();
-  const isLargeText = useIsLargeText();
   const status = useGuidanceStatus();
-  const walk = useActiveWalk(({ route, indexedRoute, guidance }) => ({
-    name: route.name,
-    remainingText: `${formatLength(getDistanceRemainingM(indexedRoute, guidance), units)} to go`,
-  }));
+  const remainingText = useActiveWalk(({ indexedRoute, guidance }) =>
+    formatDistanceRemaining(getDistanceRemainingM(indexedRoute, guidance), units),
+  );
+  const [height, setHeight] = useState(0);
+  usePublishedHeight(status ? height : 0);
 
-  if (!status || !walk) return null;
+  if (!status) return null;
 
-  const headline = joinDetails(status.title, status.kind === 'turn' && status.body);
-  const summary = joinDetails(walk.remainingText, walk.name);
-  // Large text shows only the first part of each line, and wraps it.
-  const maxLineCount = isLargeText ? undefined : 1;
+  const isTurn = status.kind === 'turn';
+  const detail = status.jumpNotice ?? status.body;
 
   return (
     <Touchable
-      aria-label={`Return to guidance. ${headline}. ${summary}`}
+      aria-label={`Return to guidance. ${status.title}. ${detail}. ${remainingText}`}
       onPress={openGuidance}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: BANNER_TONE_COLORS[status.tone], paddingBottom: Math.max(VERTICAL_PADDING, bottomInset) },
@@ -47,15 +47,28 @@ export function ActiveWalkBar({ bottomInset = 0 }: { bottomInset?: number }) {
     >
       <StatusTile status={status} size={38} />
       <View style={styles.texts}>
-        <BannerText variant="bodyStrong" numberOfLines={maxLineCount} isTabular={status.kind === 'turn'}>
-          {isLargeText ? status.title : headline}
-        </BannerText>
-        <BannerText variant="caption" numberOfLines={maxLineCount}>
-          {isLargeText ? walk.remainingText : summary}
-        </BannerText>
+        <View style={styles.headline}>
+          <BannerText variant="cardTitle" isTabular={isTurn}>
+            {status.title}
+          </BannerText>
+          {isTurn && <BannerText variant="caption">{remainingText}</BannerText>}
+        </View>
+        <BannerText variant="caption">{detail}</BannerText>
       </View>
       <Icon name="chevron-up" fixedColor={BANNER_COLORS.foreground} />
     </Touchable>
+  );
+}
+
+/** Every screen in the stack can have a bar, so only that of the focused screen publishes its height. */
+function usePublishedHeight(height: number): void {
+  const setHeight = useAppStore('walkBar', (state) => state.setHeight);
+
+  useFocusEffect(
+    useCallback(() => {
+      setHeight(height);
+      return () => setHeight(0);
+    }, [height, setHeight]),
   );
 }
 
@@ -68,4 +81,11 @@ const styles = StyleSheet.create({
     paddingTop: VERTICAL_PADDING,
   },
   texts: { flex: 1 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

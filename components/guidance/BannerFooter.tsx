@@ -4,29 +4,27 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { BANNER_COLORS, BANNER_TONE_COLORS } from '@/constants/bannerColors';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { getJumpWording } from '@/domain/guidance/instructionWording';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
-import { useEndWalk } from '@/hooks/useEndWalk';
-import type { StatusKind } from '@/hooks/useGuidanceStatus';
+import type { GuidanceStatus } from '@/hooks/useGuidanceStatus';
 import { useReverseWalk } from '@/hooks/useReverseWalk';
-import { useUnits } from '@/hooks/useUnits';
 
 import { BannerText } from './BannerText';
+import { BearingArrow } from './BearingArrow';
 
 /** The strip under the banner's message: what to do about it, or one more line of information. */
-export function BannerFooter({ kind }: { kind: StatusKind }) {
+export function BannerFooter({ status: { kind, jumpNotice } }: { status: GuidanceStatus }) {
   const { linkOpener } = useServices();
   const requestPermission = useAppStore('position', (state) => state.requestPermission);
   const { isReversing, reverseWalk } = useReverseWalk();
-  const endWalk = useEndWalk();
+  const endWalk = useAppStore('session', (state) => state.endWalk);
   const hasArrived = useActiveWalk(({ guidance }) => guidance.match?.hasArrived);
 
   const endButton = <FooterButton icon="checkmark-circle" label="End and save walk" onPress={endWalk} />;
 
   switch (kind) {
     case 'turn':
-      return <JumpNotice />;
+      return jumpNotice === null ? null : <JumpNotice text={jumpNotice} />;
     case 'offRoute':
     case 'notJoined':
       // A walker who leaves the route from its finish has most likely forgotten to end the walk.
@@ -58,7 +56,7 @@ interface FooterButtonProps {
 
 function FooterButton({ icon, label, isBusy, onPress }: FooterButtonProps) {
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} onPress={() => onPress()} style={styles.footer}>
+    <Touchable aria-label={label} aria-busy={isBusy} onPress={onPress} style={styles.footer}>
       {isBusy ? (
         <ActivityIndicator color={BANNER_COLORS.foreground} />
       ) : (
@@ -72,32 +70,26 @@ function FooterButton({ icon, label, isBusy, onPress }: FooterButtonProps) {
   );
 }
 
-function JumpNotice() {
-  const units = useUnits();
-  const jumpM = useActiveWalk(({ instruction }) => (instruction.kind === 'turn' ? instruction.jumpM : null));
-  if (jumpM === null) return null;
-
+function JumpNotice({ text }: { text: string }) {
   return (
     <View style={[styles.footer, styles.warningFooter]}>
       <Icon name="alert-circle" fixedColor={BANNER_COLORS.foreground} />
-      <BannerText variant="bodyStrong">{getJumpWording(jumpM, units).title}</BannerText>
+      <BannerText variant="bodyStrong">{text}</BannerText>
     </View>
   );
 }
 
 /** Points at the route on the ground, for a walker in fog who cannot tell where north-west is. */
 function WayBackPointer() {
-  const headingDeg = useAppStore('compass', (state) => state.headingDeg);
+  const hasHeading = useAppStore('compass', (state) => state.headingDeg !== null);
   const bearingDeg = useActiveWalk(({ instruction }) =>
     'wayBack' in instruction && !instruction.isSignalWeak ? Math.round(instruction.wayBack.bearingDeg) : null,
   );
-  if (headingDeg === null || bearingDeg === null) return null;
+  if (!hasHeading || bearingDeg === null) return null;
 
   return (
     <View style={styles.footer}>
-      <View style={{ transform: [{ rotate: `${bearingDeg - headingDeg}deg` }] }}>
-        <Icon name="arrow-up-circle" size={30} fixedColor={BANNER_COLORS.foreground} />
-      </View>
+      <BearingArrow bearingDeg={bearingDeg} size={36} fixedColor={BANNER_COLORS.foreground} />
       <BannerText variant="bodyStrong">This way, if the ground is safe</BannerText>
     </View>
   );

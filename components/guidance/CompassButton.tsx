@@ -20,7 +20,7 @@ export function CompassButton({ controller, isHeadingUp, onPress }: CompassButto
   return (
     <Touchable
       aria-label={isHeadingUp ? 'Show north up' : 'Turn the map with me'}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <CompassNeedle controller={controller} />

@@ -10,7 +10,7 @@ import { BannerText } from './BannerText';
 import { StatusTile } from './StatusTile';
 
 /** The kinds whose title is short enough for the largest type. */
-const HEADLINE_KINDS: GuidanceStatus['kind'][] = ['turn', 'offRoute'];
+const HEADLINE_KINDS: GuidanceStatus['kind'][] = ['turn', 'offRoute', 'wrongWay'];
 
 /** The screen's one banner slot. */
 export function GuidanceBanner({ onMeasureHeight }: { onMeasureHeight: (height: number) => void }) {
@@ -26,7 +26,7 @@ export function GuidanceBanner({ onMeasureHeight }: { onMeasureHeight: (height: 
       <View accessible role={status.tone === 'danger' ? 'alert' : 'summary'}>
         {isLargeText ? <LargeTextMessage status={status} /> : <StandardTextMessage status={status} />}
       </View>
-      <BannerFooter kind={status.kind} />
+      <BannerFooter status={status} />
     </View>
   );
 }

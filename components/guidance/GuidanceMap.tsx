@@ -7,7 +7,7 @@ import { useMapControlsTop } from '@/components/map/MapTopBar';
 import { ParkMap } from '@/components/map/ParkMap';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { getBounds } from '@/domain/geo/bounds';
 import type { WalkLine } from '@/domain/guidance/walkLine';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -19,6 +19,8 @@ import { GuidanceBanner } from './GuidanceBanner';
 import { NextTurnMarker } from './NextTurnMarker';
 import { WalkProgressLayer } from './WalkProgressLayer';
 import { WayBackLine } from './WayBackLine';
+
+const BANNER_MARGIN = SPACING.md;
 
 interface GuidanceMapProps {
   walkLine: WalkLine;
@@ -69,19 +71,29 @@ export function GuidanceMap({ walkLine, topInset, bottomInset, onMeasureBannerHe
           <GridReferenceChip />
           <CompassButton controller={controller} isHeadingUp={camera.isHeadingUp} onPress={camera.toggleOrientation} />
         </View>
-        <SummitChip />
+        <View style={styles.summit}>
+          <SummitChip />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: SPACING.md, right: SPACING.md, gap: SPACING.sm, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    left: BANNER_MARGIN,
+    right: BANNER_MARGIN,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN - BANNER_MARGIN,
     pointerEvents: 'box-none',
   },
+  summit: { paddingHorizontal: SCREEN_MARGIN - BANNER_MARGIN, pointerEvents: 'box-none' },
 });

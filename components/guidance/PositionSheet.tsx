@@ -47,7 +47,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
         icon="call"
         tone="danger"
         title="In an emergency, call 999"
-        message="Ask for the police, then Mountain Rescue, and read out the grid reference. Try even if your phone shows no signal: the call can use any network."
+        message="Ask for the police, then Mountain Rescue, and read out the grid reference. Try even with no signal: the call can use any network."
       />
     </ModalSheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { StatRow } from '@/components/ui/StatRow';
 import { Tag } from '@/components/ui/Tag';
-import { ElevationProfile } from '@/components/walks/ElevationProfile';
+import { ProgressProfile } from '@/components/walks/ProgressProfile';
 import { SPACING } from '@/constants/theme';
 import { formatClockTime } from '@/domain/format/time';
 import { getDistanceMeasurement } from '@/domain/format/units';
@@ -74,7 +74,7 @@ export function RemainingSummary({ profile, startPoint, onMeasureHeight }: Remai
           <Tag icon="moon" tone="warning" label={warning} />
         </View>
       )}
-      <ElevationProfile profile={profile} progressM={completedM} isCompact />
+      <ProgressProfile profile={profile} progressM={completedM} />
     </View>
   );
 }

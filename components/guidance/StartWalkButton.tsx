@@ -21,8 +21,7 @@ const PROMPT_CONTENTS: Record<Exclude<StartPrompt, 'walkInProgress'>, PromptCont
   locationDenied: {
     icon: 'location',
     title: 'Location is off',
-    message:
-      'Gritstone needs your location to guide you. In Settings, choose While Using the App. It never leaves your phone.',
+    message: 'Guidance needs your location, which never leaves your phone. In Settings, choose While Using the App.',
     confirmLabel: 'Open Settings',
     cancelLabel: 'Not now',
   },

@@ -7,8 +7,6 @@ import { PillButton } from '@/components/ui/PillButton';
 import { formatLength } from '@/domain/format/units';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useDebouncedPress } from '@/hooks/useDebouncedPress';
-import { useEndWalk } from '@/hooks/useEndWalk';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -17,7 +15,6 @@ export function WalkControls() {
   const isPaused = useActiveWalk(({ guidance }) => guidance.state === 'paused');
   const pauseWalk = useAppStore('session', (state) => state.pauseWalk);
   const resumeWalk = useAppStore('session', (state) => state.resumeWalk);
-  const togglePause = useDebouncedPress(isPaused ? resumeWalk : pauseWalk);
   const buttonStyle = useIsLargeText() ? styles.labelWidthButton : styles.equalWidthButton;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
@@ -27,7 +24,7 @@ export function WalkControls() {
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? 'play' : 'pause'}
         variant={isPaused ? 'primary' : 'secondary'}
-        onPress={togglePause}
+        onPress={isPaused ? resumeWalk : pauseWalk}
         style={buttonStyle}
       />
       <PillButton
@@ -45,7 +42,7 @@ export function WalkControls() {
 function EndWalkDialog({ onClose }: { onClose: () => void }) {
   const units = useUnits();
   const walkedLength = useActiveWalk(({ guidance }) => formatLength(guidance.odometer.distanceM, units));
-  const endWalk = useEndWalk();
+  const endWalk = useAppStore('session', (state) => state.endWalk);
 
   function confirmEnd(): void {
     onClose();
@@ -56,7 +53,7 @@ function EndWalkDialog({ onClose }: { onClose: () => void }) {
     <Dialog
       icon="flag"
       title="End this walk?"
-      message={`Guidance stops, and the ${walkedLength} you’ve walked is saved. You can’t resume it afterwards.`}
+      message={`The ${walkedLength} you’ve walked will be saved. You can’t resume it afterwards.`}
       confirmLabel="End walk"
       onConfirm={confirmEnd}
       cancelLabel="Keep walking"

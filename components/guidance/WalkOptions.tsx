@@ -2,12 +2,13 @@ import { ActivityIndicator } from 'react-native';
 
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useAppStore';
 import { useReverseWalk } from '@/hooks/useReverseWalk';
 import { useSystemStatus } from '@/hooks/useSystemStatus';
 import type { Services } from '@/services/services';
+
+import { WatchGuidanceRow } from './WatchGuidanceRow';
 
 const readNotificationPermission = ({ notifier }: Services) => notifier.getPermission();
 const readWatchStatus = ({ watchLink }: Services) => watchLink.getStatus();
@@ -16,8 +17,6 @@ export function WalkOptions() {
   const { linkOpener } = useServices();
   const notificationPermission = useSystemStatus(readNotificationPermission);
   const watchStatus = useSystemStatus(readWatchStatus);
-  const watchGuidance = useAppStore('settings', (state) => state.watchGuidance);
-  const updateSettings = useAppStore('settings', (state) => state.updateSettings);
   const { isReversing, reverseWalk } = useReverseWalk();
 
   return (
@@ -31,15 +30,7 @@ export function WalkOptions() {
           trailing={<TextButton label="Turn on" onPress={() => linkOpener.openSystemSettings()} />}
         />
       )}
-      {watchStatus === 'installed' && (
-        <SwitchRow
-          icon="watch"
-          title="Guide on watch"
-          subtitle="Ends any other app’s workout there"
-          isOn={watchGuidance === 'on'}
-          onChange={(isOn) => updateSettings({ watchGuidance: isOn ? 'on' : 'off' })}
-        />
-      )}
+      {watchStatus === 'installed' && <WatchGuidanceRow />}
       <InfoRow
         icon="swap-horizontal"
         title="Reverse the route"

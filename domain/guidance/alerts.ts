@@ -2,7 +2,7 @@ import type { UnitSystem } from '@/domain/format/units';
 
 import type { GuidanceState } from './guidance';
 import type { Instruction } from './instruction';
-import { getInstructionWording, getJumpWording, type Wording } from './instructionWording';
+import { findJumpWording, getInstructionWording, type Wording } from './instructionWording';
 
 /** The events that must reach a walker whose phone is in a pocket. */
 export type AlertKind = 'departure' | 'signalLoss' | 'wrongWay' | 'jump';
@@ -33,7 +33,6 @@ export function findActiveAlert(instruction: Instruction): AlertKind | null {
 
 export function getAlertWording(kind: AlertKind, instruction: Instruction, units: UnitSystem): Wording {
   if (kind === 'signalLoss') return getInstructionWording({ kind: 'weakSignal' }, units);
-  if (instruction.kind === 'turn' && instruction.jumpM !== null) return getJumpWording(instruction.jumpM, units);
 
-  return getInstructionWording(instruction, units);
+  return findJumpWording(instruction, units) ?? getInstructionWording(instruction, units);
 }

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@/domain/format/units';
 
 import type { Instruction } from './instruction';
-import { getInstructionWording, getJumpWording } from './instructionWording';
+import { findJumpWording, getInstructionWording } from './instructionWording';
 import { AT_TURN_DISTANCE_M } from './upcomingTurns';
 
 /** A turn is announced when it becomes the next one, and again on coming within each of these distances. */
@@ -25,6 +25,8 @@ export function formatAnnouncement(instruction: Instruction, units: UnitSystem):
   const { title, body } = getInstructionWording(instruction, units);
   if (instruction.kind !== 'turn') return `${title}. ${body}`;
 
-  const jumpText = instruction.jumpM === null ? '' : `${getJumpWording(instruction.jumpM, units).title}. `;
-  return `${jumpText}${instruction.turn.distanceM < AT_TURN_DISTANCE_M ? title : `In ${title}`}: ${body}`;
+  const turnText = instruction.turn.distanceM < AT_TURN_DISTANCE_M ? `${title}: ${body}` : `In ${title}: ${body}`;
+  const jump = findJumpWording(instruction, units);
+
+  return jump ? `${jump.title}. ${turnText}` : turnText;
 }

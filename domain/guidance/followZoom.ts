@@ -1,5 +1,6 @@
 import { getMetresPerPoint, MAX_CAMERA_ZOOM } from '@/domain/geo/camera';
 import type { ParkManifest } from '@/domain/park/types';
+import { clamp } from '@/domain/util/clamp';
 
 import type { Instruction } from './instruction';
 
@@ -21,5 +22,5 @@ export function getInstructionZoom(followZoom: number, instruction: Instruction 
   const lengthPt = distanceM / getMetresPerPoint({ center: to, zoom: followZoom, headingDeg: 0 });
   const zoomChange = Math.min(MAX_WAY_BACK_ZOOM_INCREASE, Math.log2(WAY_BACK_LENGTH_PT / lengthPt));
 
-  return Math.max(MIN_WAY_BACK_ZOOM, Math.min(MAX_CAMERA_ZOOM, followZoom + zoomChange));
+  return clamp(followZoom + zoomChange, MIN_WAY_BACK_ZOOM, MAX_CAMERA_ZOOM);
 }

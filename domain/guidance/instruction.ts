@@ -5,7 +5,7 @@ import type { Coordinate } from '@/domain/geo/types';
 
 import { NEAR_FINISH_DISTANCE_M } from './arrival';
 import type { GuidanceState } from './guidance';
-import type { IndexedRoute } from './indexedRoute';
+import type { IndexedRoute, TurnArrow } from './indexedRoute';
 import type { RouteMatch } from './routeMatch';
 import { findUpcomingTurns, type UpcomingTurn } from './upcomingTurns';
 
@@ -53,6 +53,20 @@ export function getDistanceToTurnM(instruction: Instruction): number | null {
   if (instruction.kind === 'turn') return Math.round(instruction.turn.distanceM);
 
   return instruction.kind === 'arrived' || instruction.kind === 'joinedAtFinish' ? 0 : null;
+}
+
+export function getInstructionArrow(instruction: Instruction): TurnArrow | null {
+  switch (instruction.kind) {
+    case 'turn':
+      return instruction.turn.arrow;
+    case 'arrived':
+    case 'joinedAtFinish':
+      return 'finish';
+    case 'wrongWay':
+      return 'turn back';
+    default:
+      return null;
+  }
 }
 
 function findWayBack({ line }: IndexedRoute, from: Coordinate): WayBack {

@@ -1,5 +1,5 @@
 import { formatCompassPoint } from '@/domain/format/text';
-import { formatDistance, type UnitSystem } from '@/domain/format/units';
+import { formatDistance, formatLength, type UnitSystem } from '@/domain/format/units';
 
 import type { Instruction, WayBack } from './instruction';
 import { AT_TURN_DISTANCE_M } from './upcomingTurns';
@@ -38,16 +38,23 @@ export function formatTurnDistance(distanceM: number, units: UnitSystem): string
   return distanceM < AT_TURN_DISTANCE_M ? 'Now' : formatDistance(distanceM, units);
 }
 
+export function formatDistanceRemaining(distanceM: number, units: UnitSystem): string {
+  return `${formatLength(distanceM, units)} to go`;
+}
+
 function formatWayBack({ distanceM, bearingDeg }: WayBack, isSignalWeak: boolean, units: UnitSystem): string {
   const offset = `${formatDistance(distanceM, units)} to the ${formatCompassPoint(bearingDeg)}`;
 
   return isSignalWeak ? `${FIXED_WORDING.weakSignal.title}. The route was ${offset}` : `The route is ${offset}`;
 }
 
-export function getJumpWording(changeM: number, units: UnitSystem): Wording {
-  const distance = formatDistance(Math.abs(changeM), units);
+/** null unless progress has jumped recently. */
+export function findJumpWording(instruction: Instruction, units: UnitSystem): Wording | null {
+  if (instruction.kind !== 'turn' || instruction.jumpM === null) return null;
 
-  return changeM > 0
+  const distance = formatDistance(Math.abs(instruction.jumpM), units);
+
+  return instruction.jumpM > 0
     ? { title: `Skipped ${distance} of the route`, body: 'You’re on a later part of it. Check the map.' }
     : { title: `Moved ${distance} back along the route`, body: 'You’re on an earlier part of it. Check the map.' };
 }

@@ -1,5 +1,6 @@
 import { getCoordinateAtDistance } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
+import { clamp } from '@/domain/util/clamp';
 
 import type { IndexedRoute } from './indexedRoute';
 
@@ -59,7 +60,7 @@ export function getFinishM(route: IndexedRoute, originM: number): number {
 
 /** The progress, clamped between the origin and the finish. */
 export function getCompletedM(route: IndexedRoute, { originM, progressM }: RoutePosition): number {
-  return Math.max(0, Math.min(getFinishM(route, originM), progressM));
+  return clamp(progressM, 0, getFinishM(route, originM));
 }
 
 export function getDistanceAlongM(route: IndexedRoute, { originM, progressM }: RoutePosition): number {

@@ -1,6 +1,6 @@
 import type { UnitSystem } from '@/domain/format/units';
 import { getDistanceRemainingM } from '@/domain/guidance/guidance';
-import { getDistanceToTurnM, type Instruction } from '@/domain/guidance/instruction';
+import { getDistanceToTurnM, getInstructionArrow, type Instruction } from '@/domain/guidance/instruction';
 import { getInstructionWording } from '@/domain/guidance/instructionWording';
 import type { StoreServices } from '@/services/services';
 import type { WatchState } from '@/services/watchLink';
@@ -28,23 +28,11 @@ export interface WatchDelivery {
   waitForAcknowledgement(): Promise<boolean>;
 }
 
-function getArrowAndText(instruction: Instruction, units: UnitSystem): Pick<WatchState, 'arrow' | 'instruction'> {
+/** The watch's headline is the countdown or "Off route" when there is one, and otherwise this text. */
+function getWatchText(instruction: Instruction, units: UnitSystem): string {
   const { title, body } = getInstructionWording(instruction, units);
 
-  switch (instruction.kind) {
-    case 'turn':
-      return { arrow: instruction.turn.arrow, instruction: body };
-    case 'arrived':
-    case 'joinedAtFinish':
-      return { arrow: 'finish', instruction: title };
-    case 'wrongWay':
-      return { arrow: 'turn back', instruction: title };
-    case 'offRoute':
-    case 'notJoined':
-      return { arrow: null, instruction: body };
-    default:
-      return { arrow: null, instruction: title };
-  }
+  return instruction.kind === 'turn' || 'wayBack' in instruction ? body : title;
 }
 
 function createWatchState(walk: ActiveWalk | null, units: UnitSystem, timestampMs: number): WatchState {
@@ -62,7 +50,8 @@ function createWatchState(walk: ActiveWalk | null, units: UnitSystem, timestampM
     distanceRemainingM: getDistanceRemainingM(indexedRoute, guidance),
     units,
     timestampMs,
-    ...getArrowAndText(instruction, units),
+    arrow: getInstructionArrow(instruction),
+    instruction: getWatchText(instruction, units),
   };
 }
 

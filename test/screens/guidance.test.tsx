@@ -1,17 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
 import { ParkMap } from '@/components/map/ParkMap';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useDebouncedPress';
+import { SummaryFooter } from '@/components/summary/SummaryFooter';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { SPACING } from '@/constants/theme';
 import { WALKS_DATASET } from '@/services/parkDatasets';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
-import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { fakeMapRenderer, FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { launchStores } from '@/test/fakes/launchStores';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { repeatPoint, samplePath } from '@/test/support/fixes';
-import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { doubleTapControl, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
 import { emitFixes, STRAIGHT_WALK } from '@/test/support/sessionDriver';
 
 let services: FakeServices;
@@ -87,6 +92,17 @@ describe('the banner', () => {
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
+  it('tells VoiceOver when location is switched off during the walk', async () => {
+    await openGuidance();
+
+    services.location.permission = 'denied';
+    await settleApp(() => services.lifecycle.setForeground(true));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Location is off. No guidance and no warnings',
+    );
+  });
+
   it('lets its text grow to 200%', async () => {
     await openGuidance();
 
@@ -123,6 +139,58 @@ describe('another screen, opened during a walk', () => {
     expect(screen.getByRole('button', { name: /^Return to guidance\. Off route/ })).toBeOnTheScreen();
   });
 
+  it('shows the cause of the haptic for a walk that starts away from its route', async () => {
+    const { session } = await renderApp(services);
+    await settleApp(() => session.getState().startWalk(STRAIGHT_WALK));
+    await openScreen('About');
+
+    await standOffRoute();
+
+    expect(screen.getByRole('button', { name: /Not on the route yet\. The route is 60 m/ })).toBeOnTheScreen();
+  });
+
+  it('shows how much of the route was skipped', async () => {
+    await openGuidance();
+    await openScreen('About');
+    await standOffRoute();
+
+    await walkPath([3800, 0]);
+
+    expect(screen.getByRole('button', { name: /Skipped 300 m of the route/ })).toBeOnTheScreen();
+  });
+
+  it('leaves the home indicator’s inset to the bar', async () => {
+    const stores = await launchStores(services);
+    await stores.session.getState().startWalk(STRAIGHT_WALK);
+    render(
+      <SafeAreaInsetsContext value={{ top: 59, right: 0, bottom: 34, left: 0 }}>
+        <App environment={{ services: { ...services, mapRenderer: fakeMapRenderer }, stores }} />
+      </SafeAreaInsetsContext>,
+    );
+    await settleApp();
+    await openScreen('Summary', { sessionId: 'unknown' });
+
+    await standOffRoute();
+
+    expect(screen.UNSAFE_getByType(SummaryFooter).findByType(ActionBar).findByType(View).props.style).toContainEqual({
+      paddingBottom: SPACING.lg,
+    });
+  });
+
+  it('has notices make room for the bar only while it shows', async () => {
+    const { walkBar } = await openGuidance();
+    await openScreen('About');
+    await standOffRoute();
+
+    fireEvent(screen.getByRole('button', { name: /^Return to guidance/ }), 'layout', {
+      nativeEvent: { layout: { height: 82 } },
+    });
+    expect(walkBar.getState().height).toBe(82);
+
+    await walkPath([3500, 0]);
+    expect(walkBar.getState().height).toBe(0);
+  });
+
   it('shows the off-route warning, which returns to the open Guidance screen', async () => {
     await openGuidance();
     await openScreen('About');
@@ -150,6 +218,16 @@ describe('the camera', () => {
     act(() => services.location.emitHeading(120));
 
     expect(getCamera().headingDeg).toBe(0);
+  });
+
+  it('turns with the heading again after one press of the compass button on the whole route', async () => {
+    await openGuidance();
+    act(() => services.location.emitHeading(120));
+    await pressControl('Show the whole route');
+
+    await pressControl('Turn the map with me');
+
+    expect(getCamera().headingDeg).toBe(120);
   });
 
   it('stops following after a pan, until it is recentred', async () => {
@@ -229,7 +307,6 @@ describe('the controls', () => {
     await pressControl('Pause');
     expect(screen.getByText('Paused')).toBeOnTheScreen();
 
-    await settleApp(() => services.clock.advanceTime(DOUBLE_TAP_INTERVAL_MS));
     await pressControl('Resume');
     expect(screen.queryByText('Paused')).toBeNull();
   });
@@ -238,8 +315,7 @@ describe('the controls', () => {
     const { session } = await openGuidance();
     await settleApp(() => session.getState().pauseWalk());
 
-    await pressControl('Resume');
-    await pressControl('Pause');
+    await doubleTapControl('Resume', 'Pause');
 
     expect(session.getState().activeWalk?.guidance.state).toBe('active');
   });
@@ -247,8 +323,7 @@ describe('the controls', () => {
   it('reverses once after a double tap', async () => {
     await openGuidance();
 
-    await pressControl(/^Reverse the route/);
-    await pressControl(/^Reverse the route/);
+    await doubleTapControl(/^Reverse the route/);
 
     expect(screen.getByRole('summary')).toHaveTextContent(/3\.5 km/);
   });
@@ -260,6 +335,16 @@ describe('the controls', () => {
     expect(session.getState().activeWalk).not.toBeNull();
 
     await pressControl('End walk');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Summary');
+  });
+
+  it('shows the summary on returning from a screen that opened while the walk was being saved', async () => {
+    const { session } = await openGuidance();
+    await openScreen('About');
+    await settleApp(() => session.getState().endWalk());
+
+    await pressControl('Back');
+
     expect(navigationRef.getCurrentRoute()?.name).toBe('Summary');
   });
 

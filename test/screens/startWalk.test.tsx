@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { WALKS_DATASET } from '@/services/parkDatasets';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
-import { openScreen, pressControl, renderApp } from '@/test/support/renderApp';
+import { doubleTapControl, openScreen, pressControl, renderApp } from '@/test/support/renderApp';
 import { createWalk } from '@/test/support/routes';
 import { STRAIGHT_WALK } from '@/test/support/sessionDriver';
 
@@ -63,8 +63,7 @@ describe('Start walk', () => {
     await pressStart();
     await pressControl('Continue');
 
-    await pressControl('Start anyway');
-    await pressControl('Phone only');
+    await doubleTapControl('Start anyway', 'Phone only');
 
     expect(screen.getByText('Guide on watch?')).toBeOnTheScreen();
   });

@@ -13,8 +13,8 @@ async function pressStart(app: AppDriver, routeId = WALK_ID): Promise<void> {
   await app.pressControl('Start walk');
 }
 
-async function startWalk(app: AppDriver): Promise<void> {
-  await pressStart(app);
+async function openGuidance(app: AppDriver, routeId?: string): Promise<void> {
+  await pressStart(app, routeId);
   await app.pressControl('Guide on watch');
   await app.waitForText('Sunset');
 }
@@ -41,7 +41,7 @@ export const SCENES: Scene[] = [
     name: 'guidance-walking',
     isMain: true,
     async playScene(app, captureScreen) {
-      await startWalk(app);
+      await openGuidance(app);
       await app.followRoute(6700);
       await captureScreen('guidance');
 
@@ -53,7 +53,7 @@ export const SCENES: Scene[] = [
       await app.pressControl('Close');
 
       await app.openScreen('WalkDetail', { routeId: WALK_ID });
-      await captureScreen('guidance-warning-bar');
+      await captureScreen('warning-bar-walk-detail');
       await app.pressControl(/^Return to guidance/);
 
       await setPosition(app, LOSE_HILL);
@@ -61,13 +61,20 @@ export const SCENES: Scene[] = [
 
       await app.pressControl('Show more or less');
       await captureScreen('guidance-sheet');
+
+      await app.runInApp(({ services, changePhoneSetting }) =>
+        changePhoneSetting(services.notifier, { permission: 'denied' }),
+      );
+      await app.waitForText('Notifications are off');
+      await app.findControl(/^Reverse the route/).scrollIntoViewIfNeeded();
+      await captureScreen('guidance-options');
     },
   },
   {
     name: 'guidance-notices',
     devOptions: { timeMs: Date.parse('2027-01-09T13:30:00Z') },
     async playScene(app, captureScreen) {
-      await startWalk(app);
+      await openGuidance(app);
       await captureScreen('guidance-locating');
 
       await setPosition(app, NAMED_POSITIONS.Edale);
@@ -87,7 +94,6 @@ export const SCENES: Scene[] = [
       await app.pressControl('Show the whole route');
       await captureScreen('guidance-paused');
 
-      await app.advanceTime(1);
       await app.pressControl('Resume');
       await app.pressControl('Hide guidance');
       await app.followRoute(100);
@@ -104,6 +110,45 @@ export const SCENES: Scene[] = [
 
       await app.pressControl('End');
       await captureScreen('guidance-end');
+    },
+  },
+  {
+    name: 'guidance-no-position',
+    async playScene(app, captureScreen) {
+      await app.runInApp(({ services, walker }) => {
+        walker.store.setState({ gpsQuality: 'lost' });
+        services.lifecycle.setForeground(false);
+      });
+      await app.runInApp(({ services }) => services.lifecycle.setForeground(true));
+      const stage = await app.runInApp(
+        ({ stores }) => stores.park.getState().walks.filter(({ circular }) => !circular)[0],
+      );
+      await openGuidance(app, stage.id);
+      await app.pressControl(/^Grid reference/);
+      await captureScreen('guidance-no-position');
+      await app.pressControl('Close');
+
+      await app.runInApp(({ walker }) => walker.store.setState({ gpsQuality: 'good' }));
+      await setPosition(app, stage.endPt);
+      await captureScreen('guidance-joined-at-finish');
+    },
+  },
+  {
+    name: 'warning-bars',
+    async playScene(app, captureScreen) {
+      const showToast = () =>
+        app.runInApp(({ stores }) => stores.toast.getState().showToast('1 new badge from Apple Health', 'success'));
+
+      await openGuidance(app);
+      await app.followRoute(300);
+      await app.strayFromRoute();
+      await captureScreen('guidance-toast', showToast);
+
+      await app.pressControl('Hide guidance');
+      await captureScreen('warning-bar-tabs', showToast);
+
+      await app.openScreen('DrawRoute', {});
+      await captureScreen('warning-bar-draw', showToast);
     },
   },
   {
@@ -124,11 +169,9 @@ export const SCENES: Scene[] = [
       await app.pressControl('Continue');
       await captureScreen('start-notifications-refused');
 
-      await app.advanceTime(1);
       await app.pressControl('Start anyway');
       await captureScreen('start-watch');
 
-      await app.advanceTime(1);
       await app.pressControl('Phone only');
       await app.pressControl('Hide guidance');
       await pressStart(app, await app.runInApp(({ stores }) => stores.park.getState().walks.at(-1)?.id));
