@@ -1,4 +1,6 @@
 import { getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
+import { getPlanarDistanceM } from '@/domain/geo/planar';
+import type { Coordinate } from '@/domain/geo/types';
 
 import { getHeightM, isAtStructure, type HeightGrid } from './heightGrid';
 
@@ -10,6 +12,8 @@ const SMOOTHING_RADIUS = 2;
  * A rise or fall smaller than this is treated as that noise.
  */
 const MIN_HEIGHT_CHANGE_M = 10;
+/** A line turns around at a vertex whose two segments are within 30° of each other. */
+const MIN_TURNAROUND_COSINE = Math.cos(Math.PI / 6);
 
 export interface HeightProfile {
   lengthM: number;
@@ -21,6 +25,7 @@ export interface HeightProfile {
 
 export function createHeightProfile(line: MeasuredLine, grid: HeightGrid): HeightProfile {
   const heightsM = smoothHeights(sampleHeights(line, grid));
+  restoreTurnaroundHeights(heightsM, line, grid);
 
   return {
     lengthM: line.lengthM,
@@ -58,7 +63,31 @@ function smoothHeights(heightsM: number[]): number[] {
   });
 }
 
-function getSampleIndex({ lengthM, heightsM }: HeightProfile, distanceAlongM: number): number {
+/** The tip of a spur is usually its highest or lowest point, which sampling can miss and smoothing rounds off. */
+function restoreTurnaroundHeights(heightsM: number[], line: MeasuredLine, grid: HeightGrid): void {
+  const { coordinates, vertexDistancesM, lengthM } = line;
+
+  for (let index = 1; index < coordinates.length - 1; index++) {
+    const vertex = coordinates[index];
+    if (!isTurnaround(coordinates[index - 1], vertex, coordinates[index + 1]) || isAtStructure(grid, vertex)) continue;
+
+    heightsM[getSampleIndex({ lengthM, heightsM }, vertexDistancesM[index])] = getHeightM(grid, vertex);
+  }
+}
+
+/** By the law of cosines. */
+function isTurnaround(previous: Coordinate, vertex: Coordinate, next: Coordinate): boolean {
+  const inboundM = getPlanarDistanceM(previous, vertex);
+  const outboundM = getPlanarDistanceM(vertex, next);
+  const chordM = getPlanarDistanceM(previous, next);
+
+  return (inboundM ** 2 + outboundM ** 2 - chordM ** 2) / (2 * inboundM * outboundM) > MIN_TURNAROUND_COSINE;
+}
+
+function getSampleIndex(
+  { lengthM, heightsM }: Pick<HeightProfile, 'lengthM' | 'heightsM'>,
+  distanceAlongM: number,
+): number {
   if (distanceAlongM <= 0) return 0;
 
   return Math.round(Math.min(1, distanceAlongM / lengthM) * (heightsM.length - 1));
