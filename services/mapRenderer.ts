@@ -16,7 +16,7 @@ export interface MapViewProps {
   chevronImageUri: string;
   initialCamera: MapCamera;
   /** 'none' leaves the camera to moveCamera. */
-  gestures: 'none' | 'panAndZoom' | 'all';
+  gestures: 'none' | 'panAndZoom';
   /** The distance from the foot of the view to the renderer's logo, which is at the left. */
   logoBottomPt: number;
   /** Called for every frame in which the camera moves. */

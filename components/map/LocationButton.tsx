@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { formatLength } from '@/domain/format/units';
+import { formatDistance } from '@/domain/format/units';
 import { clampToBounds, isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
@@ -33,7 +33,7 @@ export function LocationButton({ controller, onLocated }: LocationButtonProps) {
       controller.showTarget({ center: point, zoom });
     } else {
       const distanceM = getDistanceM(point, clampToBounds(point, MAP_BOUNDS));
-      showToast(`You are ${formatLength(distanceM, units)} from the Peak District`);
+      showToast(`You are ${formatDistance(distanceM, units)} from the Peak District map`);
     }
 
     onLocated?.();

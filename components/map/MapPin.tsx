@@ -13,7 +13,7 @@ interface MapPinProps {
   /** The accessible name. */
   label: string;
   icon?: IconName;
-  /** A count or a letter, shown in place of the icon. */
+  /** A count, shown in place of the icon. Its size is fixed, so label must include it. */
   text?: string;
   color?: string;
   sizePt?: number;
@@ -49,7 +49,7 @@ export function MapPin({
   return (
     <MapMarker point={point} isInert={!onPress}>
       {onPress ? (
-        <Touchable aria-label={label} onPress={() => onPress()} style={styles.touchTarget}>
+        <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
           {hasHalo && <View style={[styles.halo, { backgroundColor: color }]} />}
           {disc}
           {children}

@@ -3,9 +3,11 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { MAP_COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import type { MapCamera } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
 import { CHEVRON_IMAGE_PATH, TILE_PATH_TEMPLATE } from '@/domain/park/paths';
 import { useServices } from '@/hooks/useAppStore';
 import { useParkManifest } from '@/hooks/useParkManifest';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { useIsDarkMode } from '@/hooks/useTheme';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { createMapStyleJson } from '@/services/mapStyle';
@@ -37,38 +39,36 @@ interface ParkMapProps extends Pick<MapViewProps, 'onPress' | 'children'> {
 /** The bundled map, filling its parent, with its attribution and scale bar. */
 export function ParkMap(props: ParkMapProps) {
   const { controller, topInset = 0, bottomInset = 0, gestures = 'panAndZoom', isMuted = false } = props;
-  const { viewport, attachView, getCameraForTarget } = controller;
+  const { viewport, attachView } = controller;
   const { mapRenderer, parkData } = useServices();
   const { tiles: tileZooms } = useParkManifest();
   const isDimmed = useIsDarkMode();
   const [initialCamera, setInitialCamera] = useState<MapCamera | null>(null);
+  // The first tap of a double tap can close a card or a sheet, and leave the map under the second.
+  const tapHandlers = useSingleTap((point: Coordinate) => props.onPress?.(point));
 
   const styleJson = useMemo(
     () => createMapStyleJson({ tileUriTemplate: parkData.getUri(TILE_PATH_TEMPLATE), tileZooms, isDimmed, isMuted }),
     [parkData, tileZooms, isDimmed, isMuted],
   );
 
-  useLayoutEffect(() => viewport.setState({ topInset, bottomInset }), [viewport, topInset, bottomInset]);
+  useLayoutEffect(() => controller.updateLayout({ topInset, bottomInset }), [controller, topInset, bottomInset]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports no size.
     if (layout.height === 0) return;
 
-    viewport.setState({ size: { width: layout.width, height: layout.height } });
-    if (initialCamera) return;
-
-    const camera = getCameraForTarget(props.initialTarget);
-    viewport.setState({ camera });
-    setInitialCamera(camera);
+    controller.updateLayout({ size: { width: layout.width, height: layout.height } });
+    if (!initialCamera) setInitialCamera(controller.initialiseCamera(props.initialTarget));
   }
 
   function handleCameraChange(camera: MapCamera, isUserGesture: boolean): void {
-    viewport.setState({ camera });
+    controller.recordCameraChange(camera, isUserGesture);
     if (isUserGesture) props.onUserGesture?.();
   }
 
   return (
-    <View testID="park-map" style={styles.map} onLayout={handleLayout}>
+    <View testID="park-map" style={styles.map} onLayout={handleLayout} onTouchStart={tapHandlers.onPressIn}>
       {initialCamera && (
         <mapRenderer.View
           ref={attachView}
@@ -78,7 +78,7 @@ export function ParkMap(props: ParkMapProps) {
           gestures={gestures}
           logoBottomPt={bottomInset + MAP_FOOTER_HEIGHT}
           onCameraChange={handleCameraChange}
-          onPress={props.onPress}
+          onPress={tapHandlers.onPress}
         >
           {props.children}
         </mapRenderer.View>

@@ -23,22 +23,17 @@ interface RouteLineLayerProps {
   line: RouteLine;
   /** Needed only when one map shows several routes. */
   id?: string;
-  hasChevrons?: boolean;
 }
 
 /** A route with its white casing and direction chevrons. Off-path legs are dashed. */
-export const RouteLineLayer = memo(function RouteLineLayer({
-  line,
-  id = 'route',
-  hasChevrons = true,
-}: RouteLineLayerProps) {
+export const RouteLineLayer = memo(function RouteLineLayer({ line, id = 'route' }: RouteLineLayerProps) {
   const { geometry, offPathRanges } = line;
   const { onPath, offPath } = useMemo(() => splitByPathState({ geometry, offPathRanges }), [geometry, offPathRanges]);
   const style = { color: MAP_COLORS.route, widthPt: ROUTE_WIDTH_PT, casingWidthPt: ROUTE_CASING_WIDTH_PT };
 
   return (
     <>
-      <MapLine id={`${id}-on-path`} shape={onPath} level="route" hasChevrons={hasChevrons} {...style} />
+      <MapLine id={`${id}-on-path`} shape={onPath} level="route" hasChevrons {...style} />
       <MapLine id={`${id}-off-path`} shape={offPath} level="route" dashPattern={OFF_PATH_DASH_PATTERN} {...style} />
     </>
   );

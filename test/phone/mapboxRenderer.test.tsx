@@ -37,7 +37,7 @@ function renderMapView(overrides: Partial<MapViewProps>) {
       styleJson={STYLE_JSON}
       chevronImageUri="file:///park/chevron.png"
       initialCamera={{ center: createPoint(0, 0), zoom: 12, headingDeg: 0 }}
-      gestures="all"
+      gestures="panAndZoom"
       logoBottomPt={40}
       onCameraChange={jest.fn()}
       {...overrides}

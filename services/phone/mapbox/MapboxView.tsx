@@ -31,7 +31,7 @@ export function MapboxView({ ref, styleJson, chevronImageUri, gestures, ...props
         styleJSON={styleJson}
         scrollEnabled={gestures !== 'none'}
         zoomEnabled={gestures !== 'none'}
-        rotateEnabled={gestures === 'all'}
+        rotateEnabled={false}
         pitchEnabled={false}
         compassEnabled={false}
         scaleBarEnabled={false}
