@@ -7,6 +7,8 @@ import type { StoreContext } from './storeContext';
 
 const FIRST_FIX_TIMEOUT_MS = 20_000;
 
+type LocateResult = LocationFix | 'denied' | 'timeout';
+
 /** The user's position while the app is in the foreground, walking or not. */
 interface PositionState {
   permission: LocationPermission;
@@ -17,7 +19,7 @@ interface PositionState {
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<LocationPermission>;
   /** Requests permission if needed, then waits for a fix. */
-  locateUser(): Promise<LocationFix | 'denied' | 'timeout'>;
+  locateUser(): Promise<LocateResult>;
 }
 
 export type PositionStore = StoreApi<PositionState>;
@@ -51,12 +53,15 @@ export function createPositionStore({ services: { location, lifecycle, clock } }
     },
   }));
 
-  function waitForFix(): Promise<LocationFix | 'timeout'> {
+  function waitForFix(): Promise<LocateResult> {
     return new Promise((resolve) => {
       const cancelTimer = clock.scheduleTimeout(() => finishWaiting('timeout'), FIRST_FIX_TIMEOUT_MS);
-      const unsubscribe = store.subscribe(({ fix }) => fix && finishWaiting(fix));
+      const unsubscribe = store.subscribe(({ fix, permission }) => {
+        if (fix) finishWaiting(fix);
+        else if (!isLocationAllowed(permission)) finishWaiting('denied');
+      });
 
-      function finishWaiting(result: LocationFix | 'timeout'): void {
+      function finishWaiting(result: LocateResult): void {
         cancelTimer();
         unsubscribe();
         resolve(result);

@@ -5,7 +5,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import type { Place } from '@/domain/search/types';
 import { HOME_CAMERA, type ReferencePoint } from '@/domain/walks/referencePoint';
 
-import type { PositionStore } from './positionStore';
+import { isLocationAllowed, type PositionStore } from './positionStore';
 
 /** The position is adopted again only after it has moved this far, so that a sorted list stays still. */
 const POSITION_UPDATE_DISTANCE_M = 200;
@@ -38,11 +38,15 @@ export function createReferencePointStore(stores: { position: PositionStore }): 
     setMapCenter: (point) => set({ mapCenter: { kind: 'mapCenter', point } }),
   }));
 
-  stores.position.subscribe(({ fix }) => {
+  // A suspended app has no fix. position is kept meanwhile, so that the list is not sorted twice on each return.
+  stores.position.subscribe(({ fix, permission }) => {
     const { position } = store.getState();
-    if (fix && position && getDistanceM(position.point, fix.point) < POSITION_UPDATE_DISTANCE_M) return;
 
-    store.setState({ position: fix && { kind: 'position', point: fix.point } });
+    if (!isLocationAllowed(permission)) {
+      store.setState({ position: null });
+    } else if (fix && (!position || getDistanceM(position.point, fix.point) >= POSITION_UPDATE_DISTANCE_M)) {
+      store.setState({ position: { kind: 'position', point: fix.point } });
+    }
   });
 
   return store;

@@ -3,6 +3,7 @@ import { selectReferencePoint } from '@/store/referencePointStore';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { launchStores } from '@/test/fakes/launchStores';
 import { createPoint } from '@/test/support/coordinates';
+import { flushPromises } from '@/test/support/flushPromises';
 
 async function launchApp() {
   const services = createFakeServices();
@@ -68,6 +69,16 @@ describe('the reference point', () => {
     actions.dropPin(createPoint(500, 500));
 
     actions.clearSelection();
+
+    expect(getReferencePoint().kind).toBe('position');
+  });
+
+  it('stays at the position while the app is in the background', async () => {
+    const { services, emitFix, getReferencePoint } = await launchApp();
+    emitFix(0);
+
+    services.lifecycle.setForeground(false);
+    await flushPromises();
 
     expect(getReferencePoint().kind).toBe('position');
   });
