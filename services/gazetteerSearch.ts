@@ -5,15 +5,12 @@ import { findPostcodes, parsePostcodeQueries } from '@/domain/search/postcodes';
 import type { Gazetteer, Place, PostcodeDistricts } from '@/domain/search/types';
 
 import { defineJsonDataset, type ParkData } from './parkData';
-import type { PlaceSearch } from './placeSearch';
+import { MAX_QUERY_LENGTH, type PlaceSearch } from './placeSearch';
 
 export const GAZETTEER_DATASET = defineJsonDataset<Gazetteer>('gazetteer.json');
 export const POSTCODES_DATASET = defineJsonDataset<PostcodeDistricts>('postcodes.json');
 
 export const MAX_RESULT_COUNT = 20;
-
-/** Longer than any name or address. It bounds the work that pasted text can cause. */
-const MAX_QUERY_LENGTH = 120;
 
 /** Searches the bundled data. Each of its two files is read by the first query that needs it. */
 export function createGazetteerSearch(parkData: ParkData): PlaceSearch {

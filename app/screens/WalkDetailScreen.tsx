@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StartWalkButton } from '@/components/guidance/StartWalkButton';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { CursorMarker } from '@/components/walks/detail/CursorMarker';
@@ -25,7 +25,7 @@ export function WalkDetailScreen({ route: { params } }: ScreenProps<'WalkDetail'
   if (savedRoute) return <WalkDetail key={savedRoute.id} savedRoute={savedRoute} />;
 
   return (
-    <EmptyView
+    <EmptyScreen
       icon="trail-sign"
       title="This route is no longer here"
       message="It has been deleted. Any walk you recorded on it is kept."
@@ -61,7 +61,7 @@ function WalkDetail({ savedRoute }: { savedRoute: ListedRoute }) {
       <ActionBar>
         <RoundButton
           icon="swap-horizontal"
-          label="Reverse direction"
+          label={isReversed ? 'Restore direction' : 'Reverse direction'}
           variant="flat"
           isBusy={isReversing}
           onPress={toggleDirection}

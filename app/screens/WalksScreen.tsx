@@ -12,6 +12,9 @@ import { ViewToggle } from '@/components/walks/ViewToggle';
 import { WalkList } from '@/components/walks/WalkList';
 import { WalksMap } from '@/components/walks/WalksMap';
 import type { Place } from '@/domain/search/types';
+import { NO_FILTERS } from '@/domain/walks/filters';
+import { formatMatchCount } from '@/domain/walks/wording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useFilteredRoutes } from '@/hooks/useListedRoutes';
@@ -23,12 +26,14 @@ export function WalksScreen() {
   const navigation = useAppNavigation();
   const controller = useMapController();
   const routes = useFilteredRoutes();
+  const hasChangedFilters = useAppStore('filters', (state) => state.filters !== NO_FILTERS);
   const setReferencePlace = useAppStore('referencePoint', (state) => state.setReferencePlace);
   const [isMapShown, setIsMapShown] = useState(true);
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   const chipsTop = useMapControlsTop() + SEARCH_BAR_HEIGHT;
   const topInset = chipsTop + FILTER_CHIPS_HEIGHT;
+  useAnnouncement(hasChangedFilters ? formatMatchCount(routes.length) : null);
 
   const openRoute = useCallback(
     ({ id }: { id: string }) => navigation.navigate('WalkDetail', { routeId: id }),
@@ -51,7 +56,7 @@ export function WalksScreen() {
         </View>
         {isMapShown && routes.length === 0 && <NoMatchesBanner top={topInset} />}
         {!isMapShown && <WalkList routes={routes} topInset={topInset} onOpenRoute={openRoute} />}
-        <FilterChips top={chipsTop} isOverMap={isMapShown} />
+        {!isSearching && <FilterChips top={chipsTop} isOverMap={isMapShown} />}
         {!isSearching && <ViewToggle isMapShown={isMapShown} onPress={() => setIsMapShown(!isMapShown)} />}
       </View>
       <PlaceSearchBar text={searchText} onChangeText={setSearchText} onSelect={showPlace} isOverMap={isMapShown}>

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 
 import type { KeySection } from './keySections';

@@ -8,13 +8,16 @@ import type { Place } from '@/domain/search/types';
 import { formatSelection } from '@/domain/walks/wording';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useFindPlaces, usePlaceSearch } from '@/hooks/usePlaceSearch';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { MAX_QUERY_LENGTH } from '@/services/placeSearch';
 
 import { SearchBarButton } from './SearchBarButton';
 import { SEARCH_FAILURE_MESSAGE, SearchResults } from './SearchResults';
 
-const MAX_QUERY_LENGTH = 100;
+const FIELD_LABEL = 'Place, postcode or grid ref';
 
 interface PlaceSearchBarProps {
   /** The text being typed; null while the search is closed, when the field names the searched or tapped point. */
@@ -31,6 +34,8 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
   const styles = useStyles();
   const findPlaces = useFindPlaces();
   const top = useMapControlsTop();
+  const isLargeText = useIsLargeText();
+  const scrimTapHandlers = useSingleTap(closeSearch);
   const selection = useAppStore('referencePoint', (state) => state.selection);
   const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
   const query = text?.trim() ?? '';
@@ -62,12 +67,13 @@ export function PlaceSearchBar({ text, onChangeText, onSelect, isOverMap, childr
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-      {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={closeSearch} style={styles.scrim} />}
+      {isOpen && <Pressable aria-hidden tabIndex={-1} {...scrimTapHandlers} style={styles.scrim} />}
       <View style={[styles.bar, { marginTop: top }]}>
         <View style={styles.field}>
           <SearchField
-            placeholder="Place, postcode or grid ref"
-            value={text ?? (selection ? formatSelection(selection) : '')}
+            aria-label={FIELD_LABEL}
+            placeholder={isLargeText ? 'Search' : FIELD_LABEL}
+            value={text ?? (selection ? formatSelection(selection, { isShort: isLargeText }) : '')}
             maxLength={MAX_QUERY_LENGTH}
             selectTextOnFocus={selection?.kind === 'place'}
             isFloating={isOverMap}

@@ -24,7 +24,7 @@ export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPre
   const styles = useStyles();
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, isFloating && styles.floating]}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, isFloating && styles.floating]}>
       {icon ? (
         <Icon name={icon} size={22} />
       ) : (
@@ -34,7 +34,7 @@ export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPre
       )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <AppText variant="footnote" color="onAccent" allowFontScaling={false} style={styles.badgeText}>
+          <AppText variant="footnote" color="onAccent" isTabular style={styles.badgeText}>
             {badgeCount}
           </AppText>
         </View>
@@ -57,12 +57,14 @@ const useStyles = createThemedStyles((colors) => ({
   floating: { boxShadow: SHADOWS.floating },
   badge: {
     position: 'absolute',
-    top: -SPACING.xs,
-    right: -SPACING.xs,
-    width: SPACING.xl,
-    height: SPACING.xl,
+    top: 0,
+    right: 0,
+    transform: [{ translateX: '25%' }, { translateY: '-25%' }],
+    minWidth: SPACING.xl,
+    minHeight: SPACING.xl,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 6,
     borderRadius: RADII.pill,
     backgroundColor: colors.accent,
   },

@@ -5,6 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '@/constants/theme';
+import { formatCount } from '@/domain/format/text';
 import type { Place, PlaceKind } from '@/domain/search/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SearchResult } from '@/hooks/usePlaceSearch';
@@ -34,12 +35,13 @@ interface SearchResultsProps {
 /** The card that floats below the search field. */
 export function SearchResults({ result, onSelect }: SearchResultsProps) {
   const styles = useStyles();
+  useAnnouncement(result && formatOutcome(result));
 
   return (
     <View style={styles.card}>
       <ScrollView key={result?.query} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {!result && <SearchHints />}
-        {result?.places.length === 0 && <NoResults hasFailed={result.hasFailed} />}
+        {result?.places.length === 0 && <NoResults result={result} />}
         <RowGroup>
           {result?.places.map((place) => (
             <InfoRow
@@ -76,11 +78,16 @@ function SearchHints() {
   );
 }
 
-function NoResults({ hasFailed }: { hasFailed: boolean }) {
-  const title = hasFailed ? SEARCH_FAILURE_MESSAGE : 'No places found';
-  useAnnouncement(title);
+function formatOutcome({ places, hasFailed }: SearchResult): string {
+  if (hasFailed) return SEARCH_FAILURE_MESSAGE;
 
-  return hasFailed ? (
+  return places.length === 0 ? 'No places found' : `${formatCount(places.length, 'place')} found`;
+}
+
+function NoResults({ result }: { result: SearchResult }) {
+  const title = formatOutcome(result);
+
+  return result.hasFailed ? (
     <InfoRow icon="alert-circle" tone="danger" title={title} subtitle="Type it again, or tap the place on the map." />
   ) : (
     <InfoRow icon="search" tone="neutral" title={title} subtitle="Check the spelling, or try a nearby village." />

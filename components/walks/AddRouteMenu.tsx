@@ -1,13 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MapController } from '@/components/map/mapController';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SCREEN_MARGIN, SHADOWS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** At the default text size. */
 const MENU_WIDTH = 268;
@@ -24,6 +25,8 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
   const pickFile = useAppStore('gpxImport', (state) => state.pickFile);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const menuWidth = Math.min(MENU_WIDTH * fontScale, windowWidth - 2 * SCREEN_MARGIN);
+  // With large subtitles the menu would reach under the search field of a small phone.
+  const hasSubtitles = !useIsLargeText();
 
   function drawRoute(): void {
     onOpenChange(false);
@@ -40,8 +43,18 @@ export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuP
       {isOpen && (
         <SurfaceCard padding="rows" style={[styles.menu, { width: menuWidth }]}>
           <RowGroup>
-            <InfoRow icon="pencil" title="Draw a route" subtitle="Trace it with a finger" onPress={drawRoute} />
-            <InfoRow icon="document-text" title="Import GPX" subtitle="Choose a file" onPress={importGpx} />
+            <InfoRow
+              icon="pencil"
+              title="Draw a route"
+              subtitle={hasSubtitles ? 'Trace it with a finger' : undefined}
+              onPress={drawRoute}
+            />
+            <InfoRow
+              icon="document-text"
+              title="Import GPX"
+              subtitle={hasSubtitles ? 'Choose a file' : undefined}
+              onPress={importGpx}
+            />
           </RowGroup>
         </SurfaceCard>
       )}

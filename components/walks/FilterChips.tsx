@@ -6,7 +6,8 @@ import { useAppStore, useServices } from '@/hooks/useAppStore';
 
 /** The padding keeps the chips' shadows inside the scroll view, which clips them. */
 export const FILTER_CHIPS_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
-const NARROW_SCREEN_WIDTH = 375;
+/** The window width that fits all three chips with their icons, at the default text size. */
+const MIN_WIDTH_WITH_ICONS = 390;
 
 const CHIPS = [
   { filterName: 'passesPub', label: 'Passes pub', icon: 'beer-outline' },
@@ -17,7 +18,8 @@ const CHIPS = [
 export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolean }) {
   const { haptics } = useServices();
   const { filters, updateFilters } = useAppStore('filters', (state) => state);
-  const gap = useWindowDimensions().width > NARROW_SCREEN_WIDTH ? SPACING.sm : SPACING.xs;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_WITH_ICONS * fontScale;
 
   return (
     <ScrollView
@@ -25,13 +27,13 @@ export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolea
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
       style={[styles.row, { top }]}
-      contentContainerStyle={[styles.content, { gap }]}
+      contentContainerStyle={styles.content}
     >
       {CHIPS.map(({ filterName, label, icon }) => (
         <FilterChip
           key={filterName}
           label={label}
-          icon={icon}
+          icon={hasIcons ? icon : undefined}
           isSelected={filters[filterName]}
           isCompact
           isFloating={isOverMap}
@@ -47,5 +49,5 @@ export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolea
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -6,13 +6,13 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { PillButton } from '@/components/ui/PillButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { TitledSection } from '@/components/ui/TitledSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format/text';
 import { LENGTH_BANDS } from '@/domain/walks/filters';
 import { formatLengthBands } from '@/domain/walks/wording';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useUnits } from '@/hooks/useUnits';
 
 const SWITCHES = [
@@ -49,6 +49,7 @@ export function MoreFiltersButton({ matchCount, isOverMap }: MoreFiltersButtonPr
 }
 
 function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose: () => void }) {
+  const { haptics } = useServices();
   const { filters, updateFilters, clearFilters } = useAppStore('filters', (state) => state);
   const lengthLabels = formatLengthBands(useUnits());
 
@@ -63,7 +64,10 @@ function MoreFiltersSheet({ matchCount, onClose }: { matchCount: number; onClose
               label={lengthLabels[lengthBand]}
               isSelected={filters.lengthBand === lengthBand}
               isCompact
-              onPress={() => updateFilters({ lengthBand })}
+              onPress={() => {
+                haptics.playHaptic('selection');
+                updateFilters({ lengthBand });
+              }}
             />
           ))}
         </View>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { InfoRow } from '@/components/ui/InfoRow';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { SCREEN_MARGIN, SHADOWS } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -16,8 +16,8 @@ export function NoMatchesView() {
   const hasOwnRoutes = useAppStore('userRoutes', (state) => state.routes.length > 0);
   const message =
     filters.isOwnRoute && !hasOwnRoutes
-      ? 'You have no routes of your own yet. Draw or import one with the plus button on the map.'
-      : 'A walk must match every filter that is on. Switch one off, or clear them all.';
+      ? 'Draw or import your first route with the map’s plus button.'
+      : 'Switch one off, or clear them all.';
 
   return (
     <EmptyView

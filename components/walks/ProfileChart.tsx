@@ -9,11 +9,12 @@ import { useColors } from '@/hooks/useTheme';
 /** The canvas extends beyond each end of the chart, so that a dot there is not cut in half. */
 const OVERHANG = 6;
 
-export interface ProfileChartProps extends ViewSize {
+interface ProfileChartProps extends ViewSize {
   profile: HeightProfile;
-  gridlineHeightsM: number[];
+  gridlineHeightsM?: number[];
+  /** Marks the walker's distance along the route, and fades the part before it. */
   progressM?: number;
-  cursorM: number | null;
+  cursorM?: number;
 }
 
 export function ProfileChart({ profile, width, height, gridlineHeightsM, progressM, cursorM }: ProfileChartProps) {
@@ -48,7 +49,7 @@ export function ProfileChart({ profile, width, height, gridlineHeightsM, progres
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0.03} />
         </LinearGradient>
       </Defs>
-      {gridlineHeightsM.map((heightM) => (
+      {gridlineHeightsM?.map((heightM) => (
         <Line key={heightM} x1={0} x2={width} y1={getY(heightM)} y2={getY(heightM)} stroke={colors.border} />
       ))}
       <Path d={`${outlinePath}V${height}H0Z`} fill={`url(#${gradientId})`} />
@@ -59,7 +60,7 @@ export function ProfileChart({ profile, width, height, gridlineHeightsM, progres
           {renderPosition(progressM, colors.location)}
         </G>
       )}
-      {cursorM !== null && renderPosition(cursorM, colors.text)}
+      {cursorM !== undefined && renderPosition(cursorM, colors.text)}
     </Svg>
   );
 }

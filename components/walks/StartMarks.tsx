@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { CoveredPositionDot } from '@/components/map/CoveredPositionDot';
 import type { MapController } from '@/components/map/mapController';
 import { MapPin } from '@/components/map/MapPin';
-import { getBounds } from '@/domain/geo/bounds';
+import { getBounds, getBoundsCenter } from '@/domain/geo/bounds';
 import { getExpansionZoom, type StartMark } from '@/domain/walks/startMarks';
 import type { ListedRoute } from '@/domain/walks/types';
 import { formatSharedStart } from '@/domain/walks/wording';
 
-import { useVisibleStartMarks } from './viewportHooks';
+import { useVisibleStartMarks } from './useVisibleStartMarks';
 
 /** A tap on a cluster zooms in by at least this much, which keeps its surroundings recognisable. */
 const MIN_ZOOM_INCREASE = 1.5;
@@ -23,7 +23,9 @@ interface StartMarksProps {
 export const StartMarks = memo(function StartMarks({ controller, routes, onSelectStart }: StartMarksProps) {
   const marks = useVisibleStartMarks(controller, routes);
 
-  return marks.map((mark) => <StartPin key={mark.routes[0].id} {...{ mark, controller, onSelectStart }} />);
+  return marks.map((mark) => (
+    <StartPin key={mark.routes[0].id} mark={mark} controller={controller} onSelectStart={onSelectStart} />
+  ));
 });
 
 type StartPinProps = Omit<StartMarksProps, 'routes'> & { mark: StartMark };
@@ -33,11 +35,11 @@ const StartPin = memo(function StartPin({ mark, controller, onSelectStart }: Sta
   const isCluster = starts.length > 1;
 
   function expandCluster(): void {
-    const { west, south, east, north } = getBounds(starts.map((start) => start.point));
+    const bounds = getBounds(starts.map((start) => start.point));
     const currentZoom = controller.viewport.getState().camera.zoom;
 
     controller.showTarget({
-      center: [(west + east) / 2, (south + north) / 2],
+      center: getBoundsCenter(bounds),
       zoom: getExpansionZoom(mark, currentZoom + MIN_ZOOM_INCREASE),
     });
   }

@@ -7,6 +7,7 @@ import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { sortRoutesByDistance, type SortedRoute } from '@/domain/walks/sortRoutes';
 import type { ListedRoute } from '@/domain/walks/types';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useReferencePoint } from '@/hooks/useReferencePoint';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -28,6 +29,7 @@ interface WalkListProps {
 /** The routes, nearest to the reference point first. It fills its parent. */
 export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }: WalkListProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const referencePoint = useReferencePoint();
   const selection = useAppStore('referencePoint', (state) => state.selection);
   const filters = useAppStore('filters', (state) => state.filters);
@@ -40,7 +42,7 @@ export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }
   return (
     <View style={[styles.screen, { paddingTop: topInset }]}>
       {routes.length === 0 ? (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <ScrollView contentContainerStyle={[styles.emptyContent, !isLargeText && styles.narrowContent]}>
           <NoMatchesView />
         </ScrollView>
       ) : (
@@ -65,6 +67,7 @@ export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }
 const useStyles = createThemedStyles((colors) => ({
   screen: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   content: { paddingBottom: VIEW_TOGGLE_CLEARANCE },
-  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingBottom: VIEW_TOGGLE_CLEARANCE },
+  emptyContent: { flexGrow: 1, paddingBottom: VIEW_TOGGLE_CLEARANCE },
+  narrowContent: { paddingHorizontal: SPACING.xl },
   item: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
 }));

@@ -39,12 +39,14 @@ export const WalkListItem = memo(function WalkListItem({
   const newSummitCount = useNewSummits(route.summitIds).length;
   const lines = useMemo(() => [route.geometry.coordinates], [route.geometry]);
   const startDistance = distanceToStartM !== undefined && formatStartDistance(distanceToStartM, units);
+  const grade = getGrade(route);
+  const cardStyle = [styles.card, isLargeText && styles.textOnlyCard];
 
   return (
     <Touchable
       testID="walk-row"
       onPress={() => onPress(route)}
-      style={[styles.row, isFlat ? styles.flatRow : styles.card]}
+      style={[styles.row, isFlat ? styles.flatRow : cardStyle]}
     >
       {!isLargeText && <RouteThumbnail lines={lines} {...THUMBNAIL_SIZE} style={styles.thumbnail} />}
       <View style={styles.texts}>
@@ -59,7 +61,7 @@ export const WalkListItem = memo(function WalkListItem({
           {formatBarrierCounts(route)}
         </AppText>
         <View style={styles.tags}>
-          <Tag label={getGrade(route)} tone={GRADE_TONES[getGrade(route)]} />
+          <Tag label={grade} tone={GRADE_TONES[grade]} />
           {newSummitCount > 0 && <Tag icon="triangle" label={formatCount(newSummitCount, 'new Ethel')} />}
           {route.source !== 'bundled' && <Tag icon="person" label="My route" tone="neutral" />}
         </View>
@@ -72,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   flatRow: { paddingVertical: SPACING.md },
   card: { padding: 10, borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  textOnlyCard: { padding: SPACING.lg },
   thumbnail: { borderRadius: RADII.tile },
   texts: { flex: 1, gap: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.xs },

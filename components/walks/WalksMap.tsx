@@ -14,7 +14,7 @@ import { AddRouteMenu } from './AddRouteMenu';
 import { SelectionPin } from './SelectionPin';
 import { SharedStartSheet } from './SharedStartSheet';
 import { StartMarks } from './StartMarks';
-import { useMapCenterTracking } from './viewportHooks';
+import { useMapCenterTracking } from './useMapCenterTracking';
 
 interface WalksMapProps {
   controller: MapController;
@@ -29,14 +29,15 @@ export const WalksMap = memo(function WalksMap({ controller, routes, topInset, o
   const dropPin = useAppStore('referencePoint', (state) => state.dropPin);
   const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [sharedStartRoutes, setSharedStartRoutes] = useState<ListedRoute[] | null>(null);
+  const [sharedStartRouteIds, setSharedStartRouteIds] = useState<string[]>([]);
+  const sharedStartRoutes = routes.filter(({ id }) => sharedStartRouteIds.includes(id));
   useMapCenterTracking(controller);
 
   const selectStart = useCallback(
     (startRoutes: ListedRoute[]) => {
       setIsMenuOpen(false);
       if (startRoutes.length === 1) onOpenRoute(startRoutes[0]);
-      else setSharedStartRoutes(startRoutes);
+      else setSharedStartRouteIds(startRoutes.map(({ id }) => id));
     },
     [onOpenRoute],
   );
@@ -69,11 +70,11 @@ export const WalksMap = memo(function WalksMap({ controller, routes, topInset, o
         <StartMarks controller={controller} routes={routes} onSelectStart={selectStart} />
         <SelectionPin />
       </ParkMap>
-      {sharedStartRoutes && (
+      {sharedStartRoutes.length > 0 && (
         <SharedStartSheet
           routes={sharedStartRoutes}
           onOpenRoute={onOpenRoute}
-          onClose={() => setSharedStartRoutes(null)}
+          onClose={() => setSharedStartRouteIds([])}
         />
       )}
     </>

@@ -1,8 +1,10 @@
-import simplify from 'simplify-js';
-
 import { getBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { projectToMercator, type ScreenPoint, type ViewSize } from '@/domain/geo/camera';
+import { decimateLine } from '@/domain/geo/line';
+import { METRES_PER_LONGITUDE_DEG } from '@/domain/geo/planar';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
+import { clamp } from '@/domain/util/clamp';
 
 import { getThumbnailTilePath, MAX_THUMBNAIL_ZOOM, TILE_SIZE_PT } from './paths';
 import { getTileRange, listTiles } from './tileGrid';
@@ -16,14 +18,14 @@ const MAX_TILE_MAGNIFICATION = 2;
 const MAX_LINE_POINT_COUNT = 1500;
 const SIMPLIFY_TOLERANCE_PT = 0.4;
 
-export interface ThumbnailTile {
+interface ThumbnailTile {
   path: string;
   left: number;
   top: number;
 }
 
 /** All positions are in points from the thumbnail's top left corner. */
-export interface ThumbnailLayout {
+interface ThumbnailLayout {
   tileSizePt: number;
   tiles: ThumbnailTile[];
   lines: ScreenPoint[][];
@@ -43,23 +45,15 @@ export function getThumbnailLayout(
   size: ViewSize,
   tileZooms: ParkManifest['tiles'],
 ): ThumbnailLayout {
-  const sampledLines = lines.filter((line) => line.length > 0).map(sampleLine);
+  const sampledLines = lines.filter((line) => line.length > 0).map((line) => decimateLine(line, MAX_LINE_POINT_COUNT));
   const bounds = sampledLines.length > 0 ? getBounds(sampledLines.flat()) : MAP_BOUNDS;
   const viewport = fitViewport(bounds, size, tileZooms);
 
   return {
     tileSizePt: viewport.tileSizePt,
     tiles: listVisibleTiles(viewport, size),
-    lines: sampledLines.map((line) => projectLine(line, viewport)),
+    lines: sampledLines.map((line) => projectToThumbnail(line, viewport)),
   };
-}
-
-function sampleLine(line: Coordinate[]): Coordinate[] {
-  if (line.length <= MAX_LINE_POINT_COUNT) return line;
-
-  const stride = (line.length - 1) / (MAX_LINE_POINT_COUNT - 1);
-
-  return Array.from({ length: MAX_LINE_POINT_COUNT }, (_, index) => line[Math.round(index * stride)]);
 }
 
 function fitViewport(bounds: Bounds, size: ViewSize, { minZoom, maxZoom }: ParkManifest['tiles']): Viewport {
@@ -73,7 +67,7 @@ function fitViewport(bounds: Bounds, size: ViewSize, { minZoom, maxZoom }: ParkM
     Math.max(1, size.height - 2 * paddingPt) / (southEast.y - northWest.y),
     TILE_SIZE_PT * MAX_TILE_MAGNIFICATION * 2 ** topZoom,
   );
-  const zoom = Math.max(minZoom, Math.min(topZoom, Math.ceil(Math.log2(fittedWorldSizePt / TILE_SIZE_PT))));
+  const zoom = clamp(Math.ceil(Math.log2(fittedWorldSizePt / TILE_SIZE_PT)), minZoom, topZoom);
   const tileSizePt = Math.max(1, Math.floor(fittedWorldSizePt / 2 ** zoom));
   const worldSizePt = tileSizePt * 2 ** zoom;
 
@@ -103,11 +97,11 @@ function listVisibleTiles({ zoom, tileSizePt, origin }: Viewport, size: ViewSize
   }));
 }
 
-function projectLine(line: Coordinate[], { zoom, tileSizePt, origin }: Viewport): ScreenPoint[] {
+function projectToThumbnail(line: Coordinate[], { zoom, tileSizePt, origin }: Viewport): ScreenPoint[] {
   const worldSizePt = tileSizePt * 2 ** zoom;
-  const points = line
+  const metresPerPoint = (360 * METRES_PER_LONGITUDE_DEG) / worldSizePt;
+
+  return simplifyLine(line, SIMPLIFY_TOLERANCE_PT * metresPerPoint)
     .map(projectToMercator)
     .map(({ x, y }) => ({ x: x * worldSizePt - origin.x, y: y * worldSizePt - origin.y }));
-
-  return simplify(points, SIMPLIFY_TOLERANCE_PT);
 }

@@ -1,10 +1,20 @@
 import Flatbush from 'flatbush';
 
+import { getMetresPerPoint } from '@/domain/geo/camera';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
+import { HOME_CAMERA } from './referencePoint';
+
+/** Items regroup only when the zoom crosses a multiple of this, and not in every frame of a pinch. */
+export const CLUSTERING_ZOOM_STEP = 0.25;
+
 interface Located {
   point: Coordinate;
+}
+
+export function getClusteringZoom(zoom: number): number {
+  return Math.floor(zoom / CLUSTERING_ZOOM_STEP) * CLUSTERING_ZOOM_STEP;
 }
 
 /** Any two items within radiusM of each other are in one group, so a group can be wider than radiusM. */
@@ -13,10 +23,13 @@ export function groupConnectedItems<Item extends Located>(items: readonly Item[]
 }
 
 /**
- * Each cluster is its first item and the later items within radiusM of it.
- * The first items of any two clusters are therefore more than radiusM apart.
+ * Each cluster is its first item and the later items within spacingPt of it on the screen.
+ * The first items of any two clusters are therefore more than spacingPt apart.
  */
-export function clusterItems<Item extends Located>(items: readonly Item[], radiusM: number): Item[][] {
+export function clusterItems<Item extends Located>(items: readonly Item[], spacingPt: number, zoom: number): Item[][] {
+  // The scale is taken at one latitude, so that a pan regroups nothing.
+  const radiusM = spacingPt * getMetresPerPoint({ ...HOME_CAMERA, zoom });
+
   return partitionItems(items, radiusM, { isTransitive: false });
 }
 

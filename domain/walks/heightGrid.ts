@@ -2,6 +2,7 @@ import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { getCoordinateAtDistance, measureLine } from '@/domain/geo/line';
 import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
+import { clamp } from '@/domain/util/clamp';
 
 /** The resolution of OS Terrain 50. */
 const NODE_SPACING_M = 50;
@@ -108,13 +109,9 @@ function findNearestNodeIndex(grid: HeightGrid, point: Coordinate): number {
 }
 
 function getColumn({ columnCount }: HeightGrid, longitude: number): number {
-  return clampFraction((longitude - west) / (east - west)) * (columnCount - 1);
+  return clamp((longitude - west) / (east - west), 0, 1) * (columnCount - 1);
 }
 
 function getRow({ rowCount }: HeightGrid, latitude: number): number {
-  return clampFraction((latitude - south) / (north - south)) * (rowCount - 1);
-}
-
-function clampFraction(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction));
+  return clamp((latitude - south) / (north - south), 0, 1) * (rowCount - 1);
 }

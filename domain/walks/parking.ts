@@ -1,8 +1,7 @@
+import { filterNearBounds } from '@/domain/geo/nearBounds';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { CarPark } from '@/domain/park/types';
-
-import { filterNearBounds } from './nearBounds';
 
 /** Five minutes' walk. */
 const PARKING_RADIUS_M = 400;

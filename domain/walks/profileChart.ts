@@ -1,3 +1,4 @@
+import { METRES_PER_FOOT, type UnitSystem } from '@/domain/format/units';
 import type { ViewSize } from '@/domain/geo/camera';
 
 import type { HeightProfile } from './elevation';
@@ -45,8 +46,9 @@ export function createOutlinePath(profile: HeightProfile, size: ViewSize): strin
   return `M${points.join('L')}`;
 }
 
-/** The heights of the gridlines, which are round numbers in a unit of unitSizeM. */
-export function getGridlineHeightsM(profile: HeightProfile, unitSizeM: number): number[] {
+/** The heights of the gridlines, which are round numbers of metres or feet. */
+export function getGridlineHeightsM(profile: HeightProfile, units: UnitSystem): number[] {
+  const unitSizeM = units === 'metric' ? 1 : METRES_PER_FOOT;
   const topM = profile.minHeightM + getHeightRangeM(profile);
   const candidates = GRIDLINE_STEPS.map((step) => listMultiples(step * unitSizeM, profile.minHeightM, topM));
 

@@ -1,7 +1,6 @@
 import { findProjections, type IndexedLine, type LineProjection } from '@/domain/geo/indexedLine';
+import { filterNearBounds } from '@/domain/geo/nearBounds';
 import type { Feature } from '@/domain/park/types';
-
-import { filterNearBounds } from './nearBounds';
 
 const BARRIER_RADIUS_M = 5;
 const PUB_RADIUS_M = 100;

@@ -1,21 +1,12 @@
-import {
-  getCoordinateAtScreenPoint,
-  getMetresPerPoint,
-  MAX_CAMERA_ZOOM,
-  type MapCamera,
-  type ViewSize,
-} from '@/domain/geo/camera';
+import { getCoordinateAtScreenPoint, MAX_CAMERA_ZOOM, type MapCamera, type ViewSize } from '@/domain/geo/camera';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 
-import { clusterItems, groupConnectedItems } from './clustering';
-import { HOME_CAMERA } from './referencePoint';
+import { CLUSTERING_ZOOM_STEP, clusterItems, getClusteringZoom, groupConnectedItems } from './clustering';
 import type { ListedRoute } from './types';
 
 const SHARED_START_RADIUS_M = 50;
 /** The least distance between two marks on the screen: a touch target, and a gap in which the map shows. */
 export const MARK_SPACING_PT = 56;
-/** Marks regroup only when the zoom crosses a multiple of this, and not in every frame of a pinch. */
-const ZOOM_STEP = 0.25;
 /** 128 points of longitude. */
 const CULLING_STEP_DEG_AT_ZOOM_0 = 90;
 
@@ -38,17 +29,8 @@ export function groupSharedStarts(routes: readonly ListedRoute[]): SharedStart[]
     .sort((first, second) => second.routes.length - first.routes.length);
 }
 
-export function getClusteringZoom(zoom: number): number {
-  return Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
-}
-
-/** The ground distance that distancePt covers at zoom. It is taken at one latitude, so that a pan regroups nothing. */
-export function getGroundDistanceM(distancePt: number, zoom: number): number {
-  return distancePt * getMetresPerPoint({ ...HOME_CAMERA, zoom });
-}
-
 export function createStartMarks(starts: readonly SharedStart[], zoom: number): StartMark[] {
-  return clusterItems(starts, getGroundDistanceM(MARK_SPACING_PT, zoom)).map((cluster) => ({
+  return clusterItems(starts, MARK_SPACING_PT, zoom).map((cluster) => ({
     point: cluster[0].point,
     routes: cluster.flatMap((start) => start.routes),
     starts: cluster,
@@ -58,10 +40,10 @@ export function createStartMarks(starts: readonly SharedStart[], zoom: number): 
 /** A zoom above minZoom at which a cluster shows as more than one mark. */
 export function getExpansionZoom({ starts }: StartMark, minZoom: number): number {
   let zoom = getClusteringZoom(minZoom);
-  while (zoom < MAX_CAMERA_ZOOM && createStartMarks(starts, zoom).length === 1) zoom += ZOOM_STEP;
+  while (zoom < MAX_CAMERA_ZOOM && createStartMarks(starts, zoom).length === 1) zoom += CLUSTERING_ZOOM_STEP;
 
   // An animated camera can stop just short of its target, which would round down to the step before.
-  return Math.min(MAX_CAMERA_ZOOM, zoom + ZOOM_STEP);
+  return Math.min(MAX_CAMERA_ZOOM, zoom + CLUSTERING_ZOOM_STEP);
 }
 
 /** Bounds that contain the view of a north-up camera. They change in coarse steps as the camera moves. */

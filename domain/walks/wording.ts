@@ -10,8 +10,9 @@ import {
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { formatGridReference } from '@/domain/geo/nationalGrid';
 
+import type { HeightProfile } from './elevation';
 import { MEDIUM_LENGTH_LIMITS, type LengthBand } from './filters';
-import { EASY_LIMITS, getGrade, MODERATE_LIMITS } from './grade';
+import { EASY_LIMITS, getGrade, MODERATE_LIMITS, type Grade } from './grade';
 import type { RouteCarPark } from './parking';
 import type { ReferencePoint } from './referencePoint';
 import type { FeatureRun } from './routeFeatures';
@@ -68,6 +69,10 @@ export function formatEffort(effort: RouteEffort, units: UnitSystem): string {
   );
 }
 
+export function formatHeightRange({ minHeightM, maxHeightM }: HeightProfile, units: UnitSystem): string {
+  return `from ${formatHeight(minHeightM, units)} to ${formatHeight(maxHeightM, units)}`;
+}
+
 export function formatStartDistance(distanceM: number, units: UnitSystem): string {
   return distanceM < NEGLIGIBLE_DISTANCE_M ? 'starts here' : `starts ${formatDistance(distanceM, units)} away`;
 }
@@ -79,18 +84,22 @@ export function formatBarrierCounts({ stiles, gates }: Pick<RouteAnalysis, 'stil
   return `${joinDetails(formatCount(stiles, 'stile'), formatCount(gates, 'gate'))} mapped`;
 }
 
-export function formatGradeFormula(units: UnitSystem): string {
+export function formatGradeFormula(grade: Grade, units: UnitSystem): string {
   const [easyEffort, moderateEffort] = [EASY_LIMITS, MODERATE_LIMITS].map(
     ({ timeS, ascentM }) => `${formatHoursAndMinutes(timeS)} and ${formatHeight(ascentM, units)} of ascent`,
   );
   const maxHeight = formatHeight(EASY_LIMITS.maxHeightM, units);
   const offPathLength = formatDistance(EASY_LIMITS.offPathLengthM, units);
+  const easyRule = `${easyEffort}, below ${maxHeight}, with at most ${offPathLength} off path`;
 
-  return [
-    `Easy: up to ${easyEffort}, below ${maxHeight}, with at most ${offPathLength} off path.`,
-    `Moderate: up to ${moderateEffort}.`,
-    'Hard: anything more.',
-  ].join('\n');
+  switch (grade) {
+    case 'Easy':
+      return `Up to ${easyRule}.`;
+    case 'Moderate':
+      return `Up to ${moderateEffort}. An easy walk is up to ${easyRule}.`;
+    case 'Hard':
+      return `More than a moderate walk, which is up to ${moderateEffort}.`;
+  }
 }
 
 export function formatTimeFormula(units: UnitSystem): string {
@@ -147,6 +156,10 @@ export function formatLengthBands(units: UnitSystem): Record<LengthBand, string>
   };
 }
 
+export function formatMatchCount(matchCount: number): string {
+  return matchCount === 0 ? 'No walks match' : formatCount(matchCount, 'walk matches', 'walks match');
+}
+
 export function formatListTitle({ kind, name, point }: ReferencePoint): string {
   switch (kind) {
     case 'place':
@@ -161,8 +174,8 @@ export function formatListTitle({ kind, name, point }: ReferencePoint): string {
 }
 
 /** What the search field shows for a searched or tapped point. */
-export function formatSelection({ name, point }: ReferencePoint): string {
-  return name ?? joinDetails('Dropped pin', formatGridReference(point, 6));
+export function formatSelection({ name, point }: ReferencePoint, { isShort }: { isShort: boolean }): string {
+  return name ?? joinDetails(!isShort && 'Dropped pin', formatGridReference(point, 6));
 }
 
 /** "3 walks from Castleton" */

@@ -1,22 +1,26 @@
+import { StackActions } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
-import { MAP_FOOTER_HEIGHT } from '@/components/map/ParkMap';
+import { ParkMap } from '@/components/map/ParkMap';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
+import { ProfileChart } from '@/components/walks/ProfileChart';
 import { ETHELS } from '@/data/ethels';
 import { getScreenPoint } from '@/domain/geo/camera';
 import { createLineString } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import { CAR_PARKS_DATASET, FEATURES_DATASET, SUMMITS_DATASET, WALKS_DATASET } from '@/services/parkDatasets';
-import { FakeMapMarker, FakeMapView } from '@/test/fakes/fakeMapRenderer';
+import { FakeMapMarker } from '@/test/fakes/fakeMapRenderer';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createPoint, createPoints } from '@/test/support/coordinates';
+import { setFontScale } from '@/test/support/fontScale';
 import { MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
 import { createCarPark, createFeature, createWalk } from '@/test/support/routes';
+import { getRowNames } from '@/test/support/walksScreen';
 
 const [ETHEL] = ETHELS;
 
@@ -27,6 +31,8 @@ const WALK = createWalk({
   offPathLengthM: 500,
   summitIds: [ETHEL.id],
 });
+
+const EDITED_LINE = createWalk({ geometry: createLineString(createPoints([0, 0], [2000, 0])) });
 
 const PARK_FILES = {
   [WALKS_DATASET.fileName]: [WALK],
@@ -44,6 +50,8 @@ const PARK_FILES = {
   ],
 };
 
+beforeEach(() => setFontScale(1));
+
 async function renderWalk(parkFiles = PARK_FILES) {
   const services = createFakeServices(createFakeParkFiles(parkFiles));
   const stores = await renderApp(services);
@@ -59,7 +67,20 @@ async function renderUserRoute() {
   await pressControl('List');
   await pressControl(/Ridge loop/);
 
-  return { stores, routeId };
+  const editedRoute = { id: routeId, name: 'Ridge loop', source: 'drawn', line: EDITED_LINE } as const;
+
+  return { stores, routeId, editRoute: () => settleApp(() => stores.userRoutes.getState().saveRoute(editedRoute)) };
+}
+
+async function renameRoute(name: string): Promise<void> {
+  await pressControl('Rename');
+  fireEvent.changeText(screen.getByDisplayValue('Ridge loop'), name);
+  await pressControl('Save');
+}
+
+async function deleteRoute(): Promise<void> {
+  await pressControl('Delete');
+  await pressControl('Delete route');
 }
 
 function getMarkerPoint(label: string): Coordinate {
@@ -105,16 +126,53 @@ describe('car parks', () => {
   });
 });
 
-describe('a bundled walk', () => {
-  it('fits its line above the sheet', async () => {
+describe('the map', () => {
+  function getViewport() {
+    const [, routeMap] = screen.UNSAFE_getAllByType(ParkMap);
+
+    return routeMap.props.controller.viewport.getState();
+  }
+
+  /** The gap between the southern end of the line and the top of the sheet. */
+  function getSheetClearancePt(): number {
+    const { camera, size, bottomInset } = getViewport();
+
+    return size.height - bottomInset - getScreenPoint(WALK.startPt, camera, size).y;
+  }
+
+  function shrinkMap(): void {
+    const layout = { ...MAP_LAYOUT, height: MAP_LAYOUT.height - 150 };
+
+    fireEvent(screen.getByTestId('park-map'), 'layout', { nativeEvent: { layout } });
+  }
+
+  it('fits the line above the sheet', async () => {
     await renderWalk();
-    const { initialCamera, logoBottomPt } = screen.UNSAFE_getAllByType(FakeMapView)[1].props;
 
-    const southernEnd = getScreenPoint(WALK.startPt, initialCamera, MAP_LAYOUT);
-
-    expect(southernEnd.y).toBeLessThan(MAP_LAYOUT.height - logoBottomPt + MAP_FOOTER_HEIGHT);
+    expect(getSheetClearancePt()).toBeGreaterThan(0);
   });
 
+  it('fits the line again when a warning bar shrinks the screen', async () => {
+    await renderWalk();
+    const initialClearancePt = getSheetClearancePt();
+
+    shrinkMap();
+
+    expect(getSheetClearancePt()).toBeCloseTo(initialClearancePt);
+  });
+
+  it('keeps the camera that the user chose when the screen shrinks', async () => {
+    await renderWalk();
+    const camera = { center: createPoint(0, 0), zoom: 15, headingDeg: 0 };
+    fireEvent(screen.getByTestId('map-view'), 'cameraChange', camera, true);
+
+    shrinkMap();
+
+    expect(getViewport().camera).toEqual(camera);
+  });
+});
+
+describe('a bundled walk', () => {
   it('lists stiles, gates and pubs in walking order, with a run of gates collapsed', async () => {
     await renderWalk();
 
@@ -151,6 +209,32 @@ describe('a bundled walk', () => {
     expect([getMarkerPoint('Start'), getMarkerPoint('Finish')]).toEqual([WALK.endPt, WALK.startPt]);
   });
 
+  it('restores its direction', async () => {
+    await renderWalk();
+    await pressControl('Reverse direction');
+
+    await pressControl('Restore direction');
+
+    expect(getMarkerPoint('Start')).toEqual(WALK.startPt);
+  });
+
+  it('doubles the height of its profile for text at 200%', async () => {
+    await renderWalk();
+    const { height } = screen.UNSAFE_getByType(ProfileChart).props;
+
+    await settleApp(() => setFontScale(2));
+
+    expect(screen.UNSAFE_getByType(ProfileChart).props.height).toBe(2 * height);
+  });
+
+  it('gives the distance to a pub in its subtitle when the text is large', async () => {
+    setFontScale(2);
+
+    await renderWalk();
+
+    expect(screen.getByText('3.0 km · Pub on the route')).toBeOnTheScreen();
+  });
+
   it('opens the page of an Ethel that it climbs', async () => {
     await renderWalk();
 
@@ -176,7 +260,7 @@ describe('a bundled walk', () => {
 });
 
 describe('the collapsed sheet', () => {
-  const MAX_SHEET_HEIGHT = Dimensions.get('window').height / 2;
+  const MAX_SHEET_HEIGHT = initialWindowMetrics!.frame.height / 2;
 
   function layOutBlock(text: string, height: number): void {
     fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { height } } });
@@ -196,7 +280,7 @@ describe('the collapsed sheet', () => {
     expect(getSheetHeight()).toBe(SHEET_HANDLE_HEIGHT + 200 + 70);
   });
 
-  it('covers at most half of the window when the text is large', async () => {
+  it('covers at most half of the screen when the text is large', async () => {
     await renderWalk();
 
     layOutBlock(WALK.name, 2 * MAX_SHEET_HEIGHT);
@@ -217,11 +301,28 @@ describe('a user route', () => {
   it('shows its new name after Rename', async () => {
     await renderUserRoute();
 
-    await pressControl('Rename');
-    fireEvent.changeText(screen.getByDisplayValue('Ridge loop'), 'Evening loop');
-    await pressControl('Save');
+    await renameRoute('Evening loop');
 
     expect(screen.getByRole('heading', { name: 'Evening loop' })).toBeOnTheScreen();
+  });
+
+  it('stays reversed after Rename', async () => {
+    await renderUserRoute();
+    await pressControl('Reverse direction');
+
+    await renameRoute('Evening loop');
+
+    expect(screen.getByRole('heading', { name: 'Evening loop' })).toBeOnTheScreen();
+    expect(getMarkerPoint('Start')).toEqual(WALK.endPt);
+  });
+
+  it('is no longer reversed after its line is edited', async () => {
+    const { editRoute } = await renderUserRoute();
+    await pressControl('Reverse direction');
+
+    await editRoute();
+
+    expect([getMarkerPoint('Start'), getMarkerPoint('Finish')]).toEqual([EDITED_LINE.startPt, EDITED_LINE.endPt]);
   });
 
   it('is kept when its deletion is cancelled', async () => {
@@ -236,8 +337,7 @@ describe('a user route', () => {
   it('leaves the list when its deletion is confirmed', async () => {
     await renderUserRoute();
 
-    await pressControl('Delete');
-    await pressControl('Delete route');
+    await deleteRoute();
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Walks');
     expect(screen.queryByText('Ridge loop')).toBeNull();
@@ -250,5 +350,107 @@ describe('a user route', () => {
     await pressControl('Go back');
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Walks');
+  });
+});
+
+describe('a user route that is open elsewhere', () => {
+  /** Opens the route's page again, above the screens that are already open. */
+  async function pushRoutePage(routeId: string): Promise<void> {
+    await settleApp(() => navigationRef.dispatch(StackActions.push('WalkDetail', { routeId })));
+  }
+
+  async function renderWalkInProgress() {
+    const app = await renderUserRoute();
+    const [route] = app.stores.userRoutes.getState().routes;
+    await settleApp(() => app.stores.session.getState().startWalk(route));
+
+    return app;
+  }
+
+  it('has its new name on an earlier page', async () => {
+    const { routeId } = await renderUserRoute();
+    await pushRoutePage(routeId);
+
+    await renameRoute('Evening loop');
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Evening loop' })).toBeOnTheScreen();
+  });
+
+  it('is reported as deleted on an earlier page', async () => {
+    const { routeId } = await renderUserRoute();
+    await pushRoutePage(routeId);
+
+    await deleteRoute();
+
+    expect(screen.getByText('This route is no longer here')).toBeOnTheScreen();
+  });
+
+  it('has its new name in the list', async () => {
+    await renderUserRoute();
+
+    await renameRoute('Evening loop');
+    await pressControl('Back');
+
+    expect(getRowNames()).toEqual(['Evening loop']);
+  });
+
+  it('has its edited length in the list', async () => {
+    const { editRoute } = await renderUserRoute();
+
+    await editRoute();
+    await pressControl('Back');
+
+    expect(screen.getByTestId('walk-row')).toHaveTextContent(/2\.0 km/);
+  });
+
+  it('is still the walk in progress after Rename', async () => {
+    await renderWalkInProgress();
+
+    await renameRoute('Evening loop');
+
+    expect(screen.getByRole('button', { name: 'Return to walk' })).toBeOnTheScreen();
+  });
+
+  it('leaves the walk in progress on the earlier line when edited', async () => {
+    const { stores, editRoute } = await renderWalkInProgress();
+
+    await editRoute();
+
+    expect(stores.session.getState().activeWalk?.route.geometry).toEqual(WALK.geometry);
+  });
+
+  it('leaves the walk in progress on its line when deleted', async () => {
+    const { stores } = await renderWalkInProgress();
+
+    await deleteRoute();
+
+    expect(stores.session.getState().activeWalk?.route.geometry).toEqual(WALK.geometry);
+  });
+
+  it('keeps its new name when an earlier editor saves it', async () => {
+    const { stores, routeId } = await renderUserRoute();
+    await pressControl('Edit');
+    await pushRoutePage(routeId);
+    await renameRoute('Evening loop');
+    await pressControl('Back');
+
+    await pressControl('Save');
+    await pressControl('Save');
+
+    expect(stores.userRoutes.getState().routes).toMatchObject([{ id: routeId, name: 'Evening loop' }]);
+  });
+
+  it('is saved as a new route by an earlier editor after its deletion', async () => {
+    const { routeId } = await renderUserRoute();
+    await pressControl('Edit');
+    await pushRoutePage(routeId);
+    await deleteRoute();
+
+    await pressControl('Save');
+    fireEvent.changeText(screen.getByLabelText('Route name'), 'Evening loop');
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Evening loop' })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { createPoint } from '@/test/support/coordinates';
@@ -42,6 +43,17 @@ describe('the walk list', () => {
 
     expect(screen.getByText('Walks near the map centre')).toBeOnTheScreen();
     await waitFor(() => expect(screen.getByRole('button', { name: /Wood/ })).toHaveTextContent(/starts here/));
+  });
+
+  it('sorts from the position after Use my location', async () => {
+    const services = createServices();
+    services.location.permission = 'undetermined';
+    await renderList(services);
+
+    await pressControl('Use my location');
+    await emitFix(services, createPoint(0, -500));
+
+    expect(screen.getByText('Walks near you')).toBeOnTheScreen();
   });
 
   it('shows the figures of a walk in its row', async () => {
@@ -99,6 +111,14 @@ describe('the filters', () => {
     await pressControl('NT car park');
 
     expect(screen.getByText('No walks match these filters here')).toBeOnTheScreen();
+  });
+
+  it('announces how many walks a filter leaves', async () => {
+    await renderList();
+
+    await pressControl('Passes pub');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 walks match');
   });
 
   it('restores every walk with Clear filters', async () => {

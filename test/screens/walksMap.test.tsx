@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { FIXED_PLACES } from '@/dev/standIns/fixedPlaceSearch';
@@ -100,6 +101,59 @@ describe('the map', () => {
     expect(screen.queryByTestId('covered-position-dot')).toBeNull();
   });
 
+  it('opens Draw Route from the plus button', async () => {
+    await renderMap();
+
+    await pressControl('Add a route');
+    await pressControl(/Draw a route/);
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('DrawRoute');
+  });
+});
+
+describe('the sheet of a shared start', () => {
+  /** Two user routes share a start that no bundled walk has. */
+  async function renderSheet() {
+    const stores = await renderMap();
+    const userRoutes = stores.userRoutes.getState();
+    const line = createWalkFrom('', 1000, 0);
+    for (const name of ['Ridge', 'Valley']) {
+      await settleApp(() => userRoutes.saveRoute({ id: name, name, source: 'drawn', line }));
+    }
+    await pressControl('2 walks from here');
+
+    return userRoutes;
+  }
+
+  it('shows the new name of a route that is renamed meanwhile', async () => {
+    const { renameRoute } = await renderSheet();
+
+    await settleApp(() => renameRoute('Ridge', 'Evening loop'));
+
+    expect(getRowNames()).toEqual(['Evening loop', 'Valley']);
+  });
+
+  it('omits a route that is deleted meanwhile', async () => {
+    const { deleteRoute } = await renderSheet();
+
+    await settleApp(() => deleteRoute('Ridge'));
+
+    expect(getRowNames()).toEqual(['Valley']);
+  });
+});
+
+describe('the location button', () => {
+  it('centres the map on the first fix', async () => {
+    const services = createServices();
+    await renderApp(services);
+    await moveMap(createPoint(0, -30_000), 14);
+
+    await pressControl('Show my location');
+    await emitFix(services, createPoint(0, 1000));
+
+    expect(screen.getByRole('button', { name: 'Wood' })).toBeOnTheScreen();
+  });
+
   it('stays on the park when the user is 200 km away', async () => {
     const services = createServices();
     await renderMap(services);
@@ -111,13 +165,36 @@ describe('the map', () => {
     expect(screen.getByRole('button', { name: 'Wood' })).toBeOnTheScreen();
   });
 
-  it('opens Draw Route from the plus button', async () => {
-    await renderMap();
+  it('reports that no fix has arrived after 20 s', async () => {
+    const services = createServices();
+    await renderApp(services);
 
-    await pressControl('Add a route');
-    await pressControl(/Draw a route/);
+    await pressControl('Show my location');
+    await settleApp(() => services.clock.advanceTime(20_000));
 
-    expect(navigationRef.getCurrentRoute()?.name).toBe('DrawRoute');
+    expect(screen.getByText(/^No GPS signal yet/)).toBeOnTheScreen();
+  });
+
+  it('offers Settings when location is denied', async () => {
+    const services = createServices();
+    services.location.permission = 'denied';
+    await renderApp(services);
+
+    await pressControl('Show my location');
+    await pressControl('Open Settings');
+
+    expect(services.linkOpener.systemSettingsOpenCount).toBe(1);
+  });
+
+  it('says that location is off when it is withdrawn before the first fix', async () => {
+    const services = createServices();
+    await renderApp(services);
+    await pressControl('Show my location');
+
+    services.location.permission = 'denied';
+    await settleApp(() => services.lifecycle.setForeground(true));
+
+    expect(screen.getByText('Location is off')).toBeOnTheScreen();
   });
 });
 
@@ -132,6 +209,14 @@ describe('the search field', () => {
     await typeSearch('Atlantis');
 
     expect(screen.getByText('No places found')).toBeOnTheScreen();
+  });
+
+  it('announces the number of results', async () => {
+    await renderSearch(async () => FIXED_PLACES);
+
+    await typeSearch('village');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 places found');
   });
 
   it('reports a failed search', async () => {
@@ -163,6 +248,20 @@ describe('the search field', () => {
     await settleApp(() => fireEvent(screen.getByRole('searchbox'), 'submitEditing'));
 
     expect(screen.getByRole('button', { name: 'Wood' })).toBeOnTheScreen();
+  });
+
+  it('keeps a double-tapped result, although the second tap lands on the map', async () => {
+    const touch = { pageX: 200, pageY: 150 };
+    await renderSearch(async () => FIXED_PLACES);
+    await typeSearch('village');
+    const result = screen.getByRole('button', { name: /Edale/ });
+
+    fireEvent(result, 'pressIn', { nativeEvent: { ...touch, timestamp: 0 } });
+    fireEvent.press(result);
+    fireEvent(screen.getByTestId('park-map'), 'touchStart', { nativeEvent: { ...touch, timestamp: 150 } });
+    await tapMap(createPoint(0, 0));
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('Edale');
   });
 
   it('opens the walk of a walk result', async () => {

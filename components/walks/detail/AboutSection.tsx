@@ -29,7 +29,12 @@ export function AboutSection({ route }: { route: ListedRoute }) {
             subtitle="The dashed part of the line follows no mapped path. Pick your own way, and take care in mist."
           />
         )}
-        <InfoRow icon="speedometer" tone={GRADE_TONES[grade]} title={grade} subtitle={formatGradeFormula(units)} />
+        <InfoRow
+          icon="speedometer"
+          tone={GRADE_TONES[grade]}
+          title={grade}
+          subtitle={formatGradeFormula(grade, units)}
+        />
         <InfoRow
           icon="time"
           tone="neutral"

@@ -7,10 +7,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, MAP_COLORS, SHADOWS, SIZES } from '@/constants/theme';
 import { clusterItems } from '@/domain/walks/clustering';
 import type { RouteCarPark } from '@/domain/walks/parking';
-import { getGroundDistanceM } from '@/domain/walks/startMarks';
 import { useDirections } from '@/hooks/useDirections';
 
-import { useClusteringZoom } from '../viewportHooks';
+import { useClusteringZoom } from '../useClusteringZoom';
 
 const SIGN_SIZE_PT = 24;
 const POST_HEIGHT_PT = 14;
@@ -23,13 +22,14 @@ interface CarParkSignsProps {
 /**
  * Each sign stands on a post, so that it shows above a start pin at the same point.
  * Of signs that would overlap, the one nearest to the route's end is shown until the map is zoomed in.
+ * Like the map's own symbols, a sign has a fixed size. ParkingRows lists the same car parks at any text size.
  */
 export const CarParkSigns = memo(function CarParkSigns({ controller, routeCarParks }: CarParkSignsProps) {
   const carParks = routeCarParks.map(({ carPark }) => carPark);
-  const signSizeM = getGroundDistanceM(SIGN_SIZE_PT, useClusteringZoom(controller));
+  const zoom = useClusteringZoom(controller);
   const openDirections = useDirections();
 
-  return clusterItems(carParks, signSizeM).map(([carPark]) => (
+  return clusterItems(carParks, SIGN_SIZE_PT, zoom).map(([carPark]) => (
     <MapMarker key={carPark.id} point={carPark.point} anchor="bottom">
       <Touchable
         aria-label={`Drive to ${carPark.name}`}

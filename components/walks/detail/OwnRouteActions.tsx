@@ -56,7 +56,7 @@ export function OwnRouteActions({ route }: { route: UserRoute }) {
         <Dialog
           icon="trash"
           title="Delete this route?"
-          message={`“${route.name}” will be removed from your walks. Your recorded walks and badges are kept.`}
+          message={`“${route.name}” will be deleted. Your past walks and badges are kept.`}
           confirmLabel="Delete route"
           isDestructive
           onConfirm={confirmDelete}

@@ -8,11 +8,10 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/theme';
 import type { ListedRoute } from '@/domain/walks/types';
 import { formatRouteSummary } from '@/domain/walks/wording';
-import { useElevationProfile } from '@/hooks/useElevationProfile';
 
-import { ElevationProfile } from '../ElevationProfile';
 import { RouteStats } from '../RouteStats';
 import { AboutSection } from './AboutSection';
+import { ElevationProfile } from './ElevationProfile';
 import { EthelsSection } from './EthelsSection';
 import { FeaturesSection } from './FeaturesSection';
 import { OwnRouteActions } from './OwnRouteActions';
@@ -29,7 +28,6 @@ interface RouteDetailsProps {
 /** The content of Walk Detail's sheet. Memoised, because the screen renders for each move of the profile's cursor. */
 export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps) {
   const { route, isReversed, onCursorChange, onBlockLayout } = props;
-  const profile = useElevationProfile(route.geometry.coordinates);
 
   return (
     <>
@@ -44,9 +42,13 @@ export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps)
             </AppText>
           </View>
           <RouteStats route={route} />
-          <ElevationProfile profile={profile} onCursorChange={onCursorChange} />
-          {route.source !== 'bundled' && <OwnRouteActions route={route} />}
+          <ElevationProfile route={route} onCursorChange={onCursorChange} />
         </View>
+        {route.source !== 'bundled' && (
+          <View style={styles.actions} onLayout={(event) => onBlockLayout('actions', event)}>
+            <OwnRouteActions route={route} />
+          </View>
+        )}
         <RowGroup>
           <View onLayout={(event) => onBlockLayout('gains', event)}>
             <WalkGainsRow route={route} />
@@ -62,7 +64,7 @@ export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps)
           icon="information-circle"
           tone="neutral"
           title="Not checked on foot"
-          message="This walk is computed from map data. Paths and access change, so follow the signs on the ground."
+          message="This walk was worked out from map data. Paths and access can change, so always follow the signs on the ground."
         />
       )}
     </>
@@ -71,4 +73,5 @@ export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps)
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  actions: { paddingVertical: SPACING.sm },
 });

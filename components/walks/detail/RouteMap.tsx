@@ -30,7 +30,7 @@ export function RouteMap({ route, bottomInset, children }: RouteMapProps) {
   const topInset = useMapControlsTop() + SIZES.mapButton / 2;
   const target = useMemo(() => ({ bounds: getBounds(route.geometry.coordinates) }), [route.geometry]);
 
-  useEffect(() => controller.showTarget(target), [controller, target, bottomInset]);
+  useEffect(() => controller.showTarget(target), [controller, target]);
 
   return (
     <ParkMap controller={controller} initialTarget={target} topInset={topInset} bottomInset={bottomInset}>

@@ -1,8 +1,17 @@
 import type { Scene } from '@/dev/screenshots/scene';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
+import { createLineString } from '@/domain/geo/line';
+import type { RouteLine } from '@/domain/walks/types';
 
 const WALK_ID = 'mam-tor-great-ridge';
 const LONGEST_NAME = 'Sunday morning loop over the ridge with the dog and the kids';
+const MOORLAND_LINE: RouteLine = {
+  geometry: createLineString([
+    [-1.868, 53.392],
+    [-1.835, 53.395],
+  ]),
+  offPathRanges: [[0, 1]],
+};
 
 export const SCENES: Scene[] = [
   {
@@ -63,6 +72,30 @@ export const SCENES: Scene[] = [
 
       await app.pressControl('Delete');
       await captureScreen('walk-detail-delete');
+    },
+  },
+  {
+    name: 'walk-detail-open-moor',
+    async playScene(app, captureScreen) {
+      const routeId = await app.runInApp(async ({ stores }, line) => {
+        stores.settings.getState().updateSettings({ units: 'imperial' });
+        stores.filters.getState().updateFilters({ isOwnRoute: true });
+        const route = await stores.userRoutes.getState().saveRoute({ name: 'Across Kinder', source: 'drawn', line });
+
+        return route.id;
+      }, MOORLAND_LINE);
+      await app.pressControl('List');
+      await captureScreen('walks-list-own-route');
+
+      await app.pressControl(/Across Kinder/);
+      await app.pressControl('Show more or less');
+      await captureScreen('walk-detail-no-car-park');
+
+      await app.findText('Stiles, gates and pubs').scrollIntoViewIfNeeded();
+      await captureScreen('walk-detail-no-features');
+
+      await app.runInApp(({ stores }, id) => stores.userRoutes.getState().deleteRoute(id), routeId);
+      await captureScreen('walk-detail-deleted');
     },
   },
 ];

@@ -14,6 +14,10 @@ export const SCENES: Scene[] = [
     async playScene(app, captureScreen) {
       await captureScreen('walks-map');
 
+      await app.pressControl('List');
+      await captureScreen('walks-list-first-launch');
+      await app.pressControl('Map');
+
       await app.pressControl(/^\d+ walks from Edale/);
       await captureScreen('walks-shared-start');
       await app.pressControl('Close');
@@ -37,6 +41,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'walks-map-states',
+    isMain: true,
     async playScene(app, captureScreen) {
       await app.waitForRendering();
       await app.page.mouse.click(150, 260);
@@ -62,6 +67,11 @@ export const SCENES: Scene[] = [
       await typeSearch(app, 'zzyzx');
       await app.waitForText('No places found');
       await captureScreen('walks-search-empty');
+
+      await app.page.route('**/postcodes.json*', (route) => route.fulfill({ body: 'Not JSON' }));
+      await typeSearch(app, 'S33');
+      await app.waitForText('Search didn’t work');
+      await captureScreen('walks-search-failed');
       await app.pressControl('Cancel');
 
       await app.pressControl('Passes pub');
@@ -70,12 +80,19 @@ export const SCENES: Scene[] = [
 
       await app.pressControl('List');
       await captureScreen('walks-list-empty');
+
+      await app.pressControl(/^More filters/);
+      await captureScreen('walks-more-filters-empty');
     },
   },
   {
     name: 'walks-location-denied',
     devOptions: { locationPermission: 'denied' },
     async playScene(app, captureScreen) {
+      await app.pressControl('Show my location');
+      await captureScreen('walks-map-location-denied');
+      await app.pressControl('Not now');
+
       await app.pressControl('List');
       await captureScreen('walks-list-location-denied');
     },

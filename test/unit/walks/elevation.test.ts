@@ -47,6 +47,12 @@ describe('a ridge with a tunnel through it', () => {
     expect(getCrossingAscentM(0)).toBe(0);
   });
 
+  it('adds no ascent to a route that turns around in the tunnel', () => {
+    const line = measureLine(createPoints([0, -2000], [0, 0], [0, -2000]));
+
+    expect(getAscentM(createHeightProfile(line, grid))).toBe(0);
+  });
+
   it('adds its height to a route beside the tunnel', () => {
     expect(getCrossingAscentM(300)).toBeCloseTo(100, 0);
   });
@@ -55,6 +61,14 @@ describe('a ridge with a tunnel through it', () => {
 describe('getAscentM', () => {
   it('counts a steady climb in full', () => {
     expect(getAscentM(createSlopeProfile([0, 0], [0, 2000]))).toBeCloseTo(100, 0);
+  });
+
+  it('counts the whole climb to a turnaround', () => {
+    expect(getAscentM(createSlopeProfile([0, 0], [0, 2000], [0, 310]))).toBeCloseTo(100, 0);
+  });
+
+  it('counts the whole climb from a turnaround', () => {
+    expect(getAscentM(createSlopeProfile([0, 1690], [0, 0], [0, 2000]))).toBeCloseTo(100, 0);
   });
 
   it('counts nothing for a descent', () => {
@@ -95,6 +109,6 @@ describe('the profile chart', () => {
   });
 
   it('puts gridlines at round heights within the range', () => {
-    expect(getGridlineHeightsM(createProfile([180, 430]), 1)).toEqual([200, 300, 400]);
+    expect(getGridlineHeightsM(createProfile([180, 430]), 'metric')).toEqual([200, 300, 400]);
   });
 });

@@ -26,12 +26,9 @@ describe('getHeightM', () => {
   });
 
   it('reads a height below sea level as 0', () => {
-    expect(
-      getHeightM(
-        createHeightGrid(() => -3, COARSE_SPACING_M),
-        [west, south],
-      ),
-    ).toBe(0);
+    const negativeGrid = createHeightGrid(() => -3, COARSE_SPACING_M);
+
+    expect(getHeightM(negativeGrid, [west, south])).toBe(0);
   });
 });
 

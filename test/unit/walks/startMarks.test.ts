@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { isWithinBounds } from '@/domain/geo/bounds';
 import { getCoordinateAtScreenPoint, getScreenPoint, MAX_CAMERA_ZOOM } from '@/domain/geo/camera';
+import { getClusteringZoom } from '@/domain/walks/clustering';
 import { HOME_CAMERA } from '@/domain/walks/referencePoint';
 import {
   createStartMarks,
-  getClusteringZoom,
   getCullingBounds,
   getExpansionZoom,
   groupSharedStarts,

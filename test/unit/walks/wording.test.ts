@@ -61,12 +61,15 @@ describe('formatCarParkDetails', () => {
 });
 
 describe('formatGradeFormula', () => {
-  it('states the limits of each grade', () => {
-    expect(formatGradeFormula('metric').split('\n')).toEqual([
-      'Easy: up to 2 h 30 and 250 m of ascent, below 550 m, with at most 200 m off path.',
-      'Moderate: up to 4 h 30 and 600 m of ascent.',
-      'Hard: anything more.',
-    ]);
+  it.each([
+    ['Easy', 'Up to 2 h 30 and 250 m of ascent, below 550 m, with at most 200 m off path.'],
+    [
+      'Moderate',
+      'Up to 4 h 30 and 600 m of ascent. An easy walk is up to 2 h 30 and 250 m of ascent, below 550 m, with at most 200 m off path.',
+    ],
+    ['Hard', 'More than a moderate walk, which is up to 4 h 30 and 600 m of ascent.'],
+  ] as const)('states the limits of the %s grade', (grade, expectedText) => {
+    expect(formatGradeFormula(grade, 'metric')).toBe(expectedText);
   });
 });
 

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clamp } from '@/domain/util/clamp';
+
 /** A drag belongs to the chart if it first travels this far sideways, and to the sheet if it does so vertically. */
 const DRAG_THRESHOLD_PT = 6;
 const VOICE_OVER_STEP = 0.1;
@@ -19,7 +21,7 @@ interface ProfileScrubberProps {
 /** Moves a chart's cursor with a tap, a sideways drag or VoiceOver's swipes. */
 export function ProfileScrubber({ width, fraction, valueText, onChange, children }: ProfileScrubberProps) {
   function moveCursor(nextFraction: number): void {
-    onChange(Math.min(1, Math.max(0, nextFraction)));
+    onChange(clamp(nextFraction, 0, 1));
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
