@@ -152,7 +152,7 @@ const ACCESS_NOTES: Partial<Record<string, string>> = {
   'Wolfscote Hill': 'A walker reported in October 2022 that the way to the top had been closed.',
 };
 
-function createSummit(row: EthelRow): Summit {
+function convertEthelRow(row: EthelRow): Summit {
   const [id, name, heightM, point, gridReference, region, access, summitFeature, trigPillarDistanceM] = row;
 
   return {
@@ -171,4 +171,4 @@ function createSummit(row: EthelRow): Summit {
 }
 
 /** Highest first. */
-export const ETHELS: Summit[] = ETHEL_ROWS.map(createSummit);
+export const ETHELS: Summit[] = ETHEL_ROWS.map(convertEthelRow);

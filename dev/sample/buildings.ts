@@ -1,16 +1,10 @@
 import type { OsmArea } from '@/scripts/sources/types';
+import { interpolatePoint } from '@/scripts/tiles/worldPlane';
 import type { Random } from '@/test/support/random';
 
 import type { Highways } from './highways';
 import type { LandCover } from './landCover';
-import {
-  convertToCoordinate,
-  interpolatePoint,
-  listPairs,
-  listStepFractions,
-  type Point,
-  type TaggedLine,
-} from './plane';
+import { convertToCoordinate, listPairs, listStepFractions, type Point, type TaggedLine } from './plane';
 
 const HOUSE_SPACING_M = 34;
 const HOUSE_SETBACK_M = 27;

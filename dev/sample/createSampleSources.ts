@@ -10,8 +10,8 @@ import { createHighways } from './highways';
 import { createLandCover } from './landCover';
 import { locateWaypoints } from './landmarks';
 import { createWarp } from './noise';
-import { createNamedPlaces, createPoints, createPostcodes } from './places';
-import { convertToCoordinate, type Point, resampleLine, type TaggedLine } from './plane';
+import { createNamedPlaces, createOsmPoints, createPostcodes } from './places';
+import { convertToCoordinate, type Point, densifyLine, type TaggedLine } from './plane';
 import { traceStreams } from './streams';
 import { createSampleTerrain } from './terrain';
 
@@ -45,7 +45,7 @@ function convertWays(lines: TaggedLine[]): OsmWay[] {
 }
 
 function createParkBoundary(random: Random): Rings {
-  const ring = resampleLine(BOUNDARY_WALK_STAGES.flatMap(locateWaypoints), 150);
+  const ring = densifyLine(BOUNDARY_WALK_STAGES.flatMap(locateWaypoints), 150);
 
   return [ring.map(createWarp(random, 6000, 550)).map(convertToCoordinate)];
 }
@@ -64,7 +64,7 @@ export function createSampleSources(reportProgress?: (fraction: number) => void)
   reportProgress?.(0.9);
 
   return {
-    points: createPoints(highways.ways, cover, random),
+    points: createOsmPoints(highways.ways, cover, random),
     ways: convertWays([...highways.ways, ...streams]),
     areas: [...cover.areas, ...createBuildings(highways, cover, random)],
     hikingRoutes: convertWays(highways.hikingRoutes),

@@ -1,6 +1,8 @@
 import { BOUNDARY_WALK, BOUNDARY_WALK_STAGES, LIMESTONE_WAY } from '@/data/badgeRoutes';
 import type { Itinerary } from '@/data/walks/types';
+import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 import type { OsmTags, TerrainGrid } from '@/scripts/sources/types';
+import { interpolatePoint } from '@/scripts/tiles/worldPlane';
 import type { Random } from '@/test/support/random';
 
 import type { LandCover } from './landCover';
@@ -10,10 +12,9 @@ import { pickItem, pickPointNear } from './noise';
 import {
   convertFromKilometres,
   getSeparationM,
-  interpolatePoint,
   isNearAny,
   type Point,
-  resampleLine,
+  densifyLine,
   type TaggedLine,
   thinPoints,
 } from './plane';
@@ -67,7 +68,7 @@ function addLanes(network: WayNetwork, places: Point[], cover: LandCover): void 
 
   for (const [from, to] of triangulatePoints(places)) {
     const isDirect = !isNearAny(places, interpolatePoint(from, to, 0.5), 0.499 * getSeparationM(from, to));
-    const moorCrossingM = resampleLine([from, to], stepM).filter(cover.isMoor).length * stepM;
+    const moorCrossingM = densifyLine([from, to], stepM).filter(cover.isMoor).length * stepM;
 
     if (isDirect && moorCrossingM < MAX_LANE_MOOR_CROSSING_M) network.addRoute([from, to], LANE);
   }
@@ -88,12 +89,7 @@ function addStreets(network: WayNetwork, junctions: Point[], random: Random): vo
 
 /** Lays a path along each run of legs that are not off path. */
 function addItinerary(network: WayNetwork, itinerary: Itinerary): void {
-  const runs: Point[][] = [[]];
-
-  for (const waypoint of locateWaypoints(itinerary)) {
-    if (waypoint.isOffPath) runs.push([]);
-    runs[runs.length - 1].push(waypoint);
-  }
+  const runs = splitIntoRuns(locateWaypoints(itinerary), (_, next) => next.isOffPath);
 
   for (const run of runs) if (run.length > 1) network.addRoute(run, FOOTPATH);
 }
@@ -113,16 +109,20 @@ function addFieldPaths(network: WayNetwork, junctions: Point[], cover: LandCover
 export function createHighways(terrain: TerrainGrid, cover: LandCover, random: Random): Highways {
   const mesh = createMesh(terrain, cover, thinPoints([...WAYPOINTS, ...CAR_PARKS], ANCHOR_SPACING_M), random);
   const network = createWayNetwork(mesh);
-  const scatter = (spacingM: number) => scatterPoints(terrain, spacingM, random);
+  const scatterOverMap = (spacingM: number) => scatterPoints(terrain, spacingM, random);
   const isFarmland = (point: Point) => !cover.isMoor(point) && !cover.isBuiltUp(point);
 
   addNumberedRoads(network);
   const lanePlaces = [...CAR_PARKS, ...ALL_SETTLEMENTS];
-  const laneJunctions = scatter(LANE_JUNCTION_SPACING_M).filter(
+  const laneJunctions = scatterOverMap(LANE_JUNCTION_SPACING_M).filter(
     (point) => !cover.isMoor(point) && !isNearAny(lanePlaces, point, LANE_JUNCTION_SPACING_M * 0.7),
   );
   addLanes(network, [...lanePlaces, ...laneJunctions], cover);
-  addStreets(network, [...ALL_SETTLEMENTS, ...scatter(STREET_JUNCTION_SPACING_M).filter(cover.isBuiltUp)], random);
+  addStreets(
+    network,
+    [...ALL_SETTLEMENTS, ...scatterOverMap(STREET_JUNCTION_SPACING_M).filter(cover.isBuiltUp)],
+    random,
+  );
 
   ROUTED_ITINERARIES.forEach((itinerary) => addItinerary(network, itinerary));
   const trails = [
@@ -130,7 +130,7 @@ export function createHighways(terrain: TerrainGrid, cover: LandCover, random: R
     LIMESTONE_WAY,
   ].map((trail) => ({ name: trail.name, route: network.addRoute(locateWaypoints(trail), FOOTPATH) }));
 
-  const pathJunctions = scatter(FARM_SPACING_M).filter((point) => !cover.isBuiltUp(point));
+  const pathJunctions = scatterOverMap(FARM_SPACING_M).filter((point) => !cover.isBuiltUp(point));
   addFieldPaths(network, [...pathJunctions, ...CAR_PARKS], cover, random);
 
   return {

@@ -3,14 +3,14 @@ import type { Random } from '@/test/support/random';
 
 import { ALL_SETTLEMENTS, CAR_PARKS, SUMMITS, WAYPOINTS } from './landmarks';
 import { createNoise } from './noise';
-import { convertFromKilometres, type Point, resampleLine, type TaggedLine } from './plane';
+import { convertFromKilometres, type Point, densifyLine, type TaggedLine } from './plane';
 import {
   createDistanceField,
   createField,
   type ScalarField,
   getCellCenter,
   getCellIndex,
-  getHeightM,
+  getGroundHeightM,
   tracePolygons,
   visitCellsNear,
 } from './raster';
@@ -40,8 +40,8 @@ function createReservoirField(
   const getShoreNoise = createNoise(random, 700, 2);
   const field = new Float32Array(terrain.heightsM.length).fill(-RESERVOIR_HALF_WIDTH_M);
 
-  for (const point of resampleLine(centerLine.map(convertFromKilometres), terrain.cellSizeM)) {
-    const levelM = getHeightM(terrain, point);
+  for (const point of densifyLine(centerLine.map(convertFromKilometres), terrain.cellSizeM)) {
+    const levelM = getGroundHeightM(terrain, point);
 
     visitCellsNear(terrain, point, 2 * RESERVOIR_HALF_WIDTH_M, (index, distanceM) => {
       const halfWidthM = RESERVOIR_HALF_WIDTH_M * (1 + 0.45 * getShoreNoise(getCellCenter(terrain, index)));

@@ -4,13 +4,13 @@ import { ETHELS } from '@/data/ethels';
 import { WALK_DEFINITIONS } from '@/data/walks';
 import { TRAILHEADS } from '@/data/walks/trailheads';
 import type { Itinerary } from '@/data/walks/types';
+import { interpolatePoint } from '@/scripts/tiles/worldPlane';
 import { getWaypointCoordinate, resolveItinerary } from '@/scripts/walks/waypoints';
 
 import {
   convertFromKilometres,
   convertToPoint,
   getSeparationM,
-  interpolatePoint,
   isNearAny,
   listPairs,
   listStepFractions,

@@ -1,5 +1,4 @@
 import Delaunator from 'delaunator';
-import FlatQueue from 'flatqueue';
 
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { createPointIndex } from '@/domain/geo/pointIndex';
@@ -8,8 +7,8 @@ import type { Random } from '@/test/support/random';
 
 import type { LandCover } from './landCover';
 import { pickPointNear } from './noise';
-import { convertToCoordinate, getSeparationM, type Point } from './plane';
-import { createDistanceField, getCellIndex, getHeightM } from './raster';
+import { convertToCoordinate, type Point } from './plane';
+import { createDistanceField, getCellIndex, getGroundHeightM } from './raster';
 
 const NODE_SPACING_M = 220;
 const BUILT_UP_NODE_SPACING_M = 110;
@@ -63,7 +62,7 @@ export function createMesh(terrain: TerrainGrid, cover: LandCover, anchors: Poin
   const nodes = [...anchors, ...freePoints].map((point, index): MeshNode => ({
     x: point.x,
     y: point.y,
-    heightM: getHeightM(terrain, point),
+    heightM: getGroundHeightM(terrain, point),
     isWater: cover.isWater(point),
     isAnchor: index < anchors.length,
     neighbours: [],
@@ -78,31 +77,4 @@ export function createMesh(terrain: TerrainGrid, cover: LandCover, anchors: Poin
   const nodeIndex = createPointIndex(dryNodes.map((node) => ({ node, point: convertToCoordinate(node) })));
 
   return { findNode: (point) => nodeIndex.findNearest(convertToCoordinate(point), Infinity)?.node ?? nodes[0] };
-}
-
-/** Multiplies the length of an edge. It is at least 1, so that the straight line is a lower bound. */
-export type CostFactor = (from: MeshNode, to: MeshNode) => number;
-
-/** The cheapest path by A*. It searches from end to start, so that each step links to the next in walking order. */
-export function findMeshPath(start: MeshNode, end: MeshNode, getCostFactor: CostFactor): MeshNode[] {
-  const nextNodes = new Map<MeshNode, MeshNode | null>();
-  const queue = new FlatQueue<{ node: MeshNode; nextNode: MeshNode | null; cost: number }>();
-  queue.push({ node: end, nextNode: null, cost: 0 }, 0);
-
-  for (let step = queue.pop(); step && !nextNodes.has(start); step = queue.pop()) {
-    if (nextNodes.has(step.node)) continue;
-    nextNodes.set(step.node, step.nextNode);
-
-    for (const node of step.node.neighbours) {
-      if (nextNodes.has(node)) continue;
-
-      const cost = step.cost + getSeparationM(node, step.node) * getCostFactor(node, step.node);
-      queue.push({ node, nextNode: step.node, cost }, cost + getSeparationM(node, start));
-    }
-  }
-
-  const path = [start];
-  for (let node = nextNodes.get(start); node; node = nextNodes.get(node)) path.push(node);
-
-  return path;
 }

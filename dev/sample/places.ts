@@ -5,7 +5,7 @@ import { isRoad } from './buildings';
 import type { LandCover } from './landCover';
 import { ALL_SETTLEMENTS, CAR_PARKS, STARTS, SUMMITS, WAYPOINTS } from './landmarks';
 import { pickItem, pickPointNear } from './noise';
-import { convertToCoordinate, findNearest, type Point, type TaggedLine } from './plane';
+import { convertToCoordinate, findNearestItem, type Point, type TaggedLine } from './plane';
 import { RESERVOIRS } from './sketch';
 
 const MIN_TOWN_RADIUS_M = 650;
@@ -38,13 +38,13 @@ function createPubs(ways: TaggedLine[], cover: LandCover, random: Random): Tagge
     .filter(cover.isBuiltUp);
 
   return ALL_SETTLEMENTS.map((settlement) => ({
-    point: findNearest(streetCorners, pickPointNear(random, settlement, PUB_RADIUS_M)),
+    point: findNearestItem(streetCorners, pickPointNear(random, settlement, PUB_RADIUS_M)),
     tags: { amenity: 'pub', name: `The ${pickItem(random, PUB_SIGNS)}` },
   }));
 }
 
 /** Car parks, pubs, stiles and gates. */
-export function createPoints(ways: TaggedLine[], cover: LandCover, random: Random): OsmPoint[] {
+export function createOsmPoints(ways: TaggedLine[], cover: LandCover, random: Random): OsmPoint[] {
   const carParks = CAR_PARKS.map((point) => ({ point, tags: { amenity: 'parking', access: 'yes', name: point.name } }));
 
   return [...carParks, ...createPubs(ways, cover, random), ...createBarriers(ways, cover, random)].map(

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@/domain/geo/types';
 import { projectFromGrid, projectToGrid } from '@/scripts/sources/gridProjection';
 import type { OsmTags } from '@/scripts/sources/types';
+import { interpolatePoint } from '@/scripts/tiles/worldPlane';
 
 /** National Grid metres, in which the whole sample is generated. */
 export interface Point {
@@ -35,11 +36,7 @@ export function getSeparationM(first: Point, second: Point): number {
   return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
 }
 
-export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
-  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-}
-
-export function findNearest<Item extends Point>(items: readonly Item[], point: Point): Item {
+export function findNearestItem<Item extends Point>(items: readonly Item[], point: Point): Item {
   return items.reduce((nearest, item) =>
     getSeparationM(item, point) < getSeparationM(nearest, point) ? item : nearest,
   );
@@ -69,14 +66,14 @@ export function listStepFractions(from: Point, to: Point, spacingM: number): num
   return Array.from({ length: stepCount }, (_, index) => index / stepCount);
 }
 
-export function resampleLine(line: readonly Point[], spacingM: number): Point[] {
+export function densifyLine(line: readonly Point[], spacingM: number): Point[] {
   return listPairs(line)
     .flatMap(([from, to]) => listStepFractions(from, to, spacingM).map((step) => interpolatePoint(from, to, step)))
     .concat(line.slice(-1));
 }
 
 /** One round of Chaikin's corner cutting. The ends do not move. */
-export function smoothLine(line: readonly Point[]): Point[] {
+export function cutCorners(line: readonly Point[]): Point[] {
   const cuts = listPairs(line).flatMap(([from, to]) => [0.25, 0.75].map((cut) => interpolatePoint(from, to, cut)));
 
   return [line[0], ...cuts.slice(1, -1), line[line.length - 1]];

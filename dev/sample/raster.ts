@@ -3,7 +3,7 @@ import { contours } from 'd3-contour';
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
 import type { Rings, TerrainGrid } from '@/scripts/sources/types';
 
-import { convertToCoordinate, getSeparationM, type Point, smoothLine } from './plane';
+import { convertToCoordinate, getSeparationM, type Point, cutCorners } from './plane';
 
 /** A ring with fewer vertices encloses at most a couple of cells. */
 const MIN_RING_VERTEX_COUNT = 8;
@@ -11,7 +11,7 @@ const MIN_RING_VERTEX_COUNT = 8;
 /** One value for each cell of a TerrainGrid. */
 export type ScalarField = Float32Array;
 
-export function getHeightM(terrain: TerrainGrid, { x, y }: Point): number {
+export function getGroundHeightM(terrain: TerrainGrid, { x, y }: Point): number {
   return sampleTerrainM(terrain, x, y);
 }
 
@@ -69,7 +69,7 @@ export function createDistanceField(grid: TerrainGrid, points: readonly Point[],
 export function tracePolygons(grid: TerrainGrid, field: ScalarField): Rings[] {
   const { coordinates } = contours().size([grid.columnCount, grid.rowCount]).contour(Array.from(field), 0);
   const convertRing = (ring: number[][]) =>
-    smoothLine(ring.map(([column, row]) => getGridPoint(grid, column, row))).map(convertToCoordinate);
+    cutCorners(ring.map(([column, row]) => getGridPoint(grid, column, row))).map(convertToCoordinate);
 
   return coordinates
     .map((rings) => rings.filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT).map(convertRing))

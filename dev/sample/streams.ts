@@ -4,7 +4,7 @@ import type { Random } from '@/test/support/random';
 import type { Drainage } from './drainage';
 import { RIVER_POINTS } from './landmarks';
 import { createWarp } from './noise';
-import { findNearest, getSeparationM, type Point, smoothLine, type TaggedLine } from './plane';
+import { findNearestItem, getSeparationM, type Point, cutCorners, type TaggedLine } from './plane';
 import { getCellCenter } from './raster';
 
 const MOORLAND_HEIGHT_M = 330;
@@ -16,7 +16,7 @@ const RIVER_NAME_RADIUS_M = 700;
 function getWaterwayTags(start: Point, catchmentKm2: number): OsmTags {
   if (catchmentKm2 < RIVER_CATCHMENT_KM2) return { waterway: 'stream' };
 
-  const riverPoint = findNearest(RIVER_POINTS, start);
+  const riverPoint = findNearestItem(RIVER_POINTS, start);
   const isNamed = getSeparationM(riverPoint, start) < RIVER_NAME_RADIUS_M;
 
   return { waterway: 'river', name: isNamed ? riverPoint.name : undefined };
@@ -48,6 +48,6 @@ export function traceStreams(terrain: TerrainGrid, drainage: Drainage, random: R
     }
 
     const points = cellIndexes.map((cellIndex) => getCellCenter(terrain, cellIndex));
-    return { points: smoothLine(points).map(addMeander), tags: getWaterwayTags(points[0], catchmentsKm2[startIndex]) };
+    return { points: cutCorners(points).map(addMeander), tags: getWaterwayTags(points[0], catchmentsKm2[startIndex]) };
   });
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/util/clamp';
 import { createEmptyTerrain } from '@/scripts/sources/mapExtent';
 import type { TerrainGrid } from '@/scripts/sources/types';
 import type { Random } from '@/test/support/random';
@@ -5,8 +6,8 @@ import type { Random } from '@/test/support/random';
 import { computeDrainage } from './drainage';
 import { ALL_SETTLEMENTS, RIDGE_POINTS, RIVER_POINTS, STARTS, SUMMITS } from './landmarks';
 import { createNoise, createWarp, pickPointNear } from './noise';
-import { findNearest, getSeparationM, type Point, resampleLine, type SpotHeight } from './plane';
-import { createDistanceField, createField, getHeightM, visitCellsNear } from './raster';
+import { findNearestItem, getSeparationM, type Point, densifyLine, type SpotHeight } from './plane';
+import { createDistanceField, createField, getGroundHeightM, visitCellsNear } from './raster';
 
 const SURFACE_CELL_SIZE_M = 250;
 const CELL_SIZE_M = 100;
@@ -56,12 +57,12 @@ function interpolateSurface(): TerrainGrid {
 function createSpurs(summit: Point, random: Random): Point[] {
   const pickSpurEnd = () => pickPointNear(random, summit, 1.5 * SUMMIT_RADIUS_M);
 
-  return resampleLine([pickSpurEnd(), summit, pickSpurEnd()], CELL_SIZE_M);
+  return densifyLine([pickSpurEnd(), summit, pickSpurEnd()], CELL_SIZE_M);
 }
 
 /** Adds rolling ground between the rivers, and lowers the uplands around each summit so that it stands out. */
 function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
-  const warp = createWarp(random, 1800, 110);
+  const warpPoint = createWarp(random, 1800, 110);
   const getHillNoise = createNoise(random, 2600, 4);
   const grid = createEmptyTerrain(CELL_SIZE_M);
   const valleyDistancesM = createDistanceField(grid, VALLEY_POINTS, VALLEY_HALF_WIDTH_M);
@@ -71,9 +72,9 @@ function addHills(surface: TerrainGrid, random: Random): TerrainGrid {
   const easeOut = (fraction: number) => fraction * (2 - fraction);
 
   return createTerrainGrid(CELL_SIZE_M, (center, index) => {
-    const surfaceM = getHeightM(surface, warp(center));
+    const surfaceM = getGroundHeightM(surface, warpPoint(center));
     // Raises ground below 250 m and lowers ground above it.
-    const offsetM = Math.max(-55, Math.min(55, 0.5 * (250 - surfaceM))) + 24 * getHillNoise(center);
+    const offsetM = clamp(0.5 * (250 - surfaceM), -55, 55) + 24 * getHillNoise(center);
     const valleyFactor = easeOut(valleyDistancesM[index] / VALLEY_HALF_WIDTH_M);
     const summitFactor = easeOut(summitDistancesM[index] / SUMMIT_RADIUS_M);
     const spurFactor = 0.2 + 0.8 * easeOut(spurDistancesM[index] / SPUR_HALF_WIDTH_M);
@@ -109,8 +110,8 @@ function smoothSlopes({ heightsM, columnCount }: TerrainGrid): void {
 /** Restores a summit's true height, without moving its neighbours or damming a river. */
 function fitSummit(terrain: TerrainGrid, summit: SpotHeight): void {
   const otherSpots = [...SUMMITS.filter((other) => other !== summit), ...RIVER_POINTS];
-  const radiusM = Math.min(SUMMIT_RADIUS_M, getSeparationM(summit, findNearest(otherSpots, summit)));
-  const errorM = summit.heightM - getHeightM(terrain, summit);
+  const radiusM = Math.min(SUMMIT_RADIUS_M, getSeparationM(summit, findNearestItem(otherSpots, summit)));
+  const errorM = summit.heightM - getGroundHeightM(terrain, summit);
 
   visitCellsNear(terrain, summit, radiusM, (cellIndex, distanceM) => {
     terrain.heightsM[cellIndex] += (errorM * (1 + Math.cos((Math.PI * distanceM) / radiusM))) / 2;

@@ -1,7 +1,9 @@
+import { findCheapestPath } from '@/scripts/common/nodeSearch';
 import type { OsmTags } from '@/scripts/sources/types';
+import { interpolatePoint } from '@/scripts/tiles/worldPlane';
 
-import { type CostFactor, findMeshPath, type Mesh, type MeshNode } from './mesh';
-import { getSeparationM, interpolatePoint, listPairs, type Point, type TaggedLine } from './plane';
+import type { Mesh, MeshNode } from './mesh';
+import { getSeparationM, listPairs, type Point, type TaggedLine } from './plane';
 
 const WATER_COST_FACTOR = 30;
 /** Keeps a circular walk from returning the way it came. */
@@ -62,15 +64,17 @@ export function createWayNetwork(mesh: Mesh): WayNetwork {
 
     for (const [start, end] of listPairs(stops)) {
       const visitedNodes = new Set(route);
-      const getCostFactor: CostFactor = (from, to) => {
+      // At least 1, so that the straight line is a lower bound of the cost.
+      const getCostFactor = (from: MeshNode, to: MeshNode) => {
         const gradient = (to.heightM - from.heightM) / getSeparationM(from, to);
         const obstacleFactor =
           (to.isWater ? WATER_COST_FACTOR : 1) * (visitedNodes.has(to) ? RETRACING_COST_FACTOR : 1);
 
         return (1 + (gradient / steepGradient) ** 2) * (hasWay(from, to) ? 1 : newEdgeCostFactor) * obstacleFactor;
       };
+      const getEdgeCost = (from: MeshNode, to: MeshNode) => getSeparationM(from, to) * getCostFactor(from, to);
 
-      route.push(...findMeshPath(start, end, getCostFactor).slice(1));
+      route.push(...findCheapestPath(start, end, getEdgeCost, (node) => getSeparationM(node, start)).slice(1));
     }
 
     layWays(route, tags);

@@ -86,7 +86,7 @@ export async function runBadgeArtStage({
   const subjects = [...summits, ...badgeRoutes];
 
   for (const [index, subject] of subjects.entries()) {
-    abortSignal?.throwIfAborted();
+    abortSignal.throwIfAborted();
     const context = 'region' in subject ? drawEthelArt(subject, terrain) : drawRouteArt(subject, terrain);
     await writeBadgeFiles(context, subject.id, outputDirectory);
     reportProgress((index + 1) / subjects.length);

@@ -5,12 +5,14 @@ import path from 'node:path';
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
 import { REGION_RAMPS } from '@/constants/badgeColors';
+import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
+import { runCommand } from '@/scripts/build/runCommand';
 
 import { createBadgeContext, createCirclePath, drawContourBands, drawRim, drawSummitTriangle } from './badgeDrawing';
 import { createSharpImage } from './badgeFiles';
 import { traceContourBands } from './contourBands';
 
-const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
+const ASSETS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets');
 const IMAGE_SIZE_PX = 1024;
 const GRID_SIZE = 320;
 const RAMP = REGION_RAMPS['Dark Peak'];
@@ -63,4 +65,4 @@ async function buildAppImages(): Promise<void> {
   }
 }
 
-void buildAppImages();
+runCommand(buildAppImages);

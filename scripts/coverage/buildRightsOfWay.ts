@@ -1,11 +1,12 @@
 import { createLineString, interpolateCoordinate, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
+import { joinChains } from '@/scripts/common/chains';
 import { splitWays } from '@/scripts/graph/splitWays';
 import { createPolygonIndex, type PolygonIndex } from '@/scripts/sources/polygonIndex';
 import type { OsmWay, ParkSources } from '@/scripts/sources/types';
 
-import { joinBetweenJunctions, mergeShortStretches, MIN_STRETCH_LENGTH_M, type Stretch } from './stretches';
+import { mergeShortStretches, MIN_STRETCH_LENGTH_M, type Stretch } from './stretches';
 
 const KINDS_BY_DESIGNATION: Partial<Record<string, RightOfWay['kind']>> = {
   public_footpath: 'footpath',
@@ -23,11 +24,14 @@ export function buildRightsOfWay({ ways, parkBoundary }: Pick<ParkSources, 'ways
   const edgeCounts = countEdgesByNodeId(edges);
 
   const clippedEdges = edges.flatMap((edge) => clipRightOfWay(edge, park));
-  const stretches = joinBetweenJunctions(clippedEdges, (nodeId) => edgeCounts.get(nodeId) !== 2);
+  const stretches = joinChains(
+    clippedEdges,
+    ({ kind }, { neighbour, nodeId }) => neighbour.kind === kind && edgeCounts.get(nodeId) === 2,
+  );
 
   // A stretch that is still short had no neighbour. No track can show whether it was walked or only crossed.
   return mergeShortStretches(stretches)
-    .map(createRightOfWay)
+    .map(convertStretch)
     .filter(({ lengthM }) => lengthM >= MIN_STRETCH_LENGTH_M);
 }
 
@@ -62,7 +66,6 @@ function clipRightOfWay({ tags, nodeIds, coordinates }: OsmWay, park: PolygonInd
     parts.push({
       kind,
       coordinates: part,
-      lengthM: measureLine(part).lengthM,
       startNodeId: hasEntry ? null : nodeIds[0],
       endNodeId: hasExit ? null : nodeIds[nodeIds.length - 1],
     });
@@ -85,7 +88,7 @@ function findBoundaryCrossing(insidePoint: Coordinate, outsidePoint: Coordinate,
   return inside;
 }
 
-function createRightOfWay(stretch: Stretch, index: number): RightOfWay {
+function convertStretch(stretch: Stretch, index: number): RightOfWay {
   const coordinates = simplifyLine(stretch.coordinates, SIMPLIFY_TOLERANCE_M).map(roundCoordinate);
   const lengthM = Math.round(measureLine(coordinates).lengthM * 10) / 10;
 

@@ -22,7 +22,7 @@ interface DownloadOptions {
   createDisplay(taskNames: string[]): ProgressDisplay;
 }
 
-async function runTask(
+async function runWithRetries(
   task: DownloadTask,
   directory: string,
   retryDelayMs: number,
@@ -55,7 +55,7 @@ export async function downloadSources(options: DownloadOptions): Promise<void> {
   const display = createDisplay(tasks.map((task) => task.relativePath));
 
   try {
-    for (const task of tasks) await runTask(task, workingDirectory, retryDelayMs, display);
+    for (const task of tasks) await runWithRetries(task, workingDirectory, retryDelayMs, display);
   } finally {
     display.closeDisplay();
   }

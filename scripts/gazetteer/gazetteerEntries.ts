@@ -1,14 +1,14 @@
 import { joinDetails } from '@/domain/format/text';
 import { roundCoordinate } from '@/domain/geo/line';
-import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { GazetteerEntry } from '@/domain/search/types';
 import type { Walk } from '@/domain/walks/types';
-import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
-import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
+import { removeNearDuplicates } from '@/scripts/common/nearDuplicates';
+import { createParkIndex } from '@/scripts/common/parkIndex';
+import { getNameKey } from '@/scripts/common/placeNames';
 import type { Rings } from '@/scripts/sources/types';
 
 import type { PlaceCandidate } from './placeCandidates';
-import { describePlaces, getNameKey, isTownOrCity } from './placeDescriptions';
+import { describePlaces, isTownOrCity } from './placeDescriptions';
 
 /** Exceeds the rankCost of every place type, so that of two equal matches the one in the park is first. */
 const OUTSIDE_PARK_COST = 3;
@@ -27,12 +27,8 @@ const LANDSCAPE_DUPLICATE_RADIUS_M = 2500;
 const FACILITY_DUPLICATE_RADIUS_M = 900;
 
 export function createPlaceEntries(candidates: PlaceCandidate[], parkBoundary: Rings): GazetteerEntry[] {
-  const park = createPolygonIndex([parkBoundary]);
-  const boundaryVertices = createPointIndex(parkBoundary.flat().map((point) => ({ point })));
-
-  function isNearPark({ point }: PlaceCandidate, widthM: number): boolean {
-    return park.containsPoint(point) || boundaryVertices.findNearest(point, widthM) !== undefined;
-  }
+  const park = createParkIndex(parkBoundary);
+  const isNearPark = ({ point }: PlaceCandidate, widthM: number) => park.getParkDistanceM(point) <= widthM;
 
   function getLocationCost(place: PlaceCandidate): number {
     if (place.isAuthored || park.containsPoint(place.point)) return 0;

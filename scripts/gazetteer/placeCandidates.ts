@@ -2,6 +2,7 @@ import type { Landmark } from '@/data/landmarks';
 import type { Coordinate } from '@/domain/geo/types';
 import type { CarPark, Summit } from '@/domain/park/types';
 import type { PlaceKind } from '@/domain/search/types';
+import { formatStationName } from '@/scripts/common/placeNames';
 import type { OsmTags, ParkSources } from '@/scripts/sources/types';
 import { getWaypointCoordinate } from '@/scripts/walks/waypoints';
 
@@ -86,14 +87,14 @@ export interface CandidateSources extends Pick<ParkSources, 'points' | 'areas' |
 /** In order of trust: of several candidates for one place, the first is kept. */
 export function listPlaceCandidates(sources: CandidateSources): PlaceCandidate[] {
   const mappedCandidates = [
-    ...sources.points.flatMap(({ tags, point }) => createCandidates(getOsmType(tags), tags.name, point)),
+    ...sources.points.flatMap(({ tags, point }) => createPlaceCandidates(getOsmType(tags), tags.name, point)),
     ...sources.areas
       .filter(({ tags }) => tags.natural === 'water' && tags.name)
-      .flatMap(({ tags, rings }) => createCandidates(PLACE_TYPES.water, tags.name, getCentralPoint(rings.flat()))),
+      .flatMap(({ tags, rings }) => createPlaceCandidates(PLACE_TYPES.water, tags.name, getCentralPoint(rings.flat()))),
     ...sources.namedPlaces.flatMap(({ localType, name, point }) =>
-      createCandidates(OPEN_NAMES_TYPES[localType], name, point),
+      createPlaceCandidates(OPEN_NAMES_TYPES[localType], name, point),
     ),
-    ...sources.carParks.flatMap(({ name, point }) => createCandidates(PLACE_TYPES.carPark, name, point)),
+    ...sources.carParks.flatMap(({ name, point }) => createPlaceCandidates(PLACE_TYPES.carPark, name, point)),
   ];
 
   return [
@@ -121,7 +122,7 @@ function getOsmType(tags: OsmTags): PlaceType | undefined {
 }
 
 /** Empty for a feature without a searchable type or a name. */
-function createCandidates(
+function createPlaceCandidates(
   type: PlaceType | undefined,
   sourceName: string | undefined,
   point: Coordinate,
@@ -129,8 +130,7 @@ function createCandidates(
   if (!type || !sourceName) return [];
 
   const name = sourceName.replace(/\s+/g, ' ').trim();
-  if (type.kind === 'station')
-    return [{ ...type, name: `${name.replace(/( railway)? station$/i, '')} station`, point }];
+  if (type.kind === 'station') return [{ ...type, name: formatStationName(name), point }];
   if (type.kind === 'water' && /reservoir/i.test(name)) return [{ ...type, label: 'Reservoir', name, point }];
 
   return [{ ...type, name, point }];

@@ -3,7 +3,7 @@ import { formatGridReference } from '@/domain/geo/nationalGrid';
 import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
-import { getSearchWords, removeStopWords } from '@/domain/search/searchWords';
+import { getNameKey } from '@/scripts/common/placeNames';
 
 import { PLACE_TYPES, type PlaceCandidate } from './placeCandidates';
 
@@ -15,11 +15,6 @@ const SETTLEMENT_RADII_M: Partial<Record<string, number>> = {
 };
 
 const BUILDING_KINDS = ['pub', 'carPark', 'station'];
-
-/** Equal for "The Nag’s Head" and "Nags Head", and for "Dove Dale" and "Dovedale". */
-export function getNameKey(name: string): string {
-  return removeStopWords(getSearchWords(name)).join('');
-}
 
 export function isTownOrCity({ label }: PlaceCandidate): boolean {
   return label === PLACE_TYPES.town.label || label === PLACE_TYPES.city.label;

@@ -1,5 +1,6 @@
 import { roundCoordinate } from '@/domain/geo/line';
 import type { PostcodeDistrict, PostcodeDistricts } from '@/domain/search/types';
+import { groupByKeys } from '@/scripts/common/groupByKeys';
 import type { Postcode } from '@/scripts/sources/types';
 
 import { getCentralPoint } from './centralPoint';
@@ -8,13 +9,7 @@ import { createSettlementIndex } from './placeDescriptions';
 
 export function createPostcodeDistricts(postcodes: Postcode[], candidates: PlaceCandidate[]): PostcodeDistricts {
   const settlements = createSettlementIndex(candidates);
-  const postcodesByOutwardCode: Record<string, Postcode[]> = {};
-
-  for (const postcode of postcodes) {
-    const [outwardCode] = postcode.code.split(' ');
-    postcodesByOutwardCode[outwardCode] ??= [];
-    postcodesByOutwardCode[outwardCode].push(postcode);
-  }
+  const postcodesByOutwardCode = groupByKeys(postcodes, ({ code }) => [code.split(' ')[0]]);
 
   function createDistrict(members: Postcode[]): PostcodeDistrict {
     members.sort((first, second) => (first.code < second.code ? -1 : 1));
@@ -32,6 +27,6 @@ export function createPostcodeDistricts(postcodes: Postcode[], candidates: Place
   }
 
   return Object.fromEntries(
-    Object.entries(postcodesByOutwardCode).map(([outwardCode, members]) => [outwardCode, createDistrict(members)]),
+    [...postcodesByOutwardCode].map(([outwardCode, members]) => [outwardCode, createDistrict(members)]),
   );
 }

@@ -1,14 +1,14 @@
 import Flatbush from 'flatbush';
 
 import { roundCoordinate } from '@/domain/geo/line';
-import { projectLatitude, projectLongitude } from '@/domain/geo/planar';
+import { projectLine } from '@/domain/geo/planarLine';
 import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { Coordinate } from '@/domain/geo/types';
 import { isJunction, MICRODEGREES_PER_DEGREE, type PathGraphArrays } from '@/domain/routing/pathGraph';
 import { getDrawingCostFactor, WAY_KINDS, type WayKind } from '@/domain/routing/ways';
+import type { NodedLine } from '@/scripts/sources/types';
 
 import { computeLandmarkCosts } from './landmarkCosts';
-import type { NodedLine } from './splitWays';
 
 /** A junction takes the name of the nearest spot within this distance. */
 const SPOT_RADIUS_M = 40;
@@ -45,8 +45,7 @@ function buildGeometry(edges: readonly SourceEdge[]) {
 
   for (const [edgeIndex, edge] of edges.entries()) {
     const vertices = edge.coordinates.map(roundCoordinate);
-    const xs = vertices.map((vertex) => projectLongitude(vertex[0]));
-    const ys = vertices.map((vertex) => projectLatitude(vertex[1]));
+    const { xs, ys, minX, minY, maxX, maxY } = projectLine(vertices);
 
     vertices.forEach(([longitude, latitude], index) => {
       vertexLongitudes[edgeVertexOffsets[edgeIndex] + index] = Math.round(longitude * MICRODEGREES_PER_DEGREE);
@@ -56,7 +55,7 @@ function buildGeometry(edges: readonly SourceEdge[]) {
     for (let index = 1; index < xs.length; index++) {
       edgeLengthsM[edgeIndex] += Math.hypot(xs[index] - xs[index - 1], ys[index] - ys[index - 1]);
     }
-    edgeTree.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
+    edgeTree.add(minX, minY, maxX, maxY);
   }
   edgeTree.finish();
 

@@ -38,8 +38,8 @@ export function buildPathGraphBytes({ ways, points, hikingRoutes }: GraphSources
   });
 
   const edges = splitWays(walkableWays);
-  const getTrailName = createTrailNameLookup(hikingRoutes);
-  for (const edge of edges) edge.name ??= getTrailName(edge.coordinates[0], edge.coordinates[1]);
+  const findTrailName = createTrailNameLookup(hikingRoutes);
+  for (const edge of edges) edge.name ??= findTrailName(edge.coordinates[0], edge.coordinates[1]);
 
   return encodePathGraph(buildGraphArrays(edges, findNamedSpots(points)));
 }

@@ -1,13 +1,7 @@
-import type { Coordinate } from '@/domain/geo/types';
+import type { NodedLine } from '@/scripts/sources/types';
 
 /** Bounds the work of projecting a point onto an edge, and the size of the edge's bounding box. */
 const MAX_EDGE_SEGMENT_COUNT = 24;
-
-export interface NodedLine {
-  /** Parallel to coordinates. Lines are joined where they share a node id. */
-  nodeIds: number[];
-  coordinates: Coordinate[];
-}
 
 /** Cuts each way at every node that it shares with a way, itself included. The parts keep its other properties. */
 export function splitWays<Way extends NodedLine>(ways: readonly Way[]): Way[] {

@@ -1,11 +1,9 @@
 import type { Coordinate } from '@/domain/geo/types';
+import { getTrailName } from '@/scripts/common/placeNames';
 import type { OsmHikingRoute } from '@/scripts/sources/types';
 
 /** Regional, then national trails: signposts name these, and a later entry overrides an earlier one. */
 const SIGNPOSTED_NETWORKS = ['rwn', 'nwn'];
-
-/** The end of a relation's name that identifies a part of the trail, as in "Pennine Way (Edale to Crowden)". */
-const TRAIL_PART_PATTERN = /\s+(\(|-\s|Stage\s|Interim\s).*$/;
 
 /** Dropped to keep the turn banner short. */
 const PARK_NAME_PREFIX = 'Peak District ';
@@ -18,7 +16,7 @@ export function createTrailNameLookup(hikingRoutes: readonly OsmHikingRoute[]) {
     for (const { tags, coordinates } of hikingRoutes) {
       if (tags.network !== network || !tags.name) continue;
 
-      const name = tags.name.replace(TRAIL_PART_PATTERN, '').replace(PARK_NAME_PREFIX, '');
+      const name = getTrailName(tags.name).replace(PARK_NAME_PREFIX, '');
       for (let index = 1; index < coordinates.length; index++) {
         namesBySegment.set(`${coordinates[index - 1]} ${coordinates[index]}`, name);
         namesBySegment.set(`${coordinates[index]} ${coordinates[index - 1]}`, name);

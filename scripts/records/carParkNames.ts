@@ -2,6 +2,7 @@ import { formatCompassPoint } from '@/domain/format/text';
 import { createPointIndex } from '@/domain/geo/pointIndex';
 import { getBearingDeg } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
+import { formatStationName } from '@/scripts/common/placeNames';
 import type { OsmTags, ParkSources } from '@/scripts/sources/types';
 
 const STATION_RADIUS_M = 120;
@@ -50,7 +51,7 @@ export function createCarParkLabeller({ points, ways, namedPlaces }: NameSources
 
   return (point) => {
     const station = stations.findNearest(point, STATION_RADIUS_M);
-    if (station) return `${station.name.replace(/( railway)? station$/i, '')} station car park`;
+    if (station) return `${formatStationName(station.name)} car park`;
 
     const place =
       villages.findNearest(point, VILLAGE_RADIUS_M) ??

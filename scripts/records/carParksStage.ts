@@ -4,12 +4,12 @@ import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { CarPark } from '@/domain/park/types';
 import type { StageContext } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
+import { removeNearDuplicates } from '@/scripts/common/nearDuplicates';
 import type { OsmPoint } from '@/scripts/sources/types';
 import { CAR_PARKS_DATASET } from '@/services/parkDatasets';
 
 import { isPublicCarPark } from './carParkAccess';
 import { createCarParkLabeller, formatCarParkName, type NameSources } from './carParkNames';
-import { removeNearDuplicates } from './nearDuplicates';
 
 /** Allows for a different centre when the car park's outline is redrawn. */
 const TABLE_MATCH_RADIUS_M = 75;

@@ -2,10 +2,9 @@ import { roundCoordinate } from '@/domain/geo/line';
 import type { Feature } from '@/domain/park/types';
 import type { StageContext } from '@/scripts/build/types';
 import { writeJsonDataset } from '@/scripts/build/writeDataset';
+import { removeNearDuplicates } from '@/scripts/common/nearDuplicates';
 import type { OsmPoint } from '@/scripts/sources/types';
 import { FEATURES_DATASET } from '@/services/parkDatasets';
-
-import { removeNearDuplicates } from './nearDuplicates';
 
 /** A pub is often mapped both as a node and as its building. */
 const DUPLICATE_PUB_RADIUS_M = 60;

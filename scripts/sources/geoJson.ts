@@ -26,7 +26,7 @@ const featureSchema = z.object({
 
 type PolygonFeature = z.infer<typeof featureSchema>;
 
-async function readFeatures(filePath: string): Promise<PolygonFeature[]> {
+async function readPolygonFeatures(filePath: string): Promise<PolygonFeature[]> {
   const result = z.object({ features: z.array(featureSchema) }).safeParse(JSON.parse(await readFile(filePath, 'utf8')));
   if (result.success) return result.data.features;
 
@@ -45,7 +45,7 @@ function getPolygonsOnMap(features: PolygonFeature[]): Rings[] {
 
 /** Selects the park from a file of national parks. The name's property differs between releases, so any may match. */
 export async function readParkBoundary(filePath: string): Promise<Rings> {
-  const parks = (await readFeatures(filePath)).filter(({ properties }) =>
+  const parks = (await readPolygonFeatures(filePath)).filter(({ properties }) =>
     Object.values(properties ?? {}).some((value) => String(value).includes(PARK_NAME)),
   );
 
@@ -54,5 +54,5 @@ export async function readParkBoundary(filePath: string): Promise<Rings> {
 }
 
 export async function readAccessLand(filePath: string): Promise<Rings[]> {
-  return getPolygonsOnMap(await readFeatures(filePath));
+  return getPolygonsOnMap(await readPolygonFeatures(filePath));
 }

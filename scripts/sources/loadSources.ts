@@ -30,14 +30,14 @@ export async function loadSources(
 
   async function readSource<Content>(
     sourcePath: string,
-    read: (filePath: string) => Promise<Content>,
+    readContent: (filePath: string) => Promise<Content>,
   ): Promise<Content> {
     const filePath = path.resolve(directory, sourcePath);
     if (!existsSync(filePath)) throw createMissingSourceError(filePath);
     reportProgress?.(readFileCount++ / (NON_OSM_FILE_COUNT + extractPaths.length));
 
     try {
-      return await read(filePath);
+      return await readContent(filePath);
     } catch (cause) {
       throw new Error(`Source ${filePath} cannot be read: ${getErrorMessage(cause)}`, { cause });
     }

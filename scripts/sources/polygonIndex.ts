@@ -1,4 +1,5 @@
 import type { Coordinate } from '@/domain/geo/types';
+import { groupByKeys } from '@/scripts/common/groupByKeys';
 
 import type { Rings } from './types';
 
@@ -16,28 +17,18 @@ function getBandIndex(latitude: number): number {
   return Math.floor(latitude / BAND_HEIGHT_DEG);
 }
 
-function appendToBand<Item>(bands: Map<number, Item[]>, bandIndex: number, item: Item): void {
-  const items = bands.get(bandIndex);
+function listBandIndexes([from, to]: Edge): number[] {
+  const firstIndex = getBandIndex(Math.min(from[1], to[1]));
+  const lastIndex = getBandIndex(Math.max(from[1], to[1]));
 
-  if (items) items.push(item);
-  else bands.set(bandIndex, [item]);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
 }
 
-function groupEdgesByBand(rings: Rings): Map<number, Edge[]> {
-  const edgesByBand = new Map<number, Edge[]>();
+/** The edges of one polygon in each band that it reaches. */
+function splitIntoBands(rings: Rings): { bandIndex: number; edges: Edge[] }[] {
+  const allEdges = rings.flatMap((ring) => ring.map((from, index): Edge => [from, ring[(index + 1) % ring.length]]));
 
-  for (const ring of rings) {
-    ring.forEach((from, index) => {
-      const to = ring[(index + 1) % ring.length];
-      const lastBandIndex = getBandIndex(Math.max(from[1], to[1]));
-
-      for (let bandIndex = getBandIndex(Math.min(from[1], to[1])); bandIndex <= lastBandIndex; bandIndex++) {
-        appendToBand(edgesByBand, bandIndex, [from, to]);
-      }
-    });
-  }
-
-  return edgesByBand;
+  return [...groupByKeys(allEdges, listBandIndexes)].map(([bandIndex, edges]) => ({ bandIndex, edges }));
 }
 
 /** The even-odd rule, with a ray cast east from the point. */
@@ -58,14 +49,10 @@ function isEnclosed(longitude: number, latitude: number, edges: Edge[]): boolean
 }
 
 export function createPolygonIndex(polygons: readonly Rings[]): PolygonIndex {
-  const polygonsByBand = new Map<number, Edge[][]>();
-
-  for (const rings of polygons) {
-    for (const [bandIndex, edges] of groupEdgesByBand(rings)) appendToBand(polygonsByBand, bandIndex, edges);
-  }
+  const polygonsByBand = groupByKeys(polygons.flatMap(splitIntoBands), ({ bandIndex }) => [bandIndex]);
 
   return {
     containsPoint: ([longitude, latitude]) =>
-      polygonsByBand.get(getBandIndex(latitude))?.some((edges) => isEnclosed(longitude, latitude, edges)) ?? false,
+      polygonsByBand.get(getBandIndex(latitude))?.some(({ edges }) => isEnclosed(longitude, latitude, edges)) ?? false,
   };
 }

@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/util/clamp';
+
 import type { TerrainGrid } from './types';
 
 /** The Catmull-Rom kernel: the weight of a cell at a distance of 0 to 2 cells. */
@@ -8,7 +10,7 @@ function getWeight(distance: number): number {
 }
 
 function clampIndex(index: number, count: number): number {
-  return Math.max(0, Math.min(count - 1, index));
+  return clamp(index, 0, count - 1);
 }
 
 /** The bicubically interpolated height. A position outside the grid has the height of the nearest edge. */

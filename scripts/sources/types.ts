@@ -13,11 +13,14 @@ export interface OsmPoint {
   tags: OsmTags;
 }
 
-export interface OsmWay {
-  id: number;
-  /** Parallel to coordinates. Ways are joined where they share a node id. */
+export interface NodedLine {
+  /** Parallel to coordinates. Lines are joined where they share a node id. */
   nodeIds: number[];
   coordinates: Coordinate[];
+}
+
+export interface OsmWay extends NodedLine {
+  id: number;
   tags: OsmTags;
 }
 

@@ -3,10 +3,10 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 
 import type { StageContext } from '@/scripts/build/types';
+import { groupByKeys } from '@/scripts/common/groupByKeys';
 
 import { createBlockScene } from './blockScene';
 import type { BlockJob } from './blockWorker';
-import { groupByKeys } from './groupByKeys';
 import { placeLabels } from './labels/placeLabels';
 import type { MapModel } from './mapModel';
 import { groupIntoBlocks } from './tileBlocks';

@@ -1,6 +1,5 @@
 import type { TileAddress, TileRange } from '@/domain/park/tileGrid';
-
-import { groupByKeys } from './groupByKeys';
+import { groupByKeys } from '@/scripts/common/groupByKeys';
 
 /** Tiles are drawn in squares of this many a side, so that a long line or a large area is not drawn once for each. */
 const BLOCK_SIDE_TILE_COUNT = 4;

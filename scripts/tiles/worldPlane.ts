@@ -26,6 +26,10 @@ export function unprojectFromWorld({ x, y }: WorldPoint, zoom: number): Coordina
   return unprojectFromMercator({ x: x / worldSizePt, y: y / worldSizePt });
 }
 
+export function interpolatePoint(from: WorldPoint, to: WorldPoint, fraction: number): WorldPoint {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
 export function projectBounds({ west, south, east, north }: Bounds, zoom: number): WorldBox {
   const northWest = projectToWorld([west, north], zoom);
   const southEast = projectToWorld([east, south], zoom);

@@ -35,11 +35,11 @@ export function buildBadgeRoutes({
   const limestoneWayLine = getCoordinates(buildHikingRouteLine(LIMESTONE_WAY.name, LIMESTONE_WAY));
 
   const badgeRoutes = [
-    createBadgeRoute(BOUNDARY_WALK, 'openStreetMap', boundaryWalkLine),
-    createBadgeRoute(LIMESTONE_WAY, 'openStreetMap', limestoneWayLine),
-    ...CHECKPOINT_EVENTS.map((event) => createBadgeRoute(event, 'checkpoints', getCoordinates(buildEventLine(event)))),
-    createBadgeRoute(CHATSWORTH_CHALLENGE, 'none', null),
-    ...BOUNDARY_WALK_STAGES.map((stage, index) => createBadgeRoute(stage, 'openStreetMap', stageLines[index])),
+    buildBadgeRoute(BOUNDARY_WALK, 'openStreetMap', boundaryWalkLine),
+    buildBadgeRoute(LIMESTONE_WAY, 'openStreetMap', limestoneWayLine),
+    ...CHECKPOINT_EVENTS.map((event) => buildBadgeRoute(event, 'checkpoints', getCoordinates(buildEventLine(event)))),
+    buildBadgeRoute(CHATSWORTH_CHALLENGE, 'none', null),
+    ...BOUNDARY_WALK_STAGES.map((stage, index) => buildBadgeRoute(stage, 'openStreetMap', stageLines[index])),
   ];
 
   return badgeRoutes.filter((route) => route.geometry !== null || route.publishedLengthM !== undefined);
@@ -49,7 +49,7 @@ function getCoordinates(line: RouteLine | null): Coordinate[] | null {
   return line && line.geometry.coordinates;
 }
 
-function createBadgeRoute(
+function buildBadgeRoute(
   { id, name, description, stageNumber, publishedLengthM }: BadgeRouteFacts,
   lineSource: BadgeRoute['lineSource'],
   sourceCoordinates: Coordinate[] | null,

@@ -1,11 +1,11 @@
 import type { EventDefinition, WalkDefinition } from '@/data/walks/types';
 import { interpolateCoordinate, measureLine } from '@/domain/geo/line';
-import type { Coordinate } from '@/domain/geo/types';
+import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 import type { RouteLine } from '@/domain/walks/types';
 import type { StageContext } from '@/scripts/build/types';
 import { PATH_GRAPH_DATASET, SUMMITS_DATASET } from '@/services/parkDatasets';
 
-import { createGroundIndex, type GroundIndex, type GroundSources } from './groundIndex';
+import { createGroundIndex, type GroundSources } from './groundIndex';
 import { findHikingRouteLine } from './hikingRouteLine';
 import { linkSections, routeWaypoints } from './routeWaypoints';
 import { findWalkFaults, type RoutedWalk } from './walkFaults';
@@ -59,26 +59,16 @@ export async function createLineBuilder(context: LineBuilderContext): Promise<Li
 
     buildHikingRouteLine(routeName, definition) {
       const coordinates = findHikingRouteLine(sources.hikingRoutes, routeName, definition);
-      if (!coordinates)
+      if (!coordinates) {
         return reportOmission(definition, [`no hiking route named "${routeName}" joins its start and finish`]);
+      }
 
-      return linkSections(splitAtGaps(coordinates, ground));
+      // A gap between the relation's members is a segment with no way beneath it.
+      return linkSections(
+        splitIntoRuns(coordinates, (from, to) => !ground.findHighwayTags(interpolateCoordinate(from, to, 0.5))),
+      );
     },
   };
-}
-
-/** A gap between a relation's members is a segment with no way beneath it. */
-function splitAtGaps(coordinates: Coordinate[], ground: GroundIndex): Coordinate[][] {
-  const sections = [[coordinates[0]]];
-
-  for (let index = 1; index < coordinates.length; index++) {
-    const midpoint = interpolateCoordinate(coordinates[index - 1], coordinates[index], 0.5);
-    if (!ground.findHighwayTags(midpoint)) sections.push([]);
-
-    sections[sections.length - 1].push(coordinates[index]);
-  }
-
-  return sections;
 }
 
 function findLengthFaults({ geometry }: RouteLine, publishedLengthM: number): string[] {

@@ -24,8 +24,9 @@ export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRout
     const to = waypoints[index + 1];
     const arrivingSection = index > 0 && !from.isOffPath ? sections.pop() : undefined;
     const departingSection = to.isOffPath ? undefined : routeLeg(from.point, to.point);
-    if (departingSection === null)
+    if (departingSection === null) {
       return { ok: false, fault: `no way connects waypoint "${from.name}" to waypoint "${to.name}"` };
+    }
 
     sections.push(...joinAtWaypoint(arrivingSection, from, departingSection));
   }

@@ -1,20 +1,22 @@
-import { getBounds, isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import { getBounds, getBoundsCenter, isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/types';
+import { createChain } from '@/scripts/common/chains';
 
 import { intersectsMap } from '../mapExtent';
-import type { OsmPoint, OsmTags, OsmWay, Rings } from '../types';
+import type { NodedLine, OsmPoint, OsmTags, OsmWay, Rings } from '../types';
 import { createNodeTable } from './nodeTable';
 import { PackedArea } from './packedArea';
 import { type PbfHeader, type PbfNode, type PbfRelation, type PbfWay, readPbfElements } from './pbfElements';
+import { assembleRings, isRing } from './rings';
 import {
   isAreaFeature,
-  isFacility,
+  isBuilding,
+  isFacilityArea,
   isLinearFeature,
   isMainLineRole,
   isPointFeature,
   isWalkingRoute,
 } from './tagFilters';
-import { assembleRings, isRing, type NodeChain } from './wayJoining';
 
 /** Most areas are anonymous buildings, which share one object instead of each keeping its address tags. */
 const PLAIN_BUILDING_TAGS: OsmTags = { building: 'yes' };
@@ -35,13 +37,7 @@ export interface OsmExtract {
   areas: PackedArea[];
   routes: RouteRelation[];
   /** The members of routes. A route that crosses a county border has the rest in another extract. */
-  routeWays: (NodeChain & { id: number })[];
-}
-
-function getCenter(rings: Rings): Coordinate {
-  const { west, south, east, north } = getBounds(rings.flat());
-
-  return [(west + east) / 2, (south + north) / 2];
+  routeWays: (NodedLine & { id: number })[];
 }
 
 /** Reads a PBF file in one pass, relying on the standard order: nodes, then ways, then relations. */
@@ -59,7 +55,7 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
   const nodeIdsByWay = new Map<number, number[]>();
 
   /** null when the way or any of its nodes is absent from the file. */
-  function findChain(wayId: number): NodeChain | null {
+  function findWayLine(wayId: number): NodedLine | null {
     const nodeIds = nodeIdsByWay.get(wayId) ?? [];
     const coordinates = nodeIds.map(nodeTable.findCoordinate);
 
@@ -71,11 +67,11 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
   }
 
   function addArea(id: string, rings: Rings, tags: OsmTags): void {
-    const isPlainBuilding = tags.building && !tags.name && !tags.amenity;
+    const isPlainBuilding = isBuilding(tags) && !tags.name && !tags.amenity;
+    const retainedTags = isPlainBuilding ? PLAIN_BUILDING_TAGS : tags;
 
-    if (isAreaFeature(tags))
-      extract.areas.push(new PackedArea(id, rings, isPlainBuilding ? PLAIN_BUILDING_TAGS : tags));
-    if (isFacility(tags)) addPoint(id, getCenter(rings), tags);
+    if (isAreaFeature(tags)) extract.areas.push(new PackedArea(id, rings, retainedTags));
+    if (isFacilityArea(tags)) addPoint(id, getBoundsCenter(getBounds(rings.flat())), tags);
   }
 
   function visitHeader(header: PbfHeader): void {
@@ -94,11 +90,11 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
     nodeIdsByWay.set(id, refs);
     if (!tags) return;
 
-    const chain = findChain(id);
-    if (!chain || !intersectsMap(chain.coordinates)) return;
+    const line = findWayLine(id);
+    if (!line || !intersectsMap(line.coordinates)) return;
 
-    if (isLinearFeature(tags)) extract.ways.push({ id, nodeIds: refs, coordinates: chain.coordinates, tags });
-    if (isRing(chain)) addArea(`w${id}`, [chain.coordinates], tags);
+    if (isLinearFeature(tags)) extract.ways.push({ id, nodeIds: refs, coordinates: line.coordinates, tags });
+    if (isRing(createChain(line))) addArea(`w${id}`, [line.coordinates], tags);
   }
 
   function visitRelation({ id, members, tags = {} }: PbfRelation): void {
@@ -107,7 +103,7 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
     if (tags.type === 'multipolygon') {
       const findRings = (isInner: boolean) =>
         assembleRings(
-          wayMembers.filter(({ role }) => (role === 'inner') === isInner).flatMap(({ ref }) => findChain(ref) ?? []),
+          wayMembers.filter(({ role }) => (role === 'inner') === isInner).flatMap(({ ref }) => findWayLine(ref) ?? []),
         );
       const outerRings = findRings(false);
       if (outerRings.some(intersectsMap)) addArea(`r${id}`, [...outerRings, ...findRings(true)], tags);
@@ -116,8 +112,8 @@ export async function readOsmExtract(filePath: string): Promise<OsmExtract> {
       extract.routes.push({ id, tags, mainWayIds });
 
       for (const wayId of mainWayIds) {
-        const chain = findChain(wayId);
-        if (chain) extract.routeWays.push({ id: wayId, ...chain });
+        const line = findWayLine(wayId);
+        if (line) extract.routeWays.push({ id: wayId, ...line });
       }
     }
   }

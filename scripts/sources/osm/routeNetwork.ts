@@ -2,7 +2,7 @@ import { createPointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 
-import type { NodeChain } from './wayJoining';
+import type { NodedLine } from '../types';
 
 /** A missing member way is bridged by a straight line up to this length. */
 const MAX_GAP_M = 1000;
@@ -17,7 +17,7 @@ function linkNodes(first: RouteNode, second: RouteNode): void {
   second.neighbours.push(first);
 }
 
-function createNodes(ways: NodeChain[]): RouteNode[] {
+function createNodes(ways: NodedLine[]): RouteNode[] {
   const nodesById = new Map<number, RouteNode>();
 
   for (const { nodeIds, coordinates } of new Set(ways)) {
@@ -77,7 +77,7 @@ function bridgeGaps(nodes: RouteNode[]): void {
 }
 
 /** The largest connected part of a route's ways once short gaps are bridged. Its earliest node comes first. */
-export function createRouteNetwork(ways: NodeChain[]): RouteNode[] {
+export function createRouteNetwork(ways: NodedLine[]): RouteNode[] {
   const nodes = createNodes(ways);
   bridgeGaps(nodes);
 

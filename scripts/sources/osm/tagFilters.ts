@@ -12,15 +12,18 @@ export function isLinearFeature(tags: OsmTags): boolean {
   return Boolean(tags.highway ?? tags.railway ?? tags.waterway);
 }
 
+export function isBuilding(tags: OsmTags): boolean {
+  return tags.building !== undefined && tags.building !== 'no';
+}
+
 export function isAreaFeature(tags: OsmTags): boolean {
   const isNaturalArea = tags.natural !== undefined && !LINEAR_NATURAL_VALUES.includes(tags.natural);
-  const isBuilding = tags.building !== undefined && tags.building !== 'no';
 
-  return isNaturalArea || isBuilding || Boolean(tags.landuse ?? tags.leisure);
+  return isNaturalArea || isBuilding(tags) || Boolean(tags.landuse ?? tags.leisure);
 }
 
 /** Whether an area stands for something that may equally be mapped as a node, such as a pub or a car park. */
-export function isFacility(tags: OsmTags): boolean {
+export function isFacilityArea(tags: OsmTags): boolean {
   return tags.amenity !== undefined || tags.railway === 'station';
 }
 

@@ -1,4 +1,5 @@
 import type { AreaKind, LineKind } from '@/constants/mapStyle';
+import { isBuilding } from '@/scripts/sources/osm/tagFilters';
 import type { OsmTags } from '@/scripts/sources/types';
 
 type KindsByValue<Kind> = Partial<Record<string, Kind>>;
@@ -52,14 +53,15 @@ const DESIGNATION_KINDS: KindsByValue<LineKind> = {
   byway_open_to_all_traffic: 'bridleway',
 };
 
-export function classifyArea({ building, natural = '', landuse = '', leisure = '' }: OsmTags): AreaKind | undefined {
-  if (building !== undefined && building !== 'no') return 'building';
+export function getAreaKind(tags: OsmTags): AreaKind | undefined {
+  const { natural = '', landuse = '', leisure = '' } = tags;
+  if (isBuilding(tags)) return 'building';
 
   return NATURAL_KINDS[natural] ?? LANDUSE_KINDS[landuse] ?? LEISURE_KINDS[leisure];
 }
 
 /** A right of way along a track or road has two kinds: its dashes are drawn over the surface. */
-export function classifyWay(tags: OsmTags): LineKind[] {
+export function getLineKinds(tags: OsmTags): LineKind[] {
   const surfaceKind = classifyHighway(tags) ?? classifyRailway(tags) ?? classifyWaterway(tags);
   const rightOfWayKind = DESIGNATION_KINDS[tags.designation ?? ''];
   if (rightOfWayKind && surfaceKind === 'otherPath') return [rightOfWayKind];

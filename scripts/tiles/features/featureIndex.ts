@@ -7,7 +7,7 @@ import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { OsmArea, ParkSources } from '@/scripts/sources/types';
 
 import { projectToWorld, unprojectBox, type WorldBox, type WorldPoint } from '../worldPlane';
-import { classifyArea, classifyWay } from './classifyFeatures';
+import { getAreaKind, getLineKinds } from './classifyFeatures';
 import { createGridLines } from './gridLines';
 import { joinWaysByKey } from './joinWays';
 
@@ -34,14 +34,14 @@ export interface FeatureIndex {
 }
 
 function collectFeatures(sources: ParkSources, bounds: Bounds): SourceFeature[] {
-  const linesByKind = joinWaysByKey(sources.ways, (way) => classifyWay(way.tags));
+  const linesByKind = joinWaysByKey(sources.ways, (way) => getLineKinds(way.tags));
   linesByKind.set('gridLine', createGridLines(bounds));
   linesByKind.set('parkBoundary', sources.parkBoundary);
 
   const features: SourceFeature[] = sources.accessLand.map((rings) => ({ kind: 'accessLand', geometry: { rings } }));
 
   for (const area of sources.areas) {
-    const kind = classifyArea(area.tags);
+    const kind = getAreaKind(area.tags);
     if (kind) features.push({ kind, geometry: area });
   }
 

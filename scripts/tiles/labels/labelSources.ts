@@ -1,11 +1,12 @@
 import { INDEX_CONTOUR_INTERVAL_M, type LineKind } from '@/constants/mapStyle';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
+import { groupByKeys } from '@/scripts/common/groupByKeys';
+import { getTrailName } from '@/scripts/common/placeNames';
 import type { OsmHikingRoute, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
 
 import { traceContours } from '../contours';
-import { classifyWay } from '../features/classifyFeatures';
+import { getLineKinds } from '../features/classifyFeatures';
 import { joinWaysByKey } from '../features/joinWays';
-import { groupByKeys } from '../groupByKeys';
 import { sampleHeightField } from '../heightField';
 import { projectBounds, unprojectFromWorld } from '../worldPlane';
 import type { NamedLineKind } from './labelStyles';
@@ -43,11 +44,10 @@ function collectNamedWays(ways: OsmWay[], nameTag: 'name' | 'ref'): NamedLine[] 
   return [...linesByName].flatMap(([name, lines]) => lines.map((coordinates) => ({ name, coordinates })));
 }
 
-/** Names a stage after its trail: "Pennine Way (Edale to Crowden)" is "Pennine Way". */
 function collectTrails(routes: OsmHikingRoute[]): NamedLine[] {
   return routes.flatMap(({ tags, coordinates }) => {
-    const name = tags.name?.split(/ \(| - |:|,| stage | interim /i)[0];
-    const isWaymarkedTrail = LONG_DISTANCE_NETWORKS.includes(tags.network ?? '') || / (Trail|Way)$/.test(name ?? '');
+    const name = getTrailName(tags.name ?? '');
+    const isWaymarkedTrail = LONG_DISTANCE_NETWORKS.includes(tags.network ?? '') || / (Trail|Way)$/.test(name);
 
     return name && isWaymarkedTrail ? [{ name, coordinates }] : [];
   });
@@ -65,7 +65,7 @@ function collectIndexContours(terrain: TerrainGrid, bounds: Bounds): NamedLine[]
 }
 
 export function collectLabelSources(sources: ParkSources, records: MapRecords, bounds: Bounds): LabelSources {
-  const waysByKind = groupByKeys(sources.ways, ({ tags }) => classifyWay(tags));
+  const waysByKind = groupByKeys(sources.ways, ({ tags }) => getLineKinds(tags));
   const listWays = (...kinds: LineKind[]) => kinds.flatMap((kind) => waysByKind.get(kind) ?? []);
 
   return {

@@ -1,4 +1,6 @@
-import { createCenteredBox, type WorldPoint } from '../worldPlane';
+import { clamp } from '@/domain/util/clamp';
+
+import { createCenteredBox, interpolatePoint, type WorldPoint } from '../worldPlane';
 import { BASELINE_OFFSET_EM, measureTextWidthPt } from './fonts';
 import type { TextLabel, TextStyle } from './types';
 
@@ -8,12 +10,8 @@ const SAMPLE_SPACING_PT = 4;
 const MIN_STRAIGHTNESS = 0.96;
 const MAX_CHARACTER_TURN_RAD = 0.2;
 
-function interpolatePoint(from: WorldPoint, to: WorldPoint, fraction: number): WorldPoint {
-  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-}
-
 /** Points SAMPLE_SPACING_PT apart along line. */
-export function resampleLine(line: WorldPoint[]): WorldPoint[] {
+export function resampleWorldLine(line: WorldPoint[]): WorldPoint[] {
   const samples: WorldPoint[] = [];
   let offsetPt = 0;
 
@@ -30,8 +28,8 @@ export function resampleLine(line: WorldPoint[]): WorldPoint[] {
 }
 
 /** A resampled moving average of line over windowPt, so that text follows a river's course and not each meander. */
-export function smoothLine(line: WorldPoint[], windowPt: number): WorldPoint[] {
-  const samples = resampleLine(line);
+export function smoothWorldLine(line: WorldPoint[], windowPt: number): WorldPoint[] {
+  const samples = resampleWorldLine(line);
   const windowSize = Math.max(1, Math.round(windowPt / SAMPLE_SPACING_PT));
 
   const averages = samples.slice(windowSize - 1).map((_, index) => {
@@ -43,7 +41,7 @@ export function smoothLine(line: WorldPoint[], windowPt: number): WorldPoint[] {
     };
   });
 
-  return resampleLine(averages);
+  return resampleWorldLine(averages);
 }
 
 /** Moves samples to their left, which is upwards for a line that runs to the right. */
@@ -60,7 +58,7 @@ function offsetLine(samples: WorldPoint[], offsetPt: number): WorldPoint[] {
 /** Extrapolates beyond either end of samples. */
 function getPointAtDistance(samples: WorldPoint[], distancePt: number): WorldPoint {
   const position = distancePt / SAMPLE_SPACING_PT;
-  const index = Math.max(0, Math.min(samples.length - 2, Math.floor(position)));
+  const index = clamp(Math.floor(position), 0, samples.length - 2);
 
   return interpolatePoint(samples[index], samples[index + 1], position - index);
 }
@@ -70,8 +68,8 @@ export function findStraightStretch(samples: WorldPoint[], startIndex: number, l
   const segmentCount = Math.max(3, Math.ceil(lengthPt / SAMPLE_SPACING_PT));
   const start = samples[startIndex];
   const end = samples.at(startIndex + segmentCount);
-  if (!end || Math.hypot(end.x - start.x, end.y - start.y) < MIN_STRAIGHTNESS * segmentCount * SAMPLE_SPACING_PT)
-    return null;
+  const minChordPt = MIN_STRAIGHTNESS * segmentCount * SAMPLE_SPACING_PT;
+  if (!end || Math.hypot(end.x - start.x, end.y - start.y) < minChordPt) return null;
 
   const stretch = samples.slice(startIndex, startIndex + segmentCount + 1);
 
@@ -86,7 +84,7 @@ export function layOutCurvedText(
   stretch: WorldPoint[],
   offsetPt: number,
 ): TextLabel | null {
-  const samples = resampleLine(offsetLine(stretch, offsetPt));
+  const samples = resampleWorldLine(offsetLine(stretch, offsetPt));
   if (samples.length < 2) return null;
 
   const lengthPt = (samples.length - 1) * SAMPLE_SPACING_PT;

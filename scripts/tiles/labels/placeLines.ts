@@ -1,13 +1,13 @@
 import { LINE_STYLES } from '@/constants/mapStyle';
+import { getNameKey } from '@/scripts/common/placeNames';
 
 import { expandBox, projectToWorld } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { measureTextWidthPt } from './fonts';
 import type { NamedLine, NumberedRoad } from './labelSources';
 import { LINE_RULES, scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
-import { findStraightStretch, layOutCurvedText, resampleLine, smoothLine } from './lineLayout';
+import { findStraightStretch, layOutCurvedText, resampleWorldLine, smoothWorldLine } from './lineLayout';
 import type { PlacementContext } from './placementContext';
-import { getNameKey } from './pointFeatures';
 import { layOutSymbol, layOutText } from './pointLayout';
 
 /** A position is tried at every so many samples of a line. */
@@ -37,7 +37,7 @@ export function placeLineNames(context: PlacementContext, line: NamedLine, rule:
   const widthPt = measureTextWidthPt(line.name, style);
   const offsetsPt = rule.offsetPt === 0 ? [0] : [rule.offsetPt, -rule.offsetPt];
   const points = line.coordinates.map((coordinate) => projectToWorld(coordinate, zoom));
-  const samples = smoothLine(points, rule.offsetPt * SMOOTHING_FACTOR);
+  const samples = smoothWorldLine(points, rule.offsetPt * SMOOTHING_FACTOR);
 
   for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLE_STRIDE) {
     if (index.hasRepeat(key, samples[startIndex], rule.repeatDistancePt)) continue;
@@ -60,7 +60,7 @@ export function placeRoadNumbers(
   if (zoom < ROAD_NUMBER_MIN_ZOOMS[kind]) return;
 
   const [, fill] = LINE_STYLES[kind].strokes;
-  const samples = resampleLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)));
+  const samples = resampleWorldLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)));
 
   for (const center of samples.slice(ROAD_END_SAMPLE_COUNT, -ROAD_END_SAMPLE_COUNT)) {
     if (index.hasRepeat(name, center, ROAD_NUMBER_REPEAT_DISTANCE_PT)) continue;
@@ -77,7 +77,7 @@ export function placeRoadNumbers(
 export function placeTrailSymbols({ zoom, index }: PlacementContext, { coordinates }: NamedLine): void {
   if (zoom < LINE_RULES.trail.minZoom) return;
 
-  for (const center of resampleLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)))) {
+  for (const center of resampleWorldLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)))) {
     if (index.hasRepeat('trail', center, TRAIL_SYMBOL_SPACING_PT)) continue;
 
     index.addFirstFitting([layOutSymbol('trail', center, getZoomStyle(zoom).symbolScale)], TRAIL_SYMBOL_CLEARANCE_PT);

@@ -1,11 +1,12 @@
 import type { SymbolKind } from '@/constants/mapSymbols';
 import { formatHeight } from '@/domain/format/units';
+import { getNameKey } from '@/scripts/common/placeNames';
 
 import { createCenteredBox, expandBox, getGapPt, projectBounds, projectToWorld, type WorldPoint } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule, type PointKind } from './labelStyles';
 import type { PlacementContext } from './placementContext';
-import { getNameKey, type PointFeature } from './pointFeatures';
+import type { PointFeature } from './pointFeatures';
 import { layOutSymbol, layOutText, layOutTextAround, listNearbyPoints, wrapName, type TextLine } from './pointLayout';
 import type { Label, TextLabel } from './types';
 

@@ -3,9 +3,9 @@ import { createPointIndex, type PointIndex } from '@/domain/geo/pointIndex';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import type { CarPark, Summit } from '@/domain/park/types';
-import { normaliseText } from '@/domain/search/normaliseText';
-import { removeNearDuplicates } from '@/scripts/records/nearDuplicates';
-import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
+import { removeNearDuplicates } from '@/scripts/common/nearDuplicates';
+import { createParkIndex, type ParkIndex } from '@/scripts/common/parkIndex';
+import { getNameKey } from '@/scripts/common/placeNames';
 import type { OsmArea, OsmPoint, ParkSources } from '@/scripts/sources/types';
 
 import { findInteriorPoint } from './interiorPoint';
@@ -93,7 +93,7 @@ function readLake(area: OsmArea): SourceFeature[] {
   return [{ kind: 'water', name: tags.name, point: findInteriorPoint(rings), bounds: getBounds(rings.flat()) }];
 }
 
-function readFeatures(sources: ParkSources, { summits, carParks, landmarks }: MapRecords): SourceFeature[] {
+function listSourceFeatures(sources: ParkSources, { summits, carParks, landmarks }: MapRecords): SourceFeature[] {
   return [
     ...REGIONS,
     ...summits.map(({ name, point, heightM }): SourceFeature => ({ kind: 'ethel', name, point, heightM })),
@@ -110,10 +110,6 @@ function readFeatures(sources: ParkSources, { summits, carParks, landmarks }: Ma
       return kind ? [{ kind, name, point }] : [];
     }),
   ];
-}
-
-export function getNameKey(name: string): string {
-  return normaliseText(name).replaceAll(' ', '');
 }
 
 function isFacility({ kind }: SourceFeature): boolean {
@@ -140,15 +136,14 @@ function removeRepeatedNames(features: SourceFeature[]): SourceFeature[] {
 
 /** Orders the features of one kind. The sources have no populations, so a settlement ranks by its facilities. */
 function getImportance(
-  { kind, point, heightM, bounds, isInPark }: Omit<PointFeature, 'rank'>,
+  { kind, point, heightM, bounds }: SourceFeature,
   facilities: PointIndex<SourceFeature>,
-  boundaryVertices: PointIndex<{ point: Coordinate }>,
+  park: ParkIndex,
 ): number {
   if (kind === 'town' || kind === 'village') {
-    const nearestVertex = isInPark ? undefined : boundaryVertices.findNearest(point, Infinity);
-    const parkDistanceM = nearestVertex ? getDistanceM(point, nearestVertex.point) : 0;
+    const facilityCount = facilities.findWithin(point, FACILITY_RADIUS_M).length;
 
-    return facilities.findWithin(point, FACILITY_RADIUS_M).length / Math.max(1, parkDistanceM / NEAR_PARK_DISTANCE_M);
+    return facilityCount / Math.max(1, park.getParkDistanceM(point) / NEAR_PARK_DISTANCE_M);
   }
 
   return bounds ? getDistanceM([bounds.west, bounds.south], [bounds.east, bounds.north]) : (heightM ?? 0);
@@ -156,14 +151,13 @@ function getImportance(
 
 /** Every feature that may get a symbol or a horizontal name, in order of priority. */
 export function collectPointFeatures(sources: ParkSources, records: MapRecords): PointFeature[] {
-  const features = removeRepeatedNames(readFeatures(sources, records));
-  const park = createPolygonIndex([sources.parkBoundary]);
+  const features = removeRepeatedNames(listSourceFeatures(sources, records));
+  const park = createParkIndex(sources.parkBoundary);
   const facilities = createPointIndex(features.filter(isFacility));
-  const boundaryVertices = createPointIndex(sources.parkBoundary.flat().map((point) => ({ point })));
 
   const sortedFeatures = features
     .map((feature) => ({ ...feature, isInPark: park.containsPoint(feature.point) }))
-    .map((feature) => ({ ...feature, importance: getImportance(feature, facilities, boundaryVertices) }))
+    .map((feature) => ({ ...feature, importance: getImportance(feature, facilities, park) }))
     .sort((first, second) => compareKinds(first, second) || second.importance - first.importance);
   const countsByGroup = new Map<string, number>();
 

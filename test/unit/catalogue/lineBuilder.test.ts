@@ -24,7 +24,7 @@ async function createBuilder(overrides: Partial<GroundSources>, { isSample } = {
   return { builder, warnings };
 }
 
-function createRelation(name: string, coordinates: Coordinate[]) {
+function createHikingRoute(name: string, coordinates: Coordinate[]) {
   return { id: 1, tags: { name }, coordinates };
 }
 
@@ -66,16 +66,16 @@ describe('an event', () => {
 
 describe('a waymarked route', () => {
   it('runs from start to finish when its relation is reversed', async () => {
-    const { builder } = await createBuilder({ hikingRoutes: [createRelation('Test Way', [...LINE].reverse())] });
+    const { builder } = await createBuilder({ hikingRoutes: [createHikingRoute('Test Way', [...LINE].reverse())] });
 
     expect(builder.buildHikingRouteLine('Test Way', DEFINITION)?.geometry.coordinates).toEqual(LINE);
   });
 
   it('takes the relation with its name and its ends', async () => {
     const hikingRoutes = [
-      createRelation('Other Way', createPoints([0, 0], [2000, 0])),
-      createRelation('Test Way Stage 1', createPoints([2000, 0], [5000, 0])),
-      createRelation('Test Way Stage 2', LINE),
+      createHikingRoute('Other Way', createPoints([0, 0], [2000, 0])),
+      createHikingRoute('Test Way Stage 1', createPoints([2000, 0], [5000, 0])),
+      createHikingRoute('Test Way Stage 2', LINE),
     ];
     const { builder } = await createBuilder({ hikingRoutes });
 
@@ -84,7 +84,7 @@ describe('a waymarked route', () => {
 
   it('is off path across a gap in its relation', async () => {
     const ways = [createWay(FOOTPATH_TAGS, LINE.slice(0, 2)), createWay(FOOTPATH_TAGS, LINE.slice(2))];
-    const { builder } = await createBuilder({ ways, hikingRoutes: [createRelation('Test Way', LINE)] });
+    const { builder } = await createBuilder({ ways, hikingRoutes: [createHikingRoute('Test Way', LINE)] });
 
     expect(builder.buildHikingRouteLine('Test Way', DEFINITION)?.offPathRanges).toEqual([[1, 2]]);
   });

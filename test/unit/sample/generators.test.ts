@@ -13,7 +13,7 @@ const [SOUTH, NORTH] = [-1500, 1500].map((offsetM) => ({ ...CENTER, y: CENTER.y 
 const PATH = { tags: { highway: 'path' }, steepGradient: 0.3, newEdgeCostFactor: 1.3 };
 
 /** 4 km square, around CENTER. */
-function createTerrain(getHeightM: () => number): TerrainGrid {
+function createSquareTerrain(getHeightM: () => number): TerrainGrid {
   return {
     westEastingM: 410_000,
     northNorthingM: 380_000,
@@ -26,13 +26,13 @@ function createTerrain(getHeightM: () => number): TerrainGrid {
 
 function createFlatNetwork(anchors: Point[], isWater: LandCover['isWater'] = () => false) {
   const cover = { areas: [], accessLand: [], isWater, isBuiltUp: () => false, isMoor: () => false };
-  const terrain = createTerrain(() => 200);
+  const terrain = createSquareTerrain(() => 200);
 
   return createWayNetwork(createMesh(terrain, cover, anchors, createRandom(1)));
 }
 
 it('drains all of a pitted terrain off its edge', () => {
-  const { receiverIndexes, catchmentsKm2 } = computeDrainage(createTerrain(createRandom(1)));
+  const { receiverIndexes, catchmentsKm2 } = computeDrainage(createSquareTerrain(createRandom(1)));
   const outletCatchmentsKm2 = catchmentsKm2.filter((_, index) => receiverIndexes[index] === index);
 
   expect(outletCatchmentsKm2.reduce((sum, catchmentKm2) => sum + catchmentKm2)).toBeCloseTo(16);

@@ -89,6 +89,20 @@ it('drops a multipolygon whose outer ring does not close', async () => {
   expect(areas).toEqual([]);
 });
 
+it('keeps a closed ring that an unclosed member touches', async () => {
+  const ways = [createOsmWay(1, [5, 6, 7, 5]), createOsmWay(2, [5, 1, 2])];
+  const { areas } = await readExtracts([...NODES, ...ways, createRelation(WOOD, { 1: 'outer', 2: 'outer' })]);
+
+  expect(areas[0].rings.map((ring) => ring.length)).toEqual([4]);
+});
+
+it('does not take an area tagged building=no for a building', async () => {
+  const tags = { natural: 'water', building: 'no' };
+  const { areas } = await readExtracts([...NODES, createOsmWay(1, [5, 6, 7, 5], tags)]);
+
+  expect(areas[0].tags).toEqual(tags);
+});
+
 it('keeps one copy of what two extracts share', async () => {
   const extract = [
     ...NODES,

@@ -5,14 +5,14 @@ import { traceContours } from '@/scripts/tiles/contours';
 import type { HeightField } from '@/scripts/tiles/heightField';
 
 /** The sample in a given column and row is at x = column + 0.5, y = row + 0.5. */
-function createField(rows: number[][]): HeightField {
+function createHeightField(rows: number[][]): HeightField {
   const columnCount = rows[0].length;
   const box = { minX: 0, minY: 0, maxX: columnCount, maxY: rows.length };
 
   return { zoom: 14, box, stepPt: 1, columnCount, rowCount: rows.length, heightsM: Float64Array.from(rows.flat()) };
 }
 
-const SLOPE = createField([
+const SLOPE = createHeightField([
   [5, 25],
   [5, 25],
   [5, 25],
@@ -28,7 +28,7 @@ it('traces one open line across a slope', () => {
 
 it('closes the line around a summit', () => {
   const [line] = traceContours(
-    createField([
+    createHeightField([
       [5, 5, 5],
       [5, 15, 5],
       [5, 5, 5],
@@ -43,7 +43,7 @@ it('closes the line around a summit', () => {
 it('traces nothing on level ground', () => {
   expect(
     traceContours(
-      createField([
+      createHeightField([
         [10, 10],
         [10, 10],
       ]),
@@ -67,7 +67,7 @@ it('finds the same segments as d3-contour in random terrain', () => {
 
   fc.assert(
     fc.property(fc.array(fc.array(heightM, length), length), (rows) => {
-      const lines = traceContours(createField(rows), 10).flatMap((contour) => contour.lines);
+      const lines = traceContours(createHeightField(rows), 10).flatMap((contour) => contour.lines);
       const expectedLines = contours().size([size, size]).contour(rows.flat(), 10).coordinates.flat();
 
       expect(listSegments(lines.map((line) => line.map(({ x, y }) => [x, y])))).toEqual(listSegments(expectedLines));

@@ -1,8 +1,8 @@
 import type { OsmWay } from '@/scripts/sources/types';
-import { classifyArea, classifyWay } from '@/scripts/tiles/features/classifyFeatures';
+import { getAreaKind, getLineKinds } from '@/scripts/tiles/features/classifyFeatures';
 import { joinWaysByKey } from '@/scripts/tiles/features/joinWays';
 
-describe('classifyWay', () => {
+describe('getLineKinds', () => {
   it.each([
     [{ highway: 'footway', designation: 'public_footpath' }, ['footpath']],
     [{ highway: 'track', designation: 'restricted_byway' }, ['track', 'bridleway']],
@@ -16,17 +16,17 @@ describe('classifyWay', () => {
     [{ railway: 'abandoned', highway: 'cycleway' }, ['otherPath']],
     [{ waterway: 'canal', tunnel: 'yes' }, []],
   ])('draws %j as %j', (tags, expectedKinds) => {
-    expect(classifyWay(tags)).toEqual(expectedKinds);
+    expect(getLineKinds(tags)).toEqual(expectedKinds);
   });
 });
 
-describe('classifyArea', () => {
+describe('getAreaKind', () => {
   it.each([
     [{ landuse: 'forest' }, 'wood'],
     [{ landuse: 'retail', building: 'yes' }, 'building'],
     [{ landuse: 'farmland' }, undefined],
   ])('draws %j as %s', (tags, expectedKind) => {
-    expect(classifyArea(tags)).toBe(expectedKind);
+    expect(getAreaKind(tags)).toBe(expectedKind);
   });
 });
 
