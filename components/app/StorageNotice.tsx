@@ -8,6 +8,14 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { UnreadableRecord } from '@/store/records/recordStorage';
 
+const UNREADABLE_MESSAGES: Record<UnreadableRecord['errorCode'], string> = {
+  corrupt:
+    'The data has been kept aside on this phone, and nothing else is affected. You can restore a backup in Settings.',
+  newerFormat:
+    'A newer version of Gritstone saved this data, and it has been kept. Update the app before changing anything.',
+  readFailed: 'Nothing has been lost. Quit Gritstone and open it again before changing anything.',
+};
+
 export function StorageNotice() {
   const { hasFailedWrites, unreadableRecords, dismissUnreadableRecords } = useAppStore(
     'storageStatus',
@@ -53,14 +61,10 @@ function DismissibleNotice({ title, message, onDismiss }: { title: string; messa
 
 function describeUnreadableRecords(records: UnreadableRecord[]) {
   const labels = [...new Set(records.map((record) => record.label))];
-  const isFromNewerVersion = records.some((record) => record.errorCode === 'newerFormat');
+  // A value that may yet be read has the more urgent advice.
+  const { errorCode } = records.find((record) => record.errorCode !== 'corrupt') ?? records[0];
 
-  return {
-    title: `Couldn’t read ${formatList(labels)}`,
-    message: isFromNewerVersion
-      ? 'A newer version of Gritstone saved this data, and it has been kept. Update the app before changing anything.'
-      : 'The data has been kept aside on this phone, and nothing else is affected. You can restore a backup in Settings.',
-  };
+  return { title: `Couldn’t read ${formatList(labels)}`, message: UNREADABLE_MESSAGES[errorCode] };
 }
 
 const styles = StyleSheet.create({

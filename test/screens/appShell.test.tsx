@@ -65,6 +65,24 @@ it('reports stored data that it cannot read', async () => {
   expect(screen.getByText('Couldn’t read your routes')).toBeOnTheScreen();
 });
 
+it('advises a relaunch when a read fails, since the stored data is intact', async () => {
+  const services = createFakeServices();
+  services.storage.shouldFailRead = (key) => key === 'userRoutes';
+
+  await renderApp(services);
+
+  expect(screen.getByText(/Quit Gritstone and open it again/)).toBeOnTheScreen();
+});
+
+it('starts after a failed launch when the walker tries again', async () => {
+  const { launch } = await renderApp(createFakeServices());
+  await settleApp(() => launch.setState({ status: 'failed' }));
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('tab', { name: 'Walks' })).toBeOnTheScreen();
+});
+
 it('recovers from a rendering error into the walk in progress', async () => {
   const { session, park } = await renderApp(createFakeServices());
   await settleApp(() => session.getState().startWalk(createWalk()));
