@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
-import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { createAppStores } from '@/store/appStores';
 
 import { ControlPanel } from './panel/ControlPanel';
-import { findPanelElement, FRAME_INSETS } from './panel/phoneFrame';
+import { findPanelElement } from './panel/phoneFrame';
 import { createDevControls } from './simulation/devControls';
 import { loadDevOptions } from './simulation/devOptions';
 import { createDevServices } from './standIns/devServices';
@@ -17,16 +17,18 @@ export function startApp(): void {
   const stores = createAppStores(services);
   const controls = createDevControls(services, stores, options);
   const panelElement = findPanelElement();
-  const app = <App environment={{ services, stores }} />;
 
   window.devControls = controls;
   void stores.launch.getState().launchApp();
 
-  if (panelElement) createRoot(panelElement).render(<ControlPanel controls={controls} />);
+  if (panelElement) {
+    document.body.classList.add('framed');
+    createRoot(panelElement).render(<ControlPanel controls={controls} />);
+  }
 
   registerRootComponent(() => (
     <SafeAreaProvider>
-      {panelElement ? <SafeAreaInsetsContext value={FRAME_INSETS}>{app}</SafeAreaInsetsContext> : app}
+      <App environment={{ services, stores }} />
     </SafeAreaProvider>
   ));
 }

@@ -1,28 +1,31 @@
 import { useId, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 export const DOUBLE_TAP_RADIUS_PT = 24;
 
-interface Tap {
+type Touch = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
+
+interface Tap extends Touch {
   controlId: string;
-  pageX: number;
-  pageY: number;
-  timestamp: number;
 }
 
 /** Shared by all controls, because the second tap lands on whichever dialog or screen the first one revealed. */
 let lastAcceptedTap: Tap | null = null;
 
-function isDoubleTap(first: Tap, second: Tap): boolean {
-  const distancePt = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
+/** Whether touch completes a double tap that began on a control. */
+export function isSecondTap(touch: Touch): boolean {
+  if (!lastAcceptedTap) return false;
 
-  return second.timestamp - first.timestamp < DOUBLE_TAP_INTERVAL_MS && distancePt < DOUBLE_TAP_RADIUS_PT;
+  const intervalMs = touch.timestamp - lastAcceptedTap.timestamp;
+  const distancePt = Math.hypot(touch.pageX - lastAcceptedTap.pageX, touch.pageY - lastAcceptedTap.pageY);
+
+  return intervalMs < DOUBLE_TAP_INTERVAL_MS && distancePt < DOUBLE_TAP_RADIUS_PT;
 }
 
 function acceptTap(tap: Tap, isRepeatable: boolean): boolean {
   const isRepeat = isRepeatable && tap.controlId === lastAcceptedTap?.controlId;
-  if (lastAcceptedTap && isDoubleTap(lastAcceptedTap, tap) && !isRepeat) return false;
+  if (isSecondTap(tap) && !isRepeat) return false;
 
   lastAcceptedTap = tap;
   return true;
@@ -32,7 +35,10 @@ function acceptTap(tap: Tap, isRepeatable: boolean): boolean {
  * Handlers for a Pressable that ignore the second tap of a double tap, whichever control took the first.
  * With isRepeatable, every tap of a run on this control counts.
  */
-export function useSingleTap(onPress: (() => unknown) | undefined, isRepeatable = false) {
+export function useSingleTap<Arguments extends unknown[]>(
+  onPress: (...pressArguments: Arguments) => unknown,
+  isRepeatable = false,
+) {
   const controlId = useId();
   const tapRef = useRef<Tap | null>(null);
 
@@ -41,12 +47,12 @@ export function useSingleTap(onPress: (() => unknown) | undefined, isRepeatable 
       tapRef.current = { controlId, pageX, pageY, timestamp };
     },
 
-    onPress(): void {
+    onPress(...pressArguments: Arguments): void {
       const tap = tapRef.current;
       tapRef.current = null;
 
       // An accessibility action presses a control without touching it.
-      if (!tap || acceptTap(tap, isRepeatable)) onPress?.();
+      if (!tap || acceptTap(tap, isRepeatable)) onPress(...pressArguments);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PillButton } from './PillButton';
+import { ScreenModal } from './ScreenModal';
 
 /** Replaces the Modal's own animation, during which iOS cannot present another Modal or a system sheet. */
 const ENTRY_ANIMATION = FadeIn.duration(180);
@@ -31,14 +32,19 @@ export function Dialog(props: DialogProps) {
   const { title, message, icon, confirmLabel, onConfirm, cancelLabel = 'Cancel', onCancel, isDestructive } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const dismissDialog = onCancel ?? onConfirm;
+  const padding = useIsLargeText() ? SPACING.lg : SPACING.xxl;
+  const margins = { padding, paddingBottom: Math.max(insets.bottom, padding) };
 
   return (
-    <Modal transparent onRequestClose={dismissDialog}>
+    <ScreenModal onDismiss={onCancel ?? onConfirm}>
       <Animated.View entering={ENTRY_ANIMATION} style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-          <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled" bounces={false}>
-            <View accessibilityViewIsModal onAccessibilityEscape={dismissDialog} style={styles.card}>
+          <ScrollView
+            contentContainerStyle={[styles.scrollContent, margins]}
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+          >
+            <View style={[styles.card, { paddingHorizontal: padding }]}>
               <View style={styles.header}>
                 {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'accent'} />}
                 <CenteredMessage title={title} message={message} />
@@ -51,25 +57,27 @@ export function Dialog(props: DialogProps) {
                   isBusy={props.isBusy}
                   onPress={onConfirm}
                 />
-                {onCancel && <PillButton label={cancelLabel} variant="secondary" onPress={onCancel} />}
+                {onCancel && (
+                  <PillButton label={cancelLabel} variant="secondary" isDisabled={props.isBusy} onPress={onCancel} />
+                )}
               </View>
             </View>
           </ScrollView>
         </KeyboardAvoidingView>
       </Animated.View>
-    </Modal>
+    </ScreenModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   card: {
     width: '100%',
     maxWidth: 345,
     gap: SPACING.xl,
-    padding: SPACING.xxl,
+    paddingVertical: SPACING.xxl,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },

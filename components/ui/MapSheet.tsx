@@ -13,7 +13,10 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
 
-interface MapSheetProps extends Pick<BottomSheetProps, 'animatedPosition' | 'handleStyle' | 'topInset'> {
+interface MapSheetProps extends Pick<
+  BottomSheetProps,
+  'animatedIndex' | 'animatedPosition' | 'handleStyle' | 'topInset'
+> {
   /** Pass the same value to the map as its bottom inset. */
   collapsedHeight: number;
   children: ReactNode;

@@ -1,14 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ScreenModal } from './ScreenModal';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
@@ -21,20 +21,12 @@ interface ModalSheetProps {
 
 /** A sheet as tall as its content, above everything else. It is visible while it is mounted. */
 export function ModalSheet(props: ModalSheetProps) {
-  const isScreenFocused = useIsFocused();
-
-  // A Modal would also cover a screen that opens meanwhile, as Import does for a file from another app.
-  if (!isScreenFocused) return null;
-
-  // The insets of the screen differ from the window's while it has a warning bar at its foot.
   return (
-    <Modal transparent onRequestClose={props.onClose}>
-      <SafeAreaProvider>
-        <GestureHandlerRootView>
-          <TitledSheet {...props} />
-        </GestureHandlerRootView>
-      </SafeAreaProvider>
-    </Modal>
+    <ScreenModal onDismiss={props.onClose}>
+      <GestureHandlerRootView>
+        <TitledSheet {...props} />
+      </GestureHandlerRootView>
+    </ScreenModal>
   );
 }
 
@@ -53,10 +45,7 @@ function TitledSheet({ title, onClose, children }: ModalSheetProps) {
       handleComponent={SheetGrip}
     >
       <BottomSheetScrollView>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
+        <View style={[sheetStyles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" style={styles.title}>
               {title}

@@ -17,11 +17,12 @@ interface PillButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function PillButton(props: PillButtonProps) {
-  const { label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, style } = props;
+  const { label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, isRepeatable, style } = props;
   const colors = useColors();
   const { background, foreground } = BUTTON_COLORS[variant];
 
@@ -30,6 +31,7 @@ export function PillButton(props: PillButtonProps) {
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor: colors[background] }, style]}
     >

@@ -3,17 +3,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** A titled screen of sections. */
 export function ScrollScreen({ children, ...titleProps }: TitleBarProps & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const { isScrolled, onScroll } = useIsScrolled();
 
   return (
     <View style={styles.screen}>
-      <TitleBar {...titleProps} />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+      <TitleBar {...titleProps} isScrolled={isScrolled} />
+      <ScrollView
+        onScroll={onScroll}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
         {children}
       </ScrollView>
     </View>

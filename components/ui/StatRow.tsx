@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 
@@ -13,10 +14,12 @@ interface Stat {
 
 /** Headline figures in columns, which wrap at large text sizes. */
 export function StatRow({ stats }: { stats: Stat[] }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, unit, color }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, !isLargeText && styles.equalWidthStat]}>
           <AppText variant="figure" color={color} isTabular>
             {value}
             {unit !== undefined && <AppText variant="label" color={color}>{` ${unit}`}</AppText>}
@@ -33,4 +36,5 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stat: { flexGrow: 1, minWidth: '30%' },
+  equalWidthStat: { flexBasis: 0 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
@@ -16,6 +17,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(errorMessage);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

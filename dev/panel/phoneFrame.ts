@@ -1,9 +1,6 @@
 const MIN_FRAMED_WINDOW_WIDTH_PX = 760;
 const PANEL_ELEMENT_ID = 'control-panel';
 
-/** The safe-area insets of the phone that the frame draws. */
-export const FRAME_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
-
 export function shouldShowPhoneFrame(): boolean {
   return window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH_PX;
 }

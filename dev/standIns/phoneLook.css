@@ -35,3 +35,7 @@ div:has(> input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
+/* The safe area of the phone that the frame draws. Each SafeAreaProvider reads it from the padding of such an element. */
+.framed > [style*='safe-area-inset'] {
+  padding: 59px 0 34px !important;
+}

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { SheetBackdrop } from '@/components/ui/SheetBackdrop';
 import { Touchable } from '@/components/ui/Touchable';
 import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS_PT } from '@/hooks/useSingleTap';
-import { tapElement } from '@/test/support/taps';
+import { tapElement, type TouchOptions } from '@/test/support/taps';
 
 const mockPressedLabels: string[] = [];
 
@@ -29,7 +29,7 @@ function Controls() {
   );
 }
 
-function tapControl(testId: string, options?: Parameters<typeof tapElement>[1]): void {
+function tapControl(testId: string, options?: TouchOptions): void {
   tapElement(screen.getByTestId(testId, { includeHiddenElements: true }), options);
 }
 

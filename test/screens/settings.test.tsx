@@ -58,6 +58,16 @@ it('says when a picked file is not a backup', async () => {
   expect(screen.getByText('This isn’t a Gritstone backup')).toBeOnTheScreen();
 });
 
+it('hides a dialog while another screen is above its own', async () => {
+  const { fileExchange } = await openSettings();
+  fileExchange.pickedFile = createIncomingFile('notes.json', '{"notes":[]}');
+  await pressControl(/Restore a backup/);
+
+  await openScreen('About');
+
+  expect(screen.queryByText('This isn’t a Gritstone backup', { includeHiddenElements: true })).toBeNull();
+});
+
 it('lists each source with its date and attribution', async () => {
   await renderApp(createFakeServices());
 

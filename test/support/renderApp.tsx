@@ -13,6 +13,7 @@ import { flushPromises } from './flushPromises';
 import { tapElement } from './taps';
 
 export const MAP_LAYOUT = { x: 0, y: 0, width: 393, height: 760 };
+export const PHONE_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
 
 /** The most times that one action on a test's small inputs yields to the interface. */
 const MAX_YIELD_COUNT = 4;
@@ -22,7 +23,7 @@ export async function renderApp(services: StoreServices): Promise<AppStores> {
   const stores = await launchStores(services);
 
   render(
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={{ frame: MAP_LAYOUT, insets: PHONE_INSETS }}>
       <App environment={{ services: { ...services, mapRenderer: fakeMapRenderer }, stores }} />
     </SafeAreaProvider>,
   );
