@@ -5,6 +5,17 @@ import type { Services } from '@/services/services';
 
 import { useServices } from './useAppStore';
 
+const readNotificationPermission = ({ notifier }: Services) => notifier.getPermission();
+const readWatchStatus = ({ watchLink }: Services) => watchLink.getStatus();
+
+export function useNotificationPermission() {
+  return useSystemStatus(readNotificationPermission);
+}
+
+export function useWatchStatus() {
+  return useSystemStatus(readWatchStatus);
+}
+
 /**
  * A status that the user can change outside the app, read whenever the screen or the app returns to view.
  * null while it is unknown. readStatus must be a stable function.

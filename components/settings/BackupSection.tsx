@@ -52,7 +52,7 @@ export function BackupSection() {
         <InfoRow
           icon="download"
           title="Restore a backup"
-          subtitle="Adds to what is here, and deletes nothing"
+          subtitle="Deletes nothing that is here"
           trailing={restoring.isRunning ? <ActivityIndicator /> : undefined}
           onPress={restoring.runAction}
         />

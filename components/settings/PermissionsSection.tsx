@@ -7,11 +7,10 @@ import { RowCard } from '@/components/ui/RowCard';
 import { TitledSection } from '@/components/ui/TitledSection';
 import { TextButton, type ButtonAction } from '@/components/ui/TextButton';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
-import { useSystemStatus } from '@/hooks/useSystemStatus';
+import { useNotificationPermission } from '@/hooks/useSystemStatus';
 import type { HealthAccess } from '@/services/healthStore';
 import type { LocationPermission } from '@/services/locationProvider';
 import type { NotificationPermission } from '@/services/notifier';
-import type { Services } from '@/services/services';
 
 const LOCATION_TEXTS: Record<LocationPermission, string> = {
   undetermined: 'Needed to follow a walk',
@@ -33,13 +32,11 @@ const NOTIFICATION_TEXTS: Record<NotificationPermission, string> = {
   denied: 'Off, so a locked phone can’t warn you',
 };
 
-const readNotificationPermission = ({ notifier }: Services) => notifier.getPermission();
-
 export function PermissionsSection() {
   const locationPermission = useAppStore('position', (state) => state.permission);
   const requestLocationPermission = useAppStore('position', (state) => state.requestPermission);
   const healthAccess = useAppStore('health', (state) => state.access);
-  const notificationPermission = useSystemStatus(readNotificationPermission) ?? 'undetermined';
+  const notificationPermission = useNotificationPermission() ?? 'undetermined';
   const [isExplainingHealth, setIsExplainingHealth] = useState(false);
 
   return (
