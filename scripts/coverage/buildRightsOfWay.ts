@@ -1,4 +1,5 @@
-import { createLineString, interpolateCoordinate, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import { createLineString, interpolateCoordinate, measureLine, roundCoordinate } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
 import { joinChains } from '@/scripts/common/chains';

@@ -5,7 +5,8 @@ import {
   CHECKPOINT_EVENTS,
   LIMESTONE_WAY,
 } from '@/data/badgeRoutes';
-import { createLineString, measureLine, roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import { createLineString, measureLine, roundCoordinate } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 import type { BadgeRoute, RouteLine } from '@/domain/walks/types';
 import type { StageContext } from '@/scripts/build/types';

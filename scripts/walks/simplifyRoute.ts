@@ -1,4 +1,5 @@
-import { createLineString, roundCoordinate, simplifyLine } from '@/domain/geo/line';
+import { createLineString, roundCoordinate } from '@/domain/geo/line';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { RouteLine, Turn, VertexRange } from '@/domain/walks/types';
 
 /** Well under the 5 m within which a stile or gate counts as on the walk. */
