@@ -27,7 +27,7 @@ export const OPERATED_CAR_PARKS: OperatedCarPark[] = [
   { name: 'Hurst Clough', operator: 'NP', point: [-1.720219, 53.38512], evidence: 'model-labelled' },
   { name: 'Mapleton Lane', operator: 'NP', point: [-1.739606, 53.019333], evidence: 'model-labelled' },
   { name: 'Milldale', operator: 'NP', point: [-1.798443, 53.090076], evidence: 'published' },
-  { name: 'Millers Dale', operator: 'NP', point: [-1.794749, 53.256208], evidence: 'model-labelled' },
+  { name: 'Miller’s Dale', operator: 'NP', point: [-1.794749, 53.256208], evidence: 'model-labelled' },
   { name: 'Minninglow', operator: 'NP', point: [-1.710506, 53.120165], evidence: 'published' },
   { name: 'Moor Lane', operator: 'NP', point: [-1.7109, 53.176825], evidence: 'model-labelled' },
   { name: 'Narlows Lane', operator: 'NP', point: [-1.757254, 53.0513], evidence: 'published' },

@@ -22,7 +22,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Peak Forest to Hayfield',
     stageNumber: 2,
     description:
-      'Cross to the edge of Chapel-en-le-Frith and climb past Shireoaks to the gap beside South Head. The way then descends the Sett valley to Hayfield.',
+      'Cross to the edge of Chapel-en-le-Frith and climb past Shireoaks to the gap beside South Head. The way then descends the Sett Valley to Hayfield.',
     start: TRAILHEADS.peakForest,
     waypoints: [
       { name: 'Blackbrook', gridReference: 'SK 0704 8058' },
@@ -64,7 +64,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Greenfield to Marsden',
     stageNumber: 5,
     description:
-      'Climb from Dove Stone and follow the moor’s western edge above Uppermill and Diggle. Cross the watershed from Standedge, and come down the Wessenden valley to Marsden.',
+      'Climb from Dove Stone and follow the moor’s western edge above Uppermill and Diggle. Cross the watershed from Standedge, and come down the Wessenden Valley to Marsden.',
     start: TRAILHEADS.doveStone,
     waypoints: [
       { name: 'Dick Hill', gridReference: 'SE 0144 0542' },
@@ -106,7 +106,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Langsett to Low Bradfield',
     stageNumber: 8,
     description:
-      'Pass Midhope Reservoir and follow the ridge to Bolsterstone. Cross the Ewden valley, and climb over Spout House Hill to the two Bradfields.',
+      'Pass Midhope Reservoir and follow the ridge to Bolsterstone. Cross the Ewden Valley, and climb over Spout House Hill to High and Low Bradfield.',
     start: TRAILHEADS.langsett,
     waypoints: [
       { name: 'Bolsterstone', gridReference: 'SK 2705 9674' },
@@ -120,7 +120,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Low Bradfield to Ringinglow',
     stageNumber: 9,
     description:
-      'Climb through Ughill and cross to the Rivelin valley. Follow Wyming Brook up to the edge of the moors, and on to Ringinglow.',
+      'Climb through Ughill and cross to the Rivelin Valley. Follow Wyming Brook up to the edge of the moors, and on to Ringinglow.',
     start: TRAILHEADS.lowBradfield,
     waypoints: [
       { name: 'Ughill', gridReference: 'SK 2577 9039' },
@@ -133,7 +133,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Ringinglow to Millthorpe',
     stageNumber: 10,
     description:
-      'Take the Houndkirk Road onto the moor, and cross Blacka Moor. Descend the Cordwell valley to Millthorpe.',
+      'Take the Houndkirk Road onto the moor, and cross Blacka Moor. Descend the Cordwell Valley to Millthorpe.',
     start: TRAILHEADS.ringinglow,
     waypoints: [
       { name: 'Houndkirk Moor', gridReference: 'SK 2769 8163' },
@@ -147,7 +147,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Millthorpe to Beeley',
     stageNumber: 11,
     description:
-      'Climb back out of the Cordwell valley and cross the moors to Birchen Edge and Robin Hood. The way continues high above Chatsworth, and drops to Beeley.',
+      'Climb back out of the Cordwell Valley and cross the moors to Birchen Edge and the hamlet of Robin Hood. The way continues high above Chatsworth, and drops to Beeley.',
     start: TRAILHEADS.millthorpe,
     waypoints: [
       { name: 'Shillito Wood', gridReference: 'SK 2936 7480' },
@@ -201,7 +201,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Thorpe to Waterfall',
     stageNumber: 15,
     description:
-      'Cross the Dove and follow the Manifold to Ilam, then climb over to Calton. The Hamps valley leads to Waterhouses, just below Waterfall.',
+      'Cross the Dove and follow the Manifold to Ilam, then climb over to Calton. The Hamps Valley leads to Waterhouses, just below Waterfall.',
     start: TRAILHEADS.thorpe,
     waypoints: [
       { name: 'Ilam', gridReference: 'SK 1352 5084' },
@@ -215,7 +215,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Waterfall to Tittesworth',
     stageNumber: 16,
     description:
-      'Follow the Hamps valley through Ford and Onecote, and climb to the Morridge ridge. Descend by Upper Hulme to Tittesworth Reservoir.',
+      'Follow the Hamps Valley through Ford and Onecote, and climb to the Morridge ridge. Descend by Upper Hulme to Tittesworth Reservoir.',
     start: TRAILHEADS.waterfall,
     waypoints: [
       { name: 'Onecote', gridReference: 'SK 0494 5511' },
@@ -243,7 +243,7 @@ export const BOUNDARY_WALK_STAGES: StageDefinition[] = [
     name: 'Wildboarclough to Bollington',
     stageNumber: 18,
     description:
-      'A hilly stage that starts over Shutlingsloe and drops through Macclesfield Forest. Tegg’s Nose and Kerridge Hill follow before Bollington.',
+      'A hilly stage that starts over Shutlingsloe and drops through Macclesfield Forest. Cross Tegg’s Nose and Kerridge Hill to reach Bollington.',
     start: TRAILHEADS.wildboarclough,
     waypoints: [
       { name: 'Ridgegate Reservoir', gridReference: 'SJ 9541 7124' },

@@ -32,9 +32,9 @@ export const DOVE_AND_MANIFOLD_WALKS: WalkDefinition[] = [
   },
   {
     id: 'ilam-dovedale',
-    name: 'Ilam to the Stepping Stones',
+    name: 'Ilam and the Stepping Stones',
     description:
-      'Leave Ilam Park through the village and cross the fields below Bunster Hill to the Stepping Stones in Dovedale. Go round the back of Thorpe Cloud, and return along the river from Coldwall Bridge.',
+      'From Ilam Park, walk through the village and cross the fields below Bunster Hill to the Stepping Stones in Dovedale. Go round the back of Thorpe Cloud, and return along the river from Coldwall Bridge.',
     start: TRAILHEADS.ilam,
     waypoints: [
       { name: 'Ilam', gridReference: 'SK 1353 5084' },

@@ -108,7 +108,7 @@ export const EASTERN_EDGES_WALKS: WalkDefinition[] = [
     id: 'birchen-gardoms-edges',
     name: 'Birchen Edge and Gardom’s Edge',
     description:
-      'Climb from Robin Hood to Nelson’s Monument on Birchen Edge. Cross the moor and come back along the top of Gardom’s Edge.',
+      'Climb from the hamlet of Robin Hood to Nelson’s Monument on Birchen Edge. Cross the moor and come back along the top of Gardom’s Edge.',
     start: TRAILHEADS.birchenEdge,
     waypoints: [
       { name: 'Birchen Edge', gridReference: 'SK 2808 7259' },

@@ -38,7 +38,7 @@ export const HOPE_VALLEY_WALKS: WalkDefinition[] = [
     id: 'win-hill-hope-cross',
     name: 'Win Hill and Hope Cross',
     description:
-      'A steep pull past Twitchill Farm leads to the rocky top of Win Hill, above Ladybower Reservoir. Follow the broad ridge north-west towards Hope Cross, and come back down the Roman road.',
+      'A steep climb past Twitchill Farm leads to the rocky top of Win Hill, above Ladybower Reservoir. Follow the broad ridge north-west towards Hope Cross, and come back down the Roman road.',
     start: TRAILHEADS.hope,
     waypoints: [
       { name: 'Twitchill Farm', gridReference: 'SK 1773 8461' },

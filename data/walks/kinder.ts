@@ -69,7 +69,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'kinder-downfall',
     name: 'Kinder Downfall from Hayfield',
     description:
-      'Pass Kinder Reservoir and climb William Clough, the way of the Mass Trespass. The Pennine Way follows the western edge to Kinder Downfall and Kinder Low, and a track leads back down off the moor.',
+      'Pass Kinder Reservoir and climb William Clough, the route of the Mass Trespass. The Pennine Way follows the western edge to Kinder Downfall and Kinder Low, and a track leads back down off the moor.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
       { name: 'Kinder Road', gridReference: 'SK 0510 8738' },
@@ -86,7 +86,7 @@ export const KINDER_WALKS: WalkDefinition[] = [
     id: 'mount-famine-south-head',
     name: 'Mount Famine and South Head',
     description:
-      'Two shapely hills that look across the head of the Sett valley to Kinder Scout. Carry on over the moor towards Brown Knoll, and return down Coldwell Clough.',
+      'Two shapely hills that look across the head of the Sett Valley to Kinder Scout. Carry on over the moor towards Brown Knoll, and return down Coldwell Clough.',
     start: TRAILHEADS.bowdenBridge,
     waypoints: [
       { name: 'Elle Bank', gridReference: 'SK 0534 8589' },

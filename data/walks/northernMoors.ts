@@ -6,7 +6,7 @@ export const NORTHERN_MOORS_WALKS: WalkDefinition[] = [
     id: 'bleaklow-old-glossop',
     name: 'Bleaklow from Old Glossop',
     description:
-      'Climb the edge of Yellow Slacks to Bleaklow Head, the second highest ground in the park. Cross the peat by Hern Stones to Higher Shelf Stones, and return down Doctor’s Gate. The plateau has few landmarks in mist.',
+      'Climb the edge of Yellow Slacks to Bleaklow Head, the second-highest summit in the park. Cross the peat by Hern Stones to Higher Shelf Stones, and return down Doctor’s Gate. The plateau has few landmarks in mist.',
     start: TRAILHEADS.oldGlossop,
     waypoints: [
       { name: 'Lightside', gridReference: 'SK 0583 9525' },
@@ -155,7 +155,7 @@ export const NORTHERN_MOORS_WALKS: WalkDefinition[] = [
     id: 'black-hill-holme',
     name: 'Black Hill from Holme',
     description:
-      'Cross Bilberry dam and climb the old lanes to the Pennine Way, which leads over Dean Clough to Black Hill. Return across the moor and down Issues Road.',
+      'Cross the dam of Bilberry Reservoir and climb the old lanes to the Pennine Way, which leads over Dean Clough to Black Hill. Return across the moor and down Issues Road.',
     start: TRAILHEADS.holme,
     waypoints: [
       { name: 'Bilberry dam', gridReference: 'SE 1034 0705' },

@@ -115,7 +115,7 @@ export const STAFFORDSHIRE_MOORLANDS_WALKS: WalkDefinition[] = [
     id: 'revidge',
     name: 'Revidge',
     description:
-      'A short walk from Warslow onto the heather of Revidge. Its trig point looks over the upper Manifold valley.',
+      'A short walk from Warslow onto the heather of Revidge. Its trig point looks over the upper Manifold Valley.',
     start: TRAILHEADS.warslow,
     waypoints: [
       { name: 'Revidge track', gridReference: 'SK 0780 5950' },
@@ -128,7 +128,7 @@ export const STAFFORDSHIRE_MOORLANDS_WALKS: WalkDefinition[] = [
     id: 'chrome-hill-parkhouse-hill',
     name: 'Chrome Hill and Parkhouse Hill',
     description:
-      'Two narrow limestone ridges above the upper Dove, steep and slippery when wet. Cross Parkhouse Hill, climb Chrome Hill from the lane and back, and return by Dowel Dale. The concession path up Chrome Hill is not on the map, so follow its signs.',
+      'Two narrow limestone ridges above the upper Dove, steep and slippery when wet. Cross Parkhouse Hill, go up and down Chrome Hill from the lane, and return by Dowel Dale. The concession path up Chrome Hill is not on the map, so follow its signs.',
     start: TRAILHEADS.earlSterndale,
     waypoints: [
       { name: 'Hitter Hill', gridReference: 'SK 0870 6705' },

@@ -6,7 +6,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'derwent-edge',
     name: 'Derwent Edge and Back Tor',
     description:
-      'Pass the Derwent dam and climb Walker’s Clough to Lost Lad and Back Tor. The path then runs south along the tors of Derwent Edge, and drops to the shore of Ladybower by Grindle Clough.',
+      'Pass Derwent Dam and climb Walker’s Clough to Lost Lad and Back Tor. The path then runs south along the tors of Derwent Edge, and drops to the shore of Ladybower by Grindle Clough.',
     start: TRAILHEADS.fairholmes,
     waypoints: [
       { name: 'Derwent Reservoir', gridReference: 'SK 1730 9050' },
@@ -70,7 +70,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'alport-moor-bleaklow-stones',
     name: 'Bleaklow Stones and Alport Moor',
     description:
-      'A long way from any road, for clear weather. Cross Bleaklow Head to Bleaklow Stones, follow the Ridge south to Alport Moor, and return by the head of the Alport.',
+      'Cross Bleaklow Head to Bleaklow Stones, follow the Ridge south to Alport Moor, and return by the head of the Alport. Much of the walk is far from any road, so keep it for a clear day.',
     start: TRAILHEADS.snakeSummit,
     waypoints: [
       { name: 'Devil’s Dike', gridReference: 'SK 0949 9385' },
@@ -105,7 +105,7 @@ export const UPPER_DERWENT_WALKS: WalkDefinition[] = [
     id: 'whinstone-lee-tor',
     name: 'Whinstone Lee Tor',
     description:
-      'A gentle climb across the moor to Whinstone Lee Tor, which looks down the length of Ladybower. Descend above Ashopton and return through the woods behind the inn.',
+      'A gentle climb across the moor to Whinstone Lee Tor, which looks down the length of Ladybower. Descend above Ashopton and return through the woods behind the Ladybower Inn.',
     start: TRAILHEADS.cutthroatBridge,
     waypoints: [
       { name: 'Highshaw Clough', gridReference: 'SK 2098 8753' },

@@ -64,7 +64,7 @@ export const WYE_AND_LATHKILL_WALKS: WalkDefinition[] = [
     id: 'monks-dale-wormhill',
     name: 'Monk’s Dale and Wormhill',
     description:
-      'Monk’s Dale is a narrow, wooded dale with a rough and rocky path. Climb out at its head, and return through Wormhill to the River Wye.',
+      'Monk’s Dale is narrow and wooded, and its path is rough and rocky. Climb out at its head, and return through Wormhill to the River Wye.',
     start: TRAILHEADS.millersDale,
     waypoints: [
       { name: 'Monk’s Dale', gridReference: 'SK 1348 7439' },
