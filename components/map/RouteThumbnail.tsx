@@ -20,19 +20,21 @@ interface RouteThumbnailProps {
   lines: Coordinate[][];
   width: number;
   height: number;
+  /** The height at the foot that the line keeps clear of. */
+  bottomInset?: number;
   /** For a corner radius. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A decorative picture of a route: bundled tile images under an SVG line, with no map renderer. */
-export function RouteThumbnail({ lines, width, height, style }: RouteThumbnailProps) {
+export function RouteThumbnail({ lines, width, height, bottomInset, style }: RouteThumbnailProps) {
   const { parkData } = useServices();
   const tileZooms = useParkManifest().tiles;
   const isDarkMode = useIsDarkMode();
 
   const layout = useMemo(
-    () => getThumbnailLayout(lines, { width, height }, tileZooms),
-    [lines, width, height, tileZooms],
+    () => getThumbnailLayout(lines, { width, height }, tileZooms, bottomInset),
+    [lines, width, height, tileZooms, bottomInset],
   );
   const pathData = layout.lines.map(formatPathData).join('');
   const start = layout.lines.at(0)?.[0];

@@ -39,15 +39,16 @@ interface Viewport {
   origin: ScreenPoint;
 }
 
-/** Centres lines in a view of size. With no points, it shows the whole map. */
+/** Centres lines in a view of size, above bottomInset. With no points, it shows the whole map. */
 export function getThumbnailLayout(
   lines: readonly Coordinate[][],
   size: ViewSize,
   tileZooms: ParkManifest['tiles'],
+  bottomInset = 0,
 ): ThumbnailLayout {
   const sampledLines = lines.filter((line) => line.length > 0).map((line) => decimateLine(line, MAX_LINE_POINT_COUNT));
   const bounds = sampledLines.length > 0 ? getBounds(sampledLines.flat()) : MAP_BOUNDS;
-  const viewport = fitViewport(bounds, size, tileZooms);
+  const viewport = fitViewport(bounds, { ...size, height: size.height - bottomInset }, tileZooms);
 
   return {
     tileSizePt: viewport.tileSizePt,

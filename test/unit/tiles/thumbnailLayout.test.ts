@@ -29,6 +29,12 @@ it('keeps every point of a route inside the thumbnail', () => {
   fc.assert(property, { seed: 1 });
 });
 
+it('keeps a route above bottomInset', () => {
+  const [[southernEnd]] = getThumbnailLayout([createPoints([0, 0], [0, 5000])], SIZE, TILE_ZOOMS, 30).lines;
+
+  expect(southernEnd.y).toBeLessThan(SIZE.height - 30);
+});
+
 it('covers the thumbnail with tiles exactly once', () => {
   const property = fc.property(lineArbitrary, sizeArbitrary, (line, { width, height }) => {
     const { tiles, tileSizePt } = getThumbnailLayout([line], { width, height }, TILE_ZOOMS);
