@@ -17,10 +17,13 @@ export async function createManifest(report: BuildReport, files: ParkFiles): Pro
   const outputs = records.flatMap((record) => record.outputs);
   const versionedFileNames = VERSIONED_FILE_NAMES.filter((fileName) => outputs.includes(fileName));
 
+  // Before the tiles are built, any stage's record gives the zooms that they will have.
+  const { tileZooms } = report.tiles ?? records[0];
+
   return {
     version: hashValue(await Promise.all(versionedFileNames.map(files.readText))),
     isSample: records.some((record) => record.isSample),
-    tiles: (report.tiles ?? records[0]).tileZooms,
+    tiles: tileZooms,
     sources: outputs.includes(CREDITS_DATASET.fileName) ? await createParkData(files).loadDataset(CREDITS_DATASET) : [],
   };
 }

@@ -21,12 +21,12 @@ export async function runStages(
   const abortController = new AbortController();
   let sourcesPromise: Promise<ParkSources> | undefined;
 
-  async function runStage(stage: PlannedStage): Promise<StageRecord> {
+  async function recordStageRun(stage: PlannedStage): Promise<StageRecord> {
     const { name, fingerprint, outputs } = stage;
     const startTimeMs = performance.now();
     const warnings: string[] = [];
 
-    await stage.run({
+    await stage.runStage({
       loadSources: (reportProgress) => (sourcesPromise ??= sources.loadSources(reportProgress)),
       isSample: sources.isSample,
       tileZooms,
@@ -54,7 +54,7 @@ export async function runStages(
     if (abortController.signal.aborted) return;
 
     try {
-      records[stage.name] = await runStage(stage);
+      records[stage.name] = await recordStageRun(stage);
     } catch (cause) {
       abortController.abort(new Error(`Stage "${stage.name}" failed: ${getErrorMessage(cause)}`, { cause }));
     }

@@ -26,7 +26,7 @@ export interface BuildStage {
   outputs: string[];
   /** The stage's module and any worker that it starts. With all that they import, they are part of its fingerprint. */
   entryPaths: string[];
-  run(context: StageContext): Promise<void>;
+  runStage(context: StageContext): Promise<void>;
 }
 
 /** Where a build gets its sources. */

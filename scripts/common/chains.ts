@@ -18,7 +18,7 @@ export function createChain({ nodeIds, coordinates }: NodedLine): Chain {
   return { coordinates, startNodeId: nodeIds[0], endNodeId: nodeIds[nodeIds.length - 1] };
 }
 
-export function getEndNodeIds({ startNodeId, endNodeId }: Chain): number[] {
+function getEndNodeIds({ startNodeId, endNodeId }: Chain): number[] {
   return [startNodeId, endNodeId].filter((nodeId) => nodeId !== null);
 }
 

@@ -33,7 +33,9 @@ async function runWithRetries(
 
   async function attemptTask(): Promise<void> {
     try {
-      await task.run(path.join(directory, relativePath), (fraction) => display.reportProgress(relativePath, fraction));
+      await task.fetchFile(path.join(directory, relativePath), (fraction) =>
+        display.reportProgress(relativePath, fraction),
+      );
     } catch (cause) {
       const error = new Error(`Download of ${relativePath} failed: ${getErrorMessage(cause)}`, { cause });
       throw cause instanceof HttpError && cause.isPermanent ? new AbortError(error) : error;

@@ -12,20 +12,20 @@ const GRID_SQUARES = ['SK', 'SJ', 'SE', 'SD'];
 export interface DownloadTask {
   /** Relative to the source directory. */
   relativePath: string;
-  run(filePath: string, reportProgress: (fraction: number) => void): Promise<void>;
+  fetchFile(filePath: string, reportProgress: (fraction: number) => void): Promise<void>;
 }
 
 function createLayerTask(relativePath: string, layerUrl: string): DownloadTask {
   return {
     relativePath,
-    run: async (filePath) => writeFileIfChanged(filePath, Buffer.from(await fetchLayerGeoJson(layerUrl))),
+    fetchFile: async (filePath) => writeFileIfChanged(filePath, Buffer.from(await fetchLayerGeoJson(layerUrl))),
   };
 }
 
 function createOsTask(relativePath: string, productsUrl: string, product: OsProduct): DownloadTask {
   return {
     relativePath,
-    run: async (filePath, reportProgress) =>
+    fetchFile: async (filePath, reportProgress) =>
       downloadFile(await findOsFile(productsUrl, product), filePath, reportProgress),
   };
 }
@@ -33,7 +33,7 @@ function createOsTask(relativePath: string, productsUrl: string, product: OsProd
 function createCountyTask(county: string, directoryUrl: string): DownloadTask {
   return {
     relativePath: `${SOURCE_PATHS.osmDirectory}/${county}.osm.pbf`,
-    run: async (filePath, reportProgress) =>
+    fetchFile: async (filePath, reportProgress) =>
       downloadFile(await findCountyExtract(directoryUrl, county), filePath, reportProgress),
   };
 }
@@ -43,7 +43,7 @@ function createSheetTask(gridSquare: string, productsUrl: string): DownloadTask 
 
   return {
     relativePath: `${SOURCE_PATHS.vectorMapDirectory}/${gridSquare}.zip`,
-    async run(filePath, reportProgress) {
+    async fetchFile(filePath, reportProgress) {
       await downloadFile(await findOsFile(productsUrl, product), filePath, reportProgress);
       await extractSheets(filePath);
     },

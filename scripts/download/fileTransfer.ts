@@ -26,7 +26,7 @@ async function replaceFile(filePath: string, writePartial: (partialPath: string)
   }
 }
 
-async function computeMd5(filePath: string): Promise<string> {
+async function computeFileMd5(filePath: string): Promise<string> {
   const hash = createHash('md5');
   for await (const chunk of createReadStream(filePath)) hash.update(chunk);
 
@@ -47,7 +47,7 @@ export async function downloadFile(
   reportProgress: (fraction: number) => void,
 ): Promise<void> {
   const expectedMd5 = md5?.toLowerCase();
-  if (expectedMd5 && existsSync(filePath) && (await computeMd5(filePath)) === expectedMd5) return;
+  if (expectedMd5 && existsSync(filePath) && (await computeFileMd5(filePath)) === expectedMd5) return;
 
   const response = await fetchResponse(url);
   const totalByteCount = size ?? Number(response.headers.get('content-length'));
@@ -65,7 +65,7 @@ export async function downloadFile(
     await writeFile(partialPath, receiveChunks());
     if (size && receivedByteCount !== size) throw new Error(`received ${receivedByteCount} bytes, expected ${size}`);
 
-    const actualMd5 = expectedMd5 && (await computeMd5(partialPath));
+    const actualMd5 = expectedMd5 && (await computeFileMd5(partialPath));
     if (actualMd5 !== expectedMd5) throw new Error(`MD5 checksum is ${actualMd5}, expected ${expectedMd5}`);
   });
 }

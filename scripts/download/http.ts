@@ -7,7 +7,7 @@ export class HttpError extends Error {
   readonly isPermanent: boolean;
 
   constructor(url: string, status: number) {
-    super(`${url} answered HTTP ${status}`);
+    super(`${url} returned HTTP ${status}`);
     this.isPermanent = status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
   }
 }
@@ -26,7 +26,7 @@ export async function fetchResponse(url: string, method: 'GET' | 'HEAD' = 'GET')
 export async function fetchJson<Value>(url: string, schema: z.ZodType<Value>): Promise<Value> {
   const body: unknown = await (await fetchResponse(url)).json();
   const result = schema.safeParse(body);
-  if (!result.success) throw new Error(`${url} gave an unexpected answer: ${JSON.stringify(body).slice(0, 200)}`);
+  if (!result.success) throw new Error(`${url} returned an unexpected body: ${JSON.stringify(body).slice(0, 200)}`);
 
   return result.data;
 }

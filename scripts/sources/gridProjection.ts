@@ -13,7 +13,7 @@ const CELL_KEY_STRIDE = 10_000;
 
 type Transform = (x: number, y: number) => [number, number];
 
-function createInterpolatedTransform(transform: Transform, cellSize: number): Transform {
+function createInterpolatedTransform(transformPoint: Transform, cellSize: number): Transform {
   const cornersByCell = new Map<number, [number, number][]>();
 
   function getCorners(column: number, row: number): [number, number][] {
@@ -22,7 +22,12 @@ function createInterpolatedTransform(transform: Transform, cellSize: number): Tr
 
     if (!corners) {
       const [west, south, east, north] = [column, row, column + 1, row + 1].map((index) => index * cellSize);
-      corners = [transform(west, south), transform(east, south), transform(west, north), transform(east, north)];
+      corners = [
+        transformPoint(west, south),
+        transformPoint(east, south),
+        transformPoint(west, north),
+        transformPoint(east, north),
+      ];
       cornersByCell.set(key, corners);
     }
 

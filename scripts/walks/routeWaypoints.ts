@@ -22,7 +22,8 @@ export function routeWaypoints(waypoints: ResolvedWaypoint[], routeLeg: WalkRout
   for (let index = 0; index < waypoints.length - 1; index++) {
     const from = waypoints[index];
     const to = waypoints[index + 1];
-    const arrivingSection = index > 0 && !from.isOffPath ? sections.pop() : undefined;
+    // The last section is the leg that arrived at from, unless that leg was off path.
+    const arrivingSection = from.isOffPath ? undefined : sections.pop();
     const departingSection = to.isOffPath ? undefined : routeLeg(from.point, to.point);
     if (departingSection === null) {
       return { ok: false, fault: `no way connects waypoint "${from.name}" to waypoint "${to.name}"` };

@@ -18,8 +18,8 @@ export function simplifyRoute({ geometry, offPathRanges, turns }: RouteLineWithT
   fixedIndexes.sort((first, second) => first - second);
 
   const retainedIndexes = [0];
-  for (let section = 1; section < fixedIndexes.length; section++) {
-    const sectionVertices = vertices.slice(fixedIndexes[section - 1], fixedIndexes[section] + 1);
+  for (let sectionIndex = 1; sectionIndex < fixedIndexes.length; sectionIndex++) {
+    const sectionVertices = vertices.slice(fixedIndexes[sectionIndex - 1], fixedIndexes[sectionIndex] + 1);
     for (const [, , index] of simplifyLine(sectionVertices, LINE_TOLERANCE_M).slice(1)) retainedIndexes.push(index);
   }
 

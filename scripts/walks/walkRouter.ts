@@ -28,6 +28,7 @@ const COST_FACTORS: Record<WayStatus, number> = {
 export type WalkRouter = (from: Coordinate, to: Coordinate) => Coordinate[] | null;
 
 export function createWalkRouter(graph: PathGraph, ground: GroundIndex): WalkRouter {
+  // 0 until computed: a search reaches few of the edges.
   const costFactors = new Float32Array(graph.edgeCount);
 
   function computeCostFactor(edgeIndex: number): number {

@@ -13,7 +13,7 @@ const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'constants', 'package.json',
 /** A copy, because prebuild replaces ios/ and edits package.json. */
 const directory = createTemporaryDirectory();
 
-function readOutput(pathSuffix: string): string {
+function readPrebuiltFile(pathSuffix: string): string {
   const filePaths = ['ios', 'targets'].flatMap((root) =>
     readdirSync(path.join(directory, root), { recursive: true, encoding: 'utf8' }).map((filePath) =>
       path.join(root, filePath),
@@ -26,7 +26,7 @@ function readOutput(pathSuffix: string): string {
 }
 
 function readPropertyList(pathSuffix: string) {
-  return plist.parse(readOutput(pathSuffix));
+  return plist.parse(readPrebuiltFile(pathSuffix));
 }
 
 beforeAll(async () => {
@@ -41,8 +41,8 @@ beforeAll(async () => {
 
 describe('the iPhone app', () => {
   it('takes its bundle identifier and team from the environment', () => {
-    expect(readOutput('project.pbxproj')).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?org.test.walks"?;/);
-    expect(readOutput('project.pbxproj')).toContain('DEVELOPMENT_TEAM = TEAM123456;');
+    expect(readPrebuiltFile('project.pbxproj')).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?org.test.walks"?;/);
+    expect(readPrebuiltFile('project.pbxproj')).toContain('DEVELOPMENT_TEAM = TEAM123456;');
   });
 
   it('is entitled to HealthKit and time-sensitive notifications only', () => {
@@ -82,17 +82,17 @@ describe('the iPhone app', () => {
   });
 
   it('copies the park data as one folder reference', () => {
-    expect(readOutput('project.pbxproj')).toMatch(
+    expect(readPrebuiltFile('project.pbxproj')).toMatch(
       /\/\* park \*\/ = \{(?=.*lastKnownFileType = folder;)(?!.*explicitFileType).*generated\/park/,
     );
-    expect(readOutput('project.pbxproj')).toContain('/* park in Resources */,');
+    expect(readPrebuiltFile('project.pbxproj')).toContain('/* park in Resources */,');
   });
 
   it.each([
     [false, 0],
     [true, 1],
   ])('has a build phase that, when isSample is %s, exits with %i', (isSample, expectedStatus) => {
-    const [quotedScript] = /"grep .*isSample.*"/.exec(readOutput('project.pbxproj')) ?? [''];
+    const [quotedScript] = /"grep .*isSample.*"/.exec(readPrebuiltFile('project.pbxproj')) ?? [''];
     mkdirSync(path.join(directory, 'generated/park'), { recursive: true });
     writeFileSync(path.join(directory, 'generated/park/manifest.json'), JSON.stringify({ isSample }));
     const env = { ...process.env, SRCROOT: path.join(directory, 'ios') };
@@ -103,13 +103,13 @@ describe('the iPhone app', () => {
 
 describe('the watch app', () => {
   it('is a watchOS target embedded in the iPhone app', () => {
-    expect(readOutput('project.pbxproj')).toContain('SDKROOT = watchos;');
-    expect(readOutput('project.pbxproj')).toContain('GritstoneWatch.app in Embed Watch Content');
+    expect(readPrebuiltFile('project.pbxproj')).toContain('SDKROOT = watchos;');
+    expect(readPrebuiltFile('project.pbxproj')).toContain('GritstoneWatch.app in Embed Watch Content');
   });
 
   it('has the version of the iPhone app, without which it does not install', () => {
     const { CFBundleShortVersionString } = readPropertyList('Gritstone/Info.plist');
-    const versionSettings = new Set(readOutput('project.pbxproj').match(/MARKETING_VERSION = .*;/g));
+    const versionSettings = new Set(readPrebuiltFile('project.pbxproj').match(/MARKETING_VERSION = .*;/g));
 
     expect([...versionSettings]).toEqual([`MARKETING_VERSION = ${CFBundleShortVersionString};`]);
   });
@@ -126,6 +126,6 @@ describe('the watch app', () => {
   });
 
   it('has an icon', () => {
-    expect(readOutput('watch/Assets.xcassets/AppIcon.appiconset/Contents.json')).toContain('1024x1024');
+    expect(readPrebuiltFile('watch/Assets.xcassets/AppIcon.appiconset/Contents.json')).toContain('1024x1024');
   });
 });

@@ -16,7 +16,7 @@ const SWIFT_PATHS = ['modules', 'targets'].flatMap((directory) =>
 const parser = new Parser();
 parser.setLanguage(Swift as Parser.Language);
 
-function readSource(filePath: string): string {
+function readProjectFile(filePath: string): string {
   return readFileSync(path.join(PROJECT_DIRECTORY, filePath), 'utf8');
 }
 
@@ -25,7 +25,7 @@ function listMatches(text: string, pattern: RegExp): string[] {
 }
 
 function getSwiftDeclaration(filePath: string, typeName: string): string {
-  const declarations = parser.parse(readSource(filePath)).rootNode.descendantsOfType('class_declaration');
+  const declarations = parser.parse(readProjectFile(filePath)).rootNode.descendantsOfType('class_declaration');
   const declaration = declarations.find((node) => node.childForFieldName('name')?.text === typeName);
   if (!declaration) throw new Error(`${filePath} has no type ${typeName}`);
 
@@ -33,7 +33,7 @@ function getSwiftDeclaration(filePath: string, typeName: string): string {
 }
 
 function listInterfaceMembers(filePath: string, interfaceName: string): string[] {
-  const { statements } = ts.createSourceFile(filePath, readSource(filePath), ts.ScriptTarget.Latest, true);
+  const { statements } = ts.createSourceFile(filePath, readProjectFile(filePath), ts.ScriptTarget.Latest, true);
   const declaration = statements.filter(ts.isInterfaceDeclaration).find(({ name }) => name.text === interfaceName);
   if (!declaration) throw new Error(`${filePath} has no interface ${interfaceName}`);
 
@@ -42,7 +42,7 @@ function listInterfaceMembers(filePath: string, interfaceName: string): string[]
 
 /** The string literals of the declaration that starts with prefix. */
 function listStringLiterals(filePath: string, prefix: string): string[] {
-  return listMatches(readSource(filePath).split(prefix)[1].split(';')[0], /'([^']+)'/g);
+  return listMatches(readProjectFile(filePath).split(prefix)[1].split(';')[0], /'([^']+)'/g);
 }
 
 function listEnumRawValues(filePath: string, enumName: string): string[] {
@@ -52,16 +52,16 @@ function listEnumRawValues(filePath: string, enumName: string): string[] {
 }
 
 it.each(SWIFT_PATHS)('parses %s', (filePath) => {
-  expect(parser.parse(readSource(filePath)).rootNode.hasError).toBe(false);
+  expect(parser.parse(readProjectFile(filePath)).rootNode.hasError).toBe(false);
 });
 
 describe.each(readdirSync(path.join(PROJECT_DIRECTORY, 'modules')))('the module %s', (directoryName) => {
-  const [className] = JSON.parse(readSource(`modules/${directoryName}/expo-module.config.json`)).apple.modules;
+  const [className] = JSON.parse(readProjectFile(`modules/${directoryName}/expo-module.config.json`)).apple.modules;
   const swiftClass = getSwiftDeclaration(`modules/${directoryName}/ios/${className}.swift`, className);
   const declarationPath = `modules/${directoryName}/index.ts`;
 
   it('has the name that TypeScript requires', () => {
-    const [requiredName] = listMatches(readSource(declarationPath), /requireNativeModule<\w+>\('(\w+)'\)/g);
+    const [requiredName] = listMatches(readProjectFile(declarationPath), /requireNativeModule<\w+>\('(\w+)'\)/g);
 
     expect(swiftClass).toContain(`Name("${requiredName}")`);
   });

@@ -2,7 +2,7 @@ import type { Trailhead, WalkDefinition } from '@/data/walks/types';
 import { formatGridReference } from '@/domain/geo/nationalGrid';
 import type { Coordinate } from '@/domain/geo/types';
 import { projectToGrid } from '@/scripts/sources/gridProjection';
-import type { OsmTags, OsmWay, Rings, TerrainGrid } from '@/scripts/sources/types';
+import type { NamedPlace, OsmPoint, OsmTags, OsmWay, Rings, TerrainGrid } from '@/scripts/sources/types';
 import type { GroundSources } from '@/scripts/walks/groundIndex';
 import type { ResolvedWaypoint } from '@/scripts/walks/waypoints';
 
@@ -12,6 +12,15 @@ export const FOOTPATH_TAGS = { highway: 'path', designation: 'public_footpath' }
 
 export function createWay(tags: OsmTags, coordinates: Coordinate[]): OsmWay {
   return { id: 1, nodeIds: [], coordinates, tags };
+}
+
+/** A point eastM east of the origin of createPoint. */
+export function createOsmPoint(tags: OsmTags, eastM = 0): OsmPoint {
+  return { id: `n${eastM}`, point: createPoint(eastM, 0), tags };
+}
+
+export function createNamedPlace(name: string, localType: string, eastM: number): NamedPlace {
+  return { name, localType, point: createPoint(eastM, 0) };
 }
 
 /** An area between two eastings of createPoint, reaching 1 km to the north and south. */

@@ -47,7 +47,7 @@ function createStage(
     dependencies,
     outputs: [`${name}.json`],
     entryPaths: [path.join(directory, 'empty.ts')],
-    async run(context) {
+    async runStage(context) {
       writeFileSync(
         path.join(context.outputDirectory, `${name}.json`),
         JSON.stringify((await getValue(context)) ?? null),

@@ -1,6 +1,7 @@
 import { createLineString } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import type { Summit, SummitAccess } from '@/domain/park/types';
+import type { RouteLine } from '@/domain/walks/types';
 import type { OsmTags } from '@/scripts/sources/types';
 import { createGroundIndex, type GroundSources } from '@/scripts/walks/groundIndex';
 import { findWalkFaults } from '@/scripts/walks/walkFaults';
@@ -31,25 +32,18 @@ function createSummit(eastM: number, northM: number, access: SummitAccess): Summ
   return { ...getEthel('Gun'), point: createPoint(eastM, northM), access };
 }
 
-function checkWay(
-  tags: OsmTags,
-  coordinates: Coordinate[],
-  { waypoints = [], summits = [], ...sources }: Surroundings = {},
-) {
-  const ground = createGroundIndex(createGroundSources({ ways: [createWay(tags, coordinates)], ...sources }), summits);
-
-  return findWalkFaults(
-    { line: { geometry: createLineString(coordinates), offPathRanges: [] }, waypoints },
-    ground,
-    summits,
-  );
+function checkLine(line: RouteLine, { waypoints = [], summits = [], ...sources }: Surroundings): string[] {
+  return findWalkFaults({ line, waypoints }, createGroundIndex(createGroundSources(sources), summits), summits);
 }
 
-function checkOffPathLeg(lengthM: number, { waypoints = [], summits = [], ...sources }: Surroundings) {
-  const ground = createGroundIndex(createGroundSources(sources), summits);
-  const geometry = createLineString(createEastwardLine(lengthM));
+function checkWay(tags: OsmTags, coordinates: Coordinate[], surroundings?: Surroundings): string[] {
+  const line = { geometry: createLineString(coordinates), offPathRanges: [] };
 
-  return findWalkFaults({ line: { geometry, offPathRanges: [[0, 1]] }, waypoints }, ground, summits);
+  return checkLine(line, { ways: [createWay(tags, coordinates)], ...surroundings });
+}
+
+function checkOffPathLeg(lengthM: number, surroundings: Surroundings): string[] {
+  return checkLine({ geometry: createLineString(createEastwardLine(lengthM)), offPathRanges: [[0, 1]] }, surroundings);
 }
 
 describe('spurs', () => {

@@ -110,16 +110,17 @@ describe('failures', () => {
     expect(readSourceFile(SOURCE_PATHS.openNames)).toEqual(NAMES_CONTENT);
   });
 
-  it('gives up after the last attempt, and names the file', async () => {
+  it('names the file when its last attempt fails', async () => {
     server.overrideResponses(NAMES_URL_PATH, repeatForEveryAttempt(sendWrongBytes));
 
     await expect(runDownload()).rejects.toThrow(`Download of ${SOURCE_PATHS.openNames} failed: MD5 checksum`);
   });
 
-  it('does not retry an address that does not exist', async () => {
+  it('does not retry a URL that does not exist', async () => {
     server.overrideResponses(NAMES_URL_PATH, [sendStatus(404)]);
 
     await expect(runDownload()).rejects.toThrow('HTTP 404');
+    expect(server.countRequests(NAMES_URL_PATH)).toBe(1);
   });
 
   it('quotes an error that a layer returns with HTTP 200', async () => {

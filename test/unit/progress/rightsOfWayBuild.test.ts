@@ -11,7 +11,7 @@ const LANE = { highway: 'unclassified' };
 const parkBoundary = [createPoints([-1000, -1000], [1000, -1000], [1000, 1000], [-1000, 1000], [-1000, -1000])];
 
 /** Ways share a node wherever they share a position. */
-function createWay(tags: OsmTags, ...offsetsM: [number, number][]): OsmWay {
+function createJoinedWay(tags: OsmTags, ...offsetsM: [number, number][]): OsmWay {
   const nodeIds = offsetsM.map(([eastM, northM]) => eastM * 100_000 + northM);
 
   return { id: 1, tags, nodeIds, coordinates: createPoints(...offsetsM) };
@@ -26,36 +26,36 @@ function describeStretches(...ways: OsmWay[]): string[] {
 describe('buildRightsOfWay', () => {
   it('keeps only public footpaths and bridleways', () => {
     const ways = [FOOTPATH, BRIDLEWAY, BYWAY, LANE].map((tags, index) =>
-      createWay(tags, [0, index * 100], [200, index * 100]),
+      createJoinedWay(tags, [0, index * 100], [200, index * 100]),
     );
 
     expect(describeStretches(...ways)).toEqual(['bridleway 200', 'footpath 200']);
   });
 
   it('cuts a path where a lane joins it', () => {
-    const ways = [createWay(FOOTPATH, [0, 0], [200, 0], [500, 0]), createWay(LANE, [200, 0], [200, 300])];
+    const ways = [createJoinedWay(FOOTPATH, [0, 0], [200, 0], [500, 0]), createJoinedWay(LANE, [200, 0], [200, 300])];
 
     expect(describeStretches(...ways)).toEqual(['footpath 200', 'footpath 300']);
   });
 
   it('joins ways that meet without a junction, in either direction', () => {
     const ways = [
-      createWay(FOOTPATH, [200, 0], [0, 0]),
-      createWay(FOOTPATH, [200, 0], [500, 0]),
-      createWay(FOOTPATH, [900, 0], [500, 0]),
+      createJoinedWay(FOOTPATH, [200, 0], [0, 0]),
+      createJoinedWay(FOOTPATH, [200, 0], [500, 0]),
+      createJoinedWay(FOOTPATH, [900, 0], [500, 0]),
     ];
 
     expect(describeStretches(...ways)).toEqual(['footpath 900']);
   });
 
   it('keeps a footpath apart from the bridleway that continues it', () => {
-    const ways = [createWay(FOOTPATH, [0, 0], [200, 0]), createWay(BRIDLEWAY, [200, 0], [500, 0])];
+    const ways = [createJoinedWay(FOOTPATH, [0, 0], [200, 0]), createJoinedWay(BRIDLEWAY, [200, 0], [500, 0])];
 
     expect(describeStretches(...ways)).toEqual(['bridleway 300', 'footpath 200']);
   });
 
   it('clips a path that leaves the park and returns', () => {
-    const way = createWay(FOOTPATH, [800, 0], [1200, 0], [1200, 100], [700, 100]);
+    const way = createJoinedWay(FOOTPATH, [800, 0], [1200, 0], [1200, 100], [700, 100]);
 
     expect(describeStretches(way)).toEqual(['footpath 200', 'footpath 300']);
   });
@@ -64,12 +64,15 @@ describe('buildRightsOfWay', () => {
     [62, ['footpath 262', 'footpath 300']],
     [64, ['footpath 200', 'footpath 300', 'footpath 64']],
   ])('with a stretch of %i m straight on from a junction gives %j', (lengthM, expectedStretches) => {
-    const ways = [createWay(FOOTPATH, [200, 0], [200, 300]), createWay(FOOTPATH, [0, 0], [200, 0], [200 + lengthM, 0])];
+    const ways = [
+      createJoinedWay(FOOTPATH, [200, 0], [200, 300]),
+      createJoinedWay(FOOTPATH, [0, 0], [200, 0], [200 + lengthM, 0]),
+    ];
 
     expect(describeStretches(...ways)).toEqual(expectedStretches);
   });
 
   it('omits a short path that has no neighbour, because crossing it would credit it', () => {
-    expect(describeStretches(createWay(FOOTPATH, [0, 0], [40, 0]))).toEqual([]);
+    expect(describeStretches(createJoinedWay(FOOTPATH, [0, 0], [40, 0]))).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import type { NameSources } from '@/scripts/records/carParkNames';
 import { createCarParks } from '@/scripts/records/carParksStage';
 import type { OsmTags } from '@/scripts/sources/types';
 import { createPoint, createPoints } from '@/test/support/coordinates';
+import { createNamedPlace, createOsmPoint } from '@/test/support/ground';
 
 const MAM_NICK: OperatedCarPark = {
   name: 'Mam Nick',
@@ -17,12 +18,7 @@ const ROAD = {
   tags: { highway: 'tertiary', name: 'Mill Lane' },
 };
 
-const createPlace = (name: string, localType: string, eastM: number) => ({
-  name,
-  localType,
-  point: createPoint(eastM, 0),
-});
-const createNeighbour = (tags: OsmTags) => ({ points: [{ id: 'n2', point: createPoint(60, 0), tags }] });
+const createNeighbour = (tags: OsmTags) => ({ points: [createOsmPoint(tags, 60)] });
 
 /** Builds a car park at the origin among other sources. */
 function buildCarParks(
@@ -30,7 +26,7 @@ function buildCarParks(
   { points = [], ...sources }: Partial<NameSources> = {},
   table: OperatedCarPark[] = [],
 ) {
-  const carPark = { id: 'n1', point: createPoint(0, 0), tags: { amenity: 'parking', ...tags } };
+  const carPark = createOsmPoint({ amenity: 'parking', ...tags });
 
   return createCarParks({ points: [carPark, ...points], ways: [], namedPlaces: [], ...sources }, table).carParks;
 }
@@ -103,10 +99,10 @@ describe('name', () => {
 
   it.each<[string, Partial<NameSources>]>([
     ['Hope station car park', createNeighbour({ railway: 'station', name: 'Hope' })],
-    ['Castleton car park', { namedPlaces: [createPlace('Castleton', 'Village', 300)], ways: [ROAD] }],
-    ['Mill Lane car park', { namedPlaces: [createPlace('Buxton', 'Town', 300)], ways: [ROAD] }],
-    ['Mam Tor car park', { namedPlaces: [createPlace('Mam Tor', 'Hill Or Mountain', 500)] }],
-    ['Car park west of Castleton', { namedPlaces: [createPlace('Castleton', 'Village', 2000)] }],
+    ['Castleton car park', { namedPlaces: [createNamedPlace('Castleton', 'Village', 300)], ways: [ROAD] }],
+    ['Mill Lane car park', { namedPlaces: [createNamedPlace('Buxton', 'Town', 300)], ways: [ROAD] }],
+    ['Mam Tor car park', { namedPlaces: [createNamedPlace('Mam Tor', 'Hill Or Mountain', 500)] }],
+    ['Car park west of Castleton', { namedPlaces: [createNamedPlace('Castleton', 'Village', 2000)] }],
   ])('labels an unnamed car park "%s"', (expectedName, sources) => {
     expect(buildCarParks({}, sources)[0].name).toBe(expectedName);
   });

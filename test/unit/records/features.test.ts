@@ -1,14 +1,7 @@
 import { createFeatures } from '@/scripts/records/featuresStage';
-import type { OsmPoint, OsmTags } from '@/scripts/sources/types';
-import { createPoint } from '@/test/support/coordinates';
+import { createOsmPoint } from '@/test/support/ground';
 
 const PUB = { amenity: 'pub', name: 'The Plough' };
-
-const createOsmPoint = (tags: OsmTags, eastM = 0): OsmPoint => ({
-  id: `n${eastM}`,
-  point: createPoint(eastM, 0),
-  tags,
-});
 
 it.each([
   ['stile', ['stile']],

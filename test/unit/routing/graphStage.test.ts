@@ -5,11 +5,11 @@ import type { OsmTags, OsmWay } from '@/scripts/sources/types';
 import { createPoint } from '@/test/support/coordinates';
 import { parseLine } from '@/test/support/lineText';
 
-function createWay(line: string, nodeIds: number[], tags: OsmTags = { highway: 'path' }): OsmWay {
+function createNodedWay(line: string, nodeIds: number[], tags: OsmTags = { highway: 'path' }): OsmWay {
   return { id: nodeIds[0], nodeIds, coordinates: parseLine(line), tags };
 }
 
-const NORTH_PATH = createWay('0,-100 0,0 0,100', [1, 2, 3]);
+const NORTH_PATH = createNodedWay('0,-100 0,0 0,100', [1, 2, 3]);
 const SOURCES = { ways: [NORTH_PATH], points: [], hikingRoutes: [] };
 
 function buildGraph(sources: Partial<Parameters<typeof buildPathGraphBytes>[0]>) {
@@ -45,21 +45,23 @@ describe('classifyWay', () => {
 
 describe('the path graph', () => {
   it('joins ways that share a node', () => {
-    expect(buildGraph({ ways: [NORTH_PATH, createWay('-100,0 0,0 100,0', [4, 2, 5])] })).toMatchObject({
+    expect(buildGraph({ ways: [NORTH_PATH, createNodedWay('-100,0 0,0 100,0', [4, 2, 5])] })).toMatchObject({
       nodeCount: 5,
       edgeCount: 4,
     });
   });
 
   it('does not join a bridge to the way that it crosses', () => {
-    expect(buildGraph({ ways: [NORTH_PATH, createWay('-100,0 0,0 100,0', [4, 5, 6])] })).toMatchObject({
+    expect(buildGraph({ ways: [NORTH_PATH, createNodedWay('-100,0 0,0 100,0', [4, 5, 6])] })).toMatchObject({
       nodeCount: 4,
       edgeCount: 2,
     });
   });
 
   it("keeps a way's kind and name", () => {
-    const graph = buildGraph({ ways: [createWay('0,0 0,100', [1, 2], { highway: 'track', name: 'Jacob’s Ladder' })] });
+    const graph = buildGraph({
+      ways: [createNodedWay('0,0 0,100', [1, 2], { highway: 'track', name: 'Jacob’s Ladder' })],
+    });
 
     expect(getEdgeWay(graph, 0)).toEqual({ kind: 'track', name: 'Jacob’s Ladder' });
   });
@@ -76,7 +78,7 @@ describe('the path graph', () => {
 
   it('names a junction after a pass beside it', () => {
     const points = [{ id: 'n1', point: createPoint(20, 20), tags: { natural: 'saddle', name: 'Hollins Cross' } }];
-    const graph = buildGraph({ ways: [createWay('0,0 100,0', [2, 4]), NORTH_PATH], points });
+    const graph = buildGraph({ ways: [createNodedWay('0,0 100,0', [2, 4]), NORTH_PATH], points });
 
     expect(getNodeName(graph, 0)).toBe('Hollins Cross');
   });

@@ -1,20 +1,11 @@
 import { createGazetteer, findNamedPlaces } from '@/domain/search/gazetteer';
 import { createPlaceEntries } from '@/scripts/gazetteer/gazetteerEntries';
 import { type CandidateSources, listPlaceCandidates } from '@/scripts/gazetteer/placeCandidates';
-import type { NamedPlace, OsmPoint, OsmTags } from '@/scripts/sources/types';
 import { createPoint } from '@/test/support/coordinates';
 import { getEthel } from '@/test/support/ethels';
-import { createStrip } from '@/test/support/ground';
+import { createNamedPlace, createOsmPoint, createStrip } from '@/test/support/ground';
 
 const PARK_BOUNDARY = createStrip(-10_000, 10_000);
-
-function createNamedPlace(name: string, localType: string, eastM: number): NamedPlace {
-  return { name, localType, point: createPoint(eastM, 0) };
-}
-
-function createOsmPoint(tags: OsmTags, eastM: number): OsmPoint {
-  return { id: 'n1', tags, point: createPoint(eastM, 0) };
-}
 
 /** Each result as "name: description". */
 function searchSources(text: string, sources: Partial<CandidateSources>): string[] {

@@ -2,7 +2,9 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { loadSources } from '@/scripts/sources/loadSources';
+import type { PbfHeader } from '@/scripts/sources/osm/pbfElements';
 import type { ParkSources } from '@/scripts/sources/types';
+import { createOsmNode, createOsmWay, encodeOsmPbf } from '@/test/support/osmPbf';
 import { createSourceFiles, OSM_EXTRACT_PATH } from '@/test/support/sourceFiles';
 import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
@@ -39,6 +41,24 @@ describe('a complete directory', () => {
 
   it('credits nothing that the files do not contain', () => {
     expect(JSON.stringify(sources.credits)).not.toMatch(/GeoNames|rowmaps|OpenMapTiles/);
+  });
+});
+
+describe('an extract with a path from a definitive map', () => {
+  async function listCreditNames(header: Partial<PbfHeader>): Promise<string[]> {
+    const way = createOsmWay(1, [1, 2], { highway: 'path', source: 'definitive_map' });
+    const extract = encodeOsmPbf([createOsmNode(1, 0, 0), createOsmNode(2, 100, 0), way], header);
+    const { credits } = await loadSources(createTemporaryDirectory({ ...SOURCE_FILES, [OSM_EXTRACT_PATH]: extract }));
+
+    return credits.map(({ name }) => name);
+  }
+
+  it('credits the councils when it was compiled from other data', async () => {
+    expect(await listCreditNames({})).toContain('Rights of way');
+  });
+
+  it('does not credit them when it is a direct copy of OpenStreetMap', async () => {
+    expect(await listCreditNames({ osmosis_replication_base_url: 'updates' })).not.toContain('Rights of way');
   });
 });
 

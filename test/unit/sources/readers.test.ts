@@ -16,11 +16,16 @@ import { createTemporaryFile, type FileContents } from '@/test/support/temporary
 const createArchive = (files: FileContents) => createTemporaryFile(encodeZip(files));
 
 describe('Terrain 50', () => {
-  it('positions the tiles of the map from north to south, and opens no other', async () => {
-    const archivePath = createArchive({ ...createTerrainEntries(), 'data/nn17_OST50GRID_20240517.zip': 'unreadable' });
-    const { content: terrain } = await readTerrain50(archivePath);
+  it('positions the tiles of the map, with their rows from north to south', async () => {
+    const { content: terrain } = await readTerrain50(createArchive(createTerrainEntries()));
 
     expect(sampleTerrainM(terrain, 415_025, 390_000 - 25 - 3 * 50)).toBe(410 + 3);
+  });
+
+  it('does not open a tile that is off the map', async () => {
+    const archivePath = createArchive({ ...createTerrainEntries(), 'data/nn17_OST50GRID_20240517.zip': 'unreadable' });
+
+    await expect(readTerrain50(archivePath)).resolves.toHaveProperty('date', '2024-05-17');
   });
 
   it('names a position that no tile covers', async () => {

@@ -32,7 +32,7 @@ describe('getAreaKind', () => {
 
 describe('joinWaysByKey', () => {
   /** Each node's longitude is its id. */
-  function createWay(name: string, ...nodeIds: number[]): OsmWay {
+  function createNamedWay(name: string, ...nodeIds: number[]): OsmWay {
     return { id: 0, nodeIds, coordinates: nodeIds.map((nodeId) => [nodeId, 0]), tags: { name } };
   }
 
@@ -43,14 +43,18 @@ describe('joinWaysByKey', () => {
   }
 
   it('joins ways at both ends, whichever direction each runs', () => {
-    expect(joinByName(createWay('Noe', 2, 3), createWay('Noe', 4, 3), createWay('Noe', 2, 1))).toEqual([[4, 3, 2, 1]]);
+    expect(joinByName(createNamedWay('Noe', 2, 3), createNamedWay('Noe', 4, 3), createNamedWay('Noe', 2, 1))).toEqual([
+      [4, 3, 2, 1],
+    ]);
   });
 
   it('keeps the third way of a fork as its own line', () => {
-    expect(joinByName(createWay('Noe', 1, 2), createWay('Noe', 2, 3), createWay('Noe', 2, 4))).toHaveLength(2);
+    expect(
+      joinByName(createNamedWay('Noe', 1, 2), createNamedWay('Noe', 2, 3), createNamedWay('Noe', 2, 4)),
+    ).toHaveLength(2);
   });
 
   it('does not join ways with different keys', () => {
-    expect(joinByName(createWay('Noe', 1, 2), createWay('Derwent', 2, 3))).toHaveLength(2);
+    expect(joinByName(createNamedWay('Noe', 1, 2), createNamedWay('Derwent', 2, 3))).toHaveLength(2);
   });
 });
