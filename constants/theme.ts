@@ -90,6 +90,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+export const MAX_FONT_SCALE = 2;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const SCREEN_MARGIN = SPACING.lg;

@@ -1,9 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useFontScale';
 
 /** Between iOS's largest standard text size and its first accessibility size. */
 const LARGE_TEXT_FONT_SCALE = 1.4;
 
 /** Whether text is so large that parts of a row must stack. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_TEXT_FONT_SCALE;
+  return useFontScale() > LARGE_TEXT_FONT_SCALE;
 }

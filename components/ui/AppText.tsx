@@ -1,11 +1,11 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
-import { joinFiguresToUnits } from '@/domain/format/text';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { insertNonBreakingSpaces } from '@/domain/format/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useColors } from '@/hooks/useTheme';
 
-export const MAX_FONT_SCALE = 2;
+export { MAX_FONT_SCALE };
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,8 +18,7 @@ interface AppTextProps extends TextProps {
 export function AppText(props: AppTextProps) {
   const { variant = 'body', color = 'text', isCentered, isTabular, style, children, ...textProps } = props;
   const colors = useColors();
-  // Large text has so few words to a line that a figure would often end one.
-  const shouldJoinFigures = useIsLargeText() && typeof children === 'string';
+  const hasShortLines = useIsLargeText() && typeof children === 'string';
 
   return (
     <Text
@@ -34,7 +33,7 @@ export function AppText(props: AppTextProps) {
       ]}
       {...textProps}
     >
-      {shouldJoinFigures ? joinFiguresToUnits(children) : children}
+      {hasShortLines ? insertNonBreakingSpaces(children) : children}
     </Text>
   );
 }

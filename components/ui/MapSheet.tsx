@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
 
+import { SheetBackground } from './SheetBackground';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
 
@@ -35,7 +36,7 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
       enableDynamicSizing={false}
       snapPoints={snapPoints}
       topInset={insets.top + SIZES.mapButton + SPACING.lg}
-      backgroundStyle={sheetStyles.background}
+      backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       {...sheetProps}
     >

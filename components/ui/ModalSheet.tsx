@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ScreenModal } from './ScreenModal';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackground } from './SheetBackground';
 import { useSheetStyles } from './sheetStyles';
 import { Touchable } from './Touchable';
 
@@ -41,7 +42,7 @@ function TitledSheet({ title, onClose, children }: ModalSheetProps) {
       topInset={insets.top + SPACING.xxl}
       onClose={onClose}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={sheetStyles.background}
+      backgroundComponent={SheetBackground}
       handleComponent={SheetGrip}
     >
       <BottomSheetScrollView>

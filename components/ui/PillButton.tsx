@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -12,6 +13,7 @@ interface PillButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof BUTTON_COLORS;
+  /** Omitted at large text sizes, where the label needs its room. */
   icon?: IconName;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -24,6 +26,7 @@ interface PillButtonProps {
 export function PillButton(props: PillButtonProps) {
   const { label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, isRepeatable, style } = props;
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = BUTTON_COLORS[variant];
 
   return (
@@ -36,7 +39,7 @@ export function PillButton(props: PillButtonProps) {
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} size={18} color={foreground} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} color={foreground} isCentered style={styles.label}>
         {label}
       </AppText>

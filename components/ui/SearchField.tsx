@@ -1,9 +1,8 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONTS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALE, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
-import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -15,11 +16,12 @@ interface TagProps {
 
 export function Tag({ label, icon, tone = 'accent' }: TagProps) {
   const colors = useColors();
+  const fontScale = useFontScale();
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={12} color={foreground} />}
+      {icon && <Icon name={icon} size={12 * fontScale} color={foreground} />}
       <AppText variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>

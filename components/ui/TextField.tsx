@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;

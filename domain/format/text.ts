@@ -1,4 +1,5 @@
 const COMPASS_POINTS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
+const UNBREAKABLE_PATTERN = /\d (km|m|mi|ft|min|h \d\d|[A-Z][a-z]{2})\b| ·/g;
 
 /** "1 stile" or "2 stiles" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -17,9 +18,9 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Makes the spaces within "8.6 km" and "2 h 25" non-breaking. */
-export function joinFiguresToUnits(text: string): string {
-  return text.replace(/\d (km|m|mi|ft|min|h \d\d)\b/g, (figure) => figure.replaceAll(' ', '\u00A0'));
+/** Prevents a line break within "8.6 km", "2 h 25" or "9 Jan", and before a separating dot. */
+export function insertNonBreakingSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PATTERN, (match) => match.replaceAll(' ', '\u00A0'));
 }
 
 /** The nearest of the eight compass points to a bearing in [0, 360). */

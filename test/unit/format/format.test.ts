@@ -1,4 +1,4 @@
-import { formatCompassPoint, formatCount, formatList, joinFiguresToUnits } from '@/domain/format/text';
+import { formatCompassPoint, formatCount, formatList, insertNonBreakingSpaces } from '@/domain/format/text';
 import { formatShortDate, formatHoursAndMinutes } from '@/domain/format/time';
 import { formatDistance, formatHeight, formatLength } from '@/domain/format/units';
 
@@ -49,9 +49,10 @@ it('names a bearing just under 360° north', () => {
 });
 
 it.each([
-  ['8.6 km · 2 h 25', '8.6_km · 2_h_25'],
+  ['8.6 km · 2 h 25', '8.6_km_· 2_h_25'],
   ['510 m up in 45 min', '510_m up in 45_min'],
+  ['Earned 9 Jan 2027', 'Earned 9_Jan 2027'],
   ['3 more stiles', '3 more stiles'],
-])('joins the figures of "%s" to their units as "%s"', (text, expected) => {
-  expect(joinFiguresToUnits(text).replaceAll('\u00A0', '_')).toBe(expected);
+])('makes the spaces of "%s" non-breaking at the underscores of "%s"', (text, expected) => {
+  expect(insertNonBreakingSpaces(text).replaceAll('\u00A0', '_')).toBe(expected);
 });
