@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { formatCount } from '@/domain/format/text';
 import { listBadges } from '@/domain/progress/badges';
-import { createSessionRecording } from '@/domain/progress/workouts';
 import type { HealthAccess } from '@/services/healthStore';
 import { createTaskQueue } from '@/services/taskQueue';
 import type { ProgressStore } from '@/store/progress/progressStore';
@@ -15,9 +14,9 @@ import {
   INITIAL_IMPORT_STATE,
   SAVE_STATUSES_RECORD,
   type ImportState,
-  type SaveStatus,
   type SaveStatuses,
 } from './healthRecords';
+import { createWalkSaver } from './walkSaver';
 import { importWorkouts } from './workoutImport';
 
 /** Only connectHealth can reject. Any other failure shows in readStatus or saveStatuses. */
@@ -39,6 +38,9 @@ export interface HealthSyncState {
   saveEndedWalks(): Promise<void>;
   acknowledgeFirstImport(): Promise<void>;
 }
+
+/** The workouts after the stored cursor, or every workout. */
+type ReadScope = 'new' | 'all';
 
 interface HealthSyncDependencies {
   progress: ProgressStore;
@@ -72,65 +74,11 @@ export function createHealthSyncStore(
     await records.writeRecord(IMPORT_STATE_RECORD, importState);
   }
 
-  async function updateSaveStatus(sessionId: string, status: SaveStatus): Promise<void> {
-    const saveStatuses = { ...store.getState().saveStatuses, [sessionId]: status };
-
-    store.setState({ saveStatuses });
-    // A status stored ahead of the walk's track would stop the next launch from counting the walk.
-    if (await records.flushWrites()) await records.writeRecord(SAVE_STATUSES_RECORD, saveStatuses);
-  }
-
-  function needsSave(sessionId: string): boolean {
-    const { access, saveStatuses } = store.getState();
-    const status = saveStatuses[sessionId];
-
-    return status !== 'saved' && (status !== 'denied' || access === 'granted');
-  }
-
-  async function countWalk(sessionId: string): Promise<void> {
-    const walk = await session.getState().loadSession(sessionId);
-
-    await progress.getState().addRecording(createSessionRecording(walk));
-  }
-
-  async function writeWorkout(sessionId: string): Promise<SaveStatus> {
-    if (store.getState().access !== 'granted') return 'denied';
-
-    await updateSaveStatus(sessionId, 'saving');
-    return healthStore.saveHikingWorkout(await session.getState().loadSession(sessionId));
-  }
-
-  /**
-   * Both steps are idempotent, so an attempt that was interrupted anywhere is simply repeated. Every walk is counted
-   * before any is saved, so that the many walks of a restored backup update the results once.
-   */
-  async function saveWalks(sessionIds: readonly string[]): Promise<void> {
-    const countedIds: string[] = [];
-
-    for (const sessionId of sessionIds) {
-      try {
-        await countWalk(sessionId);
-        countedIds.push(sessionId);
-      } catch {
-        await updateSaveStatus(sessionId, 'failed');
-      }
-    }
-
-    for (const sessionId of countedIds) {
-      try {
-        await progress.getState().updateDetails();
-        await updateSaveStatus(sessionId, await writeWorkout(sessionId));
-      } catch {
-        await updateSaveStatus(sessionId, 'failed');
-      }
-    }
-  }
-
   function countBadges(): number {
     return listBadges(progress.getState().badgesByRefId).length;
   }
 
-  async function readWorkouts(scope: 'new' | 'all'): Promise<void> {
+  async function runImport(scope: ReadScope): Promise<void> {
     const { access, importState } = store.getState();
     if (access === 'undetermined' || access === 'unavailable') return;
 
@@ -144,7 +92,7 @@ export function createHealthSyncStore(
         since: canResume ? importState.cursor : null,
         isSessionCounted: (sessionId) => sessionId in store.getState().saveStatuses,
         onWalkRead: () => store.setState(({ readWalkCount }) => ({ readWalkCount: readWalkCount + 1 })),
-        onCheckpoint: (changes) => saveCheckpoint(changes, access),
+        onCheckpoint: (changes) => saveCursor(changes, access),
       });
       await completeRead(countBadges() - initialBadgeCount);
     } catch {
@@ -153,7 +101,7 @@ export function createHealthSyncStore(
   }
 
   /** If access has changed since the read began, the cursor may have passed hidden workouts and must not be resumed. */
-  async function saveCheckpoint(changes: Partial<ImportState>, initialAccess: HealthAccess): Promise<void> {
+  async function saveCursor(changes: Partial<ImportState>, initialAccess: HealthAccess): Promise<void> {
     const access = await healthStore.getAccess();
 
     await updateImportState({ ...changes, cursorAccess: access === initialAccess ? access : null });
@@ -172,9 +120,9 @@ export function createHealthSyncStore(
     }
   }
 
-  async function exchangeWalks(scope: 'new' | 'all'): Promise<void> {
+  async function syncWalks(scope: ReadScope): Promise<void> {
     await store.getState().saveEndedWalks();
-    await enqueueRead(() => readWorkouts(scope));
+    await enqueueRead(() => runImport(scope));
   }
 
   const store = createStore<HealthSyncState>((set) => ({
@@ -195,21 +143,22 @@ export function createHealthSyncStore(
 
     async connectHealth() {
       set({ access: await healthStore.requestAccess() });
-      void exchangeWalks('new');
+      void syncWalks('new');
     },
 
-    syncHealth: () => exchangeWalks('new'),
-    refreshHealth: () => exchangeWalks('all'),
+    syncHealth: () => syncWalks('new'),
+    refreshHealth: () => syncWalks('all'),
 
     saveEndedWalks: () =>
       enqueueSave(async () => {
         await updateAccess();
-        const sessionIds = session.getState().endedSessions.map(({ id }) => id);
-        await saveWalks(sessionIds.filter(needsSave));
+        await saveUnsavedWalks();
       }),
 
     acknowledgeFirstImport: () => updateImportState({ firstImport: 'acknowledged' }),
   }));
+
+  const saveUnsavedWalks = createWalkSaver(context, { health: store, progress, session });
 
   session.subscribe((state, previous) => {
     if (isLoaded && state.endedSessions !== previous.endedSessions) void store.getState().saveEndedWalks();

@@ -1,7 +1,7 @@
 import type { Track } from '@/domain/progress/types';
 import type { RecordStorage } from '@/store/records/recordStorage';
 
-import { EVENT_LINES_RECORD, getTrackRecord, type ProgressBackup } from './progressRecords';
+import { EVENT_LINES_RECORD, getCompactTrackRecord, type ProgressBackup } from './progressRecords';
 import { listTrackIds } from './trackRepository';
 
 /** The inputs from which coverage, ascents and badges are computed. */
@@ -10,7 +10,7 @@ type ProgressInputs = Pick<ProgressBackup, 'tracks' | 'eventLines'>;
 export async function readProgressInputs(records: RecordStorage): Promise<ProgressInputs> {
   const tracks: Track[] = [];
   for (const trackId of await listTrackIds(records)) {
-    const track = await records.readRecord(getTrackRecord(trackId));
+    const track = await records.readRecord(getCompactTrackRecord(trackId));
     if (track) tracks.push(track);
   }
 
@@ -21,7 +21,7 @@ export async function readProgressInputs(records: RecordStorage): Promise<Progre
 export async function mergeProgressInputs(records: RecordStorage, inputs: ProgressInputs): Promise<void> {
   const storedTrackIds = new Set(await listTrackIds(records));
   for (const track of inputs.tracks) {
-    if (!storedTrackIds.has(track.id)) await records.writeRecord(getTrackRecord(track.id), track);
+    if (!storedTrackIds.has(track.id)) await records.writeRecord(getCompactTrackRecord(track.id), track);
   }
 
   const storedLines = (await records.readRecord(EVENT_LINES_RECORD)) ?? [];

@@ -69,7 +69,7 @@ export const EVENT_LINES_RECORD: RecordType<EventLine[]> = {
   schema: z.array(eventLineSchema),
 };
 
-export function getTrackRecord(trackId: string): RecordType<Track> {
+export function getCompactTrackRecord(trackId: string): RecordType<Track> {
   return { key: `${TRACK_KEY_PREFIX}${trackId}`, label: 'the track of a walk', schema: trackSchema };
 }
 

@@ -83,8 +83,9 @@ export function createProgressStore(
     const details = getProgressDetails(current.targets, current.results);
     // The map is sent the walked lines again whenever this array's identity changes.
     const previousWalked = store.getState().details?.walkedRightsOfWay;
-    if (previousWalked && shallow(previousWalked, details.walkedRightsOfWay))
+    if (previousWalked && shallow(previousWalked, details.walkedRightsOfWay)) {
       details.walkedRightsOfWay = previousWalked;
+    }
 
     publishedRepository = current;
     store.setState({ details });

@@ -8,7 +8,7 @@ import type { StoreContext } from '@/store/storeContext';
 import {
   deserializeResults,
   EVENT_LINES_RECORD,
-  getTrackRecord,
+  getCompactTrackRecord,
   serializeResults,
   TRACK_KEY_PREFIX,
   WALKED_RECORD,
@@ -41,7 +41,7 @@ export async function openTrackRepository({ services, records }: StoreContext): 
     const track = await compactRecording(recording, targets.summits);
     if (!track) return;
 
-    await records.writeRecord(getTrackRecord(track.id), track);
+    await records.writeRecord(getCompactTrackRecord(track.id), track);
     if (knownTrack) {
       // The matches of the replaced route cannot be subtracted, because they are merged with those of other walks.
       Object.assign(results, createMatchResults());
@@ -54,7 +54,7 @@ export async function openTrackRepository({ services, records }: StoreContext): 
 
   async function matchStoredTracks(): Promise<void> {
     for (const trackId of await listTrackIds(records)) {
-      const track = results.tracksById.has(trackId) ? null : await records.readRecord(getTrackRecord(trackId));
+      const track = results.tracksById.has(trackId) ? null : await records.readRecord(getCompactTrackRecord(trackId));
       if (!track) continue;
 
       await matchTrack(targets, results, track);
@@ -69,8 +69,9 @@ export async function openTrackRepository({ services, records }: StoreContext): 
     if (!hasChanges) return false;
 
     // Results that list a track whose write failed would stop the next launch from importing that walk again.
-    if (await records.flushWrites())
+    if (await records.flushWrites()) {
       await records.writeRecord(WALKED_RECORD, serializeResults(results, targets.version));
+    }
     hasChanges = false;
     return true;
   }

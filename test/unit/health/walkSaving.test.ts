@@ -16,7 +16,7 @@ import {
 const LINE = createPoints([-100, 0], [100, 0]);
 const PARK = { summits: [TEST_SUMMIT], rightsOfWay: [createRightOfWay('path', LINE)] };
 
-async function recordWalk(healthChanges: Partial<FakeHealthStore> = {}) {
+async function launchMidWalk(healthChanges: Partial<FakeHealthStore> = {}) {
   const app = await launchApp(PARK);
   Object.assign(app.services.healthStore, healthChanges);
   await recordLine(app, LINE);
@@ -26,7 +26,7 @@ async function recordWalk(healthChanges: Partial<FakeHealthStore> = {}) {
 
 describe('an ended walk', () => {
   it('acceptance check 8: appears in Health as a hiking workout with its route', async () => {
-    const { app, healthStore } = await recordWalk();
+    const { app, healthStore } = await launchMidWalk();
 
     await app.stores.session.getState().endWalk();
     await flushPromises();
@@ -38,7 +38,7 @@ describe('an ended walk', () => {
   });
 
   it('counts once although Health lists it too', async () => {
-    const { app } = await recordWalk();
+    const { app } = await launchMidWalk();
     const sessionId = await endWalk(app);
 
     await app.stores.health.getState().refreshHealth();
@@ -50,7 +50,7 @@ describe('an ended walk', () => {
   });
 
   it('counts from Health’s copy after a reinstall', async () => {
-    const { app, healthStore } = await recordWalk();
+    const { app, healthStore } = await launchMidWalk();
     await endWalk(app);
 
     const reinstalledApp = await launchApp(PARK, { ...createParkServices(PARK), healthStore });
@@ -59,7 +59,7 @@ describe('an ended walk', () => {
   });
 
   it('is not sent to Health again by a later launch', async () => {
-    const { app, healthStore } = await recordWalk();
+    const { app, healthStore } = await launchMidWalk();
     const saveSpy = jest.spyOn(healthStore, 'saveHikingWorkout');
     await endWalk(app);
 
@@ -69,7 +69,7 @@ describe('an ended walk', () => {
   });
 
   it('gives exactly one workout after a kill between End and the Health write', async () => {
-    const { app, healthStore } = await recordWalk();
+    const { app, healthStore } = await launchMidWalk();
     jest.spyOn(healthStore, 'getAccess').mockReturnValueOnce(new Promise(() => undefined));
     await app.stores.session.getState().endWalk();
 
@@ -79,7 +79,7 @@ describe('an ended walk', () => {
   });
 
   it('gives exactly one workout after a kill between the Health write and its record', async () => {
-    const { app, healthStore } = await recordWalk();
+    const { app, healthStore } = await launchMidWalk();
     app.services.storage.shouldFailWrite = () => healthStore.workouts.length > 0;
     const sessionId = await endWalk(app);
 
@@ -90,7 +90,7 @@ describe('an ended walk', () => {
   });
 
   it('does not bring up the permission sheet unexplained', async () => {
-    const { app, healthStore } = await recordWalk({ access: 'undetermined' });
+    const { app, healthStore } = await launchMidWalk({ access: 'undetermined' });
 
     await endWalk(app);
 
@@ -103,7 +103,7 @@ describe.each([
   ['failed', { isFailing: true }],
 ] as const)('an ended walk whose save was %s', (expectedStatus, healthChanges) => {
   it('is kept with that status, and counts locally', async () => {
-    const { app } = await recordWalk(healthChanges);
+    const { app } = await launchMidWalk(healthChanges);
 
     const sessionId = await endWalk(app);
 
@@ -112,7 +112,7 @@ describe.each([
   });
 
   it('is saved later exactly once, even on a double tap', async () => {
-    const { app, healthStore } = await recordWalk(healthChanges);
+    const { app, healthStore } = await launchMidWalk(healthChanges);
     await endWalk(app);
     const { saveEndedWalks } = (await relaunchApp(app)).stores.health.getState();
     Object.assign(healthStore, { access: 'granted', isFailing: false });
@@ -127,7 +127,7 @@ describe.each([
 
 describe('a backup restored on a new phone whose Health already has its walks', () => {
   async function restoreTwoWalks() {
-    const { app: oldApp, healthStore } = await recordWalk();
+    const { app: oldApp, healthStore } = await launchMidWalk();
     await endWalk(oldApp);
     await recordLine(oldApp, LINE);
     await endWalk(oldApp);

@@ -28,7 +28,7 @@ const WORKOUTS = LINES.map((line) => createWorkout(line));
 const SUMMIT_IDS = ['summit-0', 'summit-1', 'summit-2'];
 
 /** Health holds WORKOUTS, one on each page. */
-function createServices(access: HealthAccess = 'granted') {
+function createServicesWithWorkouts(access: HealthAccess = 'granted') {
   const services = createParkServices(PARK);
   Object.assign(services.healthStore, { access, pageSize: 1 });
   for (const workout of WORKOUTS) services.healthStore.addWorkout(workout);
@@ -42,13 +42,13 @@ function getNoticeKind({ stores }: ProgressApp) {
 
 describe('the first import', () => {
   it('explains itself, and neither asks nor reads until the walker agrees', async () => {
-    const app = await launchApp(PARK, createServices('undetermined'));
+    const app = await launchApp(PARK, createServicesWithWorkouts('undetermined'));
 
     expect([getNoticeKind(app), app.services.healthStore.access]).toEqual(['explain', 'undetermined']);
   });
 
   it('shows its progress, and ends in one summary with no pop-up', async () => {
-    const app = await launchApp(PARK, createServices('undetermined'));
+    const app = await launchApp(PARK, createServicesWithWorkouts('undetermined'));
     const shownCounts = new Set<number>();
     app.stores.health.subscribe(
       ({ readWalkCount }) => getNoticeKind(app) === 'importing' && shownCounts.add(readWalkCount),
@@ -80,7 +80,7 @@ describe('the first import', () => {
   });
 
   it('does not show its summary again once it is acknowledged', async () => {
-    const app = await launchApp(PARK, createServices());
+    const app = await launchApp(PARK, createServicesWithWorkouts());
 
     await app.stores.health.getState().acknowledgeFirstImport();
 
@@ -88,7 +88,7 @@ describe('the first import', () => {
   });
 
   it('stores each page before it reads the next', async () => {
-    const services = createServices();
+    const services = createServicesWithWorkouts();
     const readWorkouts = services.healthStore.readWorkouts.bind(services.healthStore);
     const storedTrackCounts: number[] = [];
     services.healthStore.readWorkouts = (since) => {
@@ -104,7 +104,7 @@ describe('the first import', () => {
   });
 
   it('counts each walk once when Refresh is pressed during it', async () => {
-    const app = await launchApp(PARK, createServices('undetermined'));
+    const app = await launchApp(PARK, createServicesWithWorkouts('undetermined'));
     await app.stores.health.getState().connectHealth();
 
     await app.stores.health.getState().refreshHealth();
@@ -113,7 +113,7 @@ describe('the first import', () => {
   });
 
   it('finds the walks that were hidden by access withdrawn during it, once access returns', async () => {
-    const services = createServices();
+    const services = createServicesWithWorkouts();
     const { healthStore } = services;
     const readWorkouts = healthStore.readWorkouts.bind(healthStore);
     const readSpy = jest.spyOn(healthStore, 'readWorkouts').mockImplementation((since) => {
@@ -133,7 +133,7 @@ describe('the first import', () => {
   });
 
   it('continues from the page that failed', async () => {
-    const services = createServices();
+    const services = createServicesWithWorkouts();
     const readWorkouts = services.healthStore.readWorkouts.bind(services.healthStore);
     const readSpy = jest.spyOn(services.healthStore, 'readWorkouts');
     readSpy.mockImplementation((since) => (since === '2' ? Promise.reject(new Error('Locked')) : readWorkouts(since)));
@@ -147,10 +147,10 @@ describe('the first import', () => {
   });
 
   it('loses nothing when the app is killed before any one of its writes', async () => {
-    const { writeCount } = (await launchApp(PARK, createServices())).services.storage;
+    const { writeCount } = (await launchApp(PARK, createServicesWithWorkouts())).services.storage;
 
     for (let killIndex = 0; killIndex < writeCount; killIndex++) {
-      const services = createServices();
+      const services = createServicesWithWorkouts();
       services.storage.shouldFailWrite = (_key, writeIndex) => writeIndex >= killIndex;
 
       const app = await relaunchApp(await launchApp(PARK, services));
@@ -161,7 +161,7 @@ describe('the first import', () => {
   });
 
   it('does not move the cursor past a track that could not be stored', async () => {
-    const services = createServices();
+    const services = createServicesWithWorkouts();
     services.storage.shouldFailWrite = (key) => key.startsWith(TRACK_KEY_PREFIX);
 
     const app = await relaunchApp(await launchApp(PARK, services));
@@ -207,7 +207,7 @@ describe('a later read', () => {
   });
 
   it('lists every workout again on a manual refresh', async () => {
-    const { stores } = await launchApp(PARK, createServices());
+    const { stores } = await launchApp(PARK, createServicesWithWorkouts());
 
     await stores.health.getState().refreshHealth();
 
@@ -215,7 +215,7 @@ describe('a later read', () => {
   });
 
   it('finds the workouts that a denied read hid, once access is granted', async () => {
-    const app = await launchApp(PARK, createServices('denied'));
+    const app = await launchApp(PARK, createServicesWithWorkouts('denied'));
     app.services.healthStore.access = 'granted';
 
     await app.stores.health.getState().syncHealth();
@@ -227,7 +227,7 @@ describe('a later read', () => {
     ['fails', { isFailing: true }, 'failed'],
     ['is empty', { access: 'denied' }, 'noAccess'],
   ])('loses nothing when it %s, and says so', async (_outcome, healthChanges, expectedNoticeKind) => {
-    const before = await launchApp(PARK, createServices());
+    const before = await launchApp(PARK, createServicesWithWorkouts());
     await before.stores.health.getState().acknowledgeFirstImport();
     Object.assign(before.services.healthStore, healthChanges);
 

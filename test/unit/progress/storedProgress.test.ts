@@ -109,7 +109,7 @@ describe('stored progress', () => {
 });
 
 describe('a backup', () => {
-  async function restoreBackup(source: ProgressApp, target: ProgressApp): Promise<void> {
+  async function copyProgress(source: ProgressApp, target: ProgressApp): Promise<void> {
     const text = JSON.stringify(await source.stores.progress.getState().exportBackup());
 
     await target.stores.progress.getState().mergeBackup(progressBackupSchema.parse(JSON.parse(text)));
@@ -118,7 +118,7 @@ describe('a backup', () => {
   it('restores badges and coverage on a new phone', async () => {
     const app = await launchApp(PARK);
 
-    await restoreBackup(await launchWithStoredWalk(), app);
+    await copyProgress(await launchWithStoredWalk(), app);
 
     expect(getEarnedIds(app)).toEqual(['route', 'summit']);
     expect((await loadDetails(app)).coverage.all.fraction).toBe(1);
@@ -127,7 +127,7 @@ describe('a backup', () => {
   it('merges with the walks on the phone', async () => {
     const app = await launchWithWorkouts(PARK, createWorkout(LINE, { startedAt: JULY }));
 
-    await restoreBackup(await launchWithStoredWalk(), app);
+    await copyProgress(await launchWithStoredWalk(), app);
 
     expect((await loadDetails(app)).ascentsBySummitId.summit).toMatchObject([{ climbedAt: JUNE }, { climbedAt: JULY }]);
   });
