@@ -44,3 +44,6 @@ export const BADGE_SHADOW = '0 6px 18px rgba(20, 12, 28, 0.28)';
 export const MARKER_SHADOW = '0 1px 3px rgba(20, 12, 28, 0.45)';
 
 export const SUMMIT_CIRCLE_FILL = 'rgba(106, 44, 145, 0.14)';
+
+/** Gold, because a purple halo is lost under a walked path. */
+export const SELECTED_PATH_HALO = '#F4C542';

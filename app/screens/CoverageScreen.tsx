@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CoverageKey } from '@/components/coverage/CoverageKey';
 import { CoverageLines, SelectedPathLines } from '@/components/coverage/CoverageLines';
-import { CoverageSheet } from '@/components/coverage/CoverageSheet';
+import { CoverageSheet, useCoverageSheetBlocks } from '@/components/coverage/CoverageSheet';
 import { PastWalksButton } from '@/components/coverage/PastWalksButton';
 import { PathCard } from '@/components/coverage/PathCard';
 import { LocationButton } from '@/components/map/LocationButton';
@@ -16,14 +16,10 @@ import { LoadingView } from '@/components/ui/LoadingView';
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RightOfWay } from '@/domain/park/types';
-import { getInitialView } from '@/domain/progress/coverageMap';
+import { getCoverageView } from '@/domain/progress/coverageMap';
 import type { ProgressDetails } from '@/domain/progress/types';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useProgressDetails } from '@/hooks/useProgressDetails';
-
-const INITIAL_SHEET_HEIGHT = 240;
-/** At large text sizes the sheet scrolls, so that the map keeps the rest of the window. */
-const MAX_SHEET_HEIGHT_RATIO = 0.58;
 
 export function CoverageScreen() {
   const details = useProgressDetails();
@@ -34,34 +30,32 @@ export function CoverageScreen() {
 function CoverageView({ details }: { details: ProgressDetails }) {
   const controller = useMapController();
   const controlsTop = useMapControlsTop();
-  const windowHeight = useWindowDimensions().height;
   const findRightOfWay = useAppStore('progress', (state) => state.findRightOfWay);
-  const [initialTarget] = useState(() => getInitialView(details.walkedRightsOfWay));
-  const [preferredSheetHeight, setPreferredSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
-  const [selected, setSelected] = useState<RightOfWay | null>(null);
+  const { sheetHeight, handleBlockLayout } = useCoverageSheetBlocks();
+  const mapTarget = useMemo(() => getCoverageView(details.walkedRightsOfWay), [details.walkedRightsOfWay]);
+  const [selectedPath, setSelectedPath] = useState<RightOfWay | null>(null);
   const hasUserMovedMap = useRef(false);
 
-  const sheetHeight = Math.min(preferredSheetHeight, windowHeight * MAX_SHEET_HEIGHT_RATIO);
-  const selectedProgress = selected ? details.walkedByRowId.get(selected.id) : undefined;
+  const selectedProgress = selectedPath ? details.walkedByRowId.get(selectedPath.id) : undefined;
 
-  // A notice changes the sheet's height, which would otherwise cover part of the first view.
+  // Brings newly imported walks into view.
   useEffect(() => {
-    if (!hasUserMovedMap.current) controller.showTarget(initialTarget);
-  }, [controller, initialTarget, sheetHeight]);
+    if (!hasUserMovedMap.current) controller.showTarget(mapTarget);
+  }, [controller, mapTarget]);
 
   function handleUserMove(): void {
     hasUserMovedMap.current = true;
   }
 
   function selectPath(point: Coordinate): void {
-    setSelected(findRightOfWay(point, getTapRadiusM(controller)));
+    setSelectedPath(findRightOfWay(point, getTapRadiusM(controller)));
   }
 
   return (
     <View style={styles.screen}>
       <ParkMap
         controller={controller}
-        initialTarget={initialTarget}
+        initialTarget={mapTarget}
         topInset={controlsTop + SIZES.touchTarget}
         bottomInset={sheetHeight}
         isMuted
@@ -70,13 +64,13 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         buttons={<LocationButton controller={controller} onLocated={handleUserMove} />}
       >
         <CoverageLines walkedRightsOfWay={details.walkedRightsOfWay} />
-        {selected && <SelectedPathLines rightOfWay={selected} progress={selectedProgress} />}
+        {selectedPath && <SelectedPathLines rightOfWay={selectedPath} progress={selectedProgress} />}
         <UserPositionMarker controller={controller} />
       </ParkMap>
 
       <View style={[styles.controls, { top: controlsTop }]}>
-        {selected ? (
-          <PathCard rightOfWay={selected} progress={selectedProgress} onClose={() => setSelected(null)} />
+        {selectedPath ? (
+          <PathCard rightOfWay={selectedPath} progress={selectedProgress} onClose={() => setSelectedPath(null)} />
         ) : (
           <>
             <CoverageKey />
@@ -85,11 +79,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         )}
       </View>
 
-      <CoverageSheet
-        coverage={details.coverage}
-        collapsedHeight={sheetHeight}
-        onPreferredHeightChange={setPreferredSheetHeight}
-      />
+      <CoverageSheet coverage={details.coverage} collapsedHeight={sheetHeight} onBlockLayout={handleBlockLayout} />
     </View>
   );
 }

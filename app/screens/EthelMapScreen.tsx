@@ -42,6 +42,7 @@ export function EthelMapScreen() {
         initialTarget={{ bounds: getBounds(entries.map(({ summit }) => summit.point)) }}
         topInset={insets.top}
         bottomInset={panelHeight}
+        isMuted
         onPress={selectNearestEthel}
       >
         <EthelMarkers entries={entries} controller={controller} onSelect={setSelectedSummitId} />

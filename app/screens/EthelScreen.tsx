@@ -47,7 +47,7 @@ export function EthelScreen({ navigation, route: { params } }: ScreenProps<'Ethe
         status={<EthelStatusTag entry={entry} />}
         facts={listSummitFacts(summit, closestApproach, units)}
       >
-        <AscentList summit={summit} recordedAscents={details && (details.ascentsBySummitId[summit.id] ?? [])} />
+        <AscentList entry={entry} recordedAscents={details && (details.ascentsBySummitId[summit.id] ?? [])} />
         <SummitWalks summit={summit} />
       </BadgePage>
       <ActionBar>

@@ -6,7 +6,7 @@ import { StartRouteButton } from '@/components/badges/route/StartRouteButton';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Dialog } from '@/components/ui/Dialog';
-import { EmptyView } from '@/components/ui/EmptyView';
+import { EmptyScreen } from '@/components/ui/EmptyScreen';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { PillButton } from '@/components/ui/PillButton';
 import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
@@ -24,7 +24,7 @@ export function RouteBadgeScreen({ route: { params } }: ScreenProps<'RouteBadge'
     return (
       <>
         {entries ? (
-          <EmptyView
+          <EmptyScreen
             icon="map"
             title="This route is no longer on the map"
             message="Go back to see your other badges."
@@ -40,7 +40,7 @@ export function RouteBadgeScreen({ route: { params } }: ScreenProps<'RouteBadge'
   const { route } = entry;
   const hasLine = route.geometry !== null;
   const isEvent = route.publishedLengthM !== undefined;
-  const nextStage = route.id === BOUNDARY_WALK_ID ? findNextStage(entries)?.route : undefined;
+  const nextStage = route.id === BOUNDARY_WALK_ID ? findNextStage(entries) : undefined;
 
   return (
     <>
@@ -49,7 +49,7 @@ export function RouteBadgeScreen({ route: { params } }: ScreenProps<'RouteBadge'
       </RoutePage>
       <ActionBar>
         {hasLine ? (
-          <StartRouteButton badgeRoute={nextStage ?? route} />
+          <StartRouteButton badgeRoute={nextStage?.route ?? route} />
         ) : (
           <PillButton
             label={IMPORT_LABEL}

@@ -1,16 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMapController, type CameraTarget } from '@/components/map/mapController';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ParkMap } from '@/components/map/ParkMap';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
-import { fitSheetBlocks } from '@/components/ui/fitSheetBlocks';
+import { useSheetBlocks } from '@/components/ui/useSheetBlocks';
 
 import { BADGE_HANDLE_HEIGHT, BADGE_OVERHANG, BadgeSheet, type BadgeSheetContent } from './BadgeSheet';
 
-/** The collapsed sheet's greatest share of the window's height. */
+/** The collapsed sheet's greatest share of the screen's height. */
 const MAX_SHEET_HEIGHT_RATIO = 0.5;
 /** Enough for the header and the longest warning, which half of a small phone is not. */
 const WARNING_SHEET_HEIGHT = 360;
@@ -28,17 +28,17 @@ interface BadgePageProps extends BadgeSheetContent {
 export function BadgePage({ mapTarget, mapLayers, isMapMuted, hasTallMap, ...content }: BadgePageProps) {
   const controller = useMapController();
   const topInset = useSafeAreaInsets().top;
-  const windowHeight = useWindowDimensions().height;
-  const [heightsByTitle, setHeightsByTitle] = useState<Partial<Record<string, number>>>({});
+  const screenHeight = useSafeAreaFrame().height;
 
   const hasWarning = content.facts.some(({ tone }) => tone === 'warning');
-  const maxSheetHeight = Math.max(windowHeight * MAX_SHEET_HEIGHT_RATIO, hasWarning ? WARNING_SHEET_HEIGHT : 0);
   const blocks = hasTallMap ? [content] : [content, ...content.facts];
-  const blockHeights = blocks.map(({ title }) => heightsByTitle[title] ?? Infinity);
-  const sheetHeight = fitSheetBlocks(BADGE_HANDLE_HEIGHT, blockHeights, maxSheetHeight);
+  const { sheetHeight, handleBlockLayout } = useSheetBlocks({
+    estimatedHeights: Object.fromEntries(blocks.map(({ title }) => [title, Infinity])),
+    handleHeight: BADGE_HANDLE_HEIGHT,
+    maxHeight: Math.max(screenHeight * MAX_SHEET_HEIGHT_RATIO, hasWarning ? WARNING_SHEET_HEIGHT : 0),
+  });
 
-  // The target is placed in the area above the sheet, so it also depends on sheetHeight.
-  useEffect(() => controller.showTarget(mapTarget, 0), [controller, mapTarget, sheetHeight]);
+  useEffect(() => controller.showTarget(mapTarget, 0), [controller, mapTarget]);
 
   return (
     <View style={styles.page}>
@@ -53,11 +53,7 @@ export function BadgePage({ mapTarget, mapLayers, isMapMuted, hasTallMap, ...con
         <UserPositionMarker controller={controller} />
       </ParkMap>
       <MapTopBar />
-      <BadgeSheet
-        {...content}
-        collapsedHeight={sheetHeight}
-        onBlockHeightChange={(title, height) => setHeightsByTitle((heights) => ({ ...heights, [title]: height }))}
-      />
+      <BadgeSheet {...content} collapsedHeight={sheetHeight} onBlockLayout={handleBlockLayout} />
     </View>
   );
 }

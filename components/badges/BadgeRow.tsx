@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export const ROW_BADGE_SIZE = 84;
 
@@ -20,23 +21,29 @@ interface BadgeRowProps {
 
 /** A link to a badge's page. */
 export function BadgeRow({ badge, title, subtitle, tag, onPress, style }: BadgeRowProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Touchable onPress={() => onPress()} style={[styles.row, style]}>
-      {badge}
-      <View style={styles.texts}>
-        <AppText variant="cardTitle">{title}</AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
-          {subtitle}
-        </AppText>
-        {tag}
+    <Touchable onPress={onPress} style={style}>
+      <View style={styles.row}>
+        {badge}
+        <View style={styles.texts}>
+          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+          {!isLargeText && <View style={styles.tag}>{tag}</View>}
+        </View>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {isLargeText && <View style={styles.wideTag}>{tag}</View>}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, alignItems: 'flex-start', marginLeft: SPACING.lg },
-  subtitle: { marginTop: 1, marginBottom: SPACING.sm },
+  texts: { flex: 1, gap: 1, marginLeft: SPACING.lg },
+  tag: { alignItems: 'flex-start', marginTop: SPACING.sm },
+  wideTag: { alignItems: 'flex-start', marginTop: SPACING.md },
 });

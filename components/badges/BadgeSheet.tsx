@@ -1,13 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SPACING } from '@/constants/theme';
+import { SHEET_MARGIN } from '@/components/ui/sheetStyles';
+import type { BlockLayoutHandler } from '@/components/ui/useSheetBlocks';
+import { RADII, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 export const SHEET_BADGE_SIZE = 128;
 /** How much of the badge is above the sheet's top edge. */
@@ -33,29 +37,30 @@ export interface BadgeSheetContent {
 
 interface BadgeSheetProps extends BadgeSheetContent {
   collapsedHeight: number;
-  /** Reports the height of the header and of each fact, by its title. */
-  onBlockHeightChange: (title: string, height: number) => void;
+  /** Called for the header and for each fact, with its title. */
+  onBlockLayout: BlockLayoutHandler;
 }
 
-/** The sheet of a badge's page, with the badge across its top edge. */
+/** A sheet with a badge across its top edge. The badge hides the grip, so a chevron shows that there is more. */
 export function BadgeSheet(props: BadgeSheetProps) {
-  const { badge, title, subtitle, status, facts, children, collapsedHeight, onBlockHeightChange } = props;
+  const { badge, title, subtitle, status, facts, children, collapsedHeight, onBlockLayout } = props;
+  const styles = useStyles();
   const isTitleLarge = !useIsLargeText() && title.length <= MAX_LARGE_TITLE_LENGTH;
   const sheetTop = useSharedValue(useWindowDimensions().height);
-  const badgePosition = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() - BADGE_OVERHANG }] }));
-
-  function createLayoutHandler(blockTitle: string) {
-    return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-      // A screen that is under another reports no height.
-      if (layout.height > 0) onBlockHeightChange(blockTitle, Math.round(layout.height));
-    };
-  }
+  const sheetIndex = useSharedValue(0);
+  const edgePosition = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() }] }));
+  const chevronRotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${sheetIndex.get() * 180}deg` }] }));
 
   return (
     <>
-      <MapSheet collapsedHeight={collapsedHeight} animatedPosition={sheetTop} handleStyle={styles.handle}>
+      <MapSheet
+        collapsedHeight={collapsedHeight}
+        animatedIndex={sheetIndex}
+        animatedPosition={sheetTop}
+        handleStyle={styles.handle}
+      >
         <RowGroup>
-          <View onLayout={createLayoutHandler(title)} style={styles.header}>
+          <View onLayout={(event) => onBlockLayout(title, event)} style={styles.header}>
             <AppText variant={isTitleLarge ? 'title' : 'heading'} role="heading" isCentered>
               {title}
             </AppText>
@@ -65,19 +70,33 @@ export function BadgeSheet(props: BadgeSheetProps) {
             {status}
           </View>
           {facts.map((fact) => (
-            <InfoRow key={fact.title} {...fact} onLayout={createLayoutHandler(fact.title)} />
+            <InfoRow key={fact.title} {...fact} onLayout={(event) => onBlockLayout(fact.title, event)} />
           ))}
         </RowGroup>
         {children}
       </MapSheet>
-      <Animated.View style={[styles.badge, badgePosition]}>{badge}</Animated.View>
+      <Animated.View style={[styles.topEdge, edgePosition]}>
+        {badge}
+        <Animated.View style={[styles.chevron, chevronRotation]}>
+          <Icon name="chevron-up" color="accent" />
+        </Animated.View>
+      </Animated.View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   handle: { height: BADGE_HANDLE_HEIGHT },
-  badge: { position: 'absolute', top: 0, alignSelf: 'center', pointerEvents: 'none' },
+  // Touches pass through to the sheet's handle.
+  topEdge: { position: 'absolute', top: -BADGE_OVERHANG, insetInline: 0, alignItems: 'center', pointerEvents: 'none' },
+  chevron: {
+    position: 'absolute',
+    top: BADGE_OVERHANG + SPACING.lg,
+    right: SHEET_MARGIN,
+    padding: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceSecondary,
+  },
   header: { alignItems: 'center', paddingBottom: SPACING.md },
   subtitle: { marginTop: 2, marginBottom: SPACING.sm },
-});
+}));

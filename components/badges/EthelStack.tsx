@@ -17,7 +17,7 @@ interface EthelStackProps {
   maxCount: number;
 }
 
-/** A decorative row of small, overlapping badges. */
+/** A picture of small, overlapping badges. Its lettering has a fixed size, so the text beside it must give the count. */
 export function EthelStack({ summits, isEarned, maxCount }: EthelStackProps) {
   const styles = useStyles();
   const shownSummits = summits.length > maxCount ? summits.slice(0, maxCount - 1) : summits;

@@ -8,6 +8,7 @@ import { RADII } from '@/constants/theme';
 import { fitLineToBadge } from '@/domain/badges/badgeLine';
 import { formatRouteBadgeLabel } from '@/domain/badges/routeWording';
 import type { LineString } from '@/domain/geo/types';
+import { isStarted } from '@/domain/progress/wording';
 import type { BadgeRoute } from '@/domain/walks/types';
 import { useColors } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
@@ -45,7 +46,7 @@ export function RouteBadge({ route, walkedFraction = 0, ...appearance }: RouteBa
         {route.geometry ? (
           <Svg width={size} height={size} viewBox={getCenteredViewBox(RADIUS)}>
             <RouteShape geometry={route.geometry} color={lineColor} casingColor={isEarned ? ramp[0] : colors.surface} />
-            {!isEarned && (
+            {!isEarned && isStarted(walkedFraction) && (
               <ProgressArc fraction={walkedFraction} outerRadius={RADIUS} width={RIM_WIDTH} color={colors.accent} />
             )}
           </Svg>

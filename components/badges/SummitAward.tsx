@@ -13,6 +13,7 @@ import type { Summit } from '@/domain/park/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { EthelBadge } from './EthelBadge';
 
@@ -27,11 +28,12 @@ export function SummitAward({ summit }: { summit: Summit }) {
   const dismissLiveAward = useAppStore('progress', (state) => state.dismissLiveAward);
   const isInForeground = useAppStore('position', (state) => state.isWatching);
   const isVisible = useIsFocused() && isInForeground;
+  const isLargeText = useIsLargeText();
   const entryFraction = useSharedValue(0);
 
   const countText = earned === total ? `That’s all ${total} Ethels!` : `${earned} of ${total} Ethels`;
   const announcement = `Badge earned: ${summit.name}. ${countText}`;
-  useAnnouncement(announcement);
+  useAnnouncement(isVisible ? announcement : null);
 
   useEffect(() => {
     if (!isVisible) return;
@@ -52,20 +54,20 @@ export function SummitAward({ summit }: { summit: Summit }) {
     <Touchable
       aria-label={announcement}
       accessibilityHint="Dismisses this message"
-      onPress={() => dismissLiveAward()}
+      onPress={dismissLiveAward}
       style={[styles.card, { backgroundColor: REGION_RAMPS[summit.region][0] }]}
     >
       <View>
         <Animated.View style={[styles.halo, haloStyle]} />
         <Animated.View style={badgeStyle}>
-          <EthelBadge summit={summit} isEarned size={76} />
+          <EthelBadge summit={summit} isEarned size={isLargeText ? 56 : 76} />
         </Animated.View>
       </View>
       <View style={styles.texts}>
         <AppText variant="captionStrong" style={styles.overline}>
           Badge earned
         </AppText>
-        <AppText variant="heading" style={styles.name}>
+        <AppText variant={isLargeText ? 'cardTitle' : 'heading'} style={styles.name}>
           {summit.name}
         </AppText>
         <AppText variant="caption" style={styles.count}>

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
+import { BearingArrow } from '@/components/guidance/BearingArrow';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { findApproachedEthel } from '@/domain/badges/nearestEthel';
 import { formatCompassPoint } from '@/domain/format/text';
 import { formatDistance } from '@/domain/format/units';
 import { getBearingDeg } from '@/domain/geo/spherical';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useCompass } from '@/hooks/useCompass';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -20,6 +20,7 @@ import { SummitAward } from './SummitAward';
 export function SummitChip() {
   const styles = useStyles();
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const entries = useEthelEntries();
   // A paused walk earns nothing, so it points to nothing.
   const position = useAppStore('session', ({ activeWalk }) =>
@@ -40,7 +41,7 @@ export function SummitChip() {
 
   return (
     <View accessible aria-label={`${summit.name} summit, ${distance} ${direction}`} style={styles.chip}>
-      <EthelBadge summit={summit} isEarned={false} size={40} />
+      {!isLargeText && <EthelBadge summit={summit} isEarned={false} size={40} />}
       <View style={styles.texts}>
         <AppText variant="caption" color="textSecondary">
           {summit.name}
@@ -52,21 +53,7 @@ export function SummitChip() {
           {direction}
         </AppText>
       </View>
-      <BearingArrow bearingDeg={bearingDeg} />
-    </View>
-  );
-}
-
-/** Points along bearingDeg on the ground, whichever way the phone is turned. */
-function BearingArrow({ bearingDeg }: { bearingDeg: number }) {
-  const headingDeg = useAppStore('compass', (state) => state.headingDeg);
-  useCompass();
-
-  if (headingDeg === null) return null;
-
-  return (
-    <View style={{ transform: [{ rotate: `${bearingDeg - headingDeg}deg` }] }}>
-      <Icon name="arrow-up-circle" size={28} color="accent" />
+      <BearingArrow bearingDeg={bearingDeg} size={28} color="accent" />
     </View>
   );
 }
@@ -77,12 +64,11 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
     padding: 6,
     paddingRight: SPACING.md,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
-  texts: { flexShrink: 1, paddingRight: SPACING.xs },
+  texts: { flexShrink: 1, paddingHorizontal: 10 },
 }));

@@ -7,15 +7,17 @@ import { joinDetails } from '@/domain/format/text';
 import { formatLength, getLengthMeasurement } from '@/domain/format/units';
 import { formatCoveragePercent } from '@/domain/progress/coverage';
 import type { Coverage } from '@/domain/progress/types';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
 export function CoverageFigures({ coverage: { all, footpath, bridleway } }: { coverage: Coverage }) {
   const units = useUnits();
-  const details = joinDetails(
+  const isLargeText = useIsLargeText();
+  const details = [
     `${getLengthMeasurement(all.walkedLengthM, units).value} of ${formatLength(all.totalLengthM, units)}`,
     `footpaths ${formatCoveragePercent(footpath.fraction)}`,
     `bridleways ${formatCoveragePercent(bridleway.fraction)}`,
-  );
+  ];
 
   return (
     <View style={styles.container}>
@@ -27,7 +29,7 @@ export function CoverageFigures({ coverage: { all, footpath, bridleway } }: { co
       </View>
       <ProgressBar fraction={all.fraction} label="Rights of way walked" />
       <AppText variant="caption" color="textSecondary">
-        {details}
+        {isLargeText ? details.join('\n') : joinDetails(...details)}
       </AppText>
     </View>
   );

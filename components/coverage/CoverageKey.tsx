@@ -2,12 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LineSwatch } from '@/components/map/LineSwatch';
 import { AppText } from '@/components/ui/AppText';
-import { MAP_COLORS, RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { MAP_COLORS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 
 import { UNWALKED_DASHES } from './CoverageLines';
-
-/** Keeps the key on one line, so that it does not cover the map. */
-const MAX_KEY_FONT_SCALE = 1.5;
 
 const ENTRIES = [
   { label: 'Walked', color: MAP_COLORS.route, widthPt: 4 },
@@ -21,7 +18,7 @@ export function CoverageKey() {
       {ENTRIES.map(({ label, ...lineStyle }) => (
         <View key={label} style={styles.entry}>
           <LineSwatch {...lineStyle} />
-          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE} style={styles.label}>
+          <AppText variant="captionStrong" style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -32,12 +29,15 @@ export function CoverageKey() {
 
 const styles = StyleSheet.create({
   key: {
+    minHeight: SIZES.touchTarget,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
-    paddingHorizontal: 14,
-    paddingVertical: 13,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    paddingLeft: 10,
+    paddingRight: 14,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.banner,
     backgroundColor: MAP_COLORS.casing,
     boxShadow: SHADOWS.floating,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { MapLine } from '@/components/map/mapElements';
+import { SELECTED_PATH_HALO } from '@/constants/badgeColors';
 import { MAP_COLORS } from '@/constants/theme';
 import type { RightOfWay } from '@/domain/park/types';
 import { createNetworkShape, getWalkedParts, RIGHTS_OF_WAY_SHAPE_PATH } from '@/domain/progress/coverageMap';
@@ -76,8 +77,8 @@ export function SelectedPathLines({ rightOfWay, progress }: { rightOfWay: RightO
         id="selected-halo"
         shape={rightOfWay.geometry}
         level="network"
-        color={MAP_COLORS.route}
-        opacity={0.25}
+        color={SELECTED_PATH_HALO}
+        opacity={0.8}
         widthPt={SELECTED_HALO_WIDTH_PT}
       />
       <MapLine

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { HealthNotice } from '@/components/health/HealthNotice';
 import { RefreshButton } from '@/components/health/RefreshButton';
@@ -8,11 +9,13 @@ import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TitledSection } from '@/components/ui/TitledSection';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
+import { useSheetBlocks, type BlockLayoutHandler } from '@/components/ui/useSheetBlocks';
 import { SPACING } from '@/constants/theme';
 import { formatDistance } from '@/domain/format/units';
 import { RIGHT_OF_WAY_FRACTION } from '@/domain/progress/coverage';
 import { MATCH_RADIUS_M } from '@/domain/progress/lineMatcher';
 import type { Coverage } from '@/domain/progress/types';
+import { formatWholePercent } from '@/domain/progress/wording';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useUnits } from '@/hooks/useUnits';
@@ -20,43 +23,60 @@ import { selectHealthNoticeKind } from '@/store/health/healthNotice';
 
 import { CoverageFigures } from './CoverageFigures';
 
-/** The sheet's handle above the figures, and a margin below them. */
-const SHEET_CHROME_HEIGHT = SHEET_HANDLE_HEIGHT + SPACING.md;
+/** The collapsed sheet's greatest share of the screen's height. */
+const MAX_SHEET_HEIGHT_RATIO = 0.45;
+const ESTIMATED_BLOCK_HEIGHTS = { notice: 0, figures: 96, refresh: 92 };
+
+export function useCoverageSheetBlocks() {
+  return useSheetBlocks({
+    estimatedHeights: ESTIMATED_BLOCK_HEIGHTS,
+    handleHeight: SHEET_HANDLE_HEIGHT,
+    maxHeight: useSafeAreaFrame().height * MAX_SHEET_HEIGHT_RATIO,
+  });
+}
 
 interface CoverageSheetProps {
   coverage: Coverage;
   collapsedHeight: number;
-  /** Reports the collapsed height that would show the figures, any notice and the refresh button. */
-  onPreferredHeightChange: (height: number) => void;
+  onBlockLayout: BlockLayoutHandler<keyof typeof ESTIMATED_BLOCK_HEIGHTS>;
 }
 
-export function CoverageSheet({ coverage, collapsedHeight, onPreferredHeightChange }: CoverageSheetProps) {
-  const navigation = useAppNavigation();
+export function CoverageSheet({ coverage, collapsedHeight, onBlockLayout }: CoverageSheetProps) {
   const hasHealthNotice = useAppStore('health', (state) => selectHealthNoticeKind(state) !== null);
+  const hasEmptyNotice = !hasHealthNotice && coverage.all.walkedLengthM === 0;
 
   return (
     <MapSheet collapsedHeight={collapsedHeight}>
-      <View
-        style={styles.overview}
-        onLayout={({ nativeEvent: { layout } }) => {
-          // A hidden tab reports no height.
-          if (layout.height > 0) onPreferredHeightChange(layout.height + SHEET_CHROME_HEIGHT);
-        }}
-      >
-        <HealthNotice />
-        {!hasHealthNotice && coverage.all.walkedLengthM === 0 && (
-          <NoticeCard
-            icon="footsteps"
-            title="No paths walked yet"
-            message="Each footpath and bridleway turns purple once you have walked it."
-            action={{ label: 'Find a walk', onPress: () => navigation.navigate('Tabs', { screen: 'Walks' }) }}
-          />
-        )}
-        <CoverageFigures coverage={coverage} />
-        <RefreshButton />
+      <View>
+        <View
+          onLayout={(event) => onBlockLayout('notice', event)}
+          style={(hasHealthNotice || hasEmptyNotice) && styles.block}
+        >
+          <HealthNotice />
+          {hasEmptyNotice && <NoPathsNotice />}
+        </View>
+        <View onLayout={(event) => onBlockLayout('figures', event)} style={styles.block}>
+          <CoverageFigures coverage={coverage} />
+        </View>
+        <View onLayout={(event) => onBlockLayout('refresh', event)}>
+          <RefreshButton style={styles.block} />
+        </View>
       </View>
       <CoverageRules />
     </MapSheet>
+  );
+}
+
+function NoPathsNotice() {
+  const navigation = useAppNavigation();
+
+  return (
+    <NoticeCard
+      icon="footsteps"
+      title="No paths walked yet"
+      message="Each footpath and bridleway turns purple once you have walked it."
+      action={{ label: 'Find a walk', onPress: () => navigation.navigate('Tabs', { screen: 'Walks' }) }}
+    />
   );
 }
 
@@ -73,7 +93,7 @@ function CoverageRules() {
         />
         <InfoRow
           icon="checkmark-done"
-          title={`${RIGHT_OF_WAY_FRACTION * 100}% is enough`}
+          title={`${formatWholePercent(RIGHT_OF_WAY_FRACTION)} is enough`}
           subtitle={`Keep within ${radius} of a path, in either direction, over as many walks as you like.`}
         />
         <InfoRow
@@ -87,5 +107,5 @@ function CoverageRules() {
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACING.md },
+  block: { paddingBottom: SPACING.md },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { joinDetails } from '@/domain/format/text';
@@ -12,6 +12,7 @@ import type { RightOfWay } from '@/domain/park/types';
 import { getWalkedFraction } from '@/domain/progress/lineProgress';
 import type { LineProgress } from '@/domain/progress/types';
 import { formatPathProgress } from '@/domain/progress/wording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useUnits } from '@/hooks/useUnits';
 
 interface PathCardProps {
@@ -24,16 +25,19 @@ export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
   const units = useUnits();
   const fraction = getWalkedFraction(progress, rightOfWay.lengthM);
   const firstWalkedAt = progress?.firstWalkedAt ?? null;
+  const title = joinDetails(`Public ${rightOfWay.kind}`, formatDistance(rightOfWay.lengthM, units));
+  const subtitle = formatPathProgress(fraction, firstWalkedAt);
+  useAnnouncement(`${title}. ${subtitle}`);
 
   return (
     <SurfaceCard padding="rows" style={styles.card}>
       <InfoRow
         icon={firstWalkedAt ? 'checkmark-circle' : 'footsteps'}
         tone={firstWalkedAt ? 'success' : 'accent'}
-        title={joinDetails(`Public ${rightOfWay.kind}`, formatDistance(rightOfWay.lengthM, units))}
-        subtitle={formatPathProgress(fraction, firstWalkedAt)}
+        title={title}
+        subtitle={subtitle}
         trailing={
-          <Touchable aria-label="Close" onPress={() => onClose()} style={styles.closeButton}>
+          <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
             <Icon name="close" size={22} color="textSecondary" />
           </Touchable>
         }

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { NoticeCard } from '@/components/ui/NoticeCard';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { selectHealthNoticeKind } from '@/store/health/healthNotice';
 
@@ -11,7 +13,6 @@ import { ImportProgressNotice, ImportSummaryNotice } from './ImportNotice';
 export function HealthNotice() {
   const { linkOpener } = useServices();
   const kind = useAppStore('health', selectHealthNoticeKind);
-  const syncHealth = useAppStore('health', (state) => state.syncHealth);
 
   switch (kind) {
     case null:
@@ -23,15 +24,7 @@ export function HealthNotice() {
     case 'imported':
       return <ImportSummaryNotice />;
     case 'failed':
-      return (
-        <NoticeCard
-          icon="alert-circle"
-          tone="danger"
-          title="Couldn’t read Apple Health"
-          message="Your badges and coverage are kept."
-          action={{ label: 'Try again', onPress: syncHealth }}
-        />
-      );
+      return <FailedReadNotice />;
     case 'noAccess':
       return (
         <NoticeCard
@@ -52,6 +45,22 @@ export function HealthNotice() {
         />
       );
   }
+}
+
+function FailedReadNotice() {
+  const syncHealth = useAppStore('health', (state) => state.syncHealth);
+  const title = 'Couldn’t read Apple Health';
+  useAnnouncement(useIsFocused() ? title : null);
+
+  return (
+    <NoticeCard
+      icon="alert-circle"
+      tone="danger"
+      title={title}
+      message="Your badges and coverage are kept."
+      action={{ label: 'Try again', onPress: syncHealth }}
+    />
+  );
 }
 
 function ConnectNotice() {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { ActivityIndicator, View } from 'react-native';
 
 import { EthelStack } from '@/components/badges/EthelStack';
@@ -6,16 +7,17 @@ import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatCount, joinDetails } from '@/domain/format/text';
 import { formatImportTitle } from '@/domain/progress/wording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useEthelEntries } from '@/hooks/useEthelEntries';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 const MAX_SHOWN_BADGE_COUNT = 7;
 
 function useEarnedSummits() {
-  const summits = useAppStore('park', (state) => state.summits);
-  const badgesByRefId = useAppStore('progress', (state) => state.badgesByRefId);
-
-  return summits.filter(({ id }) => badgesByRefId[id]);
+  return useEthelEntries()
+    .filter(({ status }) => status === 'earned')
+    .map(({ summit }) => summit);
 }
 
 /** Health does not say how many workouts there are, so progress is a count and not a fraction. */
@@ -48,10 +50,12 @@ export function ImportSummaryNotice() {
   const { walkCount, noRouteCount } = useAppStore('health', (state) => state.importState);
   const acknowledgeFirstImport = useAppStore('health', (state) => state.acknowledgeFirstImport);
   const summits = useEarnedSummits();
+  const title = formatImportTitle(summits.length, walkCount);
+  useAnnouncement(useIsFocused() ? title : null);
 
   return (
     <View style={[styles.card, styles.summary]}>
-      <AppText variant="cardTitle">{formatImportTitle(summits.length, walkCount)}</AppText>
+      <AppText variant="cardTitle">{title}</AppText>
       <AppText variant="caption">
         {noRouteCount > 0
           ? `${formatCount(noRouteCount, 'workout')} had no route, so couldn’t count.`

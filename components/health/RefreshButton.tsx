@@ -1,16 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
 import { SPACING } from '@/constants/theme';
-import { formatCount, joinDetails } from '@/domain/format/text';
-import { formatRefreshTime } from '@/domain/progress/wording';
+import { formatLastRefresh, formatRefreshProgress } from '@/domain/progress/wording';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { selectHealthNoticeKind } from '@/store/health/healthNotice';
 
 /** Hidden until there is a connection to refresh: HealthNotice leads up to that. */
-export function RefreshButton() {
+export function RefreshButton({ style }: Pick<ViewProps, 'style'>) {
   const { clock } = useServices();
   const noticeKind = useAppStore('health', selectHealthNoticeKind);
   const isReading = useAppStore('health', (state) => state.readStatus === 'reading');
@@ -22,14 +21,11 @@ export function RefreshButton() {
   if (noticeKind === 'unavailable' || noticeKind === 'explain' || noticeKind === 'importing') return null;
 
   const status = isReading
-    ? joinDetails('Refreshing', readWalkCount > 0 && `${formatCount(readWalkCount, 'walk')} checked`)
-    : joinDetails(
-        lastReadAt === null ? 'Not refreshed yet' : `Refreshed ${formatRefreshTime(lastReadAt, clock.getTimeMs())}`,
-        walkCount > 0 && formatCount(walkCount, 'walk'),
-      );
+    ? formatRefreshProgress(readWalkCount)
+    : formatLastRefresh(lastReadAt, walkCount, clock.getTimeMs());
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <PillButton
         label="Refresh from Health"
         icon="refresh"

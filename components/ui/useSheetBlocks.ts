@@ -24,9 +24,9 @@ export function useSheetBlocks<Name extends string>(options: SheetBlockOptions<N
     setMeasuredHeights((heights) => ({ ...heights, [blockName]: Math.round(layout.height) }));
   }, []);
 
-  const blockHeights = Object.entries<number>(estimatedHeights).map(
-    ([name, height]) => measuredHeights[name] ?? height,
-  );
+  const blockHeights = Object.entries<number>(estimatedHeights)
+    .map(([name, height]) => measuredHeights[name] ?? height)
+    .filter((height) => height > 0);
 
   return { sheetHeight: fitSheetBlocks(handleHeight, blockHeights, Math.round(maxHeight)), handleBlockLayout };
 }

@@ -103,7 +103,7 @@ export function describeClosestApproach(
 
 export function describeEthels(totalCount: number, units: UnitSystem): Wording {
   return {
-    title: `${totalCount} hills, ${totalCount} badges`,
+    title: `${totalCount} hills, ${totalCount}\u00A0badges`,
     message: `The Ethels are the tops of the Peak District. Walk to within ${formatDistance(SUMMIT_RADIUS_M, units)} of one to earn its badge.`,
   };
 }

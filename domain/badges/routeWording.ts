@@ -2,7 +2,7 @@ import { joinDetails } from '@/domain/format/text';
 import { formatShortDate } from '@/domain/format/time';
 import { formatLength, type UnitSystem } from '@/domain/format/units';
 import { EVENT_LENGTH_TOLERANCE, ROUTE_BADGE_FRACTION } from '@/domain/progress/badgeRoutes';
-import { formatWholePercent } from '@/domain/progress/wording';
+import { formatWholePercent, isStarted } from '@/domain/progress/wording';
 import type { BadgeRoute } from '@/domain/walks/types';
 
 import type { RouteBadgeEntry, Wording } from './types';
@@ -10,7 +10,7 @@ import type { RouteBadgeEntry, Wording } from './types';
 const LINE_SOURCE_WORDING: Record<BadgeRoute['lineSource'] | 'imported', Wording> = {
   openStreetMap: {
     title: 'Line from OpenStreetMap',
-    message: 'It follows the route as volunteers have mapped it. Where the waymarks differ, trust the waymarks.',
+    message: 'Volunteers mapped it. Where the waymarks differ, trust the waymarks.',
   },
   checkpoints: {
     title: 'Line worked out from the checkpoints',
@@ -27,7 +27,7 @@ const LINE_SOURCE_WORDING: Record<BadgeRoute['lineSource'] | 'imported', Wording
   },
 };
 
-export const ROUTE_BADGE_RULE = `Walk ${formatWholePercent(ROUTE_BADGE_FRACTION)} of the line to earn its badge, in either direction and over as many days as you like.`;
+export const ROUTE_BADGE_RULE = `Walk ${formatWholePercent(ROUTE_BADGE_FRACTION)} of a route to earn its badge, in either direction and over as many days as you like.`;
 
 /** The text of a route badge's pill. */
 export function formatRouteBadgeLabel(
@@ -51,11 +51,16 @@ export function formatRouteDetails(
   return joinDetails(stageNumber !== undefined && `Stage ${stageNumber}`, formatLength(lengthM, units));
 }
 
+/** "Buxton to" above "Peak Forest", so that a narrow cell does not break the line inside a place's name. */
+export function formatStageName({ name }: BadgeRoute): string {
+  return name.replace(' to ', ' to\n');
+}
+
 export function formatRouteStatus({ route, fraction, earnedAt }: RouteBadgeEntry): string {
   if (earnedAt) return `Earned ${formatShortDate(earnedAt)}`;
   if (!route.geometry) return 'Needs a GPX file';
 
-  return fraction > 0 ? `${formatWholePercent(fraction)} walked` : 'Still to walk';
+  return isStarted(fraction) ? `${formatWholePercent(fraction)} walked` : 'Still to walk';
 }
 
 export function describeLineSource({ route, hasImportedLine }: RouteBadgeEntry): Wording {

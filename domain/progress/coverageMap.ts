@@ -13,8 +13,6 @@ export const RIGHTS_OF_WAY_SHAPE_PATH = 'rights-of-way.geojson';
 
 /** As much of the park as a phone can show while the map still fills its width. */
 const PARK_OVERVIEW: { center: Coordinate; zoom: number } = { center: [-1.82, 53.26], zoom: 8.75 };
-/** Fitting a larger area than this would bring the edge of the map into view. */
-const MAX_FITTED_SPAN_DEG = { longitude: 0.3, latitude: 0.2 };
 
 /** One feature for each line, so that the map can skip those outside a tile. */
 export function createNetworkShape(lines: readonly LineString[]): FeatureCollection {
@@ -31,16 +29,13 @@ export function getWalkedParts({ geometry }: RightOfWay, progress: LineProgress 
   return sliceIntervals(geometry.coordinates, mergeIntervals(progress?.intervals ?? [])).map(createLineString);
 }
 
-/** The area that the walker has covered, or the park when that is nothing or much of it. */
-export function getInitialView(walked: readonly RightOfWay[]): { bounds: Bounds } | typeof PARK_OVERVIEW {
+/** The area that the walker has covered, or the park while that is nothing. */
+export function getCoverageView(walked: readonly RightOfWay[]): { bounds: Bounds } | typeof PARK_OVERVIEW {
   if (walked.length === 0) return PARK_OVERVIEW;
 
-  const bounds = getBounds(
-    walked.flatMap(({ geometry: { coordinates } }) => [coordinates[0], coordinates[coordinates.length - 1]]),
-  );
-  const isLarge =
-    bounds.east - bounds.west > MAX_FITTED_SPAN_DEG.longitude ||
-    bounds.north - bounds.south > MAX_FITTED_SPAN_DEG.latitude;
-
-  return isLarge ? PARK_OVERVIEW : { bounds };
+  const endPoints = walked.flatMap(({ geometry: { coordinates } }) => [
+    coordinates[0],
+    coordinates[coordinates.length - 1],
+  ]);
+  return { bounds: getBounds(endPoints) };
 }

@@ -25,8 +25,9 @@ export function matchLines<Line extends NetworkLine>(
   for (const track of trackSections) {
     for (const section of sections) {
       const { minX, minY, maxX, maxY } = section.planarLine;
-      if (!isNearRange(minX, maxX, track.minX, track.maxX) || !isNearRange(minY, maxY, track.minY, track.maxY))
-        continue;
+      const isNearTrack =
+        isNearRange(minX, maxX, track.minX, track.maxX) && isNearRange(minY, maxY, track.minY, track.maxY);
+      if (!isNearTrack) continue;
 
       const intervals = matchSection(network, section, track);
       if (intervals.length > 0) matches.push({ line: section.line, intervals });
@@ -92,6 +93,7 @@ function matchSegment(line: PlanarLine, segmentIndex: number, { xs, ys }: Planar
     const across = y * directionX - x * directionY;
 
     if (index > 0 && isNearRange(previousAlong, along, 0, lengthM) && isNearRange(previousAcross, across, 0, 0)) {
+      // Mirroring the segment turns its furthest reach into its nearest.
       const startM = -getFurthestReach(-previousAlong, previousAcross, -along, across);
       const endM = getFurthestReach(previousAlong, previousAcross, along, across);
 

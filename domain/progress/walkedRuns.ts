@@ -44,7 +44,10 @@ function sortByTime(points: readonly TrackPoint[]): readonly TrackPoint[] {
   return points;
 }
 
-/** The loop reads each value once and copies no point, because array access is most of its cost on Hermes. */
+/**
+ * Joins chronological points into runs, and omits those that are off the map or within excludedPeriods.
+ * The loop reads each value once and copies no point, because array access is most of its cost on Hermes.
+ */
 function joinPoints(points: readonly TrackPoint[], excludedPeriods: readonly TimeInterval[]): TrackPoint[][] {
   const remainingPeriods = [...excludedPeriods].sort((first, second) => second[0] - first[0]);
   const runs: IndexRange[] = [];

@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/format/text';
+import { formatCount, joinDetails } from '@/domain/format/text';
 import { formatClockTime, formatShortDate } from '@/domain/format/time';
 
 import { RIGHT_OF_WAY_FRACTION } from './coverage';
@@ -22,11 +22,20 @@ export function formatImportTitle(ethelCount: number, walkCount: number): string
   return `${ethels} found in ${formatCount(walkCount, 'walk')}`;
 }
 
-/** "today at 14:20" or "3 Jan 2027 at 14:20" */
-export function formatRefreshTime(refreshedAt: string, nowMs: number): string {
-  const date = formatShortDate(refreshedAt);
+export function formatRefreshProgress(readWalkCount: number): string {
+  return readWalkCount === 0 ? 'Refreshing…' : `Refreshing… ${formatCount(readWalkCount, 'walk')} checked`;
+}
 
-  return `${date === formatShortDate(nowMs) ? 'today' : date} at ${formatClockTime(refreshedAt)}`;
+/** "Refreshed today at 14:20 · 32 walks" or "Refreshed 3 Jan 2027 at 14:20" */
+export function formatLastRefresh(refreshedAt: string | null, walkCount: number, nowMs: number): string {
+  if (refreshedAt === null) return 'Not refreshed yet';
+
+  const date = formatShortDate(refreshedAt);
+  const day = date === formatShortDate(nowMs) ? 'today' : date;
+  return joinDetails(
+    `Refreshed ${day} at ${formatClockTime(refreshedAt)}`,
+    walkCount > 0 && formatCount(walkCount, 'walk'),
+  );
 }
 
 /** Rounds down, so that a line that is just short never shows the percentage at which it counts. */
@@ -35,9 +44,14 @@ export function formatWholePercent(fraction: number): string {
   return `${Math.floor(Math.round(fraction * 1e6) / 1e4)}%`;
 }
 
+/** Whether a line shows at least 1%. Less comes from touching its end, as the stage before it does. */
+export function isStarted(fraction: number): boolean {
+  return fraction >= 0.01;
+}
+
 export function formatPathProgress(fraction: number, firstWalkedAt: string | null): string {
   if (firstWalkedAt !== null) return `First walked ${formatShortDate(firstWalkedAt)}`;
-  if (fraction === 0) return 'Not walked yet';
+  if (!isStarted(fraction)) return 'Not walked yet';
 
   return `${formatWholePercent(fraction)} done. It counts at ${formatWholePercent(RIGHT_OF_WAY_FRACTION)}.`;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { BADGE_HANDLE_HEIGHT, BadgeSheet } from '@/components/badges/BadgeSheet';
@@ -12,12 +13,12 @@ import {
   createAscent,
   FIN_COP,
   getPointSouthOf,
-  launchApp,
+  renderEthelApp,
   LOSE_HILL,
   MAM_TOR,
   RIDGE_WALK,
 } from '@/test/support/ethelApp';
-import { openScreen, pressControl, settleApp } from '@/test/support/renderApp';
+import { doubleTapControl, openScreen, pressControl, settleApp } from '@/test/support/renderApp';
 import { createWalk } from '@/test/support/routes';
 import { createWorkout } from '@/test/support/workouts';
 
@@ -31,14 +32,14 @@ describe('Ethel screen', () => {
     ['that it is reported private', FIN_COP, 'Reported to be private'],
     ['the walks that climb it', MAM_TOR, /also climbs Lose Hill/],
   ])('shows %s', async (_description, summit, expectedText) => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(summit);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('puts a warning above the other facts', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(FIN_COP);
 
     const [firstFact] = screen.getAllByText(/^(Summit at|Reported to be private)/);
@@ -47,7 +48,7 @@ describe('Ethel screen', () => {
   });
 
   it('ends its collapsed sheet above a row that does not fit whole', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(MAM_TOR);
 
     for (const [text, height] of [
@@ -62,7 +63,7 @@ describe('Ethel screen', () => {
   });
 
   it('draws a circle of 30 m around the summit', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(MAM_TOR);
 
     const circle = screen.UNSAFE_getAllByType(FakeMapLine).find((line) => line.props.id === 'summit-circle');
@@ -71,7 +72,7 @@ describe('Ethel screen', () => {
   });
 
   it('lists every ascent with its source app', async () => {
-    await launchApp([
+    await renderEthelApp([
       createAscent(MAM_TOR),
       createAscent(MAM_TOR, { sourceName: 'Strava', startedAt: '2026-08-01T09:00:00.000Z' }),
     ]);
@@ -83,14 +84,14 @@ describe('Ethel screen', () => {
   });
 
   it('shows the closest approach of a walk that missed', async () => {
-    await launchApp([createWorkout([getPointSouthOf(MAM_TOR, 400), getPointSouthOf(MAM_TOR, 84.5)])]);
+    await renderEthelApp([createWorkout([getPointSouthOf(MAM_TOR, 400), getPointSouthOf(MAM_TOR, 84.5)])]);
     await openEthel(MAM_TOR);
 
     expect(screen.getByText('Closest so far: 85 m from the top')).toBeOnTheScreen();
   });
 
   it('opens Draw Route at the summit', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(MAM_TOR);
 
     await pressControl('Draw a route here');
@@ -99,7 +100,7 @@ describe('Ethel screen', () => {
   });
 
   it('logs an ascent on the day chosen in the calendar', async () => {
-    const { stores } = await launchApp();
+    const { stores } = await renderEthelApp();
     await openEthel(MAM_TOR);
 
     await pressControl('Log an old ascent');
@@ -111,21 +112,40 @@ describe('Ethel screen', () => {
     expect(stores.loggedAscents.getState().ascents).toEqual([{ summitId: MAM_TOR.id, date: '2025-12-26' }]);
   });
 
-  it('takes the second tap of a double tap on Log before the sheet closes', async () => {
-    const { stores } = await launchApp();
+  it('logs an ascent without opening Draw Route on a double tap on Log', async () => {
+    const { stores } = await renderEthelApp();
     await openEthel(MAM_TOR);
     await pressControl('Log an old ascent');
     await pressControl('Saturday 2 January 2027');
-    await pressControl('Log 2 Jan 2027');
 
-    await pressControl('Logged');
+    await doubleTapControl('Log 2 Jan 2027', 'Draw a route here');
 
-    expect(screen.queryByText(/already logged/)).toBeNull();
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Ethel');
     expect(stores.loggedAscents.getState().ascents).toHaveLength(1);
   });
 
+  it('goes back two years for two quick taps on Previous year', async () => {
+    await renderEthelApp();
+    await openEthel(MAM_TOR);
+    await pressControl('Log an old ascent');
+
+    await doubleTapControl('Previous year');
+
+    expect(screen.getByText('2025')).toBeOnTheScreen();
+  });
+
+  it('announces the month that the calendar moves to', async () => {
+    await renderEthelApp();
+    await openEthel(MAM_TOR);
+    await pressControl('Log an old ascent');
+
+    await pressControl('Previous month');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('December 2026');
+  });
+
   it('disables tomorrow in the calendar', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openEthel(MAM_TOR);
 
     await pressControl('Log an old ascent');
@@ -134,7 +154,7 @@ describe('Ethel screen', () => {
   });
 
   it('explains that a day is already logged', async () => {
-    const { logAscent } = await launchApp();
+    const { logAscent } = await renderEthelApp();
     await logAscent(MAM_TOR);
     await openEthel(MAM_TOR);
 
@@ -146,7 +166,7 @@ describe('Ethel screen', () => {
   });
 
   it('removes a logged ascent after confirmation', async () => {
-    const { logAscent } = await launchApp();
+    const { logAscent } = await renderEthelApp();
     await logAscent(MAM_TOR);
     await openEthel(MAM_TOR);
 
@@ -158,27 +178,27 @@ describe('Ethel screen', () => {
 });
 
 describe('summit chip', () => {
-  async function startWalk(route = RIDGE_WALK) {
-    const app = await launchApp();
+  async function approachMamTor(route = RIDGE_WALK) {
+    const app = await renderEthelApp();
     await settleApp(() => app.stores.session.getState().startWalk(route));
     await openScreen('Guidance');
-    await app.moveTo(getPointSouthOf(MAM_TOR, 60));
+    await app.emitFixAt(getPointSouthOf(MAM_TOR, 60));
 
     async function reachSummit(): Promise<void> {
-      for (const distanceM of [48, 36, 24]) await app.moveTo(getPointSouthOf(MAM_TOR, distanceM));
+      for (const distanceM of [48, 36, 24]) await app.emitFixAt(getPointSouthOf(MAM_TOR, distanceM));
     }
 
     return { ...app, reachSummit };
   }
 
   it('gives the distance and direction of a nearby Ethel', async () => {
-    await startWalk();
+    await approachMamTor();
 
     expect(screen.getByLabelText('Mam Tor summit, 60 m north')).toBeOnTheScreen();
   });
 
   it('is hidden while the walk is paused', async () => {
-    await startWalk();
+    await approachMamTor();
 
     await pressControl('Pause');
 
@@ -186,7 +206,7 @@ describe('summit chip', () => {
   });
 
   it('shows the award at the summit', async () => {
-    const { reachSummit } = await startWalk();
+    const { reachSummit } = await approachMamTor();
 
     await reachSummit();
 
@@ -195,16 +215,16 @@ describe('summit chip', () => {
 
   it('shows the award below an off-route warning', async () => {
     const distantLine = createLineString([getPointSouthOf(MAM_TOR, 1000), getPointSouthOf(MAM_TOR, 75)]);
-    const { moveTo } = await startWalk(createWalk({ geometry: distantLine }));
+    const { emitFixAt } = await approachMamTor(createWalk({ geometry: distantLine }));
 
-    for (const distanceM of [46, 33, 20, 8]) await moveTo(getPointSouthOf(MAM_TOR, distanceM));
+    for (const distanceM of [46, 33, 20, 8]) await emitFixAt(getPointSouthOf(MAM_TOR, distanceM));
 
     const titles = screen.getAllByText(/^(Off route|Badge earned)$/).map((text) => text.props.children);
     expect(titles).toEqual(['Off route', 'Badge earned']);
   });
 
   it('dismisses the award after its duration', async () => {
-    const { services, reachSummit } = await startWalk();
+    const { services, reachSummit } = await approachMamTor();
     await reachSummit();
 
     await settleApp(() => services.clock.advanceTime(AWARD_DURATION_MS));
@@ -212,8 +232,28 @@ describe('summit chip', () => {
     expect(screen.queryByText('Badge earned')).not.toBeOnTheScreen();
   });
 
+  it('lists the ascent on the Ethel’s page before the walk has ended', async () => {
+    const { reachSummit } = await approachMamTor();
+    await reachSummit();
+
+    await openEthel(MAM_TOR);
+
+    expect(screen.getByText('The walk that earned the badge')).toBeOnTheScreen();
+  });
+
+  it('announces an award earned in the background when the app returns', async () => {
+    const { services, reachSummit } = await approachMamTor();
+    await settleApp(() => services.lifecycle.setForeground(false));
+    await reachSummit();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await settleApp(() => services.lifecycle.setForeground(true));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Badge earned: Mam Tor. 1 of 4 Ethels');
+  });
+
   it('keeps an award earned in the background until the app returns', async () => {
-    const { services, reachSummit } = await startWalk();
+    const { services, reachSummit } = await approachMamTor();
     await settleApp(() => services.lifecycle.setForeground(false));
     await reachSummit();
 

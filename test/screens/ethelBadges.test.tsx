@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { ETHELS } from '@/data/ethels';
-import { createAscent, FIN_COP, launchApp, LOSE_HILL, MAM_TOR } from '@/test/support/ethelApp';
+import { createAscent, FIN_COP, renderEthelApp, LOSE_HILL, MAM_TOR } from '@/test/support/ethelApp';
 import { openScreen, pressControl, settleApp } from '@/test/support/renderApp';
 
 const openBadges = () => openScreen('Tabs', { screen: 'Badges' });
@@ -11,23 +12,30 @@ function getGridNames(): string[] {
   return screen.queryAllByLabelText(/^[^,]+, \d+ m, /).map((cell) => cell.props.accessibilityLabel.split(',')[0]);
 }
 
+const focusSearchField = () => settleApp(() => fireEvent(screen.getByLabelText('Search Ethels'), 'focus'));
+
+async function typeQuery(query: string): Promise<void> {
+  await focusSearchField();
+  await settleApp(() => fireEvent.changeText(screen.getByLabelText('Search Ethels'), query));
+}
+
 describe('Badges screen', () => {
   it('introduces the badges while none is earned', async () => {
-    await launchApp([], ETHELS);
+    await renderEthelApp([], ETHELS);
     await openBadges();
 
     expect(screen.getByText('95 hills, 95 badges')).toBeOnTheScreen();
   });
 
   it('shows an earned badge with its date', async () => {
-    await launchApp([createAscent(MAM_TOR)]);
+    await renderEthelApp([createAscent(MAM_TOR)]);
     await openBadges();
 
     expect(screen.getByLabelText('Mam Tor, 517 m, Dark Peak, Earned 6 Jun 2026')).toBeOnTheScreen();
   });
 
   it('celebrates all 95', async () => {
-    await launchApp(
+    await renderEthelApp(
       ETHELS.map((summit, index) =>
         createAscent(summit, { startedAt: new Date(Date.UTC(2026, 0, index + 1)).toISOString() }),
       ),
@@ -39,7 +47,7 @@ describe('Badges screen', () => {
   });
 
   it('counts logged Ethels apart from earned ones', async () => {
-    const { logAscent } = await launchApp([createAscent(MAM_TOR)]);
+    const { logAscent } = await renderEthelApp([createAscent(MAM_TOR)]);
     await openBadges();
 
     await logAscent(LOSE_HILL);
@@ -48,16 +56,16 @@ describe('Badges screen', () => {
   });
 
   it('names the nearest Ethel still to climb', async () => {
-    const { moveTo } = await launchApp([createAscent(MAM_TOR)]);
+    const { emitFixAt } = await renderEthelApp([createAscent(MAM_TOR)]);
     await openBadges();
 
-    await moveTo(MAM_TOR.point);
+    await emitFixAt(MAM_TOR.point);
 
     expect(screen.getByText('Nearest to climb: Lose Hill, 3.1 km away')).toBeOnTheScreen();
   });
 
   it('filters the grid by a region', async () => {
-    await launchApp([createAscent(MAM_TOR)]);
+    await renderEthelApp([createAscent(MAM_TOR)]);
     await openBadges();
 
     await pressControl('Dark Peak, 1 of 2');
@@ -66,25 +74,63 @@ describe('Badges screen', () => {
   });
 
   it('searches by name', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openBadges();
 
-    await settleApp(() => fireEvent.changeText(screen.getByLabelText('Search Ethels'), 'lose'));
+    await typeQuery('lose');
 
     expect(getGridNames()).toEqual(['Lose Hill']);
   });
 
   it('says when a search finds nothing', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openBadges();
 
-    await settleApp(() => fireEvent.changeText(screen.getByLabelText('Search Ethels'), 'snowdon'));
+    await typeQuery('snowdon');
 
     expect(screen.getByText('No Ethels found')).toBeOnTheScreen();
   });
 
+  it('announces how many Ethels a search finds', async () => {
+    await renderEthelApp();
+    await openBadges();
+
+    await typeQuery('dark');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 Ethels found');
+  });
+
+  it('scrolls to the search field when it moves to the top', async () => {
+    await renderEthelApp();
+    await openBadges();
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await focusSearchField();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
+  it('gives the room of its title and tabs to a search', async () => {
+    await renderEthelApp();
+    await openBadges();
+
+    await focusSearchField();
+
+    expect(screen.queryByRole('radio', { name: 'Boundary Walk' })).not.toBeOnTheScreen();
+  });
+
+  it('shows every Ethel again after a search is cancelled', async () => {
+    await renderEthelApp();
+    await openBadges();
+    await typeQuery('lose');
+
+    await pressControl('Cancel');
+
+    expect(getGridNames()).toHaveLength(4);
+  });
+
   it('applies the chosen sort order', async () => {
-    await launchApp([], ETHELS);
+    await renderEthelApp([], ETHELS);
     await openBadges();
 
     await pressControl('Sort by: Date');
@@ -95,7 +141,7 @@ describe('Badges screen', () => {
   });
 
   it('offers Open Settings when Health is denied', async () => {
-    const { services, syncHealth } = await launchApp([createAscent(MAM_TOR)]);
+    const { services, syncHealth } = await renderEthelApp([createAscent(MAM_TOR)]);
     services.healthStore.access = 'denied';
     await syncHealth();
     await openBadges();
@@ -106,14 +152,25 @@ describe('Badges screen', () => {
 
 describe('Ethel map', () => {
   it('marks all 95', async () => {
-    await launchApp([createAscent(MAM_TOR)], ETHELS);
+    await renderEthelApp([createAscent(MAM_TOR)], ETHELS);
     await openScreen('EthelMap');
 
     expect(screen.getAllByLabelText(/^[^,]+, (Earned|Still to climb)$/)).toHaveLength(95);
   });
 
+  it('announces the selected Ethel', async () => {
+    await renderEthelApp();
+    await openScreen('EthelMap');
+
+    await pressControl('Fin Cop, Still to climb');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Fin Cop selected. Its link is below the map.',
+    );
+  });
+
   it('opens the page of a selected Ethel', async () => {
-    await launchApp();
+    await renderEthelApp();
     await openScreen('EthelMap');
 
     await pressControl('Fin Cop, Still to climb');

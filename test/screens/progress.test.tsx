@@ -1,22 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { SHORT_ATTRIBUTION } from '@/components/map/MapAttribution';
+import { CoverageSheet } from '@/components/coverage/CoverageSheet';
+import { ParkMap } from '@/components/map/ParkMap';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
+import { getBounds } from '@/domain/geo/bounds';
 import { FakeMapLine, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import type { FakeHealthStore } from '@/test/fakes/fakeHealthStore';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { setFontScale } from '@/test/support/fontScale';
 import {
   addWorkouts,
-  createBadgeLine,
   createParkServices,
   createRightOfWay,
-  endWalk,
-  recordLine,
   TEST_SUMMIT,
   type ProgressApp,
 } from '@/test/support/progress';
-import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
-import { createWalk } from '@/test/support/routes';
+import { pressControl, renderApp, settleApp } from '@/test/support/renderApp';
 import { createWorkout } from '@/test/support/workouts';
 
 const FOOTPATH_LINE = createPoints([0, 0], [500, 0]);
@@ -27,7 +27,6 @@ const PARK = {
     createRightOfWay('footpath', FOOTPATH_LINE),
     createRightOfWay('bridleway', BRIDLEWAY_LINE, 'bridleway'),
   ],
-  badgeRoutes: [createBadgeLine('Test Way', BRIDLEWAY_LINE)],
 };
 
 async function renderParkApp(healthChanges: Partial<FakeHealthStore> = {}): Promise<ProgressApp> {
@@ -41,12 +40,8 @@ function getShape(lineId: string): unknown {
   return screen.UNSAFE_getAllByType(FakeMapLine).find(({ props }) => props.id === lineId)?.props.shape;
 }
 
-async function finishWalk(app: ProgressApp, line = FOOTPATH_LINE): Promise<void> {
-  await settleApp(() => recordLine(app, line).then(() => endWalk(app)));
-}
-
-function openLatestSummary({ stores }: ProgressApp): Promise<void> {
-  return openScreen('Summary', { sessionId: stores.session.getState().endedSessions[0].id });
+function tapPathAt(northM: number): Promise<void> {
+  return settleApp(() => screen.UNSAFE_getAllByType(FakeMapView).at(-1)?.props.onPress(createPoint(250, northM)));
 }
 
 beforeEach(() => setFontScale(1));
@@ -118,10 +113,53 @@ describe('Coverage', () => {
   ])('describes the path tapped %i m north', async (northM, expectedTitle, expectedProgress) => {
     await openCoverageAfter(FOOTPATH_LINE, createPoints([0, 1000], [505, 1000]));
 
-    await settleApp(() => screen.UNSAFE_getAllByType(FakeMapView).at(-1)?.props.onPress(createPoint(250, northM)));
+    await tapPathAt(northM);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+  });
+
+  it('announces a tapped path', async () => {
+    await openCoverageAfter(FOOTPATH_LINE);
+
+    await tapPathAt(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Public bridleway · 1.5 km. Not walked yet',
+    );
+  });
+
+  it('announces a failed read', async () => {
+    const { services } = await openCoverageAfter(FOOTPATH_LINE);
+    services.healthStore.isFailing = true;
+
+    await pressControl('Refresh from Health');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Couldn’t read Apple Health');
+  });
+
+  it('announces the summary of the first import', async () => {
+    await openCoverageAfter(FOOTPATH_LINE);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 Ethel found in 1 walk');
+  });
+
+  it('brings the paths of a newly imported walk into view', async () => {
+    const app = await openCoverageAfter();
+    const showTarget = jest.spyOn(screen.UNSAFE_getAllByType(ParkMap).at(-1)?.props.controller, 'showTarget');
+
+    await settleApp(() => addWorkouts(app, createWorkout(FOOTPATH_LINE)));
+
+    expect(showTarget).toHaveBeenLastCalledWith({ bounds: getBounds(FOOTPATH_LINE) });
+  });
+
+  it('leaves a block that would cover most of the map out of its collapsed sheet', async () => {
+    await openCoverageAfter(FOOTPATH_LINE);
+
+    fireEvent(screen.getByTestId('coverage-percent'), 'layout', { nativeEvent: { layout: { height: 300 } } });
+    fireEvent(screen.getByText(/^Refreshed/), 'layout', { nativeEvent: { layout: { height: 900 } } });
+
+    expect(screen.UNSAFE_getByType(CoverageSheet).props.collapsedHeight).toBe(SHEET_HANDLE_HEIGHT + 300);
   });
 
   it('offers Open Settings when Health is denied', async () => {
@@ -144,68 +182,5 @@ describe('Coverage', () => {
 
     expect(await screen.findByText('1 Ethel found in 2 walks')).toBeOnTheScreen();
     expect(screen.getByText('1 workout had no route, so couldn’t count.')).toBeOnTheScreen();
-  });
-});
-
-describe('Summary', () => {
-  it('shows the new Ethel, the paths gained and the Health save', async () => {
-    const app = await renderParkApp();
-    await finishWalk(app);
-
-    await openLatestSummary(app);
-
-    for (const text of ['A new Ethel', 'Test Hill', '0.5 km of new paths', 'Saved to Apple Health']) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    }
-  });
-
-  it('shows a new route badge', async () => {
-    const app = await renderParkApp();
-    await finishWalk(app, BRIDLEWAY_LINE);
-
-    await openLatestSummary(app);
-
-    expect(screen.getByRole('button', { name: 'Test Way, new badge' })).toBeOnTheScreen();
-  });
-
-  it('credits the sources of its map', async () => {
-    const app = await renderParkApp();
-    await finishWalk(app);
-
-    await openLatestSummary(app);
-
-    expect(screen.getByRole('link', { name: SHORT_ATTRIBUTION })).toBeOnTheScreen();
-  });
-
-  it('says so when no track was recorded', async () => {
-    const app = await renderParkApp();
-    await settleApp(() => app.stores.session.getState().startWalk(createWalk()));
-    await settleApp(() => endWalk(app));
-
-    await openLatestSummary(app);
-
-    expect(screen.getByText(/^No track was recorded/)).toBeOnTheScreen();
-  });
-
-  it.each([1, 2])('saves a walk to Health after a failure, at a font scale of %i', async (fontScale) => {
-    setFontScale(fontScale);
-    const app = await renderParkApp({ isFailing: true });
-    await finishWalk(app);
-    await openLatestSummary(app);
-    app.services.healthStore.isFailing = false;
-
-    await pressControl('Save now');
-
-    expect(screen.getByText('Saved to Apple Health')).toBeOnTheScreen();
-  });
-
-  it('reopens from Past walks', async () => {
-    await finishWalk(await renderParkApp());
-    await pressControl('Coverage');
-    await pressControl('Past walks');
-
-    await pressControl(/Test walk/);
-
-    expect(screen.getByText('A new Ethel')).toBeOnTheScreen();
   });
 });

@@ -28,7 +28,7 @@ export function createAscent(summit: Summit, overrides?: Partial<Workout>): Work
 }
 
 /** Renders the app on a park of four Ethels, unless summits is given, with workouts already imported. */
-export async function launchApp(workouts: Workout[] = [], summits = SUMMITS) {
+export async function renderEthelApp(workouts: Workout[] = [], summits = SUMMITS) {
   const services = createFakeServices(
     createFakeParkFiles({ [SUMMITS_DATASET.fileName]: summits, [WALKS_DATASET.fileName]: [RIDGE_WALK] }),
   );
@@ -40,7 +40,7 @@ export async function launchApp(workouts: Workout[] = [], summits = SUMMITS) {
   await settleApp(stores.health.getState().acknowledgeFirstImport);
   await settleApp(stores.progress.getState().updateDetails);
 
-  const moveTo = (point: Coordinate) =>
+  const emitFixAt = (point: Coordinate) =>
     settleApp(() => {
       services.clock.advanceTime(4000);
       services.location.emitFix({ point, accuracyM: 5, timestampMs: services.clock.getTimeMs() });
@@ -48,5 +48,5 @@ export async function launchApp(workouts: Workout[] = [], summits = SUMMITS) {
   const logAscent = ({ id }: Summit) =>
     settleApp(() => stores.loggedAscents.getState().logAscent({ summitId: id, date: '2027-01-02' }));
 
-  return { services, stores, syncHealth, moveTo, logAscent };
+  return { services, stores, syncHealth, emitFixAt, logAscent };
 }

@@ -15,7 +15,7 @@ import { createFakeParkFiles, TEST_MANIFEST } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
 import { launchStores } from '@/test/fakes/launchStores';
 
-import { createPoint } from './coordinates';
+import { createPoint, createPoints } from './coordinates';
 import { flushPromises } from './flushPromises';
 import { createWalk } from './routes';
 import { createTrackPoints } from './workouts';
@@ -38,6 +38,10 @@ export interface ProgressApp {
   park: TestPark;
   services: FakeServices;
   stores: AppStores;
+}
+
+export function createNorthLine(startM: number, endM: number): Coordinate[] {
+  return createPoints([0, startM], [0, endM]);
 }
 
 export function createRightOfWay(

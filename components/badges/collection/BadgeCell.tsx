@@ -5,8 +5,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 
-export const GRID_BADGE_SIZE = 92;
-
 interface BadgeCellProps {
   name: string;
   caption: string;
@@ -20,7 +18,7 @@ interface BadgeCellProps {
 
 export function BadgeCell({ name, caption, label, hasLongName, onPress, children }: BadgeCellProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.cell}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
       {children}
       <AppText variant={hasLongName ? 'captionStrong' : 'label'} isCentered style={styles.name}>
         {name}
@@ -33,6 +31,6 @@ export function BadgeCell({ name, caption, label, hasLongName, onPress, children
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingHorizontal: 5, paddingVertical: SPACING.sm },
+  cell: { alignItems: 'center', paddingHorizontal: 3, paddingVertical: SPACING.sm },
   name: { marginTop: SPACING.sm },
 });

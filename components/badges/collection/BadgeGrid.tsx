@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
-/** Above this text size, a third of the screen is too narrow for the longest names. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+import { useGridLayout } from './useGridLayout';
 
 interface GridSection<Item> {
   title: string;
@@ -16,7 +15,12 @@ interface GridSection<Item> {
 type GridElement<Item> =
   { type: 'heading'; key: string; section: GridSection<Item> } | { type: 'cell'; key: string; item: Item };
 
+export interface BadgeGridHandle {
+  scrollToTop(): void;
+}
+
 interface BadgeGridProps<Item> {
+  ref?: Ref<BadgeGridHandle>;
   /** A section with no items is omitted. */
   sections: GridSection<Item>[];
   getKey: (item: Item) => string;
@@ -25,8 +29,11 @@ interface BadgeGridProps<Item> {
   emptyView?: ReactElement;
 }
 
-export function BadgeGrid<Item>({ sections, getKey, renderCell, header, emptyView }: BadgeGridProps<Item>) {
-  const columnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+export function BadgeGrid<Item>({ ref, sections, getKey, renderCell, header, emptyView }: BadgeGridProps<Item>) {
+  const { columnCount } = useGridLayout();
+  const listRef = useRef<FlashListRef<GridElement<Item>>>(null);
+
+  useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: false }) }), []);
 
   const elements = useMemo(
     () =>
@@ -41,6 +48,7 @@ export function BadgeGrid<Item>({ sections, getKey, renderCell, header, emptyVie
 
   return (
     <FlashList
+      ref={listRef}
       data={elements}
       numColumns={columnCount}
       keyExtractor={(element) => element.key}

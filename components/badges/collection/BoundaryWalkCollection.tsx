@@ -4,7 +4,7 @@ import { LoadingView } from '@/components/ui/LoadingView';
 import { SPACING } from '@/constants/theme';
 import { BOUNDARY_WALK_ID } from '@/data/badgeRoutes';
 import { filterStages } from '@/domain/badges/routeProgress';
-import { formatRouteDetails, formatRouteStatus } from '@/domain/badges/routeWording';
+import { formatRouteDetails, formatRouteStatus, formatStageName } from '@/domain/badges/routeWording';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
 import { formatShortDate } from '@/domain/format/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -12,10 +12,11 @@ import { useRouteBadgeEntries } from '@/hooks/useRouteBadgeEntries';
 import { useUnits } from '@/hooks/useUnits';
 
 import { RouteEntryBadge } from '../route/RouteEntryBadge';
-import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
+import { BadgeCell } from './BadgeCell';
 import { BadgeGrid } from './BadgeGrid';
 import { RouteBadgeCard } from './RouteBadgeCard';
 import { RouteOverview } from './RouteOverview';
+import { useGridLayout } from './useGridLayout';
 
 export function BoundaryWalkCollection() {
   const entries = useRouteBadgeEntries();
@@ -42,17 +43,18 @@ export function BoundaryWalkCollection() {
 function StageCell({ entry }: { entry: RouteBadgeEntry }) {
   const { route, earnedAt } = entry;
   const navigation = useAppNavigation();
+  const { badgeSize } = useGridLayout();
   const details = formatRouteDetails(route, useUnits());
 
   return (
     <BadgeCell
-      name={route.name}
+      name={formatStageName(route)}
       hasLongName
       caption={earnedAt ? formatShortDate(earnedAt) : `Stage ${route.stageNumber}`}
       label={[route.name, details, formatRouteStatus(entry)].join(', ')}
       onPress={() => navigation.navigate('RouteBadge', { badgeRouteId: route.id })}
     >
-      <RouteEntryBadge entry={entry} size={GRID_BADGE_SIZE} />
+      <RouteEntryBadge entry={entry} size={badgeSize} />
     </BadgeCell>
   );
 }

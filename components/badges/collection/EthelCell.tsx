@@ -8,7 +8,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnits } from '@/hooks/useUnits';
 
 import { EthelBadge } from '../EthelBadge';
-import { BadgeCell, GRID_BADGE_SIZE } from './BadgeCell';
+import { BadgeCell } from './BadgeCell';
+import { useGridLayout } from './useGridLayout';
 
 interface EthelCellProps {
   ethel: LocatedEthel;
@@ -19,6 +20,7 @@ export const EthelCell = memo(function EthelCell({ ethel, hasUserPosition }: Eth
   const { summit, status, climbedAt, distanceM } = ethel;
   const navigation = useAppNavigation();
   const units = useUnits();
+  const { badgeSize } = useGridLayout();
   const location = hasUserPosition ? `${formatDistance(distanceM, units)} away` : summit.region;
 
   return (
@@ -28,7 +30,7 @@ export const EthelCell = memo(function EthelCell({ ethel, hasUserPosition }: Eth
       label={[summit.name, formatHeight(summit.heightM, units), location, formatEthelStatus(ethel)].join(', ')}
       onPress={() => navigation.navigate('Ethel', { summitId: summit.id })}
     >
-      <EthelBadge summit={summit} isEarned={status === 'earned'} size={GRID_BADGE_SIZE} />
+      <EthelBadge summit={summit} isEarned={status === 'earned'} size={badgeSize} />
     </BadgeCell>
   );
 });

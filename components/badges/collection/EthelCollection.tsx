@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { HealthNotice } from '@/components/health/HealthNotice';
@@ -10,45 +10,65 @@ import { ETHEL_STATUSES, filterByRegion } from '@/domain/badges/ethelEntries';
 import { searchEthels } from '@/domain/badges/ethelSearch';
 import { sortEthels, type EthelSortOrder, type LocatedEthel } from '@/domain/badges/ethelSorting';
 import { STATUS_LABELS } from '@/domain/badges/ethelWording';
+import { formatCount } from '@/domain/format/text';
 import type { Region } from '@/domain/park/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectReferencePoint } from '@/store/referencePointStore';
 
-import { BadgeGrid } from './BadgeGrid';
+import { BadgeGrid, type BadgeGridHandle } from './BadgeGrid';
 import { EthelCell } from './EthelCell';
 import { EthelProgressCard } from './EthelProgressCard';
 import { EthelShowcase } from './EthelShowcase';
 import { SortButton } from './SortButton';
 
-export function EthelCollection() {
+interface EthelCollectionProps {
+  /** During a search everything above the field is hidden, so that the results are above the keyboard. */
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
+}
+
+export function EthelCollection({ isSearching, onSearchingChange }: EthelCollectionProps) {
   const entries = useEthelEntries();
   const isLargeText = useIsLargeText();
   const origin = useAppStore('referencePoint', (state) => state.position ?? selectReferencePoint(state));
+  const gridRef = useRef<BadgeGridHandle>(null);
   const [order, setOrder] = useState<EthelSortOrder>('date');
   const [region, setRegion] = useState<Region | null>(null);
-  /** null outside a search. During one the cards are hidden, so that the results are above the keyboard. */
-  const [query, setQuery] = useState<string | null>(null);
+  const [query, setQuery] = useState('');
 
+  const matchingEntries = useMemo(
+    () => (isSearching ? searchEthels(entries, query) : filterByRegion(entries, region)),
+    [entries, isSearching, query, region],
+  );
   const sections = useMemo(() => {
-    const matchingEntries = query === null ? filterByRegion(entries, region) : searchEthels(entries, query);
     const ethels = sortEthels(matchingEntries, order, origin.point);
 
     return ETHEL_STATUSES.map((status) => ({
       title: STATUS_LABELS[status],
       items: ethels.filter((ethel) => ethel.status === status),
     }));
-  }, [entries, region, query, order, origin]);
+  }, [matchingEntries, order, origin]);
+
+  useAnnouncement(query && `${formatCount(matchingEntries.length, 'Ethel')} found`);
+
+  function startSearch(): void {
+    onSearchingChange(true);
+    // The field becomes the first item, which a scrolled grid would leave above its top edge.
+    gridRef.current?.scrollToTop();
+  }
 
   function cancelSearch(): void {
     Keyboard.dismiss();
-    setQuery(null);
+    setQuery('');
+    onSearchingChange(false);
   }
 
   const header = (
     <View style={styles.header}>
-      {query === null && (
+      {!isSearching && (
         <>
           <EthelShowcase entries={entries} />
           <HealthNotice />
@@ -59,16 +79,16 @@ export function EthelCollection() {
         <View style={isLargeText ? styles.wideSearchField : styles.searchField}>
           <SearchField
             placeholder="Search Ethels"
-            value={query ?? ''}
-            onFocus={() => setQuery(query ?? '')}
+            value={query}
+            onFocus={startSearch}
             onChangeText={setQuery}
             onClear={() => setQuery('')}
           />
         </View>
-        {query === null ? (
-          <SortButton order={order} onChange={setOrder} />
-        ) : (
+        {isSearching ? (
           <TextButton label="Cancel" onPress={cancelSearch} />
+        ) : (
+          <SortButton order={order} onChange={setOrder} />
         )}
       </View>
     </View>
@@ -76,6 +96,7 @@ export function EthelCollection() {
 
   return (
     <BadgeGrid
+      ref={gridRef}
       sections={sections}
       getKey={getSummitId}
       renderCell={(ethel) => <EthelCell ethel={ethel} hasUserPosition={origin.kind === 'position'} />}

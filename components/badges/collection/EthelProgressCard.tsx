@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/theme';

@@ -7,9 +7,11 @@ import { KEY_BAND_INDEXES, REGION_RAMPS } from '@/constants/badgeColors';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import type { EthelCounts } from '@/domain/badges/types';
 import type { Region } from '@/domain/park/types';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles, useIsDarkMode } from '@/hooks/useTheme';
 
 import { getCenteredViewBox, ProgressArc } from '../ProgressArc';
+import { useGridLayout } from './useGridLayout';
 
 const RING = { outerRadius: 26, width: 5 };
 /** Appended to a hex colour: 20% opacity. */
@@ -27,7 +29,8 @@ interface RegionRingProps {
 export function RegionRing({ region, counts: { earned, total }, isSelected, onPress }: RegionRingProps) {
   const styles = useStyles();
   const color = REGION_RAMPS[region][KEY_BAND_INDEXES[useIsDarkMode() ? 'dark' : 'light']];
-  const diameter = 2 * RING.outerRadius;
+  const diameter = 2 * RING.outerRadius * useFontScale();
+  const isHalfWidth = useGridLayout().columnCount === 2;
 
   return (
     <Touchable
@@ -35,15 +38,15 @@ export function RegionRing({ region, counts: { earned, total }, isSelected, onPr
       aria-label={`${region}, ${earned} of ${total}`}
       aria-checked={isSelected}
       accessibilityHint="Shows only this region"
-      onPress={() => onPress()}
-      style={[styles.button, isSelected && styles.selectedButton]}
+      onPress={onPress}
+      style={[styles.button, isHalfWidth && styles.halfWidthButton, isSelected && styles.selectedButton]}
     >
       <View style={styles.ring}>
         <Svg width={diameter} height={diameter} viewBox={getCenteredViewBox(RING.outerRadius)}>
           <ProgressArc fraction={1} color={`${color}${TRACK_ALPHA}`} {...RING} />
           <ProgressArc fraction={earned / Math.max(total, 1)} color={color} {...RING} />
         </Svg>
-        <AppText variant="footnote" allowFontScaling={false} style={styles.count}>
+        <AppText variant="footnote" style={styles.count}>
           {earned}/{total}
         </AppText>
       </View>
@@ -63,8 +66,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 6,
     borderRadius: RADII.tile,
   },
+  halfWidthButton: { width: '50%' },
   selectedButton: { backgroundColor: colors.accentSubtle },
   ring: { alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute', fontFamily: FONTS.bold, letterSpacing: -0.2 },
-  name: { minWidth: 76, letterSpacing: -0.2 },
+  name: { minWidth: 72, letterSpacing: -0.2 },
 }));

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { HealthNotice } from '@/components/health/HealthNotice';
 import { AppText } from '@/components/ui/AppText';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ROUTE_RAMPS } from '@/constants/badgeColors';
 import { SPACING } from '@/constants/theme';
 import { ROUTE_BADGE_RULE } from '@/domain/badges/routeWording';

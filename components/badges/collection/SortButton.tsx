@@ -46,6 +46,7 @@ export function SortButton({ order, onChange }: SortButtonProps) {
                 key={option}
                 role="radio"
                 aria-label={SORT_OPTIONS[option].title}
+                accessibilityHint={SORT_OPTIONS[option].subtitle}
                 aria-checked={option === order}
                 onPress={() => selectOrder(option)}
               >

@@ -9,13 +9,12 @@ import { PillButton } from '@/components/ui/PillButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TitledSection } from '@/components/ui/TitledSection';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { listAscents } from '@/domain/badges/ascentHistory';
 import { STATUS_LABELS } from '@/domain/badges/ethelWording';
-import type { LoggedAscent } from '@/domain/badges/types';
+import type { EthelEntry, LoggedAscent } from '@/domain/badges/types';
 import { formatShortDate, formatLongDate } from '@/domain/format/time';
 import { formatDistance } from '@/domain/format/units';
-import type { Summit } from '@/domain/park/types';
 import { SUMMIT_RADIUS_M } from '@/domain/progress/summits';
 import type { Ascent } from '@/domain/progress/types';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -25,40 +24,44 @@ import { useUnits } from '@/hooks/useUnits';
 import { LogAscentSheet } from './LogAscentSheet';
 
 interface AscentListProps {
-  summit: Summit;
+  entry: EthelEntry;
   /** null while they load. */
   recordedAscents: Ascent[] | null;
 }
 
-export function AscentList({ summit, recordedAscents }: AscentListProps) {
+export function AscentList({ entry, recordedAscents }: AscentListProps) {
+  const { summit } = entry;
   const colors = useColors();
   const units = useUnits();
   const loggedAscents = useAppStore('loggedAscents', (state) => state.ascents);
   const [isLogging, setIsLogging] = useState(false);
   const ascents = listAscents(summit.id, recordedAscents ?? [], loggedAscents);
+  // A walk in progress has earned the badge before its track is stored.
+  const untrackedAscentDate = entry.status === 'earned' && recordedAscents?.length === 0 ? entry.climbedAt : null;
 
   return (
     <TitledSection title="Your ascents">
       <RowGroup>
         {recordedAscents === null && (
-          <ActivityIndicator aria-label="Loading your ascents" color={colors.accent} style={styles.padded} />
+          <ActivityIndicator aria-label="Loading your ascents" color={colors.accent} style={styles.spinner} />
         )}
-        {recordedAscents !== null && ascents.length === 0 && (
+        {recordedAscents !== null && entry.status === 'unclimbed' && (
           <AppText variant="caption" color="textSecondary" style={styles.emptyText}>
             None yet. A walk that passes within {formatDistance(SUMMIT_RADIUS_M, units)} of the top counts, whether you
             record it here or in any app that saves to Apple Health.
           </AppText>
         )}
+        {untrackedAscentDate && (
+          <RecordedAscentRow date={untrackedAscentDate} source="The walk that earned the badge" />
+        )}
         {ascents.map((ascent) =>
           ascent.kind === 'logged' ? (
             <LoggedAscentRow key={ascent.date} ascent={ascent} summitName={summit.name} />
           ) : (
-            <InfoRow
+            <RecordedAscentRow
               key={ascent.workoutId}
-              icon="checkmark-circle"
-              tone="success"
-              title={formatLongDate(ascent.climbedAt)}
-              subtitle={`Recorded by ${ascent.sourceName}`}
+              date={ascent.climbedAt}
+              source={`Recorded by ${ascent.sourceName}`}
             />
           ),
         )}
@@ -73,6 +76,10 @@ export function AscentList({ summit, recordedAscents }: AscentListProps) {
       {isLogging && <LogAscentSheet summit={summit} onClose={() => setIsLogging(false)} />}
     </TitledSection>
   );
+}
+
+function RecordedAscentRow({ date, source }: { date: string; source: string }) {
+  return <InfoRow icon="checkmark-circle" tone="success" title={formatLongDate(date)} subtitle={source} />;
 }
 
 function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitName: string }) {
@@ -90,7 +97,7 @@ function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitN
           <Touchable
             aria-label={`Remove the ascent of ${date}`}
             onPress={() => setIsConfirming(true)}
-            style={styles.padded}
+            style={styles.removeButton}
           >
             <Icon name="trash-outline" color="textSecondary" />
           </Touchable>
@@ -112,6 +119,7 @@ function LoggedAscentRow({ ascent, summitName }: { ascent: LoggedAscent; summitN
 }
 
 const styles = StyleSheet.create({
-  padded: { padding: SPACING.md },
+  spinner: { padding: SPACING.md },
+  removeButton: { width: SIZES.touchTarget, aspectRatio: 1, alignItems: 'flex-end', justifyContent: 'center' },
   emptyText: { marginBottom: SPACING.xs },
 });

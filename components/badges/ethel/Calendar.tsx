@@ -7,11 +7,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { formatMonth, getCalendarWeeks, getMonthOfDate, offsetMonth } from '@/domain/badges/calendar';
 import { formatLongDate } from '@/domain/format/time';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-/** Seven columns cannot fit larger text. */
-const MAX_CELL_FONT_SCALE = 1.5;
 
 interface CalendarProps {
   selectedDate: string | null;
@@ -23,33 +23,29 @@ interface CalendarProps {
 /** A month of days, with steps of a month and a year. Dates are "2019-06-01". */
 export function Calendar({ selectedDate, maxDate, onSelect }: CalendarProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const maxMonth = getMonthOfDate(maxDate);
-  const [month, setMonth] = useState(maxMonth);
+  const [steppedMonth, setSteppedMonth] = useState<string | null>(null);
+  const month = steppedMonth ?? maxMonth;
   const [monthName, year] = formatMonth(month).split(' ');
   const canStepForward = month < maxMonth;
+  useAnnouncement(steppedMonth && formatMonth(steppedMonth));
 
   function stepMonth(monthCount: number): void {
     const nextMonth = offsetMonth(month, monthCount);
-    setMonth(nextMonth > maxMonth ? maxMonth : nextMonth);
+    setSteppedMonth(nextMonth > maxMonth ? maxMonth : nextMonth);
   }
 
   return (
     <View>
-      <View style={styles.steppers}>
+      <View style={[styles.steppers, isLargeText && styles.stackedSteppers]}>
         <Stepper unit="month" value={monthName} canStepForward={canStepForward} onStep={stepMonth} />
         <Stepper unit="year" value={year} canStepForward={canStepForward} onStep={(step) => stepMonth(12 * step)} />
       </View>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_NAMES.map((name) => (
-          <AppText
-            key={name}
-            variant="footnote"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {name}
+          <AppText key={name} variant="footnote" color="textSecondary" isCentered style={styles.weekday}>
+            {isLargeText ? name[0] : name}
           </AppText>
         ))}
       </View>
@@ -87,6 +83,7 @@ function Stepper({ unit, value, canStepForward, onStep }: StepperProps) {
     <Touchable
       aria-label={`${label} ${unit}`}
       disabled={step === 1 && !canStepForward}
+      isRepeatable
       onPress={() => onStep(step)}
       style={styles.roundButton}
     >
@@ -113,6 +110,7 @@ interface DayButtonProps extends Pick<CalendarProps, 'onSelect'> {
 
 function DayButton({ date, isSelected, isDisabled, onSelect }: DayButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -121,9 +119,9 @@ function DayButton({ date, isSelected, isDisabled, onSelect }: DayButtonProps) {
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(date)}
-      style={[styles.roundButton, isSelected && styles.selectedDay]}
+      style={[styles.roundButton, isLargeText && styles.largeDay, isSelected && styles.selectedDay]}
     >
-      <AppText color={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} isTabular>
+      <AppText color={isSelected ? 'onAccent' : 'text'} isTabular>
         {Number(date.slice(-2))}
       </AppText>
     </Touchable>
@@ -131,7 +129,8 @@ function DayButton({ date, isSelected, isDisabled, onSelect }: DayButtonProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.md },
+  steppers: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.md },
+  stackedSteppers: { flexDirection: 'column' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -146,10 +145,12 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, height: SIZES.touchTarget, alignItems: 'center' },
   roundButton: {
     width: SIZES.touchTarget,
-    aspectRatio: 1,
+    height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
+  // Two large digits do not fit a circle.
+  largeDay: { width: '100%', borderRadius: RADII.tile },
   selectedDay: { backgroundColor: colors.accent },
 }));

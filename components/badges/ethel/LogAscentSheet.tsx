@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ModalSheet } from '@/components/ui/ModalSheet';
@@ -17,24 +17,13 @@ const ERROR_MESSAGES: Record<LogAscentErrorCode, string> = {
   duplicate: 'You have already logged an ascent on that day. Choose another day.',
 };
 
-/** Outlasts a double tap, whose second tap would otherwise press the button beneath the sheet. */
-const CONFIRMATION_DURATION_MS = 500;
-
 export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: () => void }) {
   const { clock, haptics } = useServices();
   const logAscent = useAppStore('loggedAscents', (state) => state.logAscent);
   const [date, setDate] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [isLogged, setIsLogged] = useState(false);
   const { runAction, isRunning } = useAsyncAction(saveAscent, 'Couldn’t log this ascent. Try again.');
   useAnnouncement(errorMessage);
-
-  useEffect(() => {
-    if (!isLogged) return;
-
-    const timeoutId = setTimeout(onClose, CONFIRMATION_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isLogged, onClose]);
 
   function selectDate(selectedDate: string): void {
     haptics.playHaptic('selection');
@@ -43,19 +32,17 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
   }
 
   async function saveAscent(): Promise<void> {
-    if (date === null || isLogged) return;
+    if (date === null) return;
 
     const result = await logAscent({ summitId: summit.id, date });
-    if (result.ok) setIsLogged(true);
+    if (result.ok) onClose();
     else setErrorMessage(ERROR_MESSAGES[result.errorCode]);
   }
-
-  const actionLabel = date === null ? 'Choose a day' : `Log ${formatShortDate(date)}`;
 
   return (
     <ModalSheet title="Log an old ascent" onClose={onClose}>
       <AppText variant="caption" color="textSecondary">
-        When did you climb {summit.name}? It will show as “Logged by you”. Only a recorded walk earns the badge.
+        When did you climb {summit.name}? It goes in your log, but only a recorded walk earns the badge.
       </AppText>
       <Calendar selectedDate={date} maxDate={formatIsoDate(clock.getTimeMs())} onSelect={selectDate} />
       {errorMessage !== null && (
@@ -64,8 +51,7 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
         </AppText>
       )}
       <PillButton
-        label={isLogged ? 'Logged' : actionLabel}
-        icon={isLogged ? 'checkmark' : undefined}
+        label={date === null ? 'Choose a day' : `Log ${formatShortDate(date)}`}
         isDisabled={date === null}
         isBusy={isRunning}
         onPress={runAction}

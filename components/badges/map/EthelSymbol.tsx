@@ -14,7 +14,7 @@ const UNEARNED_SCALE = 0.75;
 export function EthelSymbol({ summit, status, size }: Pick<EthelEntry, 'summit' | 'status'> & { size: number }) {
   if (status === 'earned') {
     return (
-      <View style={styles.disc}>
+      <View style={[styles.disc, styles.earned]}>
         <EthelBadge summit={summit} isEarned size={size} />
       </View>
     );
@@ -35,6 +35,7 @@ export function EthelSymbol({ summit, status, size }: Pick<EthelEntry, 'summit' 
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill, boxShadow: MARKER_SHADOW },
+  earned: { padding: 1, backgroundColor: MAP_COLORS.casing },
   logged: { borderWidth: 1.5, borderColor: MAP_COLORS.casing, backgroundColor: MAP_COLORS.route },
   unclimbed: { paddingBottom: 1, backgroundColor: MAP_COLORS.casing },
 });

@@ -1,5 +1,6 @@
 import type { EthelEntry } from '@/domain/badges/types';
 import { joinDetails } from '@/domain/format/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { BadgeRow, ROW_BADGE_SIZE } from '../BadgeRow';
@@ -9,6 +10,7 @@ import { EthelBadge } from '../EthelBadge';
 export function SelectedEthelRow({ entry }: { entry: EthelEntry }) {
   const { summit, status } = entry;
   const navigation = useAppNavigation();
+  useAnnouncement(`${summit.name} selected. Its link is below the map.`);
 
   return (
     <BadgeRow

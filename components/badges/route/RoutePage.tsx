@@ -9,7 +9,6 @@ import { formatRouteDetails } from '@/domain/badges/routeWording';
 import type { RouteBadgeEntry } from '@/domain/badges/types';
 import { joinDetails } from '@/domain/format/text';
 import { getBounds } from '@/domain/geo/bounds';
-import type { BadgeRoute } from '@/domain/walks/types';
 import { useUnits } from '@/hooks/useUnits';
 
 import { BadgePage } from '../BadgePage';
@@ -25,7 +24,7 @@ const NO_LINE_MAP_TARGET: CameraTarget = { center: DEFAULT_ROUTE_AREA.center, zo
 interface RoutePageProps {
   entry: RouteBadgeEntry;
   /** For the whole Boundary Walk, the stage that Start walk follows. */
-  nextStage?: BadgeRoute;
+  nextStage?: RouteBadgeEntry;
   /** Shown at the foot of the sheet. */
   children: ReactNode;
 }
@@ -51,7 +50,7 @@ export function RoutePage({ entry, nextStage, children }: RoutePageProps) {
       subtitle={joinDetails(
         route.kind === 'stage' && 'Boundary Walk',
         formatRouteDetails(route, units),
-        nextStage && `Stage ${nextStage.stageNumber} is next`,
+        nextStage?.earnedAt === null && `Stage ${nextStage.route.stageNumber} is next`,
       )}
       status={
         <>

@@ -10,16 +10,23 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { MISSING_LINE_STYLE, WALKED_LINE_STYLE } from './RouteProgressLines';
 
+/** A shorter remainder would be shown as 0.0 mi. */
+const MIN_REMAINING_LENGTH_M = 100;
+
 /** The walked and missing lengths, which are also the key to the map. */
 export function RouteProgressSummary({ entry: { route, fraction } }: { entry: RouteBadgeEntry }) {
   const units = useUnits();
+  const walkedLengthM = route.lengthM * fraction;
+  const remainingLengthM = route.lengthM - walkedLengthM;
 
   return (
     <View style={styles.summary}>
       <ProgressBar fraction={fraction} label="Walked" />
       <View style={styles.key}>
-        <KeyItem label={`${formatLength(route.lengthM * fraction, units)} walked`} {...WALKED_LINE_STYLE} />
-        <KeyItem label={`${formatLength(route.lengthM * (1 - fraction), units)} to go`} {...MISSING_LINE_STYLE} />
+        <KeyItem label={`${formatLength(walkedLengthM, units)} walked`} {...WALKED_LINE_STYLE} />
+        {remainingLengthM >= MIN_REMAINING_LENGTH_M && (
+          <KeyItem label={`${formatLength(remainingLengthM, units)} to go`} {...MISSING_LINE_STYLE} />
+        )}
       </View>
     </View>
   );

@@ -6,12 +6,12 @@ import { useUnits } from '@/hooks/useUnits';
 
 import type { BadgeFact } from '../BadgeSheet';
 
-export function useRouteFacts(entry: RouteBadgeEntry, nextStage: BadgeRoute | undefined): BadgeFact[] {
+export function useRouteFacts(entry: RouteBadgeEntry, nextStage: RouteBadgeEntry | undefined): BadgeFact[] {
   const { route, earnedAt } = entry;
   const navigation = useAppNavigation();
   const units = useUnits();
   const { title, message } = describeLineSource(entry);
-  const facts: BadgeFact[] = [{ icon: route.geometry ? 'git-branch' : 'download-outline', title, subtitle: message }];
+  const facts: BadgeFact[] = [{ icon: route.geometry ? 'map' : 'download-outline', title, subtitle: message }];
 
   function createWalkLink({ id }: BadgeRoute, linkTitle: string, subtitle: string): BadgeFact {
     return {
@@ -23,10 +23,11 @@ export function useRouteFacts(entry: RouteBadgeEntry, nextStage: BadgeRoute | un
   }
 
   if (nextStage) {
-    const details = `${formatRouteDetails(nextStage, units)}. Start walk follows it.`;
-    facts.unshift(createWalkLink(nextStage, `Next: ${nextStage.name}`, details));
+    const details = `${formatRouteDetails(nextStage.route, units)}. Start walk follows it.`;
+    const prefix = nextStage.earnedAt === null ? 'Next' : 'Go round again';
+    facts.unshift(createWalkLink(nextStage.route, `${prefix}: ${nextStage.route.name}`, details));
   }
-  if (route.kind === 'stage') facts.push(createWalkLink(route, 'Walk details', 'Ascent, stiles, pubs and parking'));
+  if (route.kind === 'stage') facts.unshift(createWalkLink(route, 'Walk details', 'Ascent, stiles, pubs and parking'));
   if (earnedAt === null) facts.push({ icon: 'ribbon', title: 'How to earn it', subtitle: ROUTE_BADGE_RULE });
 
   return facts;

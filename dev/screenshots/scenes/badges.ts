@@ -73,6 +73,13 @@ export const SCENES: Scene[] = [
       await captureScreen('badges-sort');
 
       await app.pressControl('Height');
+      await app.pressControl(/^Eastern Moors, 1 of/);
+      await captureScreen('badges-region');
+
+      await app.pressControl(/^Dark Peak, 1 of/);
+      await app.page.mouse.wheel(0, 1300);
+      await captureScreen('badges-locked-grid');
+
       await app.page.getByLabel('Search Ethels').fill('tor');
       await captureScreen('badges-search');
 
@@ -120,6 +127,19 @@ export const SCENES: Scene[] = [
       await app.pressControl('Log an old ascent');
       await app.pressControl('Saturday 2 January 2027');
       await captureScreen('ethel-log');
+
+      await app.pressControl('Log 2 Jan 2027');
+      await app.pressControl('Log an old ascent');
+      await app.pressControl('Saturday 2 January 2027');
+      await app.pressControl('Log 2 Jan 2027');
+      await captureScreen('ethel-log-duplicate');
+
+      await app.pressControl('Close');
+      await app.findControl(/also climbs/).scrollIntoViewIfNeeded();
+      await captureScreen('ethel-walks');
+
+      await app.pressControl('Remove the ascent of 1 Jun 2019');
+      await captureScreen('ethel-remove-ascent');
     },
   },
   {
@@ -131,6 +151,10 @@ export const SCENES: Scene[] = [
       await openEthel(app, 'Black Edge');
       await captureScreen('ethel-near-miss');
 
+      await logEthels(app, [getEthel('Higher Shelf Stones').id]);
+      await openEthel(app, 'Higher Shelf Stones');
+      await captureScreen('ethel-logged');
+
       await openEthel(app, 'Tissington Hill');
       await captureScreen('ethel-private');
       await app.pressControl('Show more or less');
@@ -139,6 +163,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'summit-chip',
+    isMain: true,
     async playScene(app, captureScreen) {
       await app.runInApp(async ({ stores }, summitId) => {
         const [walk] = stores.park

@@ -1,12 +1,41 @@
 import type { AppDriver } from '@/dev/browser/appDriver';
+import { getMarkerPoint } from '@/dev/browser/drawingDriver';
 import type { Scene } from '@/dev/screenshots/scene';
-import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
+import type { RightOfWay } from '@/domain/park/types';
+import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';
 
 const SAMPLE_WALK_COUNT = 30;
 
 async function openCoverage(app: AppDriver): Promise<void> {
   await app.pressControl('Coverage');
   await app.waitForText('of the park’s rights of way');
+}
+
+/** Moves the walker onto the walked, or part-walked, path with the most done, and taps the map there. */
+async function tapPath(app: AppDriver, options: { isWalked: boolean }): Promise<void> {
+  const rowId = await app.runInApp(({ stores }, { isWalked }) => {
+    const [[id]] = [...(stores.progress.getState().details?.walkedByRowId ?? [])]
+      .filter(([, progress]) => Boolean(progress.firstWalkedAt) === isWalked)
+      .sort(([, first], [, second]) => second.walkedLengthM - first.walkedLengthM);
+
+    return id;
+  }, options);
+
+  await app.runInApp(
+    async ({ services, walker }, { fileName, id }) => {
+      const rightsOfWay: RightOfWay[] = await (await fetch(services.parkData.getUri(fileName))).json();
+      const [{ geometry }] = rightsOfWay.filter((rightOfWay) => rightOfWay.id === id);
+      walker.setPosition(geometry.coordinates[Math.floor(geometry.coordinates.length / 2)]);
+    },
+    { fileName: RIGHTS_OF_WAY_DATASET.fileName, id: rowId },
+  );
+  await app.advanceTime(1);
+  await app.pressControl('Show my location');
+  await app.waitForRendering();
+
+  const { x, y } = await getMarkerPoint(app, 'Your position');
+  await app.page.mouse.click(x, y);
+  await app.waitForText(/^Public /);
 }
 
 export const SCENES: Scene[] = [
@@ -78,7 +107,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'coverage-path',
-    devOptions: { position: NAMED_POSITIONS['Mam Tor'] },
+    isMain: true,
     async playScene(app, captureScreen) {
       await app.runInApp(async ({ stores, addWorkouts }) => {
         const walks = stores.park.getState().walks.filter(({ id }) => id === 'mam-tor-short');
@@ -86,11 +115,13 @@ export const SCENES: Scene[] = [
         await stores.health.getState().acknowledgeFirstImport();
       });
       await openCoverage(app);
-      await app.waitForRendering();
 
-      await app.page.mouse.click(300, 140);
-      await app.waitForText(/^Public /);
+      await tapPath(app, { isWalked: true });
       await captureScreen('coverage-path');
+
+      await app.pressControl('Close');
+      await tapPath(app, { isWalked: false });
+      await captureScreen('coverage-path-part-walked');
     },
   },
 ];

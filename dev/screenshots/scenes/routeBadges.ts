@@ -83,6 +83,14 @@ export const SCENES: Scene[] = [
       await importLine(app, await getRouteLine(app, 'grindleford-gallop'));
       await app.waitForText('Route added');
       await captureScreen('route-badge-imported');
+
+      await app.pressControl('Show more or less');
+      await app.pressControl('Remove imported line');
+      await captureScreen('route-badge-remove-line');
+
+      await app.pressControl('Cancel');
+      await app.openScreen('RouteBadge', { badgeRouteId: 'withdrawn-route' });
+      await captureScreen('route-badge-missing');
     },
   },
 ];

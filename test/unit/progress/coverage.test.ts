@@ -1,4 +1,6 @@
+import { getBounds } from '@/domain/geo/bounds';
 import { formatCoveragePercent } from '@/domain/progress/coverage';
+import { getCoverageView } from '@/domain/progress/coverageMap';
 import type { Workout } from '@/domain/progress/types';
 import { getWalkGains } from '@/domain/progress/walkGains';
 import { createPoint, createPoints } from '@/test/support/coordinates';
@@ -124,6 +126,14 @@ describe('coverage', () => {
     await addWorkouts(app, createFootpathWorkout(0, 500, JULY));
 
     expect((await loadDetails(app)).walkedRightsOfWay).toBe(before.walkedRightsOfWay);
+  });
+
+  it('fits the map to walked paths at opposite ends of the park', () => {
+    const lines = [createPoints([0, -25_000], [500, -25_000]), createPoints([0, 25_000], [500, 25_000])];
+
+    const view = getCoverageView(lines.map((line, index) => createRightOfWay(`path-${index}`, line)));
+
+    expect(view).toEqual({ bounds: getBounds(lines.flat()) });
   });
 
   it.each([

@@ -43,9 +43,7 @@ describe('a walk in progress', () => {
   });
 
   it('plays one success haptic for a summit', async () => {
-    const app = await launchApp(PARK);
-
-    await recordLine(app, createPoints([-100, 0], [100, 0]));
+    const app = await walkOverSummit();
 
     expect(app.services.haptics.playedKinds.filter((kind) => kind === 'success')).toHaveLength(1);
   });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { getCoordinateAtDistance, measureLine } from '@/domain/geo/line';
+import { findNearestPosition, projectLine } from '@/domain/geo/planarLine';
 import type { Coordinate } from '@/domain/geo/types';
 import { mergeIntervals } from '@/domain/progress/intervals';
 import { createTrackSections, MATCH_RADIUS_M, matchLines } from '@/domain/progress/lineMatcher';
 import { createLineNetwork, createLineSections } from '@/domain/progress/lineNetwork';
-import { findNearestPosition, projectLine } from '@/domain/geo/planarLine';
 import type { Workout } from '@/domain/progress/types';
 import { createPoints } from '@/test/support/coordinates';
 import {
@@ -70,7 +70,7 @@ describe('the matcher', () => {
       badgeRoutes: [createBadgeLine('route', lines[0])],
     };
 
-    async function importWorkouts(workouts: Workout[]) {
+    async function computeProgress(workouts: Workout[]) {
       const app = await launchWithWorkouts(park, ...workouts);
 
       return { details: await loadDetails(app), badges: app.stores.progress.getState().badgesByRefId };
@@ -85,7 +85,7 @@ describe('the matcher', () => {
     });
 
     const property = fc.asyncProperty(orders, async ([workouts, shuffledWorkouts]) => {
-      expect(await importWorkouts(shuffledWorkouts)).toEqual(await importWorkouts(workouts));
+      expect(await computeProgress(shuffledWorkouts)).toEqual(await computeProgress(workouts));
     });
 
     await fc.assert(property, { seed: SEED, numRuns: 40 });

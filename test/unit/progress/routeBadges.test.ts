@@ -1,7 +1,7 @@
 import type { BadgeRoute } from '@/domain/walks/types';
-import { createPoints } from '@/test/support/coordinates';
 import {
   createBadgeLine,
+  createNorthLine,
   getEarnedIds,
   JULY,
   JUNE,
@@ -10,10 +10,6 @@ import {
   relaunchApp,
 } from '@/test/support/progress';
 import { createWorkout } from '@/test/support/workouts';
-
-function createNorthLine(startM: number, endM: number) {
-  return createPoints([0, startM], [0, endM]);
-}
 
 describe('route and stage badges', () => {
   const park = {
