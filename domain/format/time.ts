@@ -43,12 +43,19 @@ export function formatClockTime(instant: Instant): string {
   return formatInParkTime(instant, 'HH:mm');
 }
 
+/** "45" with the unit "min", or "4 h 05" with none. */
+export function getDurationMeasurement(durationS: number): { value: string; unit?: string } {
+  const minuteCount = Math.round(durationS / 60);
+  if (minuteCount < 60) return { value: String(minuteCount), unit: 'min' };
+
+  return { value: `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')}` };
+}
+
 /** "45 min" or "4 h 05" */
 export function formatHoursAndMinutes(durationS: number): string {
-  const minuteCount = Math.round(durationS / 60);
-  if (minuteCount < 60) return `${minuteCount} min`;
+  const { value, unit } = getDurationMeasurement(durationS);
 
-  return `${Math.floor(minuteCount / 60)} h ${String(minuteCount % 60).padStart(2, '0')}`;
+  return unit ? `${value} ${unit}` : value;
 }
 
 /** "2027-01-09" */

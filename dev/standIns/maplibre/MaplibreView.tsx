@@ -3,8 +3,9 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { LngLat, Map as MaplibreMap, type StyleSpecification } from 'maplibre-gl';
 import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
-import { clampToBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
+import { clampToBounds } from '@/domain/geo/bounds';
 import { clampZoom, type MapCamera } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
 import { CHEVRON_PIXELS_PER_POINT } from '@/domain/park/paths';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
@@ -29,7 +30,8 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
   const [loadedMap, setLoadedMap] = useState<MaplibreMap | null>(null);
 
   const reportCameraChange = useEffectEvent(props.onCameraChange);
-  const reportPress = useEffectEvent((point: MapCamera['center']) => props.onPress?.(point));
+  const reportPress = useEffectEvent((point: Coordinate) => props.onPress?.(point));
+  const clampCenter = useEffectEvent((center: Coordinate) => clampToBounds(center, props.centerBounds));
 
   useImperativeHandle(
     ref,
@@ -44,7 +46,7 @@ export function MaplibreView({ ref, styleJson, chevronImageUri, gestures, childr
   );
 
   useEffect(() => {
-    const map = createMap(containerRef.current!, initialStyleJson, cameraRef.current);
+    const map = createMap(containerRef.current!, initialStyleJson, cameraRef.current, (center) => clampCenter(center));
 
     map.on('move', ({ originalEvent }) => {
       cameraRef.current = { center: map.getCenter().toArray(), zoom: map.getZoom(), headingDeg: map.getBearing() };
@@ -91,7 +93,12 @@ function convertCamera({ center, zoom, headingDeg }: MapCamera) {
   return { center, zoom, bearing: headingDeg };
 }
 
-function createMap(container: HTMLElement, styleJson: string, camera: MapCamera): MaplibreMap {
+function createMap(
+  container: HTMLElement,
+  styleJson: string,
+  camera: MapCamera,
+  clampCenter: (center: Coordinate) => Coordinate,
+): MaplibreMap {
   return new MaplibreMap({
     container,
     style: { ...JSON.parse(styleJson), transition: { duration: 0 } },
@@ -100,7 +107,7 @@ function createMap(container: HTMLElement, styleJson: string, camera: MapCamera)
     attributionControl: false,
     // Mapbox's maxBounds limits the centre, where MapLibre's limits the whole view.
     transformConstrain: (center, zoom) => ({
-      center: LngLat.convert(clampToBounds(center.toArray(), MAP_BOUNDS)),
+      center: LngLat.convert(clampCenter(center.toArray())),
       zoom: clampZoom(zoom),
     }),
   });
