@@ -3,8 +3,9 @@ import BottomSheet, {
   useBottomSheet,
   type BottomSheetHandleProps,
   type BottomSheetProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +29,12 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
   const sheetStyles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+
+  /** A collapsed sheet cannot be scrolled, so it must show the top of its content. */
+  function resetScrollOnCollapse(snapIndex: number): void {
+    if (snapIndex === 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <BottomSheet
@@ -38,10 +45,11 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
       topInset={insets.top + SIZES.mapButton + SPACING.lg}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={resetScrollOnCollapse}
       {...sheetProps}
     >
       {/* By default it would consume the first tap on a Dialog inside it, to dismiss the keyboard. */}
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View style={sheetStyles.content}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -21,6 +21,22 @@ it('reopens on the walk in progress after a reload', async () => {
   expect(distanceM).toBeGreaterThan(500);
 });
 
+it('shows the top of a sheet that was scrolled and then collapsed', async () => {
+  const app = await openApp();
+  await app.openScreen('WalkDetail', { routeId: 'mam-tor-great-ridge' });
+  const title = app.page.getByRole('heading', { name: 'Mam Tor and the Great Ridge' });
+  await app.waitForRendering();
+  const initialBox = await title.boundingBox();
+  await app.pressControl('Show more or less');
+  await app.waitForRendering();
+  await app.page.getByRole('heading').last().scrollIntoViewIfNeeded();
+
+  await app.pressControl('Show more or less');
+  await app.waitForRendering();
+
+  expect(await title.boundingBox()).toEqual(initialBox);
+});
+
 it('walks off route from the control panel beside the phone frame', async () => {
   const { page } = await openApp();
   await page.setViewportSize({ width: 1200, height: 900 });
