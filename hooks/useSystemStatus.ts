@@ -20,7 +20,7 @@ export function useWatchStatus() {
  * A status that the user can change outside the app, read whenever the screen or the app returns to view.
  * null while it is unknown. readStatus must be a stable function.
  */
-export function useSystemStatus<Status>(readStatus: (services: Services) => Promise<Status>): Status | null {
+function useSystemStatus<Status>(readStatus: (services: Services) => Promise<Status>): Status | null {
   const services = useServices();
   const [status, setStatus] = useState<Status | null>(null);
 

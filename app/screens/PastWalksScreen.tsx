@@ -3,47 +3,59 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PastWalkRow } from '@/components/summary/PastWalkRow';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { TitleBar } from '@/components/ui/TitleBar';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StatRow } from '@/components/ui/StatRow';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { formatHoursAndMinutes } from '@/domain/format/time';
+import { getDurationMeasurement } from '@/domain/format/time';
 import { getLengthMeasurement } from '@/domain/format/units';
 import type { SessionRecord } from '@/domain/guidance/types';
 import { getActiveDurationS } from '@/domain/progress/sessionFigures';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useUnits } from '@/hooks/useUnits';
+
+const TITLE = 'Past walks';
 
 export function PastWalksScreen() {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const sessions = useAppStore('session', (state) => state.endedSessions);
+  const { isScrolled, onScroll } = useIsScrolled();
 
-  return (
-    <View style={styles.screen}>
-      <TitleBar title="Past walks" hasBackButton />
-      {sessions.length === 0 ? (
+  if (sessions.length === 0) {
+    return (
+      <ScrollScreen title={TITLE} hasBackButton>
         <EmptyView
           icon="footsteps"
           title="No walks yet"
           message="Each walk you follow with Gritstone is kept here, with its track and the badges it earned."
           action={{ label: 'Find a walk', onPress: () => navigation.popTo('Tabs', { screen: 'Walks' }) }}
         />
-      ) : (
-        <FlashList
-          data={sessions}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <PastWalkRow session={item} />
-            </View>
-          )}
-          ListHeaderComponent={<TotalsCard sessions={sessions} />}
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
-        />
-      )}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TitleBar title={TITLE} hasBackButton isScrolled={isScrolled} />
+      <FlashList
+        data={sessions}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <PastWalkRow session={item} />
+          </View>
+        )}
+        ListHeaderComponent={<TotalsCard sessions={sessions} />}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+        // By default, a walk that is added at the top would be scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={onScroll}
+      />
     </View>
   );
 }
@@ -59,7 +71,7 @@ function TotalsCard({ sessions }: { sessions: readonly SessionRecord[] }) {
         stats={[
           { label: sessions.length === 1 ? 'Walk' : 'Walks', value: String(sessions.length) },
           { label: 'Walked', ...getLengthMeasurement(distanceM, units) },
-          { label: 'Time', value: formatHoursAndMinutes(durationS) },
+          { label: 'Time', ...getDurationMeasurement(durationS) },
         ]}
       />
     </SurfaceCard>

@@ -25,15 +25,17 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {session ? (
-        <SessionSummary session={session} />
-      ) : (
-        <EmptyView
-          icon="trail-sign"
-          title="This walk isn’t on this phone"
-          message="Your other walks are in Past walks."
-        />
-      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        {session ? (
+          <SessionSummary session={session} />
+        ) : (
+          <EmptyView
+            icon="trail-sign"
+            title="This walk isn’t on this phone"
+            message="Your other walks are in Past walks."
+          />
+        )}
+      </ScrollView>
       <SummaryFooter sessionId={route.params.sessionId} />
     </View>
   );
@@ -48,11 +50,11 @@ function SessionSummary({ session }: { session: SessionRecord }) {
     [session.id, details, badgesByRefId],
   );
 
-  if (!details || !isCounted) return <LoadingView message="Walk saved. Adding it up…" />;
+  if (!details || !isCounted) return <LoadingView message="Adding up your walk…" />;
 
   const newBadges = gains?.newBadges ?? [];
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <>
       <View style={styles.header}>
         <AppText variant="caption" color="textSecondary" isCentered>
           {formatLongDate(session.startedAt)}
@@ -66,12 +68,12 @@ function SessionSummary({ session }: { session: SessionRecord }) {
       </View>
       {newBadges.length > 0 && <NewBadges badges={newBadges} badgeRoutes={details.badgeRoutes} />}
       <SummaryCard session={session} gains={gains} />
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
   header: { gap: 2 },
 });

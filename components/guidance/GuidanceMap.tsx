@@ -16,6 +16,7 @@ import { useFollowCamera } from '@/hooks/useFollowCamera';
 import { CompassButton } from './CompassButton';
 import { GridReferenceChip } from './GridReferenceChip';
 import { GuidanceBanner } from './GuidanceBanner';
+import { LastFixMarker } from './LastFixMarker';
 import { NextTurnMarker } from './NextTurnMarker';
 import { WalkProgressLayer } from './WalkProgressLayer';
 import { WayBackLine } from './WayBackLine';
@@ -62,6 +63,7 @@ export function GuidanceMap({ walkLine, topInset, bottomInset, onMeasureBannerHe
         <WayBackLine />
         <NextTurnMarker />
         <MapPin point={coordinates[coordinates.length - 1]} label="Finish" icon="flag" sizePt={30} />
+        <LastFixMarker />
         <UserPositionMarker controller={controller} />
       </ParkMap>
       <View style={[styles.overlay, { top }]}>

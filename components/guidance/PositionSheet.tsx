@@ -13,6 +13,7 @@ import { WEAK_SIGNAL_TIMEOUT_MS } from '@/domain/guidance/guidance';
 import { formatFixAge, formatLatitudeLongitude, spellGridReference } from '@/domain/guidance/positionWording';
 import type { LocationFix } from '@/domain/guidance/types';
 import { useClockTime } from '@/hooks/useClockTime';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLatestFix } from '@/hooks/useLatestFix';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
@@ -55,6 +56,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
 
 function GridReferenceCard({ fix }: { fix: LocationFix }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const gridReference = formatGridReference(fix.point, 6);
   if (!gridReference) return null;
 
@@ -68,7 +70,7 @@ function GridReferenceCard({ fix }: { fix: LocationFix }) {
       <AppText variant="display" allowFontScaling={false} selectable style={styles.reference}>
         {gridReference}
       </AppText>
-      <AppText isCentered>{spelling}</AppText>
+      <AppText isCentered>{isLargeText ? spelling.replaceAll(', ', ',\n') : spelling}</AppText>
     </View>
   );
 }

@@ -44,19 +44,21 @@ function UpcomingTurnRow({ rowIndex }: { rowIndex: number }) {
   if (!row) return null;
 
   return (
-    <InfoRow
-      title={row.text}
-      leading={
-        <View style={styles.arrowTile}>
-          <TurnArrowIcon arrow={row.arrow} size={22} color={colors.accent} />
-        </View>
-      }
-      trailing={
-        <AppText color="textSecondary" isTabular>
-          {row.distance}
-        </AppText>
-      }
-    />
+    <View accessible>
+      <InfoRow
+        title={row.text}
+        leading={
+          <View style={styles.arrowTile}>
+            <TurnArrowIcon arrow={row.arrow} size={22} color={colors.accent} />
+          </View>
+        }
+        trailing={
+          <AppText color="textSecondary" isTabular>
+            {row.distance}
+          </AppText>
+        }
+      />
+    </View>
   );
 }
 

@@ -7,7 +7,6 @@ import { PillButton } from '@/components/ui/PillButton';
 import { formatLength } from '@/domain/format/units';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
 /** Pause or Resume, and End with its confirmation. */
@@ -15,7 +14,6 @@ export function WalkControls() {
   const isPaused = useActiveWalk(({ guidance }) => guidance.state === 'paused');
   const pauseWalk = useAppStore('session', (state) => state.pauseWalk);
   const resumeWalk = useAppStore('session', (state) => state.resumeWalk);
-  const buttonStyle = useIsLargeText() ? styles.labelWidthButton : styles.equalWidthButton;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   return (
@@ -25,14 +23,14 @@ export function WalkControls() {
         icon={isPaused ? 'play' : 'pause'}
         variant={isPaused ? 'primary' : 'secondary'}
         onPress={isPaused ? resumeWalk : pauseWalk}
-        style={buttonStyle}
+        style={styles.button}
       />
       <PillButton
         label="End"
         icon="stop"
         variant="secondary"
         onPress={() => setIsConfirmingEnd(true)}
-        style={buttonStyle}
+        style={styles.button}
       />
       {isConfirmingEnd && <EndWalkDialog onClose={() => setIsConfirmingEnd(false)} />}
     </ActionBar>
@@ -63,6 +61,5 @@ function EndWalkDialog({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  equalWidthButton: { flex: 1 },
-  labelWidthButton: { flexGrow: 1 },
+  button: { flex: 1 },
 });

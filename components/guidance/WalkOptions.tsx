@@ -5,18 +5,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/hooks/useAppStore';
 import { useReverseWalk } from '@/hooks/useReverseWalk';
-import { useSystemStatus } from '@/hooks/useSystemStatus';
-import type { Services } from '@/services/services';
+import { useNotificationPermission, useWatchStatus } from '@/hooks/useSystemStatus';
 
 import { WatchGuidanceRow } from './WatchGuidanceRow';
 
-const readNotificationPermission = ({ notifier }: Services) => notifier.getPermission();
-const readWatchStatus = ({ watchLink }: Services) => watchLink.getStatus();
-
 export function WalkOptions() {
   const { linkOpener } = useServices();
-  const notificationPermission = useSystemStatus(readNotificationPermission);
-  const watchStatus = useSystemStatus(readWatchStatus);
+  const notificationPermission = useNotificationPermission();
+  const watchStatus = useWatchStatus();
   const { isReversing, reverseWalk } = useReverseWalk();
 
   return (

@@ -1,5 +1,5 @@
 import { StatRow } from '@/components/ui/StatRow';
-import { formatHoursAndMinutes } from '@/domain/format/time';
+import { getDurationMeasurement } from '@/domain/format/time';
 import { getHeightMeasurement, getLengthMeasurement } from '@/domain/format/units';
 import { getRecordedDurationS } from '@/domain/guidance/duration';
 import { getAscentM, type HeightProfile } from '@/domain/walks/elevation';
@@ -26,7 +26,7 @@ export function WalkedStats({ profile }: { profile: HeightProfile | null }) {
     <StatRow
       stats={[
         { label: 'Walked', ...walked },
-        { label: 'Time', value: formatHoursAndMinutes(durationS) },
+        { label: 'Time', ...getDurationMeasurement(durationS) },
         { label: 'Still to climb', ...climb },
       ]}
     />

@@ -13,6 +13,7 @@ import { listBadges } from '@/domain/progress/badges';
 import { getActiveDurationS } from '@/domain/progress/sessionFigures';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSessionLines } from '@/hooks/useSessionLines';
 import { useUnits } from '@/hooks/useUnits';
 import { isUnsaved } from '@/store/health/healthRecords';
@@ -24,7 +25,7 @@ const THUMBNAIL_SIZE = 92;
 export function PastWalkRow({ session }: { session: SessionRecord }) {
   const navigation = useAppNavigation();
   const units = useUnits();
-  const lines = useSessionLines(session.id);
+  const isLargeText = useIsLargeText();
   const saveStatus = useAppStore('health', (state) => state.saveStatuses[session.id]);
   const badgeCount = useAppStore(
     'progress',
@@ -33,10 +34,8 @@ export function PastWalkRow({ session }: { session: SessionRecord }) {
 
   return (
     <Touchable onPress={() => navigation.navigate('Summary', { sessionId: session.id })}>
-      <SurfaceCard style={styles.card}>
-        <View style={styles.thumbnail}>
-          <TrackThumbnail lines={lines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
-        </View>
+      <SurfaceCard style={[styles.card, !isLargeText && styles.cardWithThumbnail]}>
+        {!isLargeText && <SessionThumbnail sessionId={session.id} />}
         <View style={styles.texts}>
           <AppText variant="cardTitle">{session.routeName}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -55,8 +54,19 @@ export function PastWalkRow({ session }: { session: SessionRecord }) {
   );
 }
 
+function SessionThumbnail({ sessionId }: { sessionId: string }) {
+  const lines = useSessionLines(sessionId);
+
+  return (
+    <View style={styles.thumbnail}>
+      <TrackThumbnail lines={lines} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  cardWithThumbnail: { padding: 10 },
   thumbnail: { borderRadius: RADII.tile, overflow: 'hidden' },
   texts: { flex: 1, gap: 2 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: 2 },

@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { StatRow } from '@/components/ui/StatRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { formatList } from '@/domain/format/text';
-import { formatHoursAndMinutes } from '@/domain/format/time';
+import { getDurationMeasurement } from '@/domain/format/time';
 import { formatLength, getHeightMeasurement, getLengthMeasurement } from '@/domain/format/units';
 import type { Coordinate } from '@/domain/geo/types';
 import type { SessionRecord } from '@/domain/guidance/types';
@@ -28,9 +28,10 @@ import { isUnsaved } from '@/store/health/healthRecords';
 
 import { TrackThumbnail } from './TrackThumbnail';
 
-const MAP_HEIGHT = 180;
+const MAP_HEIGHT = 196;
 /** With no new badge above it, the map is the main picture. */
 const TALL_MAP_HEIGHT = 280;
+const ATTRIBUTION_HEIGHT = 18;
 const MAX_SHOWN_BADGE_COUNT = 3;
 
 export function SummaryCard({ session, gains }: { session: SessionRecord; gains: WalkGains | null }) {
@@ -38,7 +39,7 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
   const isLargeText = useIsLargeText();
   const lines = useSessionLines(session.id);
   const saveStatus = useAppStore('health', (state) => state.saveStatuses[session.id]);
-  const hasRoute = lines?.length !== 0;
+  const hasTrack = lines?.length !== 0;
 
   return (
     <SurfaceCard padding="none">
@@ -46,10 +47,11 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
         <TrackThumbnail
           lines={lines}
           width={width}
-          height={gains?.newBadges.length === 0 && hasRoute ? TALL_MAP_HEIGHT : MAP_HEIGHT}
+          height={gains?.newBadges.length === 0 && hasTrack ? TALL_MAP_HEIGHT : MAP_HEIGHT}
+          bottomInset={ATTRIBUTION_HEIGHT}
           emptyMessage="No track was recorded on the map. The walk may have been too short, or had no GPS signal."
         />
-        {hasRoute && (
+        {hasTrack && (
           <View style={styles.attribution}>
             <MapAttribution />
           </View>
@@ -59,8 +61,8 @@ export function SummaryCard({ session, gains }: { session: SessionRecord; gains:
         <RowGroup>
           <SessionStats session={session} lines={lines} />
           {gains && gains.repeatedSummitIds.length > 0 && <RepeatedSummitsRow summitIds={gains.repeatedSummitIds} />}
-          {gains && hasRoute && <PathGainRow gains={gains} />}
-          {!isUnsaved(saveStatus) && <HealthSaveRow isSaved={saveStatus === 'saved'} hasRoute={hasRoute} />}
+          {gains && hasTrack && <PathGainRow gains={gains} />}
+          {!isUnsaved(saveStatus) && <HealthSaveRow isSaved={saveStatus === 'saved'} hasRoute={hasTrack} />}
           {isUnsaved(saveStatus) && isLargeText && <UnsavedWalkRow />}
         </RowGroup>
       </View>
@@ -79,7 +81,7 @@ function SessionStats({ session, lines }: { session: SessionRecord; lines: Coord
         stats={[
           { label: 'Walked', ...getLengthMeasurement(session.distanceM, units) },
           { label: 'Ascent', ...(ascentM === null ? { value: '–' } : getHeightMeasurement(ascentM, units)) },
-          { label: 'Time', value: formatHoursAndMinutes(getActiveDurationS(session)) },
+          { label: 'Time', ...getDurationMeasurement(getActiveDurationS(session)) },
         ]}
       />
     </View>
@@ -111,7 +113,7 @@ function PathGainRow({ gains: { gainedLengthM, coverageFraction } }: { gains: Wa
 }
 
 const styles = StyleSheet.create({
-  attribution: { position: 'absolute', left: SPACING.sm, bottom: 2 },
+  attribution: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },
   rows: { paddingHorizontal: SPACING.lg },
   stats: { paddingVertical: SPACING.md },
 });

@@ -12,13 +12,15 @@ interface TrackThumbnailProps {
   lines: Coordinate[][] | null;
   width: number;
   height: number;
+  bottomInset?: number;
   /** Shown when there are no lines. */
   emptyMessage?: string;
 }
 
-export function TrackThumbnail({ lines, width, height, emptyMessage }: TrackThumbnailProps) {
+export function TrackThumbnail({ lines, width, height, bottomInset, emptyMessage }: TrackThumbnailProps) {
   const styles = useStyles();
-  if (lines && lines.length > 0) return <RouteThumbnail lines={lines} width={width} height={height} />;
+  if (lines && lines.length > 0)
+    return <RouteThumbnail lines={lines} width={width} height={height} bottomInset={bottomInset} />;
 
   return (
     <View style={[styles.placeholder, { width, minHeight: height }]}>

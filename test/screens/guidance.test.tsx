@@ -1,8 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
 import { ParkMap } from '@/components/map/ParkMap';
@@ -12,8 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { WALKS_DATASET } from '@/services/parkDatasets';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
-import { fakeMapRenderer, FakeMapView } from '@/test/fakes/fakeMapRenderer';
-import { launchStores } from '@/test/fakes/launchStores';
+import { FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { repeatPoint, samplePath } from '@/test/support/fixes';
 import { doubleTapControl, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
@@ -160,14 +157,7 @@ describe('another screen, opened during a walk', () => {
   });
 
   it('leaves the home indicator’s inset to the bar', async () => {
-    const stores = await launchStores(services);
-    await stores.session.getState().startWalk(STRAIGHT_WALK);
-    render(
-      <SafeAreaInsetsContext value={{ top: 59, right: 0, bottom: 34, left: 0 }}>
-        <App environment={{ services: { ...services, mapRenderer: fakeMapRenderer }, stores }} />
-      </SafeAreaInsetsContext>,
-    );
-    await settleApp();
+    await openGuidance();
     await openScreen('Summary', { sessionId: 'unknown' });
 
     await standOffRoute();
@@ -200,6 +190,15 @@ describe('another screen, opened during a walk', () => {
 
     expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual(['Tabs', 'Guidance']);
   });
+});
+
+it('marks the last known position when the phone is unlocked with no GPS', async () => {
+  await openGuidance();
+  await settleApp(() => services.lifecycle.setForeground(false));
+
+  await settleApp(() => services.lifecycle.setForeground(true));
+
+  expect(screen.getByLabelText('Your last known position')).toBeOnTheScreen();
 });
 
 describe('the camera', () => {

@@ -24,6 +24,13 @@ async function setPosition(app: AppDriver, point: Coordinate): Promise<void> {
   await app.advanceTime(10);
 }
 
+async function loseGpsWhileLocked(app: AppDriver): Promise<void> {
+  await app.runInApp(({ services }) => services.lifecycle.setForeground(false));
+  await app.runInApp(({ walker }) => walker.store.setState({ gpsQuality: 'lost' }));
+  await app.advanceTime(120);
+  await app.runInApp(({ services }) => services.lifecycle.setForeground(true));
+}
+
 async function walkBackwards(app: AppDriver, distanceM: number): Promise<void> {
   const startM = await app.runInApp(({ walker }) => walker.store.getState().distanceAlongM);
   const coordinates = await app.runInApp(
@@ -85,11 +92,11 @@ export const SCENES: Scene[] = [
       await captureScreen('guidance-wrong-way');
 
       await app.followRoute(200);
-      await app.runInApp(({ walker }) => walker.store.setState({ gpsQuality: 'lost' }));
-      await app.advanceTime(120);
+      await loseGpsWhileLocked(app);
       await captureScreen('guidance-weak-signal');
 
       await app.runInApp(({ walker }) => walker.store.setState({ gpsQuality: 'good' }));
+      await app.advanceTime(1);
       await app.pressControl('Pause');
       await app.pressControl('Show the whole route');
       await captureScreen('guidance-paused');
@@ -115,11 +122,7 @@ export const SCENES: Scene[] = [
   {
     name: 'guidance-no-position',
     async playScene(app, captureScreen) {
-      await app.runInApp(({ services, walker }) => {
-        walker.store.setState({ gpsQuality: 'lost' });
-        services.lifecycle.setForeground(false);
-      });
-      await app.runInApp(({ services }) => services.lifecycle.setForeground(true));
+      await loseGpsWhileLocked(app);
       const stage = await app.runInApp(
         ({ stores }) => stores.park.getState().walks.filter(({ circular }) => !circular)[0],
       );

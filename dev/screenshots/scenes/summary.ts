@@ -2,7 +2,7 @@ import type { AppDriver } from '@/dev/browser/appDriver';
 import type { Scene } from '@/dev/screenshots/scene';
 
 /** Follows a bundled walk for a share of its length, and ends it. Returns the session's id. */
-async function recordWalk(app: AppDriver, walkId: string, fraction = 1): Promise<string> {
+async function followWalk(app: AppDriver, walkId: string, fraction = 1): Promise<string> {
   return app.runInApp(
     async ({ stores, walker, followRoute, advanceTime }, options) => {
       const walk = stores.park.getState().walks.find(({ id }) => id === options.walkId);
@@ -29,7 +29,9 @@ async function recordSummitRound(app: AppDriver, summitNames: string[]): Promise
       .flatMap((name) => summits.filter((summit) => summit.name === name))
       .map(({ point }) => point);
     const line = { geometry: { type: 'LineString' as const, coordinates }, offPathRanges: [] };
-    const route = await stores.userRoutes.getState().saveRoute({ name: 'Edale skyline', source: 'drawn', line });
+    const route = await stores.userRoutes
+      .getState()
+      .saveRoute({ name: 'The Edale skyline the long way round, with Grindslow Knoll', source: 'drawn', line });
 
     walker.setPosition(route.startPt);
     await stores.session.getState().startWalk(route);
@@ -53,16 +55,16 @@ export const SCENES: Scene[] = [
       await app.openScreen('PastWalks');
       await captureScreen('past-walks-empty');
 
-      await openSummary(app, await recordWalk(app, 'vale-of-edale', 0));
+      await openSummary(app, await followWalk(app, 'vale-of-edale', 0));
       await captureScreen('summary-no-track');
       await app.pressControl('Done');
 
-      await openSummary(app, await recordWalk(app, 'mam-tor-great-ridge'));
+      await openSummary(app, await followWalk(app, 'mam-tor-great-ridge'));
       await captureScreen('summary');
       await app.pressControl('Done');
 
       await app.runInApp(({ services }) => void (services.healthStore.isFailing = true));
-      await openSummary(app, await recordWalk(app, 'mam-tor-short'));
+      await openSummary(app, await followWalk(app, 'mam-tor-short'));
       await captureScreen('summary-no-badge');
 
       await app.pressControl('Done');
@@ -84,7 +86,8 @@ export const SCENES: Scene[] = [
     name: 'summary-health-denied',
     devOptions: { healthAccess: 'denied' },
     async playScene(app, captureScreen) {
-      await openSummary(app, await recordWalk(app, 'mam-tor-short'));
+      await openSummary(app, await followWalk(app, 'mam-tor-short'));
+      await app.findControl('Open Settings').scrollIntoViewIfNeeded();
       await captureScreen('summary-health-denied');
     },
   },
