@@ -2,10 +2,15 @@ import { decodeXML } from 'entities';
 import { XMLParser, type X2jOptions } from 'fast-xml-parser';
 
 const TEXT_KEY = '#text';
+const CDATA_KEY = '#cdata';
 const ATTRIBUTES_KEY = ':@';
 
-/** A node of the parser's ordered output: a text, or an element with its child nodes under its own name. */
-type XmlNode = Partial<Record<string, unknown>>;
+/** A node of the parser's ordered output: a text, a CDATA section, or an element with its child nodes under its name. */
+interface XmlNode {
+  [TEXT_KEY]?: string;
+  [CDATA_KEY]?: XmlNode[];
+  [elementName: string]: unknown;
+}
 
 export interface XmlElement {
   attributes?: Partial<Record<string, string>>;
@@ -18,52 +23,59 @@ const CLOSING_TAG_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>/;
 const CLOSING_TAG_SEARCH_LENGTH = 65_536;
 
 const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:]]>|$)/g;
-const POINT_TAG_PATTERN = /<(?:\w+:)?(?:trkpt|rtept)\s/g;
-
-function ignoreCall(): void {}
+const POINT_TAG_PATTERN = /<(?:[\w.-]+:)?(?:trkpt|rtept|rpt)\s/g;
 
 const PARSER_OPTIONS: X2jOptions = {
   attributeNamePrefix: '',
   // Returning nothing keeps each value as it was written.
-  attributeValueProcessor: ignoreCall,
+  attributeValueProcessor: () => undefined,
+  cdataPropName: CDATA_KEY,
   ignoreAttributes: false,
   jPath: false,
   parseTagValue: false,
   // Skips the parser's second pass, which regroups every element by name.
   preserveOrder: true,
-  processEntities: { allowedTags: ['name'] },
+  // getText decodes and trims the few texts that are used.
+  processEntities: false,
+  trimValues: false,
   // Removes a namespace prefix. The removeNSPrefix option would also split the name of every attribute, twice.
   transformTagName: (name) => name.slice(name.indexOf(':') + 1),
-  // Decodes the predefined and numeric entities only. Those that the document defines are never expanded.
-  entityDecoder: {
-    decode: decodeXML,
-    addInputEntities: ignoreCall,
-    setExternalEntities: ignoreCall,
-    setXmlVersion: ignoreCall,
-    reset: ignoreCall,
-  },
 };
 
+export function countPointTags(text: string): number {
+  const markup = text.includes('<!') ? text.replace(COMMENT_OR_CDATA_PATTERN, '') : text;
+
+  return markup.match(POINT_TAG_PATTERN)?.length ?? 0;
+}
+
 /** The gpx element, or null when text is not a complete GPX document. */
-export function parseGpxDocument(text: string): XmlElement | null {
+export function parseGpxDocument(text: string, pointTagCount = countPointTags(text)): XmlElement | null {
   if (!CLOSING_TAG_PATTERN.test(text.slice(-CLOSING_TAG_SEARCH_LENGTH))) return null;
 
   try {
-    const childNodes: XmlNode[] = new XMLParser(PARSER_OPTIONS).parse(text);
-    const roots = getChildren({ childNodes }, 'gpx');
-    return roots.length === 1 && containsEveryPoint(roots[0], text) ? roots[0] : null;
+    const roots = getChildren({ childNodes: new XMLParser(PARSER_OPTIONS).parse(text) }, 'gpx');
+
+    // The parser does not match closing tags by name, so one missing or surplus tag would silently drop later points.
+    return roots.length === 1 && countPointElements(roots[0]) >= pointTagCount ? roots[0] : null;
   } catch {
     return null;
   }
 }
 
-/** The parser does not match closing tags by name, so one missing or surplus tag would silently drop the later points. */
-function containsEveryPoint(gpx: XmlElement, text: string): boolean {
-  const markup = text.includes('<!') ? text.replace(COMMENT_OR_CDATA_PATTERN, '') : text;
-  const pointTagCount = markup.match(POINT_TAG_PATTERN)?.length ?? 0;
-  const pointCount = getDescendants(gpx, 'trk', 'trkseg', 'trkpt').length + getDescendants(gpx, 'rte', 'rtept').length;
+function countPointElements(gpx: XmlElement): number {
+  const pointLists = [
+    ...getDescendants(gpx, 'trk', 'trkseg').map((segment) => getChildren(segment, 'trkpt')),
+    ...getChildren(gpx, 'rte').map(getRoutePointElements),
+  ];
 
-  return pointCount >= pointTagCount;
+  return pointLists.reduce((pointCount, points) => pointCount + points.length, 0);
+}
+
+/** Garmin nests the computed line that follows each via point in that point's extensions. */
+export function getRoutePointElements(route: XmlElement): XmlElement[] {
+  return getChildren(route, 'rtept').flatMap((viaPoint) =>
+    [viaPoint].concat(getDescendants(viaPoint, 'extensions', 'RoutePointExtension', 'rpt')),
+  );
 }
 
 export function getChildren({ childNodes }: XmlElement, name: string): XmlElement[] {
@@ -77,9 +89,10 @@ export function getDescendants(element: XmlElement, ...path: string[]): XmlEleme
   return path.reduce((parents, name) => parents.flatMap((parent) => getChildren(parent, name)), [element]);
 }
 
-/** The text of the first element at path; empty when there is none. */
+/** The text of the first element at path; empty when there is none. An entity that the document defines is not expanded. */
 export function getText(element: XmlElement, ...path: string[]): string {
   const childNodes = getDescendants(element, ...path).at(0)?.childNodes ?? [];
+  const texts = childNodes.map((node) => node[CDATA_KEY]?.[0][TEXT_KEY] ?? decodeXML(node[TEXT_KEY] ?? ''));
 
-  return childNodes.map((node) => node[TEXT_KEY] ?? '').join('');
+  return texts.join('').trim();
 }

@@ -6,6 +6,7 @@ export const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 1024 * 1024;
 export const MAX_GPX_POINT_COUNT = 200_000;
 
 const INVALID_TITLE = "This file isn't valid GPX";
+const OVER_LIMIT_HELP = 'Export one walk at a time, or choose a simplified version of the route.';
 
 /** What the walker reads for each failure: a title, and a line of help. */
 export const GPX_ERROR_TEXTS = {
@@ -15,11 +16,11 @@ export const GPX_ERROR_TEXTS = {
   },
   unreadable: {
     title: INVALID_TITLE,
-    help: 'It isn’t UTF-8 text. It may be a zip or FIT file, or use an older encoding. Export the route again as GPX.',
+    help: 'Its text can’t be read. It may be a zip or FIT file, or come from a very old app. Export the route again as GPX.',
   },
   invalid: {
     title: INVALID_TITLE,
-    help: 'It may be a web page, another format or an unfinished download. Download or export the route again as GPX.',
+    help: 'It may be a web page, another format or an unfinished download. Get the route again as a GPX file.',
   },
   invalidCoordinate: {
     title: INVALID_TITLE,
@@ -35,11 +36,11 @@ export const GPX_ERROR_TEXTS = {
   },
   tooLarge: {
     title: `This file is over the ${MAX_GPX_SIZE_MB} MB limit`,
-    help: 'Export one walk at a time, or choose a simplified version of the route.',
+    help: OVER_LIMIT_HELP,
   },
   tooManyPoints: {
     title: `This file has more than ${formatInteger(MAX_GPX_POINT_COUNT)} points`,
-    help: 'Export one walk at a time, or choose a simplified version of the route.',
+    help: OVER_LIMIT_HELP,
   },
 };
 

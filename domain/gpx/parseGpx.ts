@@ -4,15 +4,21 @@ import type { Coordinate } from '@/domain/geo/types';
 import { normaliseRouteName, shortenRouteName } from '@/domain/walks/routeName';
 import type { RouteLine } from '@/domain/walks/types';
 
-import { getChildren, getDescendants, getText, parseGpxDocument, type XmlElement } from './gpxDocument';
-import { MAX_GPX_POINT_COUNT, MAX_GPX_SIZE_BYTES, type GpxErrorCode } from './gpxErrors';
+import {
+  countPointTags,
+  getChildren,
+  getRoutePointElements,
+  getText,
+  parseGpxDocument,
+  type XmlElement,
+} from './gpxDocument';
+import { MAX_GPX_POINT_COUNT, type GpxErrorCode } from './gpxErrors';
 import { joinPartsWithGaps, joinSegmentsIntoParts } from './gpxParts';
 
 const DEFAULT_ROUTE_NAME = 'Imported route';
-const POINT_TAG_PATTERN = /<(?:[\w.-]+:)?(?:trkpt|rtept|rpt)\b/g;
+
 /** A trkpt's opening tag, then its content and closing tag. A point that holds a comment or CDATA does not match. */
 const TRACK_POINT_PATTERN = /(<trkpt\s[^<>/]*)>[^<]*(?:<(?!!|\/?trk)[^<]*)*<\/trkpt>\s*/g;
-const SHORTEST_POINT_TAG = '<rpt lat="0" lon="0"/>';
 
 export interface GpxRoute {
   name: string;
@@ -25,22 +31,24 @@ export interface GpxRoute {
 export type GpxParseResult = { ok: true; route: GpxRoute } | { ok: false; errorCode: GpxErrorCode };
 
 export function parseGpx(text: string, fileName: string): GpxParseResult {
-  if (text.length > MAX_GPX_SIZE_BYTES) return { ok: false, errorCode: 'tooLarge' };
-  if (exceedsPointLimit(text)) return { ok: false, errorCode: 'tooManyPoints' };
+  const markup = removeTrackPointContent(text);
+  const pointTagCount = countPointTags(markup);
+  if (pointTagCount > MAX_GPX_POINT_COUNT) return { ok: false, errorCode: 'tooManyPoints' };
 
-  const gpx = parseGpxDocument(removeTrackPointContent(text));
+  const gpx = parseGpxDocument(markup, pointTagCount);
   if (gpx === null) return { ok: false, errorCode: 'invalid' };
 
-  const paths = findPaths(gpx);
+  const paths = findPaths(gpx).filter((path) => path.segments.some((segment) => segment.length > 0));
   const segments = paths.flatMap((path) => path.segments);
-  const coordinates = segments.flat();
+  if (!segments.every((segment) => segment.every(isNumeric))) return { ok: false, errorCode: 'invalidCoordinate' };
 
-  if (!coordinates.every(isNumeric)) return { ok: false, errorCode: 'invalidCoordinate' };
+  const parts = joinSegmentsIntoParts(segments);
+  const line = joinPartsWithGaps(parts);
+  const { coordinates } = line.geometry;
   if (!hasDistinctPoints(coordinates)) return { ok: false, errorCode: 'tooShort' };
   if (!coordinates.every((point) => isWithinBounds(point, MAP_BOUNDS))) return { ok: false, errorCode: 'outOfBounds' };
 
-  const parts = joinSegmentsIntoParts(segments);
-  return { ok: true, route: { name: chooseName(gpx, paths, fileName), line: joinPartsWithGaps(parts), parts } };
+  return { ok: true, route: { name: chooseName(gpx, paths, fileName), line, parts } };
 }
 
 /** A trk or an rte. */
@@ -54,12 +62,6 @@ function removeTrackPointContent(text: string): string {
   return text.replace(TRACK_POINT_PATTERN, '$1/>');
 }
 
-function exceedsPointLimit(text: string): boolean {
-  if (text.length <= MAX_GPX_POINT_COUNT * SHORTEST_POINT_TAG.length) return false;
-
-  return (text.match(POINT_TAG_PATTERN)?.length ?? 0) > MAX_GPX_POINT_COUNT;
-}
-
 /** Prefers tracks: an app that writes both puts the full line in trk, and only its via points in rte. */
 function findPaths(gpx: XmlElement): GpxPath[] {
   const tracks = getChildren(gpx, 'trk').map((track) => ({
@@ -71,18 +73,13 @@ function findPaths(gpx: XmlElement): GpxPath[] {
 
   return routes.map((route) => ({
     name: getText(route, 'name'),
-    segments: [readCoordinates(getChildren(route, 'rtept').flatMap(expandGarminRoutePoint))],
+    segments: [readCoordinates(getRoutePointElements(route))],
   }));
-}
-
-/** Garmin nests the computed line that follows each via point in that point's extensions. */
-function expandGarminRoutePoint(routePoint: XmlElement): XmlElement[] {
-  return [routePoint].concat(getDescendants(routePoint, 'extensions', 'RoutePointExtension', 'rpt'));
 }
 
 /** null for a point with no coordinates. A value that is not a number becomes NaN. */
 export function readCoordinate({ attributes }: XmlElement): Coordinate | null {
-  return attributes?.lon && attributes.lat ? [Number(attributes.lon), Number(attributes.lat)] : null;
+  return attributes?.lon?.trim() && attributes.lat?.trim() ? [Number(attributes.lon), Number(attributes.lat)] : null;
 }
 
 function readCoordinates(points: XmlElement[]): Coordinate[] {

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createRecordedTrack } from '@/dev/bench/recordedTrack';
 import { createIndexedLine, findNearestProjection } from '@/domain/geo/indexedLine';
+import { measureLine } from '@/domain/geo/line';
 import { GPX_ERROR_TEXTS, MAX_GPX_POINT_COUNT, MAX_GPX_SIZE_BYTES } from '@/domain/gpx/gpxErrors';
 import { listImportOptions } from '@/domain/gpx/importOptions';
 import { parseGpx, type GpxParseResult, type GpxRoute } from '@/domain/gpx/parseGpx';
 import { readGpxFile } from '@/services/gpxFile';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { createTrackGpx } from '@/test/support/gpx';
+import { createRandom } from '@/test/support/random';
 
 const FIXTURE_COORDINATES = [
   [-1.7753, 53.3432],
@@ -45,8 +48,10 @@ describe('the line', () => {
     'garmin-route-points',
     'sensor-extensions',
     'empty-segment',
+    'empty-track-first',
     'repeated-points',
     'point-without-coordinates',
+    'blank-coordinates',
     'adjoining-segments',
   ])('is read from %s.gpx', (fixtureName) => {
     expect(getRoute(parseFixture(`${fixtureName}.gpx`))).toMatchObject({
@@ -63,6 +68,14 @@ describe('the line', () => {
     const line = createIndexedLine(coordinates);
     expect(coordinates.length).toBeLessThan(200);
     expect(Math.max(...points.map((point) => findNearestProjection(line, point).distanceFromLineM))).toBeLessThan(1.52);
+  });
+
+  it('of a 5 km walk recorded each second with 3 m of drifting error has its length within 1%', () => {
+    const points = createRecordedTrack(createPoints([0, 0], [3000, 4000]), 4500, createRandom(1));
+
+    const { coordinates } = getRoute(parseGpx(createTrackGpx([points]), 'recording.gpx')).line.geometry;
+
+    expect(Math.abs(measureLine(coordinates).lengthM - 5000)).toBeLessThan(50);
   });
 });
 
@@ -90,6 +103,7 @@ describe('a gap between segments', () => {
 describe('the name', () => {
   it.each([
     ['name-cdata.gpx', 'Ridge <loop> &amp; back'],
+    ['name-partly-cdata.gpx', 'Win Hill & Lose Hill'],
     ['name-numeric-entity.gpx', "Lord's Seat"],
     ['name-bare-ampersand.gpx', 'Win Hill & Lose Hill; B&B'],
     ['name-007.gpx', '007'],
@@ -112,6 +126,7 @@ describe('a refused file', () => {
     ['cut-in-the-middle', "This file isn't valid GPX"],
     ['missing-closing-tag', "This file isn't valid GPX"],
     ['surplus-closing-tag', "This file isn't valid GPX"],
+    ['garmin-unclosed-point', "This file isn't valid GPX"],
     ['empty', "This file isn't valid GPX"],
     ['html-page', "This file isn't valid GPX"],
     ['non-numeric-coordinate', "This file isn't valid GPX"],
@@ -121,6 +136,18 @@ describe('a refused file', () => {
     ['partly-outside', 'This route is outside the park'],
   ])('%s.gpx gives "%s"', (fixtureName, expectedTitle) => {
     expect(getErrorTitle(parseFixture(`${fixtureName}.gpx`))).toBe(expectedTitle);
+  });
+
+  it('that a stationary receiver recorded is too short', () => {
+    const points = Array.from({ length: 601 }, (_, index) => createPoint(index % 2, 0));
+
+    expect(getErrorTitle(parseGpx(createTrackGpx([points]), 'stationary.gpx'))).toBe('Route too short');
+  });
+
+  it('that is a dense recording with one point off the map is outside the park', () => {
+    const points = Array.from({ length: 50_000 }, (_, index) => createPoint(index / 10, index === 300 ? 60_000 : 0));
+
+    expect(getErrorTitle(parseGpx(createTrackGpx([points]), 'spike.gpx'))).toBe('This route is outside the park');
   });
 
   it('over the size limit is not read, and the limit is named', async () => {
