@@ -7,6 +7,7 @@ import type { RouteLine, Turn, TurnDirection } from '@/domain/walks/types';
 import { BEARING_SPAN_M, findCorners, getTurnAngleDeg, MIN_TURN_ANGLE_DEG, type Corner } from './corners';
 import { getEdgeWay, getNodeName, type PathGraph, type PathWay } from './pathGraph';
 import { findNearestPathPosition } from './pathPositions';
+import { collapseRecordedStops } from './recordedStops';
 import { getTurnText, TURN_BACK_TEXT } from './turnText';
 
 /** A turn of less than this is "bear". */
@@ -23,7 +24,7 @@ const WAY_RADIUS_M = 10;
 
 /** The turns of any line, snapped or not, in walking order. */
 export function findTurns(routeLine: RouteLine, graph: PathGraph, features: readonly Feature[]): Turn[] {
-  const line = measureLine(routeLine.geometry.coordinates);
+  const line = collapseRecordedStops(measureLine(routeLine.geometry.coordinates));
   const featureIndex = createPointIndex(filterNearBounds(features, line.coordinates, FEATURE_RADIUS_M));
   const offPathStartIndexes = new Set(routeLine.offPathRanges.map(([startIndex]) => startIndex));
 

@@ -171,6 +171,29 @@ describe('spurs', () => {
   });
 });
 
+describe('a stop in a recording', () => {
+  /** 400 m of GPS drift, all within 8 m of the junction. */
+  const STOP = Array.from({ length: 40 }, (_, index) => offsetCoordinate(JUNCTION, 4 + (index % 5), index * 137));
+
+  it('is no turn when the line carries straight on', () => {
+    expect(getTexts([SOUTH, ...STOP, NORTH], [NORTH_SOUTH_PATH, SIDE_PATH])).toEqual([]);
+  });
+
+  it('is one turn when the line leaves by a side path', () => {
+    expect(getTexts([SOUTH, ...STOP, EAST], [NORTH_SOUTH_PATH, SIDE_PATH])).toEqual(['Turn right']);
+  });
+
+  it('is one "Turn back" when the line returns', () => {
+    expect(getTexts([SOUTH, ...STOP, SOUTH], [NORTH_SOUTH_PATH, SIDE_PATH])).toEqual(['Turn back']);
+  });
+
+  it('leaves the index of a later turn unchanged', () => {
+    const ways = [[SOUTH, NORTH], createPoints([-200, 200], [0, 200], [200, 200])];
+
+    expect(getTurns([SOUTH, ...STOP, NORTH, createPoint(200, 200)], ways)).toMatchObject([{ index: 41 }]);
+  });
+});
+
 describe('turn texts', () => {
   const createFeature = (kind: Feature['kind'], eastM: number, name?: string): Feature => ({
     id: kind,
