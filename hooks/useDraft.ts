@@ -51,7 +51,7 @@ export function useDraftActions(draftId: string): DraftActions {
     return {
       addStroke: (stroke, precisionM = DEFAULT_PRECISION_M) => reportOutcome(addStroke(draftId, stroke, precisionM)),
       returnToStart: () => reportOutcome(returnToStart(draftId)),
-      undoStep: () => undoStep(draftId),
+      undoStep: () => reportOutcome(undoStep(draftId)),
     };
   }, [draftStore, toast, haptics, draftId]);
 }

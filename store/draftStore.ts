@@ -9,6 +9,7 @@ import {
   createDraftFromRoute,
   EMPTY_DRAFT,
   getStepPoints,
+  isDraftEmpty,
   removeLastStep,
   type Draft,
 } from '@/domain/routing/draft';
@@ -123,7 +124,7 @@ export function createDraftStore(
   }
 
   function changeDraft(draftId: string, draft: Draft, snapFailure: SnapFailure | null): Promise<void> {
-    const isBlankNewRoute = draftId === NEW_ROUTE_DRAFT_ID && draft.stepEndIndexes.length === 0;
+    const isBlankNewRoute = draftId === NEW_ROUTE_DRAFT_ID && isDraftEmpty(draft);
 
     return storeEntry(draftId, { draft, status: isBlankNewRoute ? 'unchanged' : 'changed', snapFailure });
   }

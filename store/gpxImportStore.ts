@@ -68,7 +68,8 @@ export function createGpxImportStore({ services: { fileExchange, parkData } }: S
       isPickerOpen = true;
       try {
         const file = await fileExchange.pickFile();
-        if (file) await get().importFile(file);
+        // Not awaited, so that another file can be picked while a slow one is being read.
+        if (file) void get().importFile(file);
       } catch {
         set({ currentImport: { status: 'failed', errorCode: 'openFailed' } });
       } finally {

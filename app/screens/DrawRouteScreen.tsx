@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscardDraftGuard, SaveDraftDialog } from '@/components/draw/DraftDialogs';
+import { DiscardDraftGuard } from '@/components/draw/DiscardDraftGuard';
 import { DrawMap } from '@/components/draw/DrawMap';
 import { DrawPanel } from '@/components/draw/DrawPanel';
+import { SaveDraftDialog } from '@/components/draw/SaveDraftDialog';
 import { LoadingView } from '@/components/ui/LoadingView';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDraftActions, useDraftEntry } from '@/hooks/useDraft';
@@ -22,7 +23,7 @@ export function DrawRouteScreen({ route: { params } }: ScreenProps<'DrawRoute'>)
   return (
     <View style={styles.screen}>
       <DrawMap entry={entry} actions={actions} center={params.center ?? referencePoint.point} />
-      <DrawPanel draft={entry.draft} onUndo={actions.undoStep} onSave={() => setIsNaming(true)} />
+      <DrawPanel entry={entry} onUndo={actions.undoStep} onSave={() => setIsNaming(true)} />
       {isNaming && <SaveDraftDialog draftId={draftId} onClose={() => setIsNaming(false)} />}
       <DiscardDraftGuard draftId={draftId} />
     </View>

@@ -5,12 +5,15 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { GPX_ERROR_TEXTS } from '@/domain/gpx/gpxErrors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 
 export function ImportGpxScreen({ navigation }: ScreenProps<'ImportGpx'>) {
   const { currentImport, pickFile, clearImport } = useAppStore('gpxImport', (state) => state);
+  const error = currentImport?.status === 'failed' ? GPX_ERROR_TEXTS[currentImport.errorCode] : null;
 
+  useAnnouncement(error?.title);
   useEffect(() => clearImport, [clearImport]);
 
   function showSavedRoute(routeId: string): void {
@@ -22,13 +25,13 @@ export function ImportGpxScreen({ navigation }: ScreenProps<'ImportGpx'>) {
   return (
     <ScrollScreen title="Import GPX" hasBackButton>
       {currentImport?.status === 'reading' && <LoadingView message={`Reading ${currentImport.fileName}…`} />}
-      {currentImport?.status === 'failed' && (
+      {error && (
         <EmptyView
           icon="document-text-outline"
           tone="danger"
-          title={GPX_ERROR_TEXTS[currentImport.errorCode].title}
-          message={GPX_ERROR_TEXTS[currentImport.errorCode].help}
-          action={{ label: 'Choose another file', onPress: pickFile }}
+          title={error.title}
+          message={error.help}
+          action={{ label: 'Try another file', onPress: pickFile }}
         />
       )}
     </ScrollScreen>

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { MapMarker } from '@/components/map/mapElements';
 import { RouteLineLayer } from '@/components/map/RouteLineLayer';
 import { MAP_COLORS, RADII, SHADOWS } from '@/constants/theme';
-import type { Draft } from '@/domain/routing/draft';
+import { endsAtStart, type Draft } from '@/domain/routing/draft';
 
 /** Each mark is a native view, so a long route shows only those that the next few undos would reach. */
 const MAX_STEP_MARK_COUNT = 12;
 
 /** The draft's line, with marks at its start, at its end, and where its latest steps ended. */
-export const DraftLayer = memo(function DraftLayer({ draft: { line, stepEndIndexes } }: { draft: Draft }) {
+export const DraftLayer = memo(function DraftLayer({ draft }: { draft: Draft }) {
+  const { line, stepEndIndexes } = draft;
   const { coordinates } = line.geometry;
   const markedIndexes = stepEndIndexes.slice(-1 - MAX_STEP_MARK_COUNT, -1).filter((index) => index > 0);
 
@@ -29,7 +30,12 @@ export const DraftLayer = memo(function DraftLayer({ draft: { line, stepEndIndex
       )}
       {coordinates.length > 1 && (
         <MapMarker point={coordinates[coordinates.length - 1]} isInert>
-          <View accessible role="img" aria-label="End of your route" style={[styles.mark, styles.endMark]} />
+          <View
+            accessible
+            role="img"
+            aria-label="End of your route"
+            style={[styles.mark, styles.endMark, endsAtStart(draft) && styles.loopEndMark]}
+          />
         </MapMarker>
       )}
     </>
@@ -52,4 +58,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.floating,
   },
   endMark: { width: 22, borderWidth: 5, boxShadow: SHADOWS.floating },
+  loopEndMark: { width: 32, backgroundColor: 'transparent' },
 });

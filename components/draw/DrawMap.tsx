@@ -1,26 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LocationButton } from '@/components/map/LocationButton';
 import { useMapController } from '@/components/map/mapController';
 import { MapTopBar, useMapControlsTop } from '@/components/map/MapTopBar';
 import { MAP_FOOTER_HEIGHT, ParkMap } from '@/components/map/ParkMap';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
-import { RoundButton } from '@/components/ui/RoundButton';
-import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
+import { RADII, SCREEN_MARGIN, SIZES } from '@/constants/theme';
 import type { Coordinate } from '@/domain/geo/types';
-import { canSaveDraft } from '@/domain/routing/draft';
 import type { DraftActions } from '@/hooks/useDraft';
 import type { DraftEntry } from '@/store/draftStore';
 
 import { getInitialTarget } from './cameraMoves';
 import { Crosshair } from './Crosshair';
 import { DraftLayer } from './DraftLayer';
-import { DrawHint } from './DrawHint';
+import { DrawControls } from './DrawControls';
 import { DrawingSurface } from './DrawingSurface';
-import { SnapFailureNotice } from './SnapFailureNotice';
-import { ReturnToStartButton, StepButton } from './StepButtons';
-import { ZoomButtons } from './ZoomButtons';
 
 /** The map continues beneath the panel's rounded corners. */
 const BOTTOM_INSET = RADII.sheet;
@@ -33,9 +27,11 @@ interface DrawMapProps {
 }
 
 /** The map of a draft, with two modes: one finger draws, or one finger moves the map beneath a crosshair. */
-export function DrawMap({ entry: { draft, snapFailure }, actions, center }: DrawMapProps) {
+export function DrawMap({ entry, actions, center }: DrawMapProps) {
+  const { draft } = entry;
   const controller = useMapController();
-  const topInset = useMapControlsTop() + SIZES.mapButton;
+  const controlsTop = useMapControlsTop();
+  const topInset = controlsTop + SIZES.mapButton;
   const [isDrawing, setIsDrawing] = useState(true);
   const [initialTarget] = useState(() => getInitialTarget(draft.line.geometry.coordinates, center));
 
@@ -43,18 +39,6 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
     <DrawingSurface controller={controller} onStroke={actions.addStroke} />
   ) : (
     <Crosshair controller={controller} topInset={topInset} bottomInset={BOTTOM_INSET} />
-  );
-
-  const buttons = (
-    <>
-      <ZoomButtons controller={controller} />
-      <LocationButton controller={controller} />
-      <RoundButton
-        icon={isDrawing ? 'move' : 'pencil'}
-        label={isDrawing ? 'Move the map' : 'Draw on the map'}
-        onPress={() => setIsDrawing(!isDrawing)}
-      />
-    </>
   );
 
   return (
@@ -66,25 +50,19 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
         bottomInset={BOTTOM_INSET}
         gestures={isDrawing ? 'none' : 'panAndZoom'}
         overlay={overlay}
-        buttons={buttons}
       >
         <UserPositionMarker controller={controller} />
         <DraftLayer draft={draft} />
       </ParkMap>
-      <MapTopBar backIcon="close" backLabel="Close">
-        {!snapFailure && <DrawHint text={isDrawing ? 'Drag to draw · two fingers to move' : 'Drag to move the map'} />}
-      </MapTopBar>
-      {snapFailure && <SnapFailureNotice failure={snapFailure} hasLine={canSaveDraft(draft)} />}
-      <View style={styles.stepButtons}>
-        <ReturnToStartButton draft={draft} onPress={actions.returnToStart} />
-        {!isDrawing && (
-          <StepButton
-            icon="location"
-            label="Add point here"
-            isPrimary
-            onPress={() => actions.addStroke([controller.getVisibleCenter()])}
-          />
-        )}
+      <MapTopBar backIcon="close" backLabel="Close" />
+      <View style={[styles.controls, { top: controlsTop }]}>
+        <DrawControls
+          controller={controller}
+          entry={entry}
+          actions={actions}
+          isDrawing={isDrawing}
+          onToggleMode={() => setIsDrawing(!isDrawing)}
+        />
       </View>
     </View>
   );
@@ -92,13 +70,11 @@ export function DrawMap({ entry: { draft, snapFailure }, actions, center }: Draw
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginBottom: -BOTTOM_INSET },
-  stepButtons: {
+  controls: {
     position: 'absolute',
-    left: SCREEN_MARGIN + SIZES.mapButton,
-    right: SCREEN_MARGIN + SIZES.mapButton,
-    bottom: BOTTOM_INSET + MAP_FOOTER_HEIGHT + SPACING.xs,
-    alignItems: 'center',
-    gap: SPACING.xs,
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    bottom: BOTTOM_INSET + MAP_FOOTER_HEIGHT,
     pointerEvents: 'box-none',
   },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
@@ -7,46 +7,47 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { SHEET_MARGIN, useSheetStyles } from '@/components/ui/sheetStyles';
 import { RouteStats } from '@/components/walks/RouteStats';
 import { SPACING } from '@/constants/theme';
-import { formatLength } from '@/domain/format/units';
-import { canSaveDraft, type Draft } from '@/domain/routing/draft';
+import { canSaveDraft, isDraftEmpty } from '@/domain/routing/draft';
+import { describeDraft } from '@/domain/routing/draftWording';
 import { getAscentM } from '@/domain/walks/elevation';
 import { formatEffort } from '@/domain/walks/wording';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useElevationProfile } from '@/hooks/useElevationProfile';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
+import type { DraftEntry } from '@/store/draftStore';
 
 /** Above this text size, three buttons have room for their labels only. */
 const MAX_FONT_SCALE_WITH_ICONS = 1.15;
 
 interface DrawPanelProps {
-  draft: Draft;
+  entry: DraftEntry;
   onUndo: () => void;
   onSave: () => void;
 }
 
 /** The draft's live figures, above Undo, the snapping toggle and Save. With large text it is condensed. */
-export function DrawPanel({ draft, onUndo, onSave }: DrawPanelProps) {
+export function DrawPanel({ entry: { draft, status, snapFailure }, onUndo, onSave }: DrawPanelProps) {
   const sheetStyles = useSheetStyles();
   const units = useUnits();
   const isLargeText = useIsLargeText();
-  const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
+  const hasIcons = useFontScale() <= MAX_FONT_SCALE_WITH_ICONS;
   const isSnappingOn = useAppStore('draft', (state) => state.isSnappingOn);
   const toggleSnapping = useAppStore('draft', (state) => state.toggleSnapping);
   const profile = useElevationProfile(draft.line.geometry.coordinates);
-  useAnnouncement(profile && `Route length ${formatLength(profile.lengthM, units)}`);
-
   const effort = { lengthM: profile?.lengthM ?? 0, ascentM: profile ? getAscentM(profile) : 0 };
-  const undoButton = { label: 'Undo', isDisabled: draft.stepEndIndexes.length === 0, onPress: onUndo };
+  const undoButton = { label: 'Undo', isDisabled: isDraftEmpty(draft), isRepeatable: true, onPress: onUndo };
+
+  const isAnnounced = status === 'changed' || isDraftEmpty(draft);
+  useAnnouncement(isAnnounced ? describeDraft(draft, effort.lengthM, snapFailure, units) : null);
 
   return (
     <View style={sheetStyles.background}>
       <View style={styles.stats}>
         {isLargeText ? (
-          <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-            {formatEffort(effort, units)}
-          </AppText>
+          <AppText variant="captionStrong">{formatEffort(effort, units)}</AppText>
         ) : (
           <RouteStats route={effort} />
         )}

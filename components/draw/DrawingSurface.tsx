@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Polyline } from 'react-native-svg';
 
@@ -7,8 +7,10 @@ import type { MapController } from '@/components/map/mapController';
 import { MAP_COLORS } from '@/constants/theme';
 import { getMetresPerPoint, type ScreenPoint } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
+import { isSecondTap } from '@/hooks/useSingleTap';
 
 import { createCameraGesture, createStrokeGesture } from './drawingGestures';
+import { createStrokeRecorder } from './strokeRecorder';
 
 /** How far a moving fingertip typically lies from the line that it is tracing. */
 const FINGER_PRECISION_PT = 8;
@@ -23,7 +25,7 @@ interface DrawingSurfaceProps {
 export function DrawingSurface({ controller, onStroke }: DrawingSurfaceProps) {
   const [trace, setTrace] = useState<ScreenPoint[]>([]);
 
-  const gesture = useMemo(() => {
+  const recorder = useMemo(() => {
     async function submitStroke(points: ScreenPoint[]): Promise<void> {
       const precisionM = FINGER_PRECISION_PT * getMetresPerPoint(controller.viewport.getState().camera);
 
@@ -31,17 +33,30 @@ export function DrawingSurface({ controller, onStroke }: DrawingSurfaceProps) {
       setTrace((currentTrace) => (currentTrace === points ? [] : currentTrace));
     }
 
-    return Gesture.Simultaneous(
-      createStrokeGesture({ onTraceChange: setTrace, onStrokeEnd: submitStroke }),
-      createCameraGesture(controller),
-    );
+    return createStrokeRecorder({ onTraceChange: setTrace, onStrokeEnd: submitStroke });
   }, [controller, onStroke]);
+
+  const gesture = useMemo(
+    () => Gesture.Simultaneous(createStrokeGesture(recorder), createCameraGesture(controller)),
+    [controller, recorder],
+  );
+
+  /** A double tap on Edit, or on a dialog's button, ends on this surface. Gesture events have no timestamp to tell. */
+  function ignoreSecondTap({ nativeEvent }: GestureResponderEvent): void {
+    recorder.setTapIgnored(isSecondTap(nativeEvent));
+  }
 
   const tracePoints = trace.map(({ x, y }) => `${x},${y}`).join(' ');
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        testID="drawing-surface"
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={ignoreSecondTap}
+        style={StyleSheet.absoluteFill}
+      >
         {trace.length > 1 && (
           <Svg width="100%" height="100%" style={styles.trace}>
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">

@@ -12,17 +12,24 @@ import type { Coordinate } from '@/domain/geo/types';
 /** About 6 m a point: every path shows, and a fingertip can pick one out. */
 export const DRAWING_ZOOM = 13;
 
-/** The margin on each side of a route, as a share of its size. It clears the buttons and leaves room to draw on. */
-const ROUTE_MARGIN_SHARE = 0.25;
+/** The margins around a route, as shares of its size. The buttons are in the south and the east. */
+const ROUTE_MARGIN_SHARES = { west: 0.15, south: 0.45, east: 0.35, north: 0.15 };
 
 export function getInitialTarget(coordinates: readonly Coordinate[], defaultCenter: Coordinate): CameraTarget {
   if (coordinates.length < 2) return { center: coordinates[0] ?? defaultCenter, zoom: DRAWING_ZOOM };
 
   const { west, south, east, north } = getBounds(coordinates);
-  const marginX = (east - west) * ROUTE_MARGIN_SHARE;
-  const marginY = (north - south) * ROUTE_MARGIN_SHARE;
+  const widthDeg = east - west;
+  const heightDeg = north - south;
 
-  return { bounds: { west: west - marginX, south: south - marginY, east: east + marginX, north: north + marginY } };
+  return {
+    bounds: {
+      west: west - widthDeg * ROUTE_MARGIN_SHARES.west,
+      south: south - heightDeg * ROUTE_MARGIN_SHARES.south,
+      east: east + widthDeg * ROUTE_MARGIN_SHARES.east,
+      north: north + heightDeg * ROUTE_MARGIN_SHARES.north,
+    },
+  };
 }
 
 /** The camera after the map has been dragged by translation. Its centre stays on the map. */

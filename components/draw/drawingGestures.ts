@@ -4,7 +4,7 @@ import type { MapController } from '@/components/map/mapController';
 import type { MapCamera, ScreenPoint } from '@/domain/geo/camera';
 
 import { panCamera, zoomCamera } from './cameraMoves';
-import { createStrokeRecorder, type StrokeHandlers } from './strokeRecorder';
+import type { StrokeRecorder } from './strokeRecorder';
 
 /*
  * The worklets Babel plugin gives each gesture callback its own copy of the variables that it captures, even with
@@ -18,9 +18,7 @@ const TAP_SLOP_PT = 8;
 const MAX_TAP_DURATION_MS = 2000;
 
 /** One finger draws or taps. */
-export function createStrokeGesture(handlers: StrokeHandlers) {
-  const recorder = createStrokeRecorder(handlers);
-
+export function createStrokeGesture(recorder: StrokeRecorder) {
   const drag = Gesture.Pan()
     .withTestId('draw-stroke')
     .runOnJS(true)

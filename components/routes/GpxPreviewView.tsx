@@ -1,4 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -10,11 +12,12 @@ import { RouteStats } from '@/components/walks/RouteStats';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatImportSummary } from '@/domain/walks/wording';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useRouteNameForm } from '@/hooks/useRouteNameForm';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { GpxPreview } from '@/store/gpxImportStore';
 
 import { GpxPartChooser } from './GpxPartChooser';
-import { RouteNameField, useRouteNameForm } from './RouteNameField';
+import { RouteNameField } from './RouteNameField';
 
 /** The panel's greatest share of the window's height. Beyond it, the panel scrolls. */
 const MAX_PANEL_HEIGHT_RATIO = 0.54;
@@ -27,8 +30,10 @@ interface GpxPreviewViewProps {
 export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
   const styles = useStyles();
   const sheetStyles = useSheetStyles();
-  const maxPanelHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
+  const maxPanelHeight = useSafeAreaFrame().height * MAX_PANEL_HEIGHT_RATIO;
   const saveRoute = useAppStore('userRoutes', (state) => state.saveRoute);
+  const panelRef = useRef<ScrollView>(null);
+  const [headingBottom, setHeadingBottom] = useState(0);
   const { options, selectedIndex, analysis } = preview;
   const { name: suggestedName, line } = options[selectedIndex];
   const hasGaps = options[0].line.offPathRanges.length > 0;
@@ -38,6 +43,15 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
     onSaved(route.id);
   });
 
+  // With large text on a small phone, the keyboard leaves room for the heading or the name field, but not for both.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      panelRef.current?.scrollTo({ y: headingBottom }),
+    );
+
+    return () => subscription.remove();
+  }, [headingBottom]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.mapArea}>
@@ -45,8 +59,12 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
         <MapTopBar backIcon="close" backLabel="Cancel import" />
       </View>
       <View style={[sheetStyles.background, styles.panel, { maxHeight: maxPanelHeight }]}>
-        <ScrollView contentContainerStyle={sheetStyles.content} keyboardShouldPersistTaps="handled">
-          <View>
+        <ScrollView
+          ref={panelRef}
+          contentContainerStyle={[sheetStyles.content, styles.panelContent]}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View onLayout={({ nativeEvent: { layout } }) => setHeadingBottom(layout.y + layout.height)}>
             <AppText variant="heading" role="heading">
               Import this route
             </AppText>
@@ -54,7 +72,6 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
               {formatImportSummary(analysis)}
             </AppText>
           </View>
-          {/* Above the figures, so that the keyboard never covers it. */}
           <RouteNameField form={form} />
           {hasGaps && <GpxPartChooser preview={preview} />}
           <RouteStats route={analysis} />
@@ -70,6 +87,7 @@ export function GpxPreviewView({ preview, onSaved }: GpxPreviewViewProps) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   mapArea: { flex: 1, minHeight: 150, marginBottom: -RADII.sheet },
-  panel: { flexShrink: 1, paddingTop: SPACING.xl },
+  panel: { flexShrink: 1 },
+  panelContent: { paddingTop: SPACING.xl },
   saveButton: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { Dialog } from '@/components/ui/Dialog';
+import { useRouteNameForm } from '@/hooks/useRouteNameForm';
 
-import { RouteNameField, useRouteNameForm } from './RouteNameField';
+import { RouteNameField } from './RouteNameField';
 
 interface RouteNameDialogProps {
   title: string;
@@ -15,7 +16,7 @@ export function RouteNameDialog({ title, initialName = '', onSave, onCancel }: R
 
   return (
     <Dialog title={title} confirmLabel="Save" isBusy={form.isSaving} onConfirm={form.submitForm} onCancel={onCancel}>
-      <RouteNameField form={form} autoFocus />
+      <RouteNameField form={form} autoFocus submitBehavior="submit" onSubmitEditing={form.submitForm} />
     </Dialog>
   );
 }

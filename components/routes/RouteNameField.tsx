@@ -1,49 +1,23 @@
-import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
-import { MAX_ROUTE_NAME_LENGTH, validateRouteName } from '@/domain/walks/routeName';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { RouteNameForm } from '@/hooks/useRouteNameForm';
 
-const ERROR_MESSAGES = {
-  empty: 'Give the route a name.',
-  tooLong: `Use ${MAX_ROUTE_NAME_LENGTH} characters or fewer.`,
-};
-
-/** The state of a route's name field. onSave receives the trimmed name, and only a valid one. */
-export function useRouteNameForm(initialName: string, onSave: (name: string) => unknown) {
-  const [typedText, setText] = useState<string | null>(null);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { runAction: saveName, isRunning: isSaving } = useAsyncAction(onSave, 'Couldn’t save this route. Try again.');
-
-  const text = typedText ?? initialName;
-  const result = validateRouteName(text);
-  const isErrorShown = !result.ok && (wasSubmitted || result.errorCode === 'tooLong');
-
-  function submitForm(): void {
-    setWasSubmitted(true);
-    if (result.ok) void saveName(result.name);
-  }
-
-  return { text, setText, errorMessage: isErrorShown ? ERROR_MESSAGES[result.errorCode] : null, isSaving, submitForm };
+interface RouteNameFieldProps extends Pick<TextInputProps, 'autoFocus' | 'submitBehavior' | 'onSubmitEditing'> {
+  form: RouteNameForm;
 }
 
-interface RouteNameFieldProps extends Pick<TextInputProps, 'autoFocus'> {
-  form: ReturnType<typeof useRouteNameForm>;
-}
-
-export function RouteNameField({ form, autoFocus }: RouteNameFieldProps) {
+export function RouteNameField({ form, ...inputProps }: RouteNameFieldProps) {
   return (
     <TextField
       label="Route name"
       value={form.text}
       errorMessage={form.errorMessage}
-      autoFocus={autoFocus}
       autoCorrect={false}
       clearButtonMode="while-editing"
       returnKeyType="done"
       onChangeText={form.setText}
-      onSubmitEditing={form.submitForm}
+      {...inputProps}
     />
   );
 }

@@ -96,12 +96,20 @@ export function removeLastStep({ line, stepEndIndexes }: Draft): Draft {
   };
 }
 
+export function isDraftEmpty(draft: Draft): boolean {
+  return draft.stepEndIndexes.length === 0;
+}
+
 export function canSaveDraft(draft: Draft): boolean {
   return draft.line.geometry.coordinates.length >= 2;
 }
 
-export function canReturnToStart(draft: Draft): boolean {
+export function endsAtStart(draft: Draft): boolean {
   const { coordinates } = draft.line.geometry;
 
-  return canSaveDraft(draft) && getDistanceM(coordinates[0], coordinates[coordinates.length - 1]) > JOIN_TOLERANCE_M;
+  return canSaveDraft(draft) && getDistanceM(coordinates[0], coordinates[coordinates.length - 1]) <= JOIN_TOLERANCE_M;
+}
+
+export function canReturnToStart(draft: Draft): boolean {
+  return canSaveDraft(draft) && !endsAtStart(draft);
 }

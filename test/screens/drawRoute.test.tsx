@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
@@ -11,7 +12,8 @@ import { createPoint } from '@/test/support/coordinates';
 import { setFontScale } from '@/test/support/fontScale';
 import { parseLine } from '@/test/support/lineText';
 import { createPathGraphBytes } from '@/test/support/pathGraphs';
-import { MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { doubleTapControl, MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
+import { createTouchEvent } from '@/test/support/taps';
 
 /** 1.4 km along the path, and 1 km between its ends. */
 const PATH = '0,0 0,800 600,800';
@@ -41,8 +43,9 @@ async function drawStroke(line: string): Promise<void> {
 }
 
 async function tapPoints(line: string): Promise<void> {
-  for (const point of getScreenPoints(line))
+  for (const point of getScreenPoints(line)) {
     await settleApp(() => fireGestureHandler(getByGestureTestId('draw-tap'), [point]));
+  }
 }
 
 async function saveRoute(name: string): Promise<void> {
@@ -123,6 +126,36 @@ it('removes a whole stroke with Undo, leaving nothing to save', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+it('removes two steps when Undo is tapped twice quickly', async () => {
+  await openDrawRoute();
+  await tapPoints('0,0 0,300 0,600 600,800');
+
+  await doubleTapControl('Undo');
+
+  expect(screen.getByText('0.3 km')).toBeOnTheScreen();
+});
+
+it('plays a haptic for a point and for its undo', async () => {
+  const { services } = await openDrawRoute();
+
+  await tapPoints('0,0');
+  await pressControl('Undo');
+
+  expect(services.haptics.playedKinds).toEqual(['selection', 'selection']);
+});
+
+it('adds no point for the second tap of a double tap on Keep drawing', async () => {
+  await openDrawRoute();
+  await tapPoints('0,0 0,300');
+  await pressControl('Close');
+
+  await pressControl('Keep drawing');
+  fireEvent(screen.getByTestId('drawing-surface'), 'responderGrant', createTouchEvent({ delayMs: 150 }));
+  await tapPoints('600,800');
+
+  expect(screen.getByText('0.3 km')).toBeOnTheScreen();
+});
+
 it('returns to the start', async () => {
   await openDrawRoute();
   await drawStroke(PATH);
@@ -157,6 +190,48 @@ it('says why a leg did not snap', async () => {
   expect(screen.getByText('No path within 50 m')).toBeOnTheScreen();
 });
 
+it.each([
+  ['0,0 600,800', /Drag to draw/],
+  ['0,0 600,800', 'Return to start'],
+  ['0,0 400,300', 'No path within 50 m'],
+])('after taps at %s, lets %s grow to 200%%', async (taps, text) => {
+  setFontScale(2);
+  await openDrawRoute();
+
+  await tapPoints(taps);
+
+  expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
+describe('VoiceOver', () => {
+  it.each([
+    ['the first point', '0,0', 'Start added.'],
+    ['the new length', '0,0 600,800', 'Route length 1.4 km.'],
+    [
+      'why a leg did not snap',
+      '0,0 400,300',
+      'Route length 0.5 km. No path within 50 m. Keep the dashed line if you can walk it, or undo.',
+    ],
+  ])('announces %s', async (_description, taps, expectedText) => {
+    await openDrawRoute();
+
+    await tapPoints(taps);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedText);
+  });
+
+  it('announces that Undo has left nothing', async () => {
+    await openDrawRoute();
+    await tapPoints('0,0');
+
+    await pressControl('Undo');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Nothing drawn/),
+    );
+  });
+});
+
 it('says what to do when the paths cannot be read', async () => {
   await openDrawRoute(createFakeServices(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: new Uint8Array(8) })));
 
@@ -186,6 +261,17 @@ it('replaces itself with the page of the saved route', async () => {
 
   expect(getScreenNames()).toEqual(['Tabs', 'WalkDetail']);
   expect(screen.getByText('Ridge loop')).toBeOnTheScreen();
+});
+
+it('saves when Done is pressed on the keyboard', async () => {
+  const { stores } = await openDrawRoute();
+  await tapPoints('0,0 0,300');
+  await pressControl('Save');
+  fireEvent.changeText(screen.getByLabelText('Route name'), 'Ridge loop');
+
+  await settleApp(() => fireEvent(screen.getByLabelText('Route name'), 'submitEditing'));
+
+  expect(stores.userRoutes.getState().routes).toMatchObject([{ name: 'Ridge loop' }]);
 });
 
 it('returns to the page of an edited route', async () => {

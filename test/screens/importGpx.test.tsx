@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, ScrollView } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import type { Coordinate } from '@/domain/geo/types';
@@ -12,27 +12,65 @@ import { openScreen, pressControl, renderApp, settleApp } from '@/test/support/r
 const FIRST_SEGMENT = createPoints([0, 0], [2000, 0]);
 const DISTANT_SEGMENT = createPoints([2000, 3000], [2000, 4000]);
 
-async function pickGpxFile(...segments: Coordinate[][]) {
-  const services = createFakeServices();
-  services.fileExchange.pickedFile = createIncomingFile('walk.gpx', createTrackGpx(segments, 'Club walk'));
-  const { userRoutes } = await renderApp(services);
+async function pickGpxFile({ fileExchange }: FakeServices, segments: Coordinate[][]): Promise<void> {
+  fileExchange.pickedFile = createIncomingFile('walk.gpx', createTrackGpx(segments, 'Club walk'));
 
   await pressControl('Add a route');
   await pressControl(/Import GPX/);
   await settleApp();
+}
+
+async function launchWithPickedFile(...segments: Coordinate[][]) {
+  const services = createFakeServices();
+  const { userRoutes } = await renderApp(services);
+  await pickGpxFile(services, segments);
 
   return { services, getRoutes: () => userRoutes.getState().routes };
 }
 
 it('acceptance check 6: a file with one point shows "Route too short" and saves nothing', async () => {
-  const { getRoutes } = await pickGpxFile(createPoints([0, 0]));
+  const { getRoutes } = await launchWithPickedFile(createPoints([0, 0]));
 
   expect(screen.getByText('Route too short')).toBeOnTheScreen();
   expect(getRoutes()).toEqual([]);
 });
 
+it('announces why a file was refused', async () => {
+  await launchWithPickedFile(createPoints([0, 0], [0, 90_000]));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('This route is outside the park');
+});
+
+it('picks another file after going back from one that is still being read', async () => {
+  const { services } = await launchWithPickedFile(createPoints([0, 0]));
+  services.fileExchange.pickedFile = { name: 'slow.gpx', sizeBytes: 1, readText: () => new Promise(() => undefined) };
+  await pressControl('Try another file');
+  await pressControl('Back');
+
+  await pickGpxFile(services, [FIRST_SEGMENT]);
+
+  expect(screen.getByText('Import this route')).toBeOnTheScreen();
+});
+
+it('does not save when Done closes the keyboard, which hid the choice of parts', async () => {
+  const { getRoutes } = await launchWithPickedFile(FIRST_SEGMENT, DISTANT_SEGMENT);
+
+  await settleApp(() => fireEvent(screen.getByLabelText('Route name'), 'submitEditing'));
+
+  expect(getRoutes()).toEqual([]);
+});
+
+it('scrolls past the heading to the name field when the keyboard opens', async () => {
+  await launchWithPickedFile(FIRST_SEGMENT);
+  fireEvent(screen.getByText('Import this route'), 'layout', { nativeEvent: { layout: { y: 20, height: 150 } } });
+
+  await settleApp(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 170 });
+});
+
 it('saves the previewed route under the edited name', async () => {
-  const { getRoutes } = await pickGpxFile(FIRST_SEGMENT);
+  const { getRoutes } = await launchWithPickedFile(FIRST_SEGMENT);
 
   fireEvent.changeText(screen.getByDisplayValue('Club walk'), 'Sunday walk');
   await pressControl('Save route');
@@ -41,7 +79,7 @@ it('saves the previewed route under the edited name', async () => {
 });
 
 it('saves once when Save route is tapped twice', async () => {
-  const { getRoutes } = await pickGpxFile(FIRST_SEGMENT);
+  const { getRoutes } = await launchWithPickedFile(FIRST_SEGMENT);
 
   fireEvent.press(screen.getByRole('button', { name: 'Save route' }));
   await pressControl('Save route');
@@ -50,7 +88,7 @@ it('saves once when Save route is tapped twice', async () => {
 });
 
 it('asks for a name when the field is empty', async () => {
-  await pickGpxFile(FIRST_SEGMENT);
+  await launchWithPickedFile(FIRST_SEGMENT);
 
   fireEvent.changeText(screen.getByDisplayValue('Club walk'), '  ');
   await pressControl('Save route');
@@ -59,7 +97,7 @@ it('asks for a name when the field is empty', async () => {
 });
 
 it('saves only the chosen part of a file with a gap', async () => {
-  const { getRoutes } = await pickGpxFile(FIRST_SEGMENT, DISTANT_SEGMENT);
+  const { getRoutes } = await launchWithPickedFile(FIRST_SEGMENT, DISTANT_SEGMENT);
 
   await pressControl('Part 2');
   await pressControl('Save route');
@@ -68,7 +106,7 @@ it('saves only the chosen part of a file with a gap', async () => {
 });
 
 it('saves nothing when the preview is cancelled', async () => {
-  const { getRoutes } = await pickGpxFile(FIRST_SEGMENT);
+  const { getRoutes } = await launchWithPickedFile(FIRST_SEGMENT);
 
   await pressControl('Cancel import');
 
@@ -93,7 +131,7 @@ describe('a file that another app opens', () => {
   });
 
   it('replaces an earlier preview and its typed name', async () => {
-    const { services } = await pickGpxFile(FIRST_SEGMENT);
+    const { services } = await launchWithPickedFile(FIRST_SEGMENT);
     fireEvent.changeText(screen.getByDisplayValue('Club walk'), 'Sunday walk');
 
     await openGpxFile(services);
@@ -102,7 +140,7 @@ describe('a file that another app opens', () => {
   });
 
   it('is previewed when another screen covers an earlier preview', async () => {
-    const { services } = await pickGpxFile(FIRST_SEGMENT);
+    const { services } = await launchWithPickedFile(FIRST_SEGMENT);
     await openScreen('About');
 
     await openGpxFile(services);

@@ -62,10 +62,41 @@ export const SCENES: Scene[] = [
       await app.pressControl('Save');
       await captureScreen('draw-name');
 
+      await app.pressControl('Save');
+      await captureScreen('draw-name-missing');
+
       await app.relaunchApp();
       await app.openScreen('DrawRoute', {});
       await app.waitForText('Ends at the start');
       await captureScreen('draw-restored');
+    },
+  },
+  {
+    name: 'draw-off-path-start',
+    devOptions: { position: EDALE },
+    async playScene(app, captureScreen) {
+      await app.openScreen('DrawRoute', { center: MAP_CENTER });
+      await drawStroke(app, [GRINDSLOW_MOOR]);
+      await app.waitForText('No path within 50 m');
+      await captureScreen('draw-off-path-start');
+    },
+  },
+  {
+    name: 'draw-edit',
+    async playScene(app, captureScreen) {
+      const route = await app.runInApp(({ stores: { park, userRoutes } }) =>
+        userRoutes.getState().saveRoute({ name: 'Sunday club walk', source: 'drawn', line: park.getState().walks[0] }),
+      );
+      await app.openScreen('DrawRoute', { editedRouteId: route.id });
+      await app.pressControl('Undo');
+      await captureScreen('draw-edit');
+
+      await app.pressControl('Save');
+      await captureScreen('draw-edit-save');
+
+      await app.pressControl('Cancel');
+      await app.pressControl('Close');
+      await captureScreen('draw-edit-discard');
     },
   },
 ];

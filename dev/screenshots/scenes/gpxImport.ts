@@ -1,11 +1,34 @@
 import type { AppDriver } from '@/dev/browser/appDriver';
 import type { Scene } from '@/dev/screenshots/scene';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
+import { splitLine } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
+import { MAX_GPX_SIZE_BYTES } from '@/domain/gpx/gpxErrors';
 import { createTrackGpx } from '@/test/support/gpx';
+
+const LONG_NAME = 'Dovedale and Milldale with the Tuesday club, returning by Castern and Ilam';
+
+function getWalkLine(app: AppDriver): Promise<Coordinate[]> {
+  return app.runInApp(({ stores }) => stores.park.getState().walks[0].geometry.coordinates);
+}
 
 function openGpxFile(app: AppDriver, name: string, segments: Coordinate[][]): Promise<void> {
   return app.runInApp(({ openFile }, text) => openFile('walk.gpx', text), createTrackGpx(segments, name));
+}
+
+/** Opens a file whose text never arrives. */
+function openUnreadFile(app: AppDriver, fileSizeBytes: number): Promise<void> {
+  return app.runInApp(
+    ({ services }, sizeBytes) =>
+      services.fileExchange.openFile({
+        name: 'Pennine Way.gpx',
+        sizeBytes,
+        readText() {
+          return new Promise(() => undefined);
+        },
+      }),
+    fileSizeBytes,
+  );
 }
 
 export const SCENES: Scene[] = [
@@ -13,7 +36,7 @@ export const SCENES: Scene[] = [
     name: 'import',
     isMain: true,
     async playScene(app, captureScreen) {
-      const line = await app.runInApp(({ stores }) => stores.park.getState().walks[0].geometry.coordinates);
+      const line = await getWalkLine(app);
       const thirdLength = Math.floor(line.length / 3);
 
       await openGpxFile(app, 'Sunday club walk', [line]);
@@ -39,6 +62,21 @@ export const SCENES: Scene[] = [
       await openGpxFile(app, 'To London', [[NAMED_POSITIONS.Castleton, NAMED_POSITIONS.London]]);
       await app.waitForText('This route is outside the park');
       await captureScreen('import-outside');
+
+      await openUnreadFile(app, MAX_GPX_SIZE_BYTES + 1);
+      await app.waitForText('This file is over the 25 MB limit');
+      await captureScreen('import-too-large');
+
+      await openUnreadFile(app, MAX_GPX_SIZE_BYTES);
+      await captureScreen('import-reading');
+
+      const parts = splitLine(await getWalkLine(app), 30).filter((_, index) => index % 2 === 0);
+      await openGpxFile(app, LONG_NAME, parts);
+      await app.pressControl('Part 2');
+      await captureScreen('import-part');
+
+      await app.page.getByLabel('Route name').fill(LONG_NAME);
+      await captureScreen('import-name-too-long');
     },
   },
 ];
