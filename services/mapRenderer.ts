@@ -2,7 +2,7 @@ import type { GeoJSON } from 'geojson';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
 import type { MapCamera } from '@/domain/geo/camera';
-import type { Coordinate } from '@/domain/geo/types';
+import type { Bounds, Coordinate } from '@/domain/geo/types';
 
 export interface MapViewHandle {
   /** A durationMs of 0 jumps. Linear easing suits a camera that is moved again before it arrives. */
@@ -15,6 +15,8 @@ export interface MapViewProps {
   styleJson: string;
   chevronImageUri: string;
   initialCamera: MapCamera;
+  /** Limits the camera's centre. */
+  centerBounds: Bounds;
   /** 'none' leaves the camera to moveCamera. */
   gestures: 'none' | 'panAndZoom';
   /** The distance from the foot of the view to the renderer's logo, which is at the left. */
@@ -55,7 +57,7 @@ export interface MapLineProps {
 export interface MapMarkerProps {
   point: Coordinate;
   /** The part of the view that lies on point. Defaults to its centre. */
-  anchor?: 'center' | 'bottom';
+  anchor?: 'center' | 'top' | 'bottom';
   /** Lets presses through to whatever lies beneath it. */
   isInert?: boolean;
   /** One view, which is a Touchable unless isInert. It stays upright when the map rotates. */

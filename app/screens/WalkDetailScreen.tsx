@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { StartWalkButton } from '@/components/guidance/StartWalkButton';
 import { MapTopBar } from '@/components/map/MapTopBar';
@@ -7,16 +8,20 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { EmptyScreen } from '@/components/ui/EmptyScreen';
 import { MapSheet } from '@/components/ui/MapSheet';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
+import { useSheetBlocks } from '@/components/ui/useSheetBlocks';
 import { CursorMarker } from '@/components/walks/detail/CursorMarker';
-import { RouteDetails } from '@/components/walks/detail/RouteDetails';
+import { ESTIMATED_BLOCK_HEIGHTS, RouteDetails } from '@/components/walks/detail/RouteDetails';
 import { RouteMap } from '@/components/walks/detail/RouteMap';
-import { useCollapsedSheetHeight } from '@/components/walks/detail/useCollapsedSheetHeight';
 import type { ListedRoute } from '@/domain/walks/types';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useExportRoute } from '@/hooks/useExportRoute';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useListedRoutes } from '@/hooks/useListedRoutes';
 import { useReversibleRoute } from '@/hooks/useReversibleRoute';
+
+/** The collapsed sheet's greatest share of the screen's height. */
+const MAX_SHEET_HEIGHT_RATIO = 0.5;
 
 export function WalkDetailScreen({ route: { params } }: ScreenProps<'WalkDetail'>) {
   const goBack = useGoBack();
@@ -37,7 +42,11 @@ export function WalkDetailScreen({ route: { params } }: ScreenProps<'WalkDetail'
 function WalkDetail({ savedRoute }: { savedRoute: ListedRoute }) {
   const { route, isReversed, isReversing, toggleDirection } = useReversibleRoute(savedRoute);
   const exportRoute = useExportRoute();
-  const { sheetHeight, handleBlockLayout } = useCollapsedSheetHeight();
+  const { sheetHeight, handleBlockLayout } = useSheetBlocks({
+    estimatedHeights: ESTIMATED_BLOCK_HEIGHTS,
+    handleHeight: SHEET_HANDLE_HEIGHT,
+    maxHeight: useSafeAreaFrame().height * MAX_SHEET_HEIGHT_RATIO,
+  });
   const [cursorFraction, setCursorFraction] = useState<number | null>(null);
 
   return (

@@ -33,7 +33,7 @@ export function LocationButton({ controller, onLocated }: LocationButtonProps) {
       controller.showTarget({ center: point, zoom });
     } else {
       const distanceM = getDistanceM(point, clampToBounds(point, MAP_BOUNDS));
-      showToast(`You are ${formatDistance(distanceM, units)} from the Peak District map`);
+      showToast(`You are ${formatDistance(distanceM, units)} from the edge of the map`);
     }
 
     onLocated?.();

@@ -1,7 +1,8 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
 
 import { MAP_COLORS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import type { MapCamera } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
 import { CHEVRON_IMAGE_PATH, TILE_PATH_TEMPLATE } from '@/domain/park/paths';
@@ -19,6 +20,8 @@ import { StatusBarScrim } from './StatusBarScrim';
 
 /** The strip above bottomInset that the attribution and the scale bar occupy. */
 export const MAP_FOOTER_HEIGHT = 40;
+/** With the whole park fitted above a tall sheet, the centre of the view is behind the sheet and south of the map. */
+const SOUTH_MARGIN_DEG_PER_INSET_PT = 0.001;
 
 interface ParkMapProps extends Pick<MapViewProps, 'onPress' | 'children'> {
   controller: MapController;
@@ -62,19 +65,26 @@ export function ParkMap(props: ParkMapProps) {
     if (!initialCamera) setInitialCamera(controller.initialiseCamera(props.initialTarget));
   }
 
+  /** Declines the touch, which the map's own gestures handle. */
+  function recordTouch(event: GestureResponderEvent): boolean {
+    tapHandlers.onPressIn(event);
+    return false;
+  }
+
   function handleCameraChange(camera: MapCamera, isUserGesture: boolean): void {
     controller.recordCameraChange(camera, isUserGesture);
     if (isUserGesture) props.onUserGesture?.();
   }
 
   return (
-    <View testID="park-map" style={styles.map} onLayout={handleLayout} onTouchStart={tapHandlers.onPressIn}>
+    <View testID="park-map" style={styles.map} onLayout={handleLayout} onStartShouldSetResponderCapture={recordTouch}>
       {initialCamera && (
         <mapRenderer.View
           ref={attachView}
           styleJson={styleJson}
           chevronImageUri={parkData.getUri(CHEVRON_IMAGE_PATH)}
           initialCamera={initialCamera}
+          centerBounds={{ ...MAP_BOUNDS, south: MAP_BOUNDS.south - bottomInset * SOUTH_MARGIN_DEG_PER_INSET_PT }}
           gestures={gestures}
           logoBottomPt={bottomInset + MAP_FOOTER_HEIGHT}
           onCameraChange={handleCameraChange}

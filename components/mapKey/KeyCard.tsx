@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import type { KeySection } from './keySections';
 import { KeySwatch } from './KeySwatch';
@@ -13,7 +14,7 @@ import { KeySwatch } from './KeySwatch';
 const MAX_GRID_FONT_SCALE = 1.35;
 
 export function KeyCard({ section: { entries, layout } }: { section: KeySection }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   if (layout === 'rows' || fontScale > MAX_GRID_FONT_SCALE) {
     return (

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 /** The height of SearchField. */
@@ -22,6 +23,7 @@ interface SearchBarButtonProps {
 /** The button beside the search field. */
 export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPress }: SearchBarButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, isFloating && styles.floating]}>
@@ -33,7 +35,7 @@ export function SearchBarButton({ icon, label, badgeCount = 0, isFloating, onPre
         </AppText>
       )}
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isLargeText && styles.largeBadge]}>
           <AppText variant="footnote" color="onAccent" isTabular style={styles.badgeText}>
             {badgeCount}
           </AppText>
@@ -60,13 +62,13 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     right: 0,
     transform: [{ translateX: '25%' }, { translateY: '-25%' }],
-    minWidth: SPACING.xl,
-    minHeight: SPACING.xl,
+    width: 21,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
     borderRadius: RADII.pill,
     backgroundColor: colors.accent,
   },
+  largeBadge: { width: 30 },
   badgeText: { fontFamily: FONTS.bold },
 }));

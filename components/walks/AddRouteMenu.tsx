@@ -8,6 +8,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SCREEN_MARGIN, SHADOWS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 /** At the default text size. */
@@ -23,8 +24,7 @@ interface AddRouteMenuProps {
 export function AddRouteMenu({ controller, isOpen, onOpenChange }: AddRouteMenuProps) {
   const navigation = useAppNavigation();
   const pickFile = useAppStore('gpxImport', (state) => state.pickFile);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const menuWidth = Math.min(MENU_WIDTH * fontScale, windowWidth - 2 * SCREEN_MARGIN);
+  const menuWidth = Math.min(MENU_WIDTH * useFontScale(), useWindowDimensions().width - 2 * SCREEN_MARGIN);
   // With large subtitles the menu would reach under the search field of a small phone.
   const hasSubtitles = !useIsLargeText();
 

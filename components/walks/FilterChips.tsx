@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/theme';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
+import { useFontScale } from '@/hooks/useFontScale';
 
 /** The padding keeps the chips' shadows inside the scroll view, which clips them. */
 export const FILTER_CHIPS_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
@@ -18,8 +19,7 @@ const CHIPS = [
 export function FilterChips({ top, isOverMap }: { top: number; isOverMap: boolean }) {
   const { haptics } = useServices();
   const { filters, updateFilters } = useAppStore('filters', (state) => state);
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width >= MIN_WIDTH_WITH_ICONS * fontScale;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS * useFontScale();
 
   return (
     <ScrollView

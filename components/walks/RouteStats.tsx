@@ -1,5 +1,5 @@
 import { StatRow } from '@/components/ui/StatRow';
-import { formatHoursAndMinutes } from '@/domain/format/time';
+import { getDurationMeasurement } from '@/domain/format/time';
 import { getHeightMeasurement, getLengthMeasurement } from '@/domain/format/units';
 import { getRoundedWalkingTimeS, type RouteEffort } from '@/domain/walks/walkingTime';
 import { useUnits } from '@/hooks/useUnits';
@@ -12,7 +12,7 @@ export function RouteStats({ route }: { route: RouteEffort }) {
       stats={[
         { label: 'Length', ...getLengthMeasurement(route.lengthM, units) },
         { label: 'Ascent', ...getHeightMeasurement(route.ascentM, units) },
-        { label: 'Time', value: formatHoursAndMinutes(getRoundedWalkingTimeS(route)) },
+        { label: 'Time', ...getDurationMeasurement(getRoundedWalkingTimeS(route)) },
       ]}
     />
   );

@@ -3,7 +3,7 @@ import type { ViewSize } from '@/domain/geo/camera';
 
 import type { HeightProfile } from './elevation';
 
-/** A smaller range of heights is drawn within this one, so that a level walk looks level. */
+/** A smaller range of heights is centred within this one, so that a level walk looks level. */
 const MIN_HEIGHT_RANGE_M = 120;
 /** The space above the highest point, and below the lowest. */
 const VERTICAL_PADDING_PT = 8;
@@ -17,16 +17,21 @@ interface ProfileScale {
   getY(heightM: number): number;
 }
 
-function getHeightRangeM({ minHeightM, maxHeightM }: HeightProfile): number {
-  return Math.max(MIN_HEIGHT_RANGE_M, maxHeightM - minHeightM);
+/** The heights at the foot and the top of the chart. */
+function getChartRange({ minHeightM, maxHeightM }: HeightProfile): { lowM: number; highM: number } {
+  const rangeM = Math.max(MIN_HEIGHT_RANGE_M, maxHeightM - minHeightM);
+  const lowM = Math.max(0, (minHeightM + maxHeightM - rangeM) / 2);
+
+  return { lowM, highM: lowM + rangeM };
 }
 
 export function createProfileScale(profile: HeightProfile, { width, height }: ViewSize): ProfileScale {
-  const pointsPerMetre = (height - 2 * VERTICAL_PADDING_PT) / getHeightRangeM(profile);
+  const { lowM, highM } = getChartRange(profile);
+  const pointsPerMetre = (height - 2 * VERTICAL_PADDING_PT) / (highM - lowM);
 
   return {
     getX: (distanceAlongM) => (distanceAlongM <= 0 ? 0 : Math.min(1, distanceAlongM / profile.lengthM) * width),
-    getY: (heightM) => height - VERTICAL_PADDING_PT - (heightM - profile.minHeightM) * pointsPerMetre,
+    getY: (heightM) => height - VERTICAL_PADDING_PT - (heightM - lowM) * pointsPerMetre,
   };
 }
 
@@ -49,8 +54,8 @@ export function createOutlinePath(profile: HeightProfile, size: ViewSize): strin
 /** The heights of the gridlines, which are round numbers of metres or feet. */
 export function getGridlineHeightsM(profile: HeightProfile, units: UnitSystem): number[] {
   const unitSizeM = units === 'metric' ? 1 : METRES_PER_FOOT;
-  const topM = profile.minHeightM + getHeightRangeM(profile);
-  const candidates = GRIDLINE_STEPS.map((step) => listMultiples(step * unitSizeM, profile.minHeightM, topM));
+  const { lowM, highM } = getChartRange(profile);
+  const candidates = GRIDLINE_STEPS.map((step) => listMultiples(step * unitSizeM, lowM, highM));
 
   return candidates.find((heightsM) => heightsM.length <= MAX_GRIDLINE_COUNT) ?? [];
 }

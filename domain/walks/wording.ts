@@ -45,7 +45,7 @@ export function formatRouteSummary(route: ListedRoute, isReversed: boolean): str
       ? `${formatShape(route)} ${preposition} ${route.startName}`
       : joinDetails(formatShape(route), SOURCE_NAMES[route.source]);
 
-  return joinDetails(origin, getGrade(route), route.passesPub && PUB_DETAIL, isReversed && 'Reversed');
+  return joinDetails(origin, getGrade(route), isReversed ? 'Reversed' : route.passesPub && PUB_DETAIL);
 }
 
 /** "Circular · Moderate · 2 Ethels · Passes a pub" */

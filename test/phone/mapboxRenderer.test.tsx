@@ -6,6 +6,7 @@ import { createRef } from 'react';
 import { NativeModules, Pressable, StyleSheet, Text } from 'react-native';
 import { SafeAreaListener } from 'react-native-safe-area-context';
 
+import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { createLineString } from '@/domain/geo/line';
 import type { MapViewHandle, MapViewProps } from '@/services/mapRenderer';
 import { createMapStyleJson } from '@/services/mapStyle';
@@ -37,6 +38,7 @@ function renderMapView(overrides: Partial<MapViewProps>) {
       styleJson={STYLE_JSON}
       chevronImageUri="file:///park/chevron.png"
       initialCamera={{ center: createPoint(0, 0), zoom: 12, headingDeg: 0 }}
+      centerBounds={MAP_BOUNDS}
       gestures="panAndZoom"
       logoBottomPt={40}
       onCameraChange={jest.fn()}

@@ -1,6 +1,5 @@
 import { StackActions } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { ParkMap } from '@/components/map/ParkMap';
@@ -8,12 +7,13 @@ import { MapSheet } from '@/components/ui/MapSheet';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 import { ProfileChart } from '@/components/walks/ProfileChart';
 import { ETHELS } from '@/data/ethels';
+import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { getScreenPoint } from '@/domain/geo/camera';
 import { createLineString } from '@/domain/geo/line';
 import { getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import { CAR_PARKS_DATASET, FEATURES_DATASET, SUMMITS_DATASET, WALKS_DATASET } from '@/services/parkDatasets';
-import { FakeMapMarker } from '@/test/fakes/fakeMapRenderer';
+import { FakeMapMarker, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createPoint, createPoints } from '@/test/support/coordinates';
@@ -83,10 +83,14 @@ async function deleteRoute(): Promise<void> {
   await pressControl('Delete route');
 }
 
-function getMarkerPoint(label: string): Coordinate {
+function getMarkerProps(label: string) {
   const markers = screen.UNSAFE_getAllByType(FakeMapMarker);
 
-  return markers.find((marker) => marker.findAllByProps({ 'aria-label': label }).length > 0)?.props.point;
+  return markers.find((marker) => marker.findAllByProps({ 'aria-label': label }).length > 0)?.props;
+}
+
+function getMarkerPoint(label: string): Coordinate {
+  return getMarkerProps(label)?.point;
 }
 
 describe('car parks', () => {
@@ -117,6 +121,15 @@ describe('car parks', () => {
     const details = screen.getAllByText(/from the (start|finish)$/).map((text) => text.props.children);
 
     expect(details).toEqual(['National Trust · 110 m from the start', '300 m from the finish']);
+  });
+
+  it.each([
+    { northM: 300, expectedAnchor: 'bottom' },
+    { northM: -300, expectedAnchor: 'top' },
+  ])('points a sign $northM m north of the start away from the pin', async ({ northM, expectedAnchor }) => {
+    await renderWalk({ ...PARK_FILES, [CAR_PARKS_DATASET.fileName]: [createCarPark(0, northM, { name: 'Mam Nick' })] });
+
+    expect(getMarkerProps('Drive to Mam Nick')?.anchor).toBe(expectedAnchor);
   });
 
   it('says when there is none', async () => {
@@ -159,6 +172,21 @@ describe('the map', () => {
     shrinkMap();
 
     expect(getSheetClearancePt()).toBeCloseTo(initialClearancePt);
+  });
+
+  it('lets the camera reach south of the map, to fit a line at its edge above the sheet', async () => {
+    const { west, south, east } = MAP_BOUNDS;
+    const geometry = createLineString([
+      [west, south],
+      [east, south],
+    ]);
+    await renderWalk({ ...PARK_FILES, [WALKS_DATASET.fileName]: [createWalk({ geometry })] });
+
+    const [, mapView] = screen.UNSAFE_getAllByType(FakeMapView);
+    const [, centerLatitude] = getViewport().camera.center;
+
+    expect(centerLatitude).toBeLessThan(south);
+    expect(centerLatitude).toBeGreaterThan(mapView.props.centerBounds.south);
   });
 
   it('keeps the camera that the user chose when the screen shrinks', async () => {
@@ -207,6 +235,14 @@ describe('a bundled walk', () => {
     await pressControl('Reverse direction');
 
     expect([getMarkerPoint('Start'), getMarkerPoint('Finish')]).toEqual([WALK.endPt, WALK.startPt]);
+  });
+
+  it('says that its description is of the usual direction when reversed', async () => {
+    await renderWalk();
+
+    await pressControl('Reverse direction');
+
+    expect(screen.getByText(`In its usual direction: ${WALK.description}`)).toBeOnTheScreen();
   });
 
   it('restores its direction', async () => {
@@ -260,7 +296,7 @@ describe('a bundled walk', () => {
 });
 
 describe('the collapsed sheet', () => {
-  const MAX_SHEET_HEIGHT = initialWindowMetrics!.frame.height / 2;
+  const MAX_SHEET_HEIGHT = MAP_LAYOUT.height / 2;
 
   function layOutBlock(text: string, height: number): void {
     fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { height } } });

@@ -38,7 +38,8 @@ describe('the walk list', () => {
     services.location.permission = 'denied';
     await renderApp(services);
 
-    await moveMap(createPoint(0, 1000), 16);
+    // The search field and the chips cover the top of the view, so its visible centre is 60 m further south.
+    await moveMap(createPoint(0, 1060), 16);
     await pressControl('List');
 
     expect(screen.getByText('Walks near the map centre')).toBeOnTheScreen();

@@ -258,7 +258,9 @@ describe('the search field', () => {
 
     fireEvent(result, 'pressIn', { nativeEvent: { ...touch, timestamp: 0 } });
     fireEvent.press(result);
-    fireEvent(screen.getByTestId('park-map'), 'touchStart', { nativeEvent: { ...touch, timestamp: 150 } });
+    screen
+      .getByTestId('park-map')
+      .props.onStartShouldSetResponderCapture({ nativeEvent: { ...touch, timestamp: 150 } });
     await tapMap(createPoint(0, 0));
 
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('Edale');

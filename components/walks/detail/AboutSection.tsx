@@ -2,6 +2,7 @@ import { AppText } from '@/components/ui/AppText';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TitledSection } from '@/components/ui/TitledSection';
+import { insertNonBreakingSpaces } from '@/domain/format/text';
 import { formatHoursAndMinutes } from '@/domain/format/time';
 import { formatDistance } from '@/domain/format/units';
 import { getGrade } from '@/domain/walks/grade';
@@ -13,13 +14,17 @@ import { useUnits } from '@/hooks/useUnits';
 import { GRADE_TONES } from '../gradeTones';
 
 /** A walk's description, and how its grade and time are worked out. */
-export function AboutSection({ route }: { route: ListedRoute }) {
+export function AboutSection({ route, isReversed }: { route: ListedRoute; isReversed: boolean }) {
   const units = useUnits();
   const grade = getGrade(route);
 
   return (
     <TitledSection title="About this walk">
-      {route.source === 'bundled' && <AppText variant="paragraph">{route.description}</AppText>}
+      {route.source === 'bundled' && (
+        <AppText variant="paragraph">
+          {isReversed ? `In its usual direction: ${route.description}` : route.description}
+        </AppText>
+      )}
       <RowGroup>
         {route.offPathLengthM > 0 && (
           <InfoRow
@@ -33,7 +38,7 @@ export function AboutSection({ route }: { route: ListedRoute }) {
           icon="speedometer"
           tone={GRADE_TONES[grade]}
           title={grade}
-          subtitle={formatGradeFormula(grade, units)}
+          subtitle={insertNonBreakingSpaces(formatGradeFormula(grade, units))}
         />
         <InfoRow
           icon="time"

@@ -5,36 +5,45 @@ import type { MapController } from '@/components/map/mapController';
 import { MapMarker } from '@/components/map/mapElements';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, MAP_COLORS, SHADOWS, SIZES } from '@/constants/theme';
+import { getScreenPoint } from '@/domain/geo/camera';
+import type { Coordinate } from '@/domain/geo/types';
 import { clusterItems } from '@/domain/walks/clustering';
 import type { RouteCarPark } from '@/domain/walks/parking';
+import type { RouteAnalysis } from '@/domain/walks/types';
 import { useDirections } from '@/hooks/useDirections';
 
 import { useClusteringZoom } from '../useClusteringZoom';
 
 const SIGN_SIZE_PT = 24;
 const POST_HEIGHT_PT = 14;
+/** A pin would cover the letter of a sign that stood further below it than this. */
+const MAX_STANDING_OFFSET_PT = 4;
 
 interface CarParkSignsProps {
   controller: MapController;
+  route: Pick<RouteAnalysis, 'startPt' | 'endPt'>;
   routeCarParks: RouteCarPark[];
 }
 
 /**
- * Each sign stands on a post, so that it shows above a start pin at the same point.
- * Of signs that would overlap, the one nearest to the route's end is shown until the map is zoomed in.
+ * Of signs whose touch targets would overlap, the one nearest to the route's end is shown until the map is zoomed in.
  * Like the map's own symbols, a sign has a fixed size. ParkingRows lists the same car parks at any text size.
  */
-export const CarParkSigns = memo(function CarParkSigns({ controller, routeCarParks }: CarParkSignsProps) {
-  const carParks = routeCarParks.map(({ carPark }) => carPark);
+export const CarParkSigns = memo(function CarParkSigns({ controller, route, routeCarParks }: CarParkSignsProps) {
   const zoom = useClusteringZoom(controller);
   const openDirections = useDirections();
+  const signs = routeCarParks.map(({ carPark, routeEnd }) => ({
+    carPark,
+    point: carPark.point,
+    isHanging: isBelowPin(carPark.point, routeEnd === 'start' ? route.startPt : route.endPt, zoom),
+  }));
 
-  return clusterItems(carParks, SIGN_SIZE_PT, zoom).map(([carPark]) => (
-    <MapMarker key={carPark.id} point={carPark.point} anchor="bottom">
+  return clusterItems(signs, SIZES.touchTarget, zoom).map(([{ carPark, isHanging }]) => (
+    <MapMarker key={`${carPark.id}-${isHanging}`} point={carPark.point} anchor={isHanging ? 'top' : 'bottom'}>
       <Touchable
         aria-label={`Drive to ${carPark.name}`}
         onPress={() => openDirections(carPark)}
-        style={styles.touchTarget}
+        style={[styles.touchTarget, isHanging && styles.hanging]}
       >
         <View style={styles.sign}>
           <Text allowFontScaling={false} style={styles.letter}>
@@ -47,6 +56,13 @@ export const CarParkSigns = memo(function CarParkSigns({ controller, routeCarPar
   ));
 });
 
+/** A sign's post points away from the start or finish pin, so that the pin does not hide the sign. */
+function isBelowPin(point: Coordinate, pinPoint: Coordinate, zoom: number): boolean {
+  const offset = getScreenPoint(point, { center: pinPoint, zoom, headingDeg: 0 }, { width: 0, height: 0 });
+
+  return offset.y > MAX_STANDING_OFFSET_PT;
+}
+
 const styles = StyleSheet.create({
   touchTarget: {
     width: SIZES.touchTarget,
@@ -54,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
+  hanging: { flexDirection: 'column-reverse' },
   sign: {
     width: SIGN_SIZE_PT,
     height: SIGN_SIZE_PT,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { formatHeight, formatLength } from '@/domain/format/units';
 import type { ViewSize } from '@/domain/geo/camera';
 import { getProfileHeightM, type HeightProfile } from '@/domain/walks/elevation';
@@ -9,6 +8,7 @@ import { createProfileScale, getGridlineHeightsM } from '@/domain/walks/profileC
 import type { RouteAnalysis } from '@/domain/walks/types';
 import { formatHeightRange } from '@/domain/walks/wording';
 import { useElevationProfile } from '@/hooks/useElevationProfile';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useUnits } from '@/hooks/useUnits';
 
 import { ProfileChart } from '../ProfileChart';
@@ -28,7 +28,7 @@ interface ElevationProfileProps {
 /** A route's heights, with axes and a cursor that the user can move. It keeps its size while the heights load. */
 export function ElevationProfile({ route, onCursorChange }: ElevationProfileProps) {
   const profile = useElevationProfile(route.geometry.coordinates);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(0);
   const size = { width, height: CHART_HEIGHT * fontScale };
   const axisWidth = HEIGHT_AXIS_WIDTH * fontScale;

@@ -28,7 +28,7 @@ export function ParkingRows({ route, onFirstRowLayout }: ParkingRowsProps) {
   if (!carParks) return null;
 
   if (carParks.length === 0) {
-    const subtitle = `None within five minutes’ walk of the ${route.circular ? 'start' : 'start or finish'}`;
+    const subtitle = `None within five minutes’ walk of ${route.circular ? 'the start' : 'either end'}`;
 
     return (
       <InfoRow icon="car" tone="neutral" title="No car park mapped" subtitle={subtitle} onLayout={onFirstRowLayout} />

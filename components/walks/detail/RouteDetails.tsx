@@ -5,6 +5,7 @@ import { WalkGainsRow } from '@/components/coverage/WalkGainsRow';
 import { AppText } from '@/components/ui/AppText';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowGroup } from '@/components/ui/RowGroup';
+import type { BlockLayoutHandler } from '@/components/ui/useSheetBlocks';
 import { SPACING } from '@/constants/theme';
 import type { ListedRoute } from '@/domain/walks/types';
 import { formatRouteSummary } from '@/domain/walks/wording';
@@ -16,13 +17,15 @@ import { EthelsSection } from './EthelsSection';
 import { FeaturesSection } from './FeaturesSection';
 import { OwnRouteActions } from './OwnRouteActions';
 import { ParkingRows } from './ParkingRows';
-import type { BlockLayoutHandler } from './useCollapsedSheetHeight';
+
+/** The blocks that the collapsed sheet can show, in order, with the heights assumed until they are measured. */
+export const ESTIMATED_BLOCK_HEIGHTS = { summary: 214, actions: 0, gains: 63, firstCarPark: 63 };
 
 interface RouteDetailsProps {
   route: ListedRoute;
   isReversed: boolean;
   onCursorChange: (fraction: number) => void;
-  onBlockLayout: BlockLayoutHandler;
+  onBlockLayout: BlockLayoutHandler<keyof typeof ESTIMATED_BLOCK_HEIGHTS>;
 }
 
 /** The content of Walk Detail's sheet. Memoised, because the screen renders for each move of the profile's cursor. */
@@ -56,7 +59,7 @@ export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps)
           <ParkingRows route={route} onFirstRowLayout={(event) => onBlockLayout('firstCarPark', event)} />
         </RowGroup>
       </View>
-      <AboutSection route={route} />
+      <AboutSection route={route} isReversed={isReversed} />
       <EthelsSection summitIds={route.summitIds} />
       <FeaturesSection route={route} />
       {route.source === 'bundled' && (

@@ -36,7 +36,7 @@ export function RouteMap({ route, bottomInset, children }: RouteMapProps) {
     <ParkMap controller={controller} initialTarget={target} topInset={topInset} bottomInset={bottomInset}>
       <RouteLineLayer line={route} />
       <UserPositionMarker controller={controller} />
-      {routeCarParks && <CarParkSigns controller={controller} routeCarParks={routeCarParks} />}
+      {routeCarParks && <CarParkSigns controller={controller} route={route} routeCarParks={routeCarParks} />}
       {/* Markers stack in mount order, so the key remounts the pins above the signs. */}
       <Fragment key={routeCarParks?.length}>
         {!route.circular && (

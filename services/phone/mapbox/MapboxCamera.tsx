@@ -1,15 +1,15 @@
 import { Camera } from '@rnmapbox/maps';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 
-import { MAP_BOUNDS } from '@/domain/geo/bounds';
 import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapCamera } from '@/domain/geo/camera';
 import type { MapViewProps } from '@/services/mapRenderer';
 
-const CAMERA_BOUNDS = { ne: [MAP_BOUNDS.east, MAP_BOUNDS.north], sw: [MAP_BOUNDS.west, MAP_BOUNDS.south] };
 const ANIMATION_MODES = { ease: 'easeTo', linear: 'linearTo' } as const;
 
+type MapboxCameraProps = Pick<MapViewProps, 'ref' | 'initialCamera' | 'centerBounds'>;
+
 /** It sets the view's ref, because MapView mounts its children only after its first layout, and an earlier move is lost. */
-export function MapboxCamera({ ref, initialCamera }: Pick<MapViewProps, 'ref' | 'initialCamera'>) {
+export function MapboxCamera({ ref, initialCamera, centerBounds: { west, south, east, north } }: MapboxCameraProps) {
   const cameraRef = useRef<Camera>(null);
   const defaultSettings = useMemo(() => convertCamera(initialCamera), [initialCamera]);
 
@@ -29,7 +29,7 @@ export function MapboxCamera({ ref, initialCamera }: Pick<MapViewProps, 'ref' | 
     <Camera
       ref={cameraRef}
       defaultSettings={defaultSettings}
-      maxBounds={CAMERA_BOUNDS}
+      maxBounds={{ ne: [east, north], sw: [west, south] }}
       minZoomLevel={MIN_CAMERA_ZOOM}
       maxZoomLevel={MAX_CAMERA_ZOOM}
     />

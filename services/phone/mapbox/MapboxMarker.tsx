@@ -4,7 +4,7 @@ import { PanResponder, StyleSheet, View, type PressableProps } from 'react-nativ
 
 import type { MapMarkerProps } from '@/services/mapRenderer';
 
-const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, top: { x: 0.5, y: 0 }, bottom: { x: 0.5, y: 1 } };
 
 /**
  * React Native measures every marker at the map's top left corner, because Mapbox moves it natively. Without a retention
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
   // Larger than any marker, so that the frame does not constrain its layout.
   inertContent: { width: 200, height: 200, alignItems: 'center' },
   center: { justifyContent: 'center' },
+  top: { justifyContent: 'flex-start' },
   bottom: { justifyContent: 'flex-end' },
 });

@@ -40,7 +40,7 @@ export function MapboxView({ ref, styleJson, chevronImageUri, gestures, ...props
         onCameraChanged={reportCameraChange}
         onPress={({ geometry: { coordinates } }) => props.onPress?.([coordinates[0], coordinates[1]])}
       >
-        <MapboxCamera ref={ref} initialCamera={props.initialCamera} />
+        <MapboxCamera ref={ref} initialCamera={props.initialCamera} centerBounds={props.centerBounds} />
         <Images images={images} />
         {props.children}
       </MapView>

@@ -58,18 +58,13 @@ it('draws a coordinate over its position in the tiles', () => {
 
 it('requests only built tiles for a route as large as the map', () => {
   const { west, south, east, north } = MAP_BOUNDS;
+  const diagonal: Coordinate[] = [
+    [west, south],
+    [east, north],
+  ];
   const expectedPaths = listTiles(getTileRange(MAP_BOUNDS, 8)).map(({ x, y }) => getThumbnailTilePath(8, x, y));
 
-  const { tiles } = getThumbnailLayout(
-    [
-      [
-        [west, south],
-        [east, north],
-      ],
-    ],
-    SIZE,
-    TILE_ZOOMS,
-  );
+  const { tiles } = getThumbnailLayout([diagonal], SIZE, TILE_ZOOMS);
 
   expect(tiles.map(({ path }) => path)).toEqual(expectedPaths);
 });

@@ -108,6 +108,10 @@ describe('the profile chart', () => {
     expect(getY(200) - getY(210)).toBeLessThan(size.height / 10);
   });
 
+  it('draws a level walk across the middle', () => {
+    expect(createProfileScale(createProfile([200, 200]), size).getY(200)).toBe(size.height / 2);
+  });
+
   it('puts gridlines at round heights within the range', () => {
     expect(getGridlineHeightsM(createProfile([180, 430]), 'metric')).toEqual([200, 300, 400]);
   });
