@@ -5,6 +5,11 @@ input:focus {
 #root * {
   scrollbar-width: none;
 }
+/* A double tap selects no text on a phone's controls. */
+button,
+[tabindex] {
+  user-select: none;
+}
 /* iOS's standard line breaking avoids a last line of one word. */
 [dir='auto'] {
   text-wrap-style: pretty;
