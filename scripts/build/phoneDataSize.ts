@@ -15,7 +15,7 @@ export function checkPhoneDataSize(directory: string): number {
   if (sizeMb > MAX_PHONE_DATA_SIZE_MB) {
     throw new Error(
       `The park data in ${directory} is ${sizeMb} MB, above the phone's limit of ${MAX_PHONE_DATA_SIZE_MB} MB. ` +
-        'Lower QUALITIES in scripts/tiles/tilePlan.ts and build again.',
+        'Lower the qualities of PHONE_ENCODING in scripts/tiles/tilePlan.ts and build again.',
     );
   }
   return sizeMb;

@@ -11,13 +11,12 @@ import type { Rings } from '@/scripts/sources/types';
 import { getTileBox, unprojectBox } from './worldPlane';
 
 const PARK_MARGIN_M = 2000;
-
-/** WebP qualities. They keep the park data within its size limit by spending least on the towns around the park. */
-const QUALITIES = { overview: 80, nearPark: 70, farFromPark: 30, detail: 42 };
 const MAX_OVERVIEW_ZOOM = 12;
 
-/** WebP effort levels. The compact one doubles the encoding time to save 15% of the size, which only the phone needs. */
-const EFFORTS = { fast: 0, compact: 2 };
+/** WebP settings. The towns around the park have the most detail and the fewest walkers, so they get the least. */
+const FAST_ENCODING = { effort: 0, qualities: { overview: 80, nearPark: 70, farFromPark: 30 } };
+/** Several times slower. Its greater effort hides the lower qualities, and keeps the phone's data within its limit. */
+const PHONE_ENCODING = { effort: 6, qualities: { overview: 75, nearPark: 60, farFromPark: 30, detail: 42 } };
 
 export interface PlannedTile extends TileAddress {
   quality: number;
@@ -52,14 +51,16 @@ export function planTiles(
   const zooms = Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
   const baseTiles = zooms.flatMap((zoom) => listTiles(getTileRange(bounds, zoom)));
   const detailTiles = detailZoom === null ? [] : listTiles(getTileRange(bounds, detailZoom)).filter(isNearPark);
-  const effort = detailZoom === null ? EFFORTS.fast : EFFORTS.compact;
+  const { effort, qualities } = detailZoom === null ? FAST_ENCODING : PHONE_ENCODING;
 
-  function getQuality(tile: TileAddress): number {
-    if (tile.zoom <= MAX_OVERVIEW_ZOOM) return QUALITIES.overview;
-    if (tile.zoom === detailZoom) return QUALITIES.detail;
+  function getBaseQuality(tile: TileAddress): number {
+    if (tile.zoom <= MAX_OVERVIEW_ZOOM) return qualities.overview;
 
-    return isNearPark(tile) ? QUALITIES.nearPark : QUALITIES.farFromPark;
+    return isNearPark(tile) ? qualities.nearPark : qualities.farFromPark;
   }
 
-  return [...baseTiles, ...detailTiles].map((tile) => ({ ...tile, quality: getQuality(tile), effort }));
+  return [
+    ...baseTiles.map((tile) => ({ ...tile, quality: getBaseQuality(tile), effort })),
+    ...detailTiles.map((tile) => ({ ...tile, quality: PHONE_ENCODING.qualities.detail, effort })),
+  ];
 }
