@@ -8,10 +8,10 @@ import sharp from 'sharp';
 import { getThumbnailTilePath, getTilePath, MAX_THUMBNAIL_ZOOM } from '@/domain/park/paths';
 
 import type { BlockScene } from './blockScene';
+import { getTilePixels } from './draw/blockCanvas';
 import { drawBaseMap } from './draw/drawBaseMap';
 import { drawLabels } from './draw/drawLabels';
 import type { PlannedTile } from './tilePlan';
-import { TILE_SIZE_PX } from './worldPlane';
 
 const THUMBNAIL_QUALITY = 60;
 
@@ -23,13 +23,12 @@ export interface BlockJob {
 }
 
 export async function renderBlock({ scene, tiles, outputDirectory }: BlockJob): Promise<void> {
-  const context = (await drawBaseMap(scene)).getContext('2d');
+  const context = await drawBaseMap(scene);
 
-  async function writeTile({ zoom, x, y, quality, effort }: PlannedTile, getPath: typeof getTilePath): Promise<void> {
+  async function writeTile(tile: PlannedTile, getPath: typeof getTilePath): Promise<void> {
+    const { zoom, x, y, quality, effort } = tile;
     const filePath = path.join(outputDirectory, getPath(zoom, x, y));
-    const left = (x - scene.range.minX) * TILE_SIZE_PX;
-    const top = (y - scene.range.minY) * TILE_SIZE_PX;
-    const { data, width, height } = context.getImageData(left, top, TILE_SIZE_PX, TILE_SIZE_PX);
+    const { data, width, height } = getTilePixels(context, scene.range, tile);
 
     await mkdir(path.dirname(filePath), { recursive: true });
     await sharp(data, { raw: { width, height, channels: 4 } })

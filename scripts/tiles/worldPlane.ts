@@ -2,7 +2,7 @@
 
 import type { BBox } from 'rbush';
 
-import { projectToMercator, unprojectFromMercator, type ScreenPoint } from '@/domain/geo/camera';
+import { getMetresPerPoint, projectToMercator, unprojectFromMercator, type ScreenPoint } from '@/domain/geo/camera';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
 import { TILE_SIZE_PT } from '@/domain/park/paths';
 import type { TileAddress, TileRange } from '@/domain/park/tileGrid';
@@ -20,10 +20,19 @@ export function projectToWorld(coordinate: Coordinate, zoom: number): WorldPoint
   return { x: x * worldSizePt, y: y * worldSizePt };
 }
 
+export function projectLineToWorld(coordinates: readonly Coordinate[], zoom: number): WorldPoint[] {
+  return coordinates.map((coordinate) => projectToWorld(coordinate, zoom));
+}
+
 export function unprojectFromWorld({ x, y }: WorldPoint, zoom: number): Coordinate {
   const worldSizePt = TILE_SIZE_PT * 2 ** zoom;
 
   return unprojectFromMercator({ x: x / worldSizePt, y: y / worldSizePt });
+}
+
+/** The ground distance of one point at center. A camera's zoom is one below that of the tiles it shows. */
+export function getPointSizeM(center: Coordinate, zoom: number): number {
+  return getMetresPerPoint({ center, zoom: zoom - 1, headingDeg: 0 });
 }
 
 export function interpolatePoint(from: WorldPoint, to: WorldPoint, fraction: number): WorldPoint {

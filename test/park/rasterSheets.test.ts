@@ -114,6 +114,35 @@ it('draws a footpath over a VectorMap District sheet', async () => {
   expect(getChangeFromPlainMap(await drawMap({ ways: [FOOTPATH] }))).toBeGreaterThan(1);
 });
 
+describe('the colours of a VectorMap District sheet', () => {
+  const WOOD_EDGE_CORNER: GridPoint = [408_700, 103_200];
+  const SHEET_REDS = { ground: 0xfd, wood: 0xe3 };
+
+  /** The map's median red where the sheet shows cover. */
+  function getRedOfCover(sampleMap: ImageSampler, cover: keyof typeof SHEET_REDS): number {
+    const sheetReds = samplePatch(sampleSheet, WOOD_EDGE_CORNER);
+    const reds = samplePatch(sampleMap, WOOD_EDGE_CORNER).filter((_, index) => sheetReds[index] === SHEET_REDS[cover]);
+
+    return Uint8Array.from(reds).sort()[Math.floor(reds.length / 2)];
+  }
+
+  it('keeps a wood darker than the green of low ground', async () => {
+    const sampleMap = await drawMap({ getHeightM: () => 105 });
+
+    expect(getRedOfCover(sampleMap, 'ground') - getRedOfCover(sampleMap, 'wood')).toBeGreaterThan(20);
+  });
+
+  it('gives access land the colour that it has on the drawn map', async () => {
+    const corners: GridPoint[] = [TOWN_CORNER, [411_000, 103_000], [408_000, 105_000], TOWN_CORNER];
+    const accessLand = [[corners.map(getCoordinate)]];
+    const expectedRed = getRedOfCover(await drawMap({ accessLand, rasterSheetPaths: [] }), 'ground');
+
+    const red = getRedOfCover(await drawMap({ accessLand }), 'ground');
+
+    expect(Math.abs(red - expectedRed)).toBeLessThanOrEqual(0xff - SHEET_REDS.ground);
+  });
+});
+
 it('does not draw a road again over a sheet', async () => {
   expect(getChangeFromPlainMap(await drawMap({ ways: [{ ...FOOTPATH, tags: { highway: 'primary' } }] }))).toBe(0);
 });

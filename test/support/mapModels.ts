@@ -1,16 +1,18 @@
-import type { SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
 import { getBounds } from '@/domain/geo/bounds';
 import type { Bounds, Coordinate } from '@/domain/geo/types';
-import type { TileRange } from '@/domain/park/tileGrid';
-import type { OsmTags, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
+import { listTiles, type TileRange } from '@/domain/park/tileGrid';
 import { getGridBox } from '@/scripts/sources/gridBox';
+import type { OsmTags, OsmWay, ParkSources, TerrainGrid } from '@/scripts/sources/types';
 import { createBlockScene } from '@/scripts/tiles/blockScene';
+import { getTilePixels } from '@/scripts/tiles/draw/blockCanvas';
 import { drawBaseMap } from '@/scripts/tiles/draw/drawBaseMap';
 import { drawLabels } from '@/scripts/tiles/draw/drawLabels';
-import { createMapModel, type MapModel } from '@/scripts/tiles/mapModel';
 import type { MapRecords } from '@/scripts/tiles/labels/pointFeatures';
 import type { Label } from '@/scripts/tiles/labels/types';
+import { createMapModel, type MapModel } from '@/scripts/tiles/mapModel';
+import { TILE_SIZE_PX } from '@/scripts/tiles/worldPlane';
 
 import { createPoints } from './coordinates';
 
@@ -71,12 +73,21 @@ export function createMapWay(id: number, tags: OsmTags, coordinates: Coordinate[
   return { id, tags, coordinates, nodeIds: coordinates.map((_, index) => 1000 * id + index) };
 }
 
+/** The tiles of range, side by side on one canvas. */
 export async function drawBlock(model: MapModel, range: TileRange, labels: Label[] = []): Promise<SKRSContext2D> {
   const scene = createBlockScene(model, range, labels);
-  const context = (await drawBaseMap(scene)).getContext('2d');
+  const context = await drawBaseMap(scene);
   drawLabels(context, scene);
 
-  return context;
+  const { minX, minY, maxX, maxY } = range;
+  const mosaic = createCanvas((maxX - minX + 1) * TILE_SIZE_PX, (maxY - minY + 1) * TILE_SIZE_PX).getContext('2d');
+
+  for (const tile of listTiles(range)) {
+    const pixels = getTilePixels(context, range, tile);
+    mosaic.putImageData(pixels, (tile.x - minX) * TILE_SIZE_PX, (tile.y - minY) * TILE_SIZE_PX);
+  }
+
+  return mosaic;
 }
 
 /** The text of each label, with its lines joined by a slash. */

@@ -1,13 +1,13 @@
-import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
+import type { SKRSContext2D } from '@napi-rs/canvas';
 
-import { AREA_STYLES, FEATURE_COLORS } from '@/constants/mapStyle';
+import { FEATURE_COLORS } from '@/constants/mapStyle';
 
 import type { BlockScene } from '../blockScene';
-import { SHEET_PRODUCTS } from '../rasterSheets';
-import { getRangeBox, PIXELS_PER_POINT } from '../worldPlane';
+import { SHEET_PRODUCTS, type RasterSheet } from '../rasterSheets';
+import { createBlockContext } from './blockCanvas';
 import { fadeMapEdge, fadeOutsidePark } from './drawMapEdge';
 import { drawPattern } from './drawPatterns';
-import { drawAreas, drawLines, fillShapes } from './drawShapes';
+import { drawAreas, drawLines } from './drawShapes';
 import { clipToSheets, drawSheets } from './drawSheets';
 import { createTerrainLayers, drawContours, drawFieldImage, type TerrainLayers } from './drawTerrain';
 
@@ -46,14 +46,20 @@ function drawVectorMap(context: SKRSContext2D, scene: BlockScene, terrainLayers:
   drawRightsOfWay(context, scene);
 }
 
-/** Adds what a VectorMap District sheet lacks. */
-function drawWalkingDetail(context: SKRSContext2D, scene: BlockScene, terrainLayers: TerrainLayers): void {
-  // 'darken' gives the sheet's white ground the colours of the other zooms, and leaves its ink.
-  context.save();
-  context.globalCompositeOperation = 'darken';
+/** Draws VectorMap District sheets, and what they lack for a walker. */
+async function drawDistrictMap(
+  context: SKRSContext2D,
+  scene: BlockScene,
+  terrainLayers: TerrainLayers,
+  sheets: RasterSheet[],
+): Promise<void> {
   drawLand(context, scene, terrainLayers);
-  context.fillStyle = AREA_STYLES.accessLand.color;
-  fillShapes(context, scene.shapes.accessLand);
+  drawAreas(context, scene, ['accessLand', 'water']);
+
+  // The sheets' white ground takes the colours beneath, and their pale woods stay darker than the ground.
+  context.save();
+  context.globalCompositeOperation = 'multiply';
+  await drawSheets(context, scene.range, sheets);
   context.restore();
 
   drawContours(context, scene, terrainLayers);
@@ -62,14 +68,11 @@ function drawWalkingDetail(context: SKRSContext2D, scene: BlockScene, terrainLay
   drawRightsOfWay(context, scene);
 }
 
-/** Draws everything in a block but its labels. The canvas's context is left scaled to points. */
-export async function drawBaseMap(scene: BlockScene): Promise<Canvas> {
-  const { minX, minY, maxX, maxY } = getRangeBox(scene.range);
-  const canvas = createCanvas((maxX - minX) * PIXELS_PER_POINT, (maxY - minY) * PIXELS_PER_POINT);
-  const context = canvas.getContext('2d');
+/** Draws everything in a block but its labels. */
+export async function drawBaseMap(scene: BlockScene): Promise<SKRSContext2D> {
+  const context = createBlockContext(scene.range);
   const terrainLayers = createTerrainLayers(scene);
 
-  context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
   drawVectorMap(context, scene, terrainLayers);
 
   for (const product of SHEET_PRODUCTS) {
@@ -78,8 +81,8 @@ export async function drawBaseMap(scene: BlockScene): Promise<Canvas> {
 
     context.save();
     clipToSheets(context, scene.range, sheets);
-    await drawSheets(context, scene.range, sheets);
-    if (product === 'vectorMapDistrict') drawWalkingDetail(context, scene, terrainLayers);
+    if (product === 'vectorMapDistrict') await drawDistrictMap(context, scene, terrainLayers, sheets);
+    else await drawSheets(context, scene.range, sheets);
     drawFieldImage(context, scene, terrainLayers.relief);
     context.restore();
   }
@@ -87,5 +90,5 @@ export async function drawBaseMap(scene: BlockScene): Promise<Canvas> {
   fadeOutsidePark(context, scene);
   fadeMapEdge(context, scene);
 
-  return canvas;
+  return context;
 }

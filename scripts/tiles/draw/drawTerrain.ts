@@ -10,12 +10,11 @@ import {
   RELIEF_SHADOW,
   type Tint,
 } from '@/constants/mapStyle';
-import { getDistanceM } from '@/domain/geo/spherical';
 
 import type { BlockScene } from '../blockScene';
 import { traceContours, type Contour } from '../contours';
 import { sampleHeightField, type HeightField } from '../heightField';
-import { expandBox, getRangeBox, unprojectFromWorld } from '../worldPlane';
+import { expandBox, getPointSizeM, getRangeBox, unprojectFromWorld } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { addShapeToPath, setStroke } from './drawShapes';
 
@@ -52,7 +51,7 @@ export function createTerrainLayers({ terrain, range }: BlockScene): TerrainLaye
 function getSampleSpacingM({ zoom, box, stepPt }: HeightField, row: number): number {
   const y = box.minY + (row + 0.5) * stepPt;
 
-  return getDistanceM(unprojectFromWorld({ x: 0, y }, zoom), unprojectFromWorld({ x: stepPt, y }, zoom));
+  return stepPt * getPointSizeM(unprojectFromWorld({ x: box.minX, y }, zoom), zoom);
 }
 
 function setPixel(pixels: Uint8ClampedArray, index: number, { rgb, maxOpacity }: Tint, strength: number): void {
@@ -92,10 +91,10 @@ function shadeRelief(field: HeightField, exaggeration: number): Canvas {
       const illumination =
         (SUN_DIRECTION.z - slopeX * SUN_DIRECTION.x - slopeY * SUN_DIRECTION.y) /
         Math.sqrt(1 + slopeX ** 2 + slopeY ** 2);
+      const brightening = illumination - SUN_DIRECTION.z;
 
-      if (illumination > SUN_DIRECTION.z)
-        setPixel(pixels, index, RELIEF_HIGHLIGHT, (illumination - SUN_DIRECTION.z) / (1 - SUN_DIRECTION.z));
-      else setPixel(pixels, index, RELIEF_SHADOW, Math.tanh(SHADOW_CONTRAST * (SUN_DIRECTION.z - illumination)));
+      if (brightening > 0) setPixel(pixels, index, RELIEF_HIGHLIGHT, brightening / (1 - SUN_DIRECTION.z));
+      else setPixel(pixels, index, RELIEF_SHADOW, Math.tanh(-SHADOW_CONTRAST * brightening));
     }
   }
 

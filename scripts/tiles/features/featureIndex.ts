@@ -1,12 +1,12 @@
 import Flatbush from 'flatbush';
-import simplify from 'simplify-js';
 
 import { AREA_STYLES, LINE_STYLES, type AreaKind, type LineKind } from '@/constants/mapStyle';
-import { getBounds } from '@/domain/geo/bounds';
-import type { Bounds, Coordinate } from '@/domain/geo/types';
+import { getBounds, getBoundsCenter } from '@/domain/geo/bounds';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
+import type { Bounds } from '@/domain/geo/types';
 import type { OsmArea, ParkSources } from '@/scripts/sources/types';
 
-import { projectToWorld, unprojectBox, type WorldBox, type WorldPoint } from '../worldPlane';
+import { getPointSizeM, projectLineToWorld, unprojectBox, type WorldBox, type WorldPoint } from '../worldPlane';
 import { getAreaKind, getLineKinds } from './classifyFeatures';
 import { createGridLines } from './gridLines';
 import { joinWaysByKey } from './joinWays';
@@ -66,19 +66,14 @@ export function createFeatureIndex(sources: ParkSources, bounds: Bounds): Featur
   return {
     *findFeatures(zoom, box, isIncluded = () => true) {
       const { west, south, east, north } = unprojectBox(box, zoom);
+      const toleranceM = SIMPLIFY_TOLERANCE_PT * getPointSizeM(getBoundsCenter(bounds), zoom);
 
       for (const featureIndex of index.search(west, south, east, north)) {
         const { kind, geometry } = features[featureIndex];
         if (zoom < FEATURE_STYLES[kind].minZoom || !isIncluded(kind)) continue;
 
-        yield { kind, parts: geometry.rings.map((part) => projectPart(part, zoom)) };
+        yield { kind, parts: geometry.rings.map((part) => projectLineToWorld(simplifyLine(part, toleranceM), zoom)) };
       }
     },
   };
-}
-
-function projectPart(part: Coordinate[], zoom: number): WorldPoint[] {
-  const points = part.map((coordinate) => projectToWorld(coordinate, zoom));
-
-  return simplify(points, SIMPLIFY_TOLERANCE_PT);
 }

@@ -36,6 +36,11 @@ export function scaleTextStyle(style: TextStyle, zoom: number): TextStyle {
   return { ...style, sizePt: Math.max(MIN_TEXT_SIZE_PT, style.sizePt * (TEXT_SCALES[zoom] ?? 1)) };
 }
 
+/** The sources mix straight and typographic apostrophes, and some names have stray spaces. */
+export function formatMapName(sourceName: string): string {
+  return sourceName.trim().replace(/\s+/g, ' ').replaceAll("'", '’');
+}
+
 export interface NameRule {
   style: TextStyle;
   minZoom: number;

@@ -1,11 +1,11 @@
 import { LINE_STYLES } from '@/constants/mapStyle';
 import { getNameKey } from '@/scripts/common/placeNames';
 
-import { expandBox, projectToWorld } from '../worldPlane';
+import { expandBox, projectLineToWorld } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
 import { measureTextWidthPt } from './fonts';
 import type { NamedLine, NumberedRoad } from './labelSources';
-import { LINE_RULES, scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
+import { formatMapName, LINE_RULES, scaleTextStyle, TEXT_STYLES, type LineRule } from './labelStyles';
 import { findStraightStretch, layOutCurvedText, resampleWorldLine, smoothWorldLine } from './lineLayout';
 import type { PlacementContext } from './placementContext';
 import { layOutSymbol, layOutText } from './pointLayout';
@@ -33,11 +33,11 @@ export function placeLineNames(context: PlacementContext, line: NamedLine, rule:
   if (zoom < rule.minZoom) return;
 
   const key = getNameKey(line.name);
+  const text = formatMapName(line.name);
   const style = scaleTextStyle(rule.style, zoom);
-  const widthPt = measureTextWidthPt(line.name, style);
+  const widthPt = measureTextWidthPt(text, style);
   const offsetsPt = rule.offsetPt === 0 ? [0] : [rule.offsetPt, -rule.offsetPt];
-  const points = line.coordinates.map((coordinate) => projectToWorld(coordinate, zoom));
-  const samples = smoothWorldLine(points, rule.offsetPt * SMOOTHING_FACTOR);
+  const samples = smoothWorldLine(projectLineToWorld(line.coordinates, zoom), rule.offsetPt * SMOOTHING_FACTOR);
 
   for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLE_STRIDE) {
     if (index.hasRepeat(key, samples[startIndex], rule.repeatDistancePt)) continue;
@@ -46,7 +46,7 @@ export function placeLineNames(context: PlacementContext, line: NamedLine, rule:
     if (!stretch) continue;
 
     const candidates = offsetsPt
-      .flatMap((offsetPt) => layOutCurvedText(key, line.name, style, stretch, offsetPt) ?? [])
+      .flatMap((offsetPt) => layOutCurvedText(key, text, style, stretch, offsetPt) ?? [])
       .filter(({ boxes }) => occupancy.getMeanCost(boxes) <= MAX_MEAN_LINE_COST && !boxes.some(findStartMark));
 
     index.addFirstFitting(candidates, CLEARANCE_PT);
@@ -60,7 +60,7 @@ export function placeRoadNumbers(
   if (zoom < ROAD_NUMBER_MIN_ZOOMS[kind]) return;
 
   const [, fill] = LINE_STYLES[kind].strokes;
-  const samples = resampleWorldLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)));
+  const samples = resampleWorldLine(projectLineToWorld(coordinates, zoom));
 
   for (const center of samples.slice(ROAD_END_SAMPLE_COUNT, -ROAD_END_SAMPLE_COUNT)) {
     if (index.hasRepeat(name, center, ROAD_NUMBER_REPEAT_DISTANCE_PT)) continue;
@@ -77,7 +77,7 @@ export function placeRoadNumbers(
 export function placeTrailSymbols({ zoom, index }: PlacementContext, { coordinates }: NamedLine): void {
   if (zoom < LINE_RULES.trail.minZoom) return;
 
-  for (const center of resampleWorldLine(coordinates.map((coordinate) => projectToWorld(coordinate, zoom)))) {
+  for (const center of resampleWorldLine(projectLineToWorld(coordinates, zoom))) {
     if (index.hasRepeat('trail', center, TRAIL_SYMBOL_SPACING_PT)) continue;
 
     index.addFirstFitting([layOutSymbol('trail', center, getZoomStyle(zoom).symbolScale)], TRAIL_SYMBOL_CLEARANCE_PT);

@@ -4,7 +4,7 @@ import { getNameKey } from '@/scripts/common/placeNames';
 
 import { createCenteredBox, expandBox, getGapPt, projectBounds, projectToWorld, type WorldPoint } from '../worldPlane';
 import { getZoomStyle } from '../zoomStyles';
-import { POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule, type PointKind } from './labelStyles';
+import { formatMapName, POINT_RULES, scaleTextStyle, TEXT_STYLES, type NameRule, type PointKind } from './labelStyles';
 import type { PlacementContext } from './placementContext';
 import type { PointFeature } from './pointFeatures';
 import { layOutSymbol, layOutText, layOutTextAround, listNearbyPoints, wrapName, type TextLine } from './pointLayout';
@@ -144,7 +144,7 @@ export function placeName(context: PlacementContext, feature: PointFeature, plac
     kind: feature.kind,
     key: getNameKey(feature.name),
     point: projectToWorld(feature.point, zoom),
-    lines: [...wrapName(feature.name).map((text) => ({ text, style })), ...heightLines],
+    lines: [...wrapName(formatMapName(feature.name)).map((text) => ({ text, style })), ...heightLines],
     clearancePt: rule.clearancesPt?.at(zoom - getMinZoom(feature, rule.minZoom)) ?? NAME_CLEARANCE_PT,
   };
 

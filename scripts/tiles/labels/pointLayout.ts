@@ -27,8 +27,7 @@ export interface TextLine {
 }
 
 /** Breaks a long name in two, at the space nearest its middle. */
-export function wrapName(sourceName: string): string[] {
-  const name = sourceName.trim().replace(/\s+/g, ' ');
+export function wrapName(name: string): string[] {
   const spaceIndexes = [...name.matchAll(/ /g)].map((match) => match.index);
   if (name.length <= MAX_LINE_LENGTH || spaceIndexes.length === 0) return [name];
 

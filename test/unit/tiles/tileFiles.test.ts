@@ -11,8 +11,9 @@ import { getTileRange, listTiles, type TileAddress } from '@/domain/park/tileGri
 import { readRasterSheet } from '@/scripts/tiles/readRasterSheet';
 import { renderTiles } from '@/scripts/tiles/renderTiles';
 import { planTiles } from '@/scripts/tiles/tilePlan';
-import { createPoint, createPoints } from '@/test/support/coordinates';
+import { createPoint } from '@/test/support/coordinates';
 import { createTestMapModel } from '@/test/support/mapModels';
+import { createSquare } from '@/test/support/sourceFiles';
 import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 
 function getTileAt(point: Coordinate, zoom: number): TileAddress {
@@ -20,7 +21,7 @@ function getTileAt(point: Coordinate, zoom: number): TileAddress {
 }
 
 describe('planTiles', () => {
-  const parkBoundary = [createPoints([-5000, -5000], [5000, -5000], [5000, 5000], [-5000, 5000], [-5000, -5000])];
+  const parkBoundary = [createSquare(-5000, -5000, 10_000)];
   const tiles = planTiles(MAP_BOUNDS, { minZoom: 8, maxZoom: 14, detailZoom: 15 }, parkBoundary);
 
   it.each([
