@@ -6,6 +6,8 @@ import { useAppStore } from './useAppStore';
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => unknown,
   failureMessage: string,
+  /** Replaces the toast, which a dialog or the keyboard would cover. */
+  showFailure?: (message: string) => void,
 ) {
   const showToast = useAppStore('toast', (state) => state.showToast);
   const [isRunning, setIsRunning] = useState(false);
@@ -20,7 +22,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...actionArguments);
     } catch {
-      showToast(failureMessage, 'error');
+      if (showFailure) showFailure(failureMessage);
+      else showToast(failureMessage, 'error');
     }
     isRunningRef.current = false;
     setIsRunning(false);

@@ -1,5 +1,5 @@
 const COMPASS_POINTS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
-const UNBREAKABLE_PATTERN = /\d (km|m|mi|ft|min|h \d\d|[A-Z][a-z]{2})\b| ·/g;
+const UNBREAKABLE_PATTERN = /\d (km|m|mi|ft|min|MB|h \d\d|[A-Z][a-z]{2})\b| ·/g;
 
 /** "1 stile" or "2 stiles" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
