@@ -1,4 +1,4 @@
-export interface ListenerSet<Event> {
+interface ListenerSet<Event> {
   /** Returns the unsubscribe function. */
   addListener(listener: (event: Event) => void): () => void;
   emitEvent(event: Event): void;

@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Tasks run one at a time, in call order. A task that rejects does not stop those after it. */
 export function createTaskQueue(): EnqueueTask {

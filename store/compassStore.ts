@@ -9,9 +9,7 @@ interface CompassState {
   acquireCompass(): () => void;
 }
 
-export type CompassStore = StoreApi<CompassState>;
-
-export function createCompassStore({ services: { location } }: StoreContext): CompassStore {
+export function createCompassStore({ services: { location } }: StoreContext): StoreApi<CompassState> {
   let referenceCount = 0;
   let stopWatching: (() => void) | null = null;
 

@@ -16,7 +16,7 @@ export function GuidanceScreen() {
   const goBack = useGoBack();
   const walkLine = useWalkLine();
   const [wasOpenedWithWalk] = useState(walkLine !== null);
-  const { mapTopInset, sheetTopInset, sheetHeight, setBannerHeight, setSheetHeight } = useGuidanceLayout();
+  const layout = useGuidanceLayout();
 
   if (!walkLine && wasOpenedWithWalk) return <SummaryRedirect />;
   if (!walkLine)
@@ -27,15 +27,16 @@ export function GuidanceScreen() {
       <View style={styles.mapArea}>
         <GuidanceMap
           walkLine={walkLine}
-          topInset={mapTopInset}
-          bottomInset={sheetHeight}
-          onMeasureBannerHeight={setBannerHeight}
+          topInset={layout.mapTopInset}
+          bottomInset={layout.sheetHeight}
+          onMeasureBannerHeight={layout.setBannerHeight}
+          onMeasureOverlayHeight={layout.setOverlayHeight}
         />
         <GuidanceSheet
           walkLine={walkLine}
-          topInset={sheetTopInset}
-          collapsedHeight={sheetHeight}
-          onMeasureCollapsedHeight={setSheetHeight}
+          topInset={layout.sheetTopInset}
+          collapsedHeight={layout.sheetHeight}
+          onMeasureCollapsedHeight={layout.setSheetHeight}
         />
       </View>
       <WalkControls />

@@ -11,6 +11,7 @@ import { formatDistanceRemaining } from '@/domain/guidance/instructionWording';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useGuidanceStatus } from '@/hooks/useGuidanceStatus';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenGuidance } from '@/hooks/useOpenGuidance';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -23,6 +24,7 @@ const VERTICAL_PADDING = 10;
 export function ActiveWalkBar({ bottomInset = 0 }: { bottomInset?: number }) {
   const openGuidance = useOpenGuidance();
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const status = useGuidanceStatus();
   const remainingText = useActiveWalk(({ indexedRoute, guidance }) =>
     formatDistanceRemaining(getDistanceRemainingM(indexedRoute, guidance), units),
@@ -51,7 +53,7 @@ export function ActiveWalkBar({ bottomInset = 0 }: { bottomInset?: number }) {
           <BannerText variant="cardTitle" isTabular={isTurn}>
             {status.title}
           </BannerText>
-          {isTurn && <BannerText variant="caption">{remainingText}</BannerText>}
+          {isTurn && !isLargeText && <BannerText variant="caption">{remainingText}</BannerText>}
         </View>
         <BannerText variant="caption">{detail}</BannerText>
       </View>
@@ -81,11 +83,5 @@ const styles = StyleSheet.create({
     paddingTop: VERTICAL_PADDING,
   },
   texts: { flex: 1 },
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  headline: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });

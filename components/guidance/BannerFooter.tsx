@@ -7,6 +7,7 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useActiveWalk } from '@/hooks/useActiveWalk';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import type { GuidanceStatus } from '@/hooks/useGuidanceStatus';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useReverseWalk } from '@/hooks/useReverseWalk';
 
 import { BannerText } from './BannerText';
@@ -81,6 +82,7 @@ function JumpNotice({ text }: { text: string }) {
 
 /** Points at the route on the ground, for a walker in fog who cannot tell where north-west is. */
 function WayBackPointer() {
+  const isLargeText = useIsLargeText();
   const hasHeading = useAppStore('compass', (state) => state.headingDeg !== null);
   const bearingDeg = useActiveWalk(({ instruction }) =>
     'wayBack' in instruction && !instruction.isSignalWeak ? Math.round(instruction.wayBack.bearingDeg) : null,
@@ -90,7 +92,9 @@ function WayBackPointer() {
   return (
     <View style={styles.footer}>
       <BearingArrow bearingDeg={bearingDeg} size={36} fixedColor={BANNER_COLORS.foreground} />
-      <BannerText variant="bodyStrong">This way, if the ground is safe</BannerText>
+      <BannerText variant="bodyStrong">
+        {isLargeText ? 'This way, if safe' : 'This way, if the ground is safe'}
+      </BannerText>
     </View>
   );
 }

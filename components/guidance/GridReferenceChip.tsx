@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { formatGridReference } from '@/domain/geo/nationalGrid';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLatestFix } from '@/hooks/useLatestFix';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -12,6 +13,7 @@ import { PositionSheet } from './PositionSheet';
 
 export function GridReferenceChip() {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const gridReference = useLatestFix(({ point }) => formatGridReference(point, 6));
   const [isOpen, setIsOpen] = useState(false);
 
@@ -23,7 +25,7 @@ export function GridReferenceChip() {
         onPress={() => setIsOpen(true)}
         style={styles.chip}
       >
-        <Icon name="grid-outline" size={16} color="accent" />
+        {!isLargeText && <Icon name="grid-outline" size={16} color="accent" />}
         <AppText variant="bodyStrong" isTabular style={styles.label}>
           {gridReference ?? 'No position'}
         </AppText>

@@ -10,7 +10,7 @@ import { BannerText } from './BannerText';
 import { StatusTile } from './StatusTile';
 
 /** The kinds whose title is short enough for the largest type. */
-const HEADLINE_KINDS: GuidanceStatus['kind'][] = ['turn', 'offRoute', 'wrongWay'];
+const HEADLINE_KINDS: GuidanceStatus['kind'][] = ['turn', 'offRoute'];
 
 /** The screen's one banner slot. */
 export function GuidanceBanner({ onMeasureHeight }: { onMeasureHeight: (height: number) => void }) {

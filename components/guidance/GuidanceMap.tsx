@@ -28,10 +28,12 @@ interface GuidanceMapProps {
   topInset: number;
   bottomInset: number;
   onMeasureBannerHeight: (height: number) => void;
+  onMeasureOverlayHeight: (height: number) => void;
 }
 
 /** The map that follows the walker, with the banner and the controls that lie over it. */
-export function GuidanceMap({ walkLine, topInset, bottomInset, onMeasureBannerHeight }: GuidanceMapProps) {
+export function GuidanceMap(props: GuidanceMapProps) {
+  const { walkLine, topInset, bottomInset, onMeasureBannerHeight, onMeasureOverlayHeight } = props;
   const { coordinates } = walkLine.line;
   const navigation = useAppNavigation();
   const controller = useMapController();
@@ -61,12 +63,16 @@ export function GuidanceMap({ walkLine, topInset, bottomInset, onMeasureBannerHe
       >
         <WalkProgressLayer walkLine={walkLine} />
         <WayBackLine />
-        <NextTurnMarker />
         <MapPin point={coordinates[coordinates.length - 1]} label="Finish" icon="flag" sizePt={30} />
-        <LastFixMarker />
-        <UserPositionMarker controller={controller} />
+        <NextTurnMarker>
+          <LastFixMarker />
+          <UserPositionMarker controller={controller} />
+        </NextTurnMarker>
       </ParkMap>
-      <View style={[styles.overlay, { top }]}>
+      <View
+        onLayout={({ nativeEvent }) => onMeasureOverlayHeight(nativeEvent.layout.height)}
+        style={[styles.overlay, { top }]}
+      >
         <GuidanceBanner onMeasureHeight={onMeasureBannerHeight} />
         <View style={styles.controls}>
           <RoundButton icon="chevron-down" label="Hide guidance" onPress={() => navigation.popTo('Tabs')} />

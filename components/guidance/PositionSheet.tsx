@@ -23,7 +23,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
   const fix = useLatestFix((latestFix) => latestFix);
 
   return (
-    <ModalSheet title="Where you are" onClose={onClose}>
+    <ModalSheet title="Your position" onClose={onClose}>
       {fix ? (
         <>
           <GridReferenceCard fix={fix} />

@@ -5,7 +5,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import { Tag } from '@/components/ui/Tag';
 import { ProgressProfile } from '@/components/walks/ProgressProfile';
 import { SPACING } from '@/constants/theme';
-import { formatClockTime } from '@/domain/format/time';
+import { formatClockTime, formatIsoDate, getDurationMeasurement } from '@/domain/format/time';
 import { getDistanceMeasurement } from '@/domain/format/units';
 import type { Coordinate } from '@/domain/geo/types';
 import { estimateFinish } from '@/domain/guidance/finishEstimate';
@@ -48,10 +48,15 @@ export function RemainingSummary({ profile, startPoint, onMeasureHeight }: Remai
   const warning = DAYLIGHT_WARNINGS[daylight];
   // At large text sizes the warning is below the collapsed sheet's edge.
   const finishLabel = isLargeText && warning ? 'After sunset' : 'Finish';
+  // A clock time on a later date would be read as today's.
+  const finishStat =
+    formatIsoDate(finishMs) === formatIsoDate(timeMs)
+      ? { label: finishLabel, value: profile ? formatClockTime(finishMs) : '–' }
+      : { label: 'Time left', ...getDurationMeasurement((finishMs - timeMs) / 1000) };
 
   const stats: ComponentProps<typeof StatRow>['stats'] = [
     { label: 'To go', ...getDistanceMeasurement(lengthM, units) },
-    { label: finishLabel, value: profile ? formatClockTime(finishMs) : '–', color: warning ? 'warning' : 'text' },
+    { ...finishStat, color: warning ? 'warning' : 'text' },
     { label: 'Sunset', value: formatClockTime(sunsetMs) },
   ];
 

@@ -54,7 +54,6 @@ export function createSessionStore(context: StoreContext, dependencies: SessionD
     endedSessions: [],
     loadSessions,
     loadSession,
-    loadSessionRoute: (sessionId) => records.readRecord(getRouteRecord(sessionId)),
     addTrackPointListener: trackPointListeners.addListener,
     startWalk,
     pauseWalk: () => applyTransition(pauseGuidance),
@@ -73,17 +72,18 @@ export function createSessionStore(context: StoreContext, dependencies: SessionD
   }
 
   function publishWalk(walk: ActiveWalk): void {
-    const deadlineMs = getSignalDeadlineMs(walk.guidance);
-    cancelSignalTimer?.();
-    cancelSignalTimer =
-      deadlineMs === null
-        ? null
-        : clock.scheduleTimeout(
-            () => applyTransition((guidance) => checkSignal(guidance, deadlineMs)),
-            deadlineMs - clock.getTimeMs(),
-          );
-
+    scheduleSignalCheck(getSignalDeadlineMs(walk.guidance));
     store.setState({ activeWalk: walk });
+  }
+
+  function scheduleSignalCheck(deadlineMs: number | null): void {
+    cancelSignalTimer?.();
+    if (deadlineMs === null) return;
+
+    cancelSignalTimer = clock.scheduleTimeout(
+      () => applyTransition((guidance) => checkSignal(guidance, deadlineMs)),
+      deadlineMs - clock.getTimeMs(),
+    );
   }
 
   function applyTransition(transition: (guidance: GuidanceState, timeMs: number) => GuidanceState): void {

@@ -26,7 +26,6 @@ export interface SessionStoreState {
   loadSessions(): Promise<void>;
   /** Rejects when sessionId is neither ended nor in progress. */
   loadSession(sessionId: string): Promise<Session>;
-  loadSessionRoute(sessionId: string): Promise<FollowableRoute | null>;
   /** Returns the unsubscribe function. */
   addTrackPointListener(listener: (event: TrackPointEvent) => void): () => void;
   /** Ends and saves the walk in progress first, if there is one. */

@@ -7,6 +7,7 @@ import { ParkMap } from '@/components/map/ParkMap';
 import { SummaryFooter } from '@/components/summary/SummaryFooter';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { SPACING } from '@/constants/theme';
+import { createLineString } from '@/domain/geo/line';
 import { WALKS_DATASET } from '@/services/parkDatasets';
 import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fakeServices';
@@ -31,10 +32,10 @@ function standOffRoute(): Promise<void> {
   return settleApp(() => emitFixes(services, repeatPoint(createPoint(3500, 60), 10)));
 }
 
-/** Opens Guidance 500 m from the finish. */
-async function openGuidance() {
+/** Opens Guidance 3,500 m along route, which by default is 500 m from the finish. */
+async function openGuidance(route = STRAIGHT_WALK) {
   const stores = await renderApp(services);
-  await settleApp(() => stores.session.getState().startWalk(STRAIGHT_WALK));
+  await settleApp(() => stores.session.getState().startWalk(route));
   await openScreen('Guidance');
   await walkPath([3500, 0]);
 
@@ -201,6 +202,20 @@ it('marks the last known position when the phone is unlocked with no GPS', async
   expect(screen.getByLabelText('Your last known position')).toBeOnTheScreen();
 });
 
+it('mounts the walker’s marker again when the next turn’s appears, so that it stays on top', async () => {
+  await openGuidance({
+    ...STRAIGHT_WALK,
+    turns: [{ index: 1, direction: 'left', text: 'Turn left' }],
+    geometry: createLineString(createPoints([0, 0], [4000, 0], [4000, 500])),
+  });
+  await standOffRoute();
+  const markerBeforeTurn = screen.getByLabelText('Your position');
+
+  await walkPath([3500, 0]);
+
+  expect(screen.getByLabelText('Your position') === markerBeforeTurn).toBe(false);
+});
+
 describe('the camera', () => {
   it('turns with the heading', async () => {
     await openGuidance();
@@ -298,6 +313,14 @@ describe('the controls', () => {
     await openGuidance();
 
     expect(screen.getByText('You’re likely to finish after sunset')).toBeOnTheScreen();
+  });
+
+  it('gives the time left in place of a finish time that is on a later date', async () => {
+    services.clock.setTime(Date.parse('2027-01-09T23:55Z'));
+
+    await openGuidance();
+
+    expect(screen.getByText('Time left')).toBeOnTheScreen();
   });
 
   it('pauses and resumes', async () => {
