@@ -48,7 +48,7 @@ export function PositionSheet({ onClose }: { onClose: () => void }) {
         icon="call"
         tone="danger"
         title="In an emergency, call 999"
-        message="Ask for the police, then Mountain Rescue, and read out the grid reference. Try even with no signal: the call can use any network."
+        message="Ask for the police, then Mountain Rescue, and read out the grid reference. Try even if no signal shows: 999 can use any network."
       />
     </ModalSheet>
   );

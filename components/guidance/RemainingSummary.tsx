@@ -9,7 +9,7 @@ import { formatClockTime, formatIsoDate, getDurationMeasurement } from '@/domain
 import { getDistanceMeasurement } from '@/domain/format/units';
 import type { Coordinate } from '@/domain/geo/types';
 import { estimateFinish } from '@/domain/guidance/finishEstimate';
-import { getFinishM } from '@/domain/guidance/routePosition';
+import { getDistanceRemainingM } from '@/domain/guidance/guidance';
 import { getAscentM, type HeightProfile } from '@/domain/walks/elevation';
 import { useActiveWalk, useCompletedM } from '@/hooks/useActiveWalk';
 import { useClockTime } from '@/hooks/useClockTime';
@@ -38,11 +38,11 @@ export function RemainingSummary({ profile, startPoint, onMeasureHeight }: Remai
   const isLargeText = useIsLargeText();
   const timeMs = useClockTime(CLOCK_INTERVAL_MS);
   const completedM = useCompletedM(PROGRESS_STEP_M);
-  const finishM = useActiveWalk(({ indexedRoute, guidance }) =>
-    getFinishM(indexedRoute, guidance.match?.position.originM ?? 0),
+  const remainingStepCount = useActiveWalk(({ indexedRoute, guidance }) =>
+    Math.round(getDistanceRemainingM(indexedRoute, guidance) / PROGRESS_STEP_M),
   );
 
-  const lengthM = Math.max(0, (finishM ?? 0) - completedM);
+  const lengthM = (remainingStepCount ?? 0) * PROGRESS_STEP_M;
   const ascentM = profile ? getAscentM(profile, completedM) : 0;
   const { finishMs, sunsetMs, daylight } = estimateFinish({ lengthM, ascentM }, startPoint, timeMs);
   const warning = DAYLIGHT_WARNINGS[daylight];

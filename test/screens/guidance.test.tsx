@@ -3,9 +3,11 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
 import { GuidanceMap } from '@/components/guidance/GuidanceMap';
+import { RemainingSummary } from '@/components/guidance/RemainingSummary';
 import { ParkMap } from '@/components/map/ParkMap';
 import { SummaryFooter } from '@/components/summary/SummaryFooter';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { StatRow } from '@/components/ui/StatRow';
 import { SPACING } from '@/constants/theme';
 import { createLineString } from '@/domain/geo/line';
 import { WALKS_DATASET } from '@/services/parkDatasets';
@@ -323,13 +325,31 @@ describe('the controls', () => {
     expect(screen.getByText('Time left')).toBeOnTheScreen();
   });
 
-  it('pauses and resumes', async () => {
+  it('has nothing to go at the finish of a route whose length is not round', async () => {
+    await openGuidance({ ...STRAIGHT_WALK, geometry: createLineString(createPoints([0, 0], [3504, 0])) });
+
+    await walkPath([3504, 0]);
+
+    expect(screen.UNSAFE_getByType(RemainingSummary).findAllByType(StatRow)[0].props.stats[0]).toMatchObject({
+      label: 'To go',
+      value: '0',
+    });
+  });
+
+  it('pauses', async () => {
     await openGuidance();
 
     await pressControl('Pause');
+
     expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+
+  it('resumes', async () => {
+    await openGuidance();
+    await pressControl('Pause');
 
     await pressControl('Resume');
+
     expect(screen.queryByText('Paused')).toBeNull();
   });
 
