@@ -104,5 +104,3 @@ export function removeRepeatedVertices(coordinates: readonly Coordinate[]): Coor
     (coordinate, index) => index === 0 || !areCoordinatesEqual(coordinate, coordinates[index - 1]),
   );
 }
-
-export { simplifyLine } from './simplifyLine';
