@@ -31,6 +31,7 @@ export function EthelMapScreen() {
   const [panelHeight, setPanelHeight] = useState(minHeight);
   const selectedEntry = entries.find(({ summit }) => summit.id === selectedSummitId);
 
+  /** Gives the small markers a full-size touch target. */
   function selectNearestEthel(point: Coordinate): void {
     setSelectedSummitId(findNearestEthel(entries, point, getTapRadiusM(controller))?.summit.id);
   }

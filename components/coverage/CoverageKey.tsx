@@ -14,7 +14,12 @@ const ENTRIES = [
 /** Light in both colour schemes, so that its samples look as the lines do on the map. */
 export function CoverageKey() {
   return (
-    <View accessible aria-label="Key: walked paths are solid, and paths not yet walked are dashed" style={styles.key}>
+    <View
+      accessible
+      role="img"
+      aria-label="Key: walked paths are solid, and paths not yet walked are dashed"
+      style={styles.key}
+    >
       {ENTRIES.map(({ label, ...lineStyle }) => (
         <View key={label} style={styles.entry}>
           <LineSwatch {...lineStyle} />

@@ -4,19 +4,19 @@ import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SHADOWS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useFontScale } from '@/hooks/useFontScale';
 
-/** At large text sizes it is only an icon, so that it does not cover the map. */
+/** With enlarged text it is only an icon, so that the key beside it keeps to one line. */
 export function PastWalksButton() {
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
+  const isTextEnlarged = useFontScale() > 1;
   const button = {
     label: 'Past walks',
     icon: 'time-outline' as const,
     onPress: () => navigation.navigate('PastWalks'),
   };
 
-  if (isLargeText) return <RoundButton {...button} />;
+  if (isTextEnlarged) return <RoundButton {...button} />;
   return <PillButton {...button} variant="inverse" isCompact style={styles.pill} />;
 }
 

@@ -11,8 +11,9 @@ import { formatDistance } from '@/domain/format/units';
 import type { RightOfWay } from '@/domain/park/types';
 import { getWalkedFraction } from '@/domain/progress/lineProgress';
 import type { LineProgress } from '@/domain/progress/types';
-import { formatPathProgress } from '@/domain/progress/wording';
+import { formatPathProgress, isStarted } from '@/domain/progress/wording';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUnits } from '@/hooks/useUnits';
 
 interface PathCardProps {
@@ -23,8 +24,10 @@ interface PathCardProps {
 
 export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const fraction = getWalkedFraction(progress, rightOfWay.lengthM);
   const firstWalkedAt = progress?.firstWalkedAt ?? null;
+  const icon = firstWalkedAt ? 'checkmark-circle' : 'footsteps';
   const title = joinDetails(`Public ${rightOfWay.kind}`, formatDistance(rightOfWay.lengthM, units));
   const subtitle = formatPathProgress(fraction, firstWalkedAt);
   useAnnouncement(`${title}. ${subtitle}`);
@@ -32,7 +35,7 @@ export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
   return (
     <SurfaceCard padding="rows" style={styles.card}>
       <InfoRow
-        icon={firstWalkedAt ? 'checkmark-circle' : 'footsteps'}
+        icon={isLargeText ? undefined : icon}
         tone={firstWalkedAt ? 'success' : 'accent'}
         title={title}
         subtitle={subtitle}
@@ -42,7 +45,7 @@ export function PathCard({ rightOfWay, progress, onClose }: PathCardProps) {
           </Touchable>
         }
       />
-      {!firstWalkedAt && fraction > 0 && (
+      {!firstWalkedAt && isStarted(fraction) && (
         <View style={styles.progress}>
           <ProgressBar fraction={fraction} label="Share of this path walked" />
         </View>

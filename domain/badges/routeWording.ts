@@ -48,7 +48,7 @@ export function formatRouteDetails(
 ): string {
   if (!geometry) return `About ${formatLength(publishedLengthM ?? lengthM, units)}`;
 
-  return joinDetails(stageNumber !== undefined && `Stage ${stageNumber}`, formatLength(lengthM, units));
+  return joinDetails(stageNumber !== undefined && `Stage\u00A0${stageNumber}`, formatLength(lengthM, units));
 }
 
 /** "Buxton to" above "Peak Forest", so that a narrow cell does not break the line inside a place's name. */

@@ -5,6 +5,7 @@ import { navigationRef } from '@/app/navigation/RootNavigator';
 import { ETHELS } from '@/data/ethels';
 import { createAscent, FIN_COP, renderEthelApp, LOSE_HILL, MAM_TOR } from '@/test/support/ethelApp';
 import { openScreen, pressControl, settleApp } from '@/test/support/renderApp';
+import { tapElement } from '@/test/support/taps';
 
 const openBadges = () => openScreen('Tabs', { screen: 'Badges' });
 
@@ -110,7 +111,18 @@ describe('Badges screen', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 
-  it('gives the room of its title and tabs to a search', async () => {
+  it('opens no badge on a double tap on the search field', async () => {
+    await renderEthelApp();
+    await openBadges();
+    tapElement(screen.getByLabelText('Search Ethels'));
+    await focusSearchField();
+
+    await settleApp(() => tapElement(screen.getByLabelText(/^Mam Tor, /), { delayMs: 150 }));
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Badges');
+  });
+
+  it('hides the collection tabs during a search', async () => {
     await renderEthelApp();
     await openBadges();
 

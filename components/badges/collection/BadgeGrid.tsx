@@ -1,11 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { clamp } from '@/domain/util/clamp';
+import { useFontScale } from '@/hooks/useFontScale';
 
-import { useGridLayout } from './useGridLayout';
+const MAX_COLUMN_COUNT = 3;
+const BADGE_SIZES = { narrowCell: 92, wideCell: 128 };
 
 interface GridSection<Item> {
   title: string;
@@ -24,13 +27,18 @@ interface BadgeGridProps<Item> {
   /** A section with no items is omitted. */
   sections: GridSection<Item>[];
   getKey: (item: Item) => string;
-  renderCell: (item: Item) => ReactElement;
+  /** The width of the longest line of a cell, at a font scale of 1. Larger text leaves room for fewer columns. */
+  minCellWidth: number;
+  renderCell: (item: Item, badgeSize: number) => ReactElement;
   header: ReactElement;
   emptyView?: ReactElement;
 }
 
-export function BadgeGrid<Item>({ ref, sections, getKey, renderCell, header, emptyView }: BadgeGridProps<Item>) {
-  const { columnCount } = useGridLayout();
+export function BadgeGrid<Item>(props: BadgeGridProps<Item>) {
+  const { ref, sections, getKey, minCellWidth, renderCell, header, emptyView } = props;
+  const gridWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const columnCount = clamp(Math.floor(gridWidth / (minCellWidth * useFontScale())), 1, MAX_COLUMN_COUNT);
+  const badgeSize = columnCount === MAX_COLUMN_COUNT ? BADGE_SIZES.narrowCell : BADGE_SIZES.wideCell;
   const listRef = useRef<FlashListRef<GridElement<Item>>>(null);
 
   useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: false }) }), []);
@@ -57,7 +65,7 @@ export function BadgeGrid<Item>({ ref, sections, getKey, renderCell, header, emp
         layout.span = element.type === 'heading' ? columnCount : 1;
       }}
       renderItem={({ item: element }) =>
-        element.type === 'heading' ? <SectionHeading {...element.section} /> : renderCell(element.item)
+        element.type === 'heading' ? <SectionHeading {...element.section} /> : renderCell(element.item, badgeSize)
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}

@@ -16,7 +16,9 @@ import { BadgeCell } from './BadgeCell';
 import { BadgeGrid } from './BadgeGrid';
 import { RouteBadgeCard } from './RouteBadgeCard';
 import { RouteOverview } from './RouteOverview';
-import { useGridLayout } from './useGridLayout';
+
+/** Fits "Low Bradfield to". */
+const MIN_CELL_WIDTH = 110;
 
 export function BoundaryWalkCollection() {
   const entries = useRouteBadgeEntries();
@@ -29,7 +31,8 @@ export function BoundaryWalkCollection() {
     <BadgeGrid
       sections={[{ title: 'Stages', items: stages }]}
       getKey={({ route }) => route.id}
-      renderCell={(entry) => <StageCell entry={entry} />}
+      minCellWidth={MIN_CELL_WIDTH}
+      renderCell={(entry, badgeSize) => <StageCell entry={entry} badgeSize={badgeSize} />}
       header={
         <View style={styles.header}>
           <RouteOverview kind="stage" entries={stages} />
@@ -40,10 +43,9 @@ export function BoundaryWalkCollection() {
   );
 }
 
-function StageCell({ entry }: { entry: RouteBadgeEntry }) {
+function StageCell({ entry, badgeSize }: { entry: RouteBadgeEntry; badgeSize: number }) {
   const { route, earnedAt } = entry;
   const navigation = useAppNavigation();
-  const { badgeSize } = useGridLayout();
   const details = formatRouteDetails(route, useUnits());
 
   return (

@@ -9,18 +9,17 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { EthelBadge } from '../EthelBadge';
 import { BadgeCell } from './BadgeCell';
-import { useGridLayout } from './useGridLayout';
 
 interface EthelCellProps {
   ethel: LocatedEthel;
+  badgeSize: number;
   hasUserPosition: boolean;
 }
 
-export const EthelCell = memo(function EthelCell({ ethel, hasUserPosition }: EthelCellProps) {
+export const EthelCell = memo(function EthelCell({ ethel, badgeSize, hasUserPosition }: EthelCellProps) {
   const { summit, status, climbedAt, distanceM } = ethel;
   const navigation = useAppNavigation();
   const units = useUnits();
-  const { badgeSize } = useGridLayout();
   const location = hasUserPosition ? `${formatDistance(distanceM, units)} away` : summit.region;
 
   return (

@@ -16,6 +16,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useEthelEntries } from '@/hooks/useEthelEntries';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { selectReferencePoint } from '@/store/referencePointStore';
 
 import { BadgeGrid, type BadgeGridHandle } from './BadgeGrid';
@@ -23,6 +24,9 @@ import { EthelCell } from './EthelCell';
 import { EthelProgressCard } from './EthelProgressCard';
 import { EthelShowcase } from './EthelShowcase';
 import { SortButton } from './SortButton';
+
+/** Fits "Shutlingsloe". */
+const MIN_CELL_WIDTH = 85;
 
 interface EthelCollectionProps {
   /** During a search everything above the field is hidden, so that the results are above the keyboard. */
@@ -35,6 +39,8 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
   const isLargeText = useIsLargeText();
   const origin = useAppStore('referencePoint', (state) => state.position ?? selectReferencePoint(state));
   const gridRef = useRef<BadgeGridHandle>(null);
+  // A badge moves under the finger as a search starts, and must not take the second tap of a double tap.
+  const fieldTapHandlers = useSingleTap(startSearch);
   const [order, setOrder] = useState<EthelSortOrder>('date');
   const [region, setRegion] = useState<Region | null>(null);
   const [query, setQuery] = useState('');
@@ -78,6 +84,7 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
       <View style={styles.controls}>
         <View style={isLargeText ? styles.wideSearchField : styles.searchField}>
           <SearchField
+            {...fieldTapHandlers}
             placeholder="Search Ethels"
             value={query}
             onFocus={startSearch}
@@ -98,8 +105,11 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
     <BadgeGrid
       ref={gridRef}
       sections={sections}
+      minCellWidth={MIN_CELL_WIDTH}
       getKey={getSummitId}
-      renderCell={(ethel) => <EthelCell ethel={ethel} hasUserPosition={origin.kind === 'position'} />}
+      renderCell={(ethel, badgeSize) => (
+        <EthelCell ethel={ethel} badgeSize={badgeSize} hasUserPosition={origin.kind === 'position'} />
+      )}
       header={header}
       emptyView={
         <EmptyView

@@ -15,11 +15,15 @@ import { formatDistance } from '@/domain/format/units';
 import type { Region } from '@/domain/park/types';
 import type { ReferencePoint } from '@/domain/walks/referencePoint';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 import { CountHeadline } from './CountHeadline';
 import { RegionRing } from './RegionRing';
+
+/** Above this text size, the nearest Ethel's name starts a second line. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
 
 interface EthelProgressCardProps {
   entries: EthelEntry[];
@@ -65,6 +69,7 @@ function NearestToClimbRow({ entries, origin }: Pick<EthelProgressCardProps, 'en
   const styles = useStyles();
   const navigation = useAppNavigation();
   const units = useUnits();
+  const separator = useFontScale() > MAX_SINGLE_LINE_FONT_SCALE ? '\n' : ' ';
 
   const nearest = findNearestToClimb(entries, origin.point);
   if (!nearest) return null;
@@ -72,7 +77,8 @@ function NearestToClimbRow({ entries, origin }: Pick<EthelProgressCardProps, 'en
   return (
     <Touchable onPress={() => navigation.navigate('Ethel', { summitId: nearest.summit.id })} style={styles.nearestRow}>
       <AppText variant="caption" color="textSecondary" style={styles.nearestText}>
-        Nearest to climb: <AppText variant="captionStrong">{nearest.summit.name}</AppText>
+        Nearest to climb:{separator}
+        <AppText variant="captionStrong">{nearest.summit.name}</AppText>
         {`, ${formatDistance(nearest.distanceM, units)} ${formatDistanceOrigin(origin)}`}
       </AppText>
       <Icon name="chevron-forward" size={16} color="textSecondary" />

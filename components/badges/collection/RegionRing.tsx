@@ -11,9 +11,10 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles, useIsDarkMode } from '@/hooks/useTheme';
 
 import { getCenteredViewBox, ProgressArc } from '../ProgressArc';
-import { useGridLayout } from './useGridLayout';
 
 const RING = { outerRadius: 26, width: 5 };
+/** Above this text size, the four rings take two rows. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 /** Appended to a hex colour: 20% opacity. */
 const TRACK_ALPHA = '33';
 const SHORT_NAMES: Partial<Record<Region, string>> = { 'South West Peak': 'South West' };
@@ -29,8 +30,9 @@ interface RegionRingProps {
 export function RegionRing({ region, counts: { earned, total }, isSelected, onPress }: RegionRingProps) {
   const styles = useStyles();
   const color = REGION_RAMPS[region][KEY_BAND_INDEXES[useIsDarkMode() ? 'dark' : 'light']];
-  const diameter = 2 * RING.outerRadius * useFontScale();
-  const isHalfWidth = useGridLayout().columnCount === 2;
+  const fontScale = useFontScale();
+  const diameter = 2 * RING.outerRadius * fontScale;
+  const isHalfWidth = fontScale > MAX_SINGLE_ROW_FONT_SCALE;
 
   return (
     <Touchable

@@ -8,10 +8,13 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { formatMonth, getCalendarWeeks, getMonthOfDate, offsetMonth } from '@/domain/badges/calendar';
 import { formatLongDate } from '@/domain/format/time';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+/** Above this text size, "September" does not fit beside the year. */
+const MAX_STEPPER_ROW_FONT_SCALE = 1.2;
 
 interface CalendarProps {
   selectedDate: string | null;
@@ -24,6 +27,7 @@ interface CalendarProps {
 export function Calendar({ selectedDate, maxDate, onSelect }: CalendarProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const areSteppersStacked = useFontScale() > MAX_STEPPER_ROW_FONT_SCALE;
   const maxMonth = getMonthOfDate(maxDate);
   const [steppedMonth, setSteppedMonth] = useState<string | null>(null);
   const month = steppedMonth ?? maxMonth;
@@ -38,7 +42,7 @@ export function Calendar({ selectedDate, maxDate, onSelect }: CalendarProps) {
 
   return (
     <View>
-      <View style={[styles.steppers, isLargeText && styles.stackedSteppers]}>
+      <View style={[styles.steppers, areSteppersStacked && styles.stackedSteppers]}>
         <Stepper unit="month" value={monthName} canStepForward={canStepForward} onStep={stepMonth} />
         <Stepper unit="year" value={year} canStepForward={canStepForward} onStep={(step) => stepMonth(12 * step)} />
       </View>

@@ -14,7 +14,7 @@ import { Calendar } from './Calendar';
 
 const ERROR_MESSAGES: Record<LogAscentErrorCode, string> = {
   futureDate: 'That day hasn’t come yet. Choose today or an earlier day.',
-  duplicate: 'You have already logged an ascent on that day. Choose another day.',
+  duplicate: 'You have already logged an ascent on that day.\nChoose another day.',
 };
 
 export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: () => void }) {
@@ -22,7 +22,7 @@ export function LogAscentSheet({ summit, onClose }: { summit: Summit; onClose: (
   const logAscent = useAppStore('loggedAscents', (state) => state.logAscent);
   const [date, setDate] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const { runAction, isRunning } = useAsyncAction(saveAscent, 'Couldn’t log this ascent. Try again.');
+  const { runAction, isRunning } = useAsyncAction(saveAscent, 'Couldn’t log this ascent. Try again.', setErrorMessage);
   useAnnouncement(errorMessage);
 
   function selectDate(selectedDate: string): void {

@@ -10,6 +10,9 @@ import type { EthelEntry } from '@/domain/badges/types';
 
 import { EthelSymbol } from './EthelSymbol';
 
+/** Only a badge grows beyond this, because a larger marker covers the hill's name on the map. */
+const MIN_MARKER_SIZE = 24;
+
 interface EthelMarkersProps {
   entries: EthelEntry[];
   controller: MapController;
@@ -18,7 +21,7 @@ interface EthelMarkersProps {
 
 /** Small enough at each zoom that neighbouring summits stay apart. */
 function getMarkerSize(zoom: number): number {
-  if (zoom < 9.3) return 24;
+  if (zoom < 9.3) return MIN_MARKER_SIZE;
   return zoom < 10.6 ? 34 : 48;
 }
 
@@ -33,7 +36,7 @@ export const EthelMarkers = memo(function EthelMarkers({ entries, controller, on
   return orderedEntries.map(({ summit, status }) => (
     <MapMarker key={summit.id} point={summit.point}>
       <Touchable aria-label={`${summit.name}, ${STATUS_LABELS[status]}`} onPress={() => onSelect(summit.id)}>
-        <EthelSymbol summit={summit} status={status} size={size} />
+        <EthelSymbol summit={summit} status={status} size={status === 'earned' ? size : MIN_MARKER_SIZE} />
       </Touchable>
     </MapMarker>
   ));

@@ -11,6 +11,13 @@ async function openCoverage(app: AppDriver): Promise<void> {
   await app.waitForText('of the park’s rights of way');
 }
 
+/** On a small phone the collapsed sheet may not reach a control. */
+async function runInExpandedSheet(app: AppDriver, action: () => Promise<void>): Promise<void> {
+  await app.pressControl('Show more or less');
+  await action();
+  await app.pressControl('Show more or less');
+}
+
 /** Moves the walker onto the walked, or part-walked, path with the most done, and taps the map there. */
 async function tapPath(app: AppDriver, options: { isWalked: boolean }): Promise<void> {
   const rowId = await app.runInApp(({ stores }, { isWalked }) => {
@@ -49,19 +56,21 @@ export const SCENES: Scene[] = [
       await openCoverage(app);
       await captureScreen('coverage-first-use');
 
-      await app.pressControl('Connect Apple Health');
-      await captureScreen('coverage-health-explanation');
+      await runInExpandedSheet(app, async () => {
+        await app.pressControl('Connect Apple Health');
+        await captureScreen('coverage-health-explanation');
 
-      await app.runInApp(({ services }) => void (services.healthStore.readDelayMs = 4000));
-      await app.pressControl('Continue');
-      await app.waitForText('10 walks so far');
+        await app.runInApp(({ services }) => void (services.healthStore.readDelayMs = 4000));
+        await app.pressControl('Continue');
+      });
+      await app.waitForText('walks so far');
       await captureScreen('coverage-importing');
 
       await app.runInApp(({ services }) => void (services.healthStore.readDelayMs = 0));
       await app.waitForText('found in');
       await captureScreen('coverage-imported');
 
-      await app.pressControl('Got it');
+      await runInExpandedSheet(app, () => app.pressControl('Got it'));
       await captureScreen('coverage-whole-park');
     },
   },
@@ -74,14 +83,12 @@ export const SCENES: Scene[] = [
       await openCoverage(app);
       await captureScreen('coverage');
 
-      await app.pressControl('Show more or less');
-      await captureScreen('coverage-expanded');
-      await app.pressControl('Show more or less');
+      await runInExpandedSheet(app, () => captureScreen('coverage-expanded'));
 
       await app.runInApp(
         ({ services }) => void Object.assign(services.healthStore, { readDelayMs: 6000, isFailing: true }),
       );
-      await app.pressControl('Refresh from Health');
+      await runInExpandedSheet(app, () => app.pressControl('Refresh from Health'));
       await captureScreen('coverage-refreshing');
 
       await app.waitForText('Couldn’t read Apple Health');
@@ -93,7 +100,7 @@ export const SCENES: Scene[] = [
     async playScene(app, captureScreen) {
       await app.runInApp((controls) => controls.addWorkouts([[]]));
       await openCoverage(app);
-      await app.pressControl('Got it');
+      await runInExpandedSheet(app, () => app.pressControl('Got it'));
       await captureScreen('coverage-empty');
     },
   },

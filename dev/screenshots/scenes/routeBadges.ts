@@ -42,11 +42,11 @@ export const SCENES: Scene[] = [
       await walkRoute(app, 'boundary-walk-4', 0.6);
       await captureScreen('route-badges-stages');
 
-      await app.findControl(/Stage 4 /).hover();
+      await app.findControl(/Stage\s4\s/).hover();
       await app.page.mouse.wheel(0, 60);
       await captureScreen('route-badges-stage-grid');
 
-      await app.pressControl(/Stage 4 /);
+      await app.pressControl(/Stage\s4\s/);
       await captureScreen('route-badge-stage');
 
       await app.pressControl('Back');
