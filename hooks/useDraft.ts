@@ -8,21 +8,13 @@ import { useAppStore, useServices, useStores } from './useAppStore';
 
 /** Opens a draft. Returns null until it is open. */
 export function useDraftEntry(draftId: string): DraftEntry | null {
-  const { draft: draftStore, toast } = useStores();
+  const openDraft = useAppStore('draft', (state) => state.openDraft);
   const entry = useAppStore('draft', ({ entries }) => entries[draftId]);
   const [openedDraftId, setOpenedDraftId] = useState<string | null>(null);
 
   useEffect(() => {
-    async function openDraft(): Promise<void> {
-      await draftStore.getState().openDraft(draftId);
-      setOpenedDraftId(draftId);
-
-      const isRestored = draftStore.getState().entries[draftId]?.status === 'restored';
-      if (isRestored) toast.getState().showToast('Here is the route you hadn’t finished');
-    }
-
-    void openDraft();
-  }, [draftStore, toast, draftId]);
+    void openDraft(draftId).then(() => setOpenedDraftId(draftId));
+  }, [openDraft, draftId]);
 
   return openedDraftId === draftId && entry ? entry : null;
 }

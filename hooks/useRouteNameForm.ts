@@ -15,16 +15,23 @@ export type RouteNameForm = ReturnType<typeof useRouteNameForm>;
 export function useRouteNameForm(initialName: string, onSave: (name: string) => unknown) {
   const [typedText, setText] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { runAction: saveName, isRunning: isSaving } = useAsyncAction(onSave, 'Couldn’t save this route. Try again.');
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const { runAction: saveName, isRunning: isSaving } = useAsyncAction(
+    onSave,
+    'Couldn’t save this route. Try again.',
+    setSaveError,
+  );
 
   const text = typedText ?? initialName;
   const result = validateRouteName(text);
-  const isErrorShown = !result.ok && (wasSubmitted || result.errorCode === 'tooLong');
+  const isNameErrorShown = !result.ok && (wasSubmitted || result.errorCode === 'tooLong');
+  const errorMessage = isNameErrorShown ? ERROR_MESSAGES[result.errorCode] : saveError;
 
   function submitForm(): void {
     setWasSubmitted(true);
+    setSaveError(null);
     if (result.ok) void saveName(result.name);
   }
 
-  return { text, setText, errorMessage: isErrorShown ? ERROR_MESSAGES[result.errorCode] : null, isSaving, submitForm };
+  return { text, setText, errorMessage, isSaving, submitForm };
 }

@@ -4,6 +4,7 @@ import { GpxPreviewView } from '@/components/routes/GpxPreviewView';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { insertNonBreakingSpaces } from '@/domain/format/text';
 import { GPX_ERROR_TEXTS } from '@/domain/gpx/gpxErrors';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -29,7 +30,7 @@ export function ImportGpxScreen({ navigation }: ScreenProps<'ImportGpx'>) {
         <EmptyView
           icon="document-text-outline"
           tone="danger"
-          title={error.title}
+          title={insertNonBreakingSpaces(error.title)}
           message={error.help}
           action={{ label: 'Try another file', onPress: pickFile }}
         />

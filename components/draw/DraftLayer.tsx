@@ -6,8 +6,8 @@ import { RouteLineLayer } from '@/components/map/RouteLineLayer';
 import { MAP_COLORS, RADII, SHADOWS } from '@/constants/theme';
 import { endsAtStart, type Draft } from '@/domain/routing/draft';
 
-/** Each mark is a native view, so a long route shows only those that the next few undos would reach. */
-const MAX_STEP_MARK_COUNT = 12;
+/** Only the steps that the next few undos would reach are marked: more would hide a zoomed-out line. */
+const MAX_STEP_MARK_COUNT = 5;
 
 /** The draft's line, with marks at its start, at its end, and where its latest steps ended. */
 export const DraftLayer = memo(function DraftLayer({ draft }: { draft: Draft }) {

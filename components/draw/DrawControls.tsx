@@ -8,6 +8,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { canReturnToStart, endsAtStart } from '@/domain/routing/draft';
 import type { DraftActions } from '@/hooks/useDraft';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { DraftEntry } from '@/store/draftStore';
 
 import { DrawHint } from './DrawHint';
@@ -24,9 +25,17 @@ interface DrawControlsProps {
 
 /** The hint or notice, above the map's buttons. They share a column, so that neither covers the other. */
 export function DrawControls({ controller, entry, actions, isDrawing, onToggleMode }: DrawControlsProps) {
-  const { draft, snapFailure } = entry;
+  const { draft, status, snapFailure } = entry;
   const isTextEnlarged = useFontScale() > 1;
-  const drawingHint = isTextEnlarged ? 'Drag to draw\nTwo fingers to move' : 'Drag to draw · two fingers to move';
+  // With large text, a second chip above Add point here can reach the crosshair.
+  const isLoopChipShown = !useIsLargeText() || isDrawing;
+
+  function getHintText(): string {
+    if (!isDrawing) return 'Drag to move the map';
+    if (status === 'restored') return 'Here is your unfinished route';
+
+    return isTextEnlarged ? 'Drag to draw\nTwo fingers to move' : 'Drag to draw · two fingers to move';
+  }
 
   return (
     <>
@@ -35,14 +44,14 @@ export function DrawControls({ controller, entry, actions, isDrawing, onToggleMo
           <SnapFailureNotice draft={draft} failure={snapFailure} />
         ) : (
           <View style={styles.hintRow}>
-            <DrawHint text={isDrawing ? drawingHint : 'Drag to move the map'} />
+            <DrawHint text={getHintText()} />
           </View>
         )}
       </View>
       <View style={styles.buttonArea}>
         <View style={[styles.chips, isTextEnlarged && styles.raisedChips]}>
-          {endsAtStart(draft) && <DrawHint text="Ends at the start" isConfirmation />}
-          {canReturnToStart(draft) && (
+          {isLoopChipShown && endsAtStart(draft) && <DrawHint text="Ends at the start" isConfirmation />}
+          {isLoopChipShown && canReturnToStart(draft) && (
             <FilterChip
               role="button"
               icon="sync"

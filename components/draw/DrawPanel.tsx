@@ -40,6 +40,7 @@ export function DrawPanel({ entry: { draft, status, snapFailure }, onUndo, onSav
   const effort = { lengthM: profile?.lengthM ?? 0, ascentM: profile ? getAscentM(profile) : 0 };
   const undoButton = { label: 'Undo', isDisabled: isDraftEmpty(draft), isRepeatable: true, onPress: onUndo };
 
+  // A route that has only been opened is not announced: its length reads 0 until the height grid has loaded.
   const isAnnounced = status === 'changed' || isDraftEmpty(draft);
   useAnnouncement(isAnnounced ? describeDraft(draft, effort.lengthM, snapFailure, units) : null);
 

@@ -6,19 +6,21 @@ import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import type { Draft } from '@/domain/routing/draft';
 import { describeSnapFailure } from '@/domain/routing/draftWording';
 import type { SnapFailure } from '@/domain/routing/routeSections';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 /** Says why the last step did not snap. It scrolls when its parent is too short for it. */
 export function SnapFailureNotice({ draft, failure }: { draft: Draft; failure: SnapFailure }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, message } = describeSnapFailure(draft, failure, useUnits());
 
   return (
     <View style={styles.notice}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <Icon name="alert-circle" size={18} color="warning" />
+          {!isLargeText && <Icon name="alert-circle" size={18} color="warning" />}
           <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>

@@ -13,9 +13,7 @@ export function describeSnapFailure(draft: Draft, failure: SnapFailure, units: U
 
   return {
     title: titles[failure],
-    message: canSaveDraft(draft)
-      ? 'Keep the dashed line if you can walk it, or undo.'
-      : 'Start from here, or undo and zoom in on a path.',
+    message: canSaveDraft(draft) ? 'Keep the dashed line if you can walk it, or undo.' : 'Start here anyway, or undo.',
   };
 }
 

@@ -12,7 +12,7 @@ export const expoFileExchange: FileExchange = {
   async pickFile() {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
 
-    return assets ? createIncomingFile(new File(assets[0].uri), assets[0].name) : null;
+    return assets ? wrapFileCopy(new File(assets[0].uri), assets[0].name) : null;
   },
 
   async shareFile({ name, format, text }) {
@@ -24,7 +24,7 @@ export const expoFileExchange: FileExchange = {
 
   addOpenedFileListener(onFile) {
     function handleUrl(url: string | null): void {
-      if (url?.startsWith('file:')) void moveToCache(new File(url)).then((copy) => onFile(createIncomingFile(copy)));
+      if (url?.startsWith('file:')) void moveToCache(new File(url)).then((copy) => onFile(wrapFileCopy(copy)));
     }
 
     handleUrl(Linking.getLinkingURL());
@@ -42,6 +42,6 @@ async function moveToCache(copy: File): Promise<File> {
 }
 
 /** copy is the app's own, and is deleted once read. */
-function createIncomingFile(copy: File, name = copy.name): IncomingFile {
+function wrapFileCopy(copy: File, name = copy.name): IncomingFile {
   return { name, sizeBytes: copy.size, readText: () => copy.text().finally(() => copy.delete()) };
 }

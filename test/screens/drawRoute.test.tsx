@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '@/app/navigation/RootNavigator';
@@ -11,17 +11,18 @@ import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createPoint } from '@/test/support/coordinates';
 import { setFontScale } from '@/test/support/fontScale';
 import { parseLine } from '@/test/support/lineText';
-import { createPathGraphBytes } from '@/test/support/pathGraphs';
+import { createPathParkFiles } from '@/test/support/pathParks';
 import { doubleTapControl, MAP_LAYOUT, openScreen, pressControl, renderApp, settleApp } from '@/test/support/renderApp';
 import { createTouchEvent } from '@/test/support/taps';
 
 /** 1.4 km along the path, and 1 km between its ends. */
 const PATH = '0,0 0,800 600,800';
-const PARK_FILES = { [PATH_GRAPH_DATASET.fileName]: createPathGraphBytes([parseLine(PATH)]) };
+
+const CORRUPT_GRAPH_FILES = { [PATH_GRAPH_DATASET.fileName]: new Uint8Array(8) };
 
 const STROKE_TIMEOUT_MS = 10_000;
 
-async function openDrawRoute(services = createFakeServices(createFakeParkFiles(PARK_FILES))) {
+async function openDrawRoute(services = createFakeServices(createPathParkFiles([parseLine(PATH)]))) {
   const stores = await renderApp(services);
   await openScreen('DrawRoute', { center: createPoint(0, 0) });
 
@@ -182,6 +183,16 @@ it('shows the figures in one line at 200% text size', async () => {
   expect(screen.getByText(/^1\.4 km · 0 m up · /)).toBeOnTheScreen();
 });
 
+it('keeps Return to start off the crosshair at 200% text size', async () => {
+  setFontScale(2);
+  await openDrawRoute();
+  await tapPoints('0,0 600,800');
+
+  await pressControl('Move the map');
+
+  expect(screen.queryByText('Return to start')).toBeNull();
+});
+
 it('says why a leg did not snap', async () => {
   await openDrawRoute();
 
@@ -233,7 +244,7 @@ describe('VoiceOver', () => {
 });
 
 it('says what to do when the paths cannot be read', async () => {
-  await openDrawRoute(createFakeServices(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: new Uint8Array(8) })));
+  await openDrawRoute(createFakeServices(createFakeParkFiles(CORRUPT_GRAPH_FILES)));
 
   await tapPoints('0,0');
 
@@ -261,6 +272,16 @@ it('replaces itself with the page of the saved route', async () => {
 
   expect(getScreenNames()).toEqual(['Tabs', 'WalkDetail']);
   expect(screen.getByText('Ridge loop')).toBeOnTheScreen();
+});
+
+it('shows a failed save inside the dialog, which would cover a toast', async () => {
+  await openDrawRoute(createFakeServices(createFakeParkFiles(CORRUPT_GRAPH_FILES)));
+  await pressControl('Snap on');
+  await tapPoints('0,0 0,300');
+
+  await saveRoute('Ridge loop');
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText(/Couldn’t save this route/)).toBeOnTheScreen();
 });
 
 it('saves when Done is pressed on the keyboard', async () => {
@@ -332,5 +353,6 @@ it('shows the unfinished route after a restart', async () => {
 
   await openDrawRoute(services);
 
+  expect(screen.getByText('Here is your unfinished route')).toBeOnTheScreen();
   expect(screen.getByText('1.4 km')).toBeOnTheScreen();
 });

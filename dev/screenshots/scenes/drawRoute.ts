@@ -72,13 +72,19 @@ export const SCENES: Scene[] = [
     },
   },
   {
-    name: 'draw-off-path-start',
+    name: 'draw-failures',
     devOptions: { position: EDALE },
     async playScene(app, captureScreen) {
       await app.openScreen('DrawRoute', { center: MAP_CENTER });
       await drawStroke(app, [GRINDSLOW_MOOR]);
       await app.waitForText('No path within 50 m');
       await captureScreen('draw-off-path-start');
+
+      await app.pressControl('Undo');
+      await app.runInApp(({ services }) => {
+        services.snapper.snap = () => Promise.reject(new Error('Injected path graph read failure'));
+      });
+      await captureScreen('draw-paths-failed', () => drawStroke(app, [GRINDSLOW_MOOR]));
     },
   },
   {

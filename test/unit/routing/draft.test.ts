@@ -1,26 +1,27 @@
 import fc from 'fast-check';
 
 import { removeRepeatedVertices, resampleLine } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
 import { appendStep, EMPTY_DRAFT, getStepPoints, removeLastStep, type Draft } from '@/domain/routing/draft';
-import { decodePathGraph } from '@/domain/routing/pathGraph';
 import { findNearestPathPosition } from '@/domain/routing/pathPositions';
 import { splitIntoSections } from '@/domain/routing/routeSections';
-import { createGraphSnapper } from '@/services/graphSnapper';
-import { createParkData } from '@/services/parkData';
-import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';
-import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { createPoint } from '@/test/support/coordinates';
 import { parseLine } from '@/test/support/lineText';
-import { createPathGraphBytes } from '@/test/support/pathGraphs';
+import { createPathGraph } from '@/test/support/pathGraphs';
+import { createPathSnapper } from '@/test/support/pathParks';
 
 const PARAMETERS = { seed: 1, numRuns: 100 };
 
 /** A square with a diagonal and a dead end, and one path that joins nothing. */
-const GRAPH_BYTES = createPathGraphBytes(
-  ['0,0 0,400 400,400 400,0 0,0', '0,0 200,200 400,400', '200,200 100,300', '250,60 340,150'].map(parseLine),
-);
+const WAYS = ['0,0 0,400 400,400 400,0 0,0', '0,0 200,200 400,400', '200,200 100,300', '250,60 340,150'].map(parseLine);
 
-const snapper = createGraphSnapper(createParkData(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: GRAPH_BYTES })));
+const snapper = createPathSnapper(WAYS);
+
+interface Stroke {
+  points: Coordinate[];
+  isSnappingOn: boolean;
+  precisionM: number;
+}
 
 const offsetM = fc.integer({ min: -5, max: 25 }).map((value) => value * 20);
 const point = fc.tuple(offsetM, offsetM).map(([eastM, northM]) => createPoint(eastM, northM));
@@ -30,23 +31,20 @@ const stroke = fc.record({
   precisionM: fc.constantFrom(5, 45, 500),
 });
 
+async function addStroke(draft: Draft, { points, isSnappingOn, precisionM }: Stroke): Promise<Draft> {
+  const { line, offPathRanges } = await snapper.snap(
+    getStepPoints(draft, points, precisionM),
+    isSnappingOn,
+    precisionM,
+  );
+
+  return appendStep(draft, [{ geometry: line, offPathRanges }]);
+}
+
 /** The draft after any sequence of taps, strokes and undos (null). */
 const anyDraft = fc.array(fc.option(stroke), { maxLength: 8 }).map(async (actions): Promise<Draft> => {
   let draft = EMPTY_DRAFT;
-
-  for (const action of actions) {
-    const result =
-      action &&
-      (await snapper.snap(
-        getStepPoints(draft, action.points, action.precisionM),
-        action.isSnappingOn,
-        action.precisionM,
-      ));
-
-    draft = result
-      ? appendStep(draft, [{ geometry: result.line, offPathRanges: result.offPathRanges }])
-      : removeLastStep(draft);
-  }
+  for (const action of actions) draft = action ? await addStroke(draft, action) : removeLastStep(draft);
 
   return draft;
 });
@@ -69,7 +67,7 @@ it('never repeats a vertex, so a draft that can be saved has a length', () =>
   }));
 
 it('marks every stretch that leaves the paths as off path', () => {
-  const graph = decodePathGraph(GRAPH_BYTES);
+  const graph = createPathGraph(WAYS);
 
   return assertForAnyDraft(({ line }) => {
     const solidSections = splitIntoSections(line).filter(

@@ -1,20 +1,14 @@
 import { createLineString } from '@/domain/geo/line';
 import type { UserRoute } from '@/domain/walks/types';
-import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';
-import { hasUnsavedChanges, NEW_ROUTE_DRAFT_ID, type DraftEntry } from '@/store/draftStore';
 import type { AppStores } from '@/store/appStores';
-import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
+import { hasUnsavedChanges, NEW_ROUTE_DRAFT_ID, type DraftEntry } from '@/store/draftStore';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { launchStores } from '@/test/fakes/launchStores';
 import { formatLine, parseLine } from '@/test/support/lineText';
-import { createPathGraphBytes } from '@/test/support/pathGraphs';
+import { createPathParkFiles } from '@/test/support/pathParks';
 
 /** A path north, with a square of paths on its east side. */
-const GRAPH_BYTES = createPathGraphBytes([parseLine('0,0 0,500 0,1000'), parseLine('0,500 500,500 500,0 0,0')]);
-
-function createServices() {
-  return createFakeServices(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: GRAPH_BYTES }));
-}
+const WAYS = [parseLine('0,0 0,500 0,1000'), parseLine('0,500 500,500 500,0 0,0')];
 
 async function openEditor(stores: AppStores, draftId = NEW_ROUTE_DRAFT_ID) {
   const actions = stores.draft.getState();
@@ -35,7 +29,7 @@ async function openEditor(stores: AppStores, draftId = NEW_ROUTE_DRAFT_ID) {
 }
 
 async function drawStrokes(...strokes: string[]) {
-  const services = createServices();
+  const services = createFakeServices(createPathParkFiles(WAYS));
   const stores = await launchStores(services);
   const editor = await openEditor(stores);
   await editor.addStrokes(...strokes);

@@ -1,28 +1,19 @@
 import { resampleLine } from '@/domain/geo/line';
-import { createGraphSnapper } from '@/services/graphSnapper';
-import { createParkData } from '@/services/parkData';
-import { PATH_GRAPH_DATASET } from '@/services/parkDatasets';
-import { createFakeParkFiles } from '@/test/fakes/fakeParkFiles';
 import { formatLine, parseLine } from '@/test/support/lineText';
-import { createPathGraphBytes, type TestWay } from '@/test/support/pathGraphs';
+import type { TestWay } from '@/test/support/pathGraphs';
+import { createPathSnapper } from '@/test/support/pathParks';
 
 const BENT_PATH = parseLine('0,0 0,500 500,500');
 const STRAIGHT_PATH = parseLine('0,0 0,500 0,1000');
 
-function createSnapper(ways: TestWay[]) {
-  return createGraphSnapper(
-    createParkData(createFakeParkFiles({ [PATH_GRAPH_DATASET.fileName]: createPathGraphBytes(ways) })),
-  );
-}
-
 async function snapTaps(ways: TestWay[], taps: string, isSnappingOn = true) {
-  const result = await createSnapper(ways).snap(parseLine(taps), isSnappingOn);
+  const result = await createPathSnapper(ways).snap(parseLine(taps), isSnappingOn);
 
   return { ...result, line: formatLine(result.line.coordinates) };
 }
 
 async function snapStroke(ways: TestWay[], stroke: string, { isSnappingOn = true, precisionM = 20 } = {}) {
-  const result = await createSnapper(ways).snap(resampleLine(parseLine(stroke), 0.5), isSnappingOn, precisionM);
+  const result = await createPathSnapper(ways).snap(resampleLine(parseLine(stroke), 0.5), isSnappingOn, precisionM);
 
   return { ...result, line: formatLine(result.line.coordinates) };
 }
@@ -102,7 +93,7 @@ describe('tapped points', () => {
   });
 
   it('rejects an empty list of points', async () => {
-    await expect(createSnapper([BENT_PATH]).snap([], true)).rejects.toThrow('points is empty');
+    await expect(createPathSnapper([BENT_PATH]).snap([], true)).rejects.toThrow('points is empty');
   });
 });
 
