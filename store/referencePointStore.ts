@@ -9,6 +9,8 @@ import { isLocationAllowed, type PositionStore } from './positionStore';
 
 /** The position is adopted again only after it has moved this far, so that a sorted list stays still. */
 const POSITION_UPDATE_DISTANCE_M = 200;
+/** A change of layout reports the same centre again, apart from rounding. */
+const MAP_CENTER_UPDATE_DISTANCE_M = 1;
 
 interface ReferencePointState {
   /** The searched or tapped point. */
@@ -28,14 +30,18 @@ export function selectReferencePoint({ selection, position, mapCenter }: Referen
 }
 
 export function createReferencePointStore(stores: { position: PositionStore }): ReferencePointStore {
-  const store = createStore<ReferencePointState>((set) => ({
+  const store = createStore<ReferencePointState>((set, get) => ({
     selection: null,
     position: null,
     mapCenter: { kind: 'mapCenter', point: HOME_CAMERA.center },
     setReferencePlace: ({ name, point }) => set({ selection: { kind: 'place', name, point } }),
     dropPin: (point) => set({ selection: { kind: 'pin', point } }),
     clearSelection: () => set({ selection: null }),
-    setMapCenter: (point) => set({ mapCenter: { kind: 'mapCenter', point } }),
+
+    setMapCenter(point) {
+      const hasMoved = getDistanceM(get().mapCenter.point, point) >= MAP_CENTER_UPDATE_DISTANCE_M;
+      if (hasMoved) set({ mapCenter: { kind: 'mapCenter', point } });
+    },
   }));
 
   // A suspended app has no fix. position is kept meanwhile, so that the list is not sorted twice on each return.

@@ -19,17 +19,13 @@ export function ViewToggle({ isMapShown, onPress }: { isMapShown: boolean; onPre
       variant="inverse"
       isCompact
       onPress={onPress}
-      style={styles.toggle}
+      style={[styles.toggle, !isMapShown && styles.outline]}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  toggle: {
-    position: 'absolute',
-    bottom: BOTTOM_OFFSET,
-    alignSelf: 'center',
-    // The ring separates it from the list's text, which has the same colour.
-    boxShadow: `0 0 0 2px ${colors.surface}, ${SHADOWS.floating}`,
-  },
+  toggle: { position: 'absolute', bottom: BOTTOM_OFFSET, alignSelf: 'center', boxShadow: SHADOWS.floating },
+  // Separates it from the list's text, which has the same colour.
+  outline: { boxShadow: `0 0 0 2px ${colors.surface}, ${SHADOWS.floating}` },
 }));

@@ -26,6 +26,7 @@ interface WalksMapProps {
 /** The map of the routes' starts. A tap elsewhere on it drops a pin. */
 export const WalksMap = memo(function WalksMap({ controller, routes, topInset, onOpenRoute }: WalksMapProps) {
   const { haptics } = useServices();
+  const hasSelection = useAppStore('referencePoint', (state) => state.selection !== null);
   const dropPin = useAppStore('referencePoint', (state) => state.dropPin);
   const clearSelection = useAppStore('referencePoint', (state) => state.clearSelection);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -67,8 +68,9 @@ export const WalksMap = memo(function WalksMap({ controller, routes, topInset, o
         }
       >
         <UserPositionMarker controller={controller} />
-        <StartMarks controller={controller} routes={routes} onSelectStart={selectStart} />
         <SelectionPin />
+        {/* Markers stack in mount order, so the key remounts the marks above the pin, which would hide a count. */}
+        <StartMarks key={String(hasSelection)} controller={controller} routes={routes} onSelectStart={selectStart} />
       </ParkMap>
       {sharedStartRoutes.length > 0 && (
         <SharedStartSheet

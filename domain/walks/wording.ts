@@ -31,7 +31,8 @@ const START_AREA_LENGTH_M = 100;
 
 const OPERATOR_NAMES = { NT: 'National Trust', NP: 'National Park', other: null };
 const SOURCE_NAMES = { drawn: 'Drawn by you', gpx: 'Imported' };
-const PUB_DETAIL = 'Passes a pub';
+/** It ends a line that often wraps, so its spaces are non-breaking. */
+const PUB_DETAIL = 'Passes\u00a0a\u00a0pub';
 
 export function formatShape({ circular }: Pick<RouteAnalysis, 'circular'>): string {
   return circular ? 'Circular' : 'Linear';

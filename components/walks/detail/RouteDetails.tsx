@@ -7,6 +7,7 @@ import { NoticeCard } from '@/components/ui/NoticeCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { BlockLayoutHandler } from '@/components/ui/useSheetBlocks';
 import { SPACING } from '@/constants/theme';
+import { insertNonBreakingSpaces } from '@/domain/format/text';
 import type { ListedRoute } from '@/domain/walks/types';
 import { formatRouteSummary } from '@/domain/walks/wording';
 
@@ -41,7 +42,7 @@ export const RouteDetails = memo(function RouteDetails(props: RouteDetailsProps)
               {route.name}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {formatRouteSummary(route, isReversed)}
+              {insertNonBreakingSpaces(formatRouteSummary(route, isReversed))}
             </AppText>
           </View>
           <RouteStats route={route} />

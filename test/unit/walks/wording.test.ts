@@ -13,7 +13,7 @@ describe('formatRouteSummary', () => {
   it('gives the shape, start, grade and pub', () => {
     const walk = createWalk({ circular: true, startName: 'Castleton', lengthM: 12_900, ascentM: 510, passesPub: true });
 
-    expect(formatRouteSummary(walk, false)).toBe('Circular from Castleton · Moderate · Passes a pub');
+    expect(formatRouteSummary(walk, false)).toBe('Circular from Castleton · Moderate · Passes\u00a0a\u00a0pub');
   });
 
   it('names the start of a reversed linear walk as its destination', () => {
