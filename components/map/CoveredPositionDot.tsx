@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { MAP_COLORS, RADII, SHADOWS } from '@/constants/theme';
 import { getMetresPerPoint } from '@/domain/geo/camera';
-import { getDistanceM } from '@/domain/geo/spherical';
+import { getBearingDeg, getDistanceM } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import { useAppStore } from '@/hooks/useAppStore';
 
@@ -11,8 +11,12 @@ import type { MapController } from './mapController';
 
 /** Within this distance of a pin's centre, the pin hides most of UserPositionMarker. */
 const COVERED_DISTANCE_PT = 16;
+const DOT_OFFSET_PT = 19;
+/** Nearer to the pin than this, GPS noise would swing the dot around it. */
+const MIN_BEARING_DISTANCE_M = 50;
+const DEFAULT_BEARING_DEG = 135;
 
-/** The user's position as a dot on the corner of a MapPin, shown only while that pin hides the position marker. */
+/** The user's position as a dot on the rim of a MapPin, shown only while that pin hides the position marker. */
 export function CoveredPositionDot({ controller, pinPoint }: { controller: MapController; pinPoint: Coordinate }) {
   const userPoint = useAppStore('position', (state) => state.fix?.point);
   const distanceM = userPoint ? getDistanceM(userPoint, pinPoint) : Infinity;
@@ -21,14 +25,18 @@ export function CoveredPositionDot({ controller, pinPoint }: { controller: MapCo
     ({ camera }) => distanceM < COVERED_DISTANCE_PT * getMetresPerPoint(camera),
   );
 
-  return isCovered ? <View testID="covered-position-dot" style={styles.dot} /> : null;
+  if (!userPoint || !isCovered) return null;
+
+  // On the user's side of the pin, it covers whatever still shows of the position marker.
+  const bearingDeg = distanceM < MIN_BEARING_DISTANCE_M ? DEFAULT_BEARING_DEG : getBearingDeg(pinPoint, userPoint);
+  const transform = [{ rotate: `${bearingDeg}deg` }, { translateY: -DOT_OFFSET_PT }];
+
+  return <View testID="covered-position-dot" style={[styles.dot, { transform }]} />;
 }
 
 const styles = StyleSheet.create({
   dot: {
     position: 'absolute',
-    right: -2,
-    bottom: -2,
     width: 19,
     height: 19,
     borderRadius: RADII.pill,
