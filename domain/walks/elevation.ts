@@ -1,5 +1,5 @@
 import { getCoordinateAtDistance, type MeasuredLine } from '@/domain/geo/line';
-import { getPlanarDistanceM } from '@/domain/geo/planar';
+import { METRES_PER_LATITUDE_DEG, METRES_PER_LONGITUDE_DEG } from '@/domain/geo/planar';
 import type { Coordinate } from '@/domain/geo/types';
 
 import { getHeightM, isAtStructure, type HeightGrid } from './heightGrid';
@@ -75,13 +75,15 @@ function restoreTurnaroundHeights(heightsM: number[], line: MeasuredLine, grid: 
   }
 }
 
-/** By the law of cosines. */
 function isTurnaround(previous: Coordinate, vertex: Coordinate, next: Coordinate): boolean {
-  const inboundM = getPlanarDistanceM(previous, vertex);
-  const outboundM = getPlanarDistanceM(vertex, next);
-  const chordM = getPlanarDistanceM(previous, next);
+  const previousX = (previous[0] - vertex[0]) * METRES_PER_LONGITUDE_DEG;
+  const previousY = (previous[1] - vertex[1]) * METRES_PER_LATITUDE_DEG;
+  const nextX = (next[0] - vertex[0]) * METRES_PER_LONGITUDE_DEG;
+  const nextY = (next[1] - vertex[1]) * METRES_PER_LATITUDE_DEG;
+  const dotProduct = previousX * nextX + previousY * nextY;
+  if (dotProduct <= 0) return false;
 
-  return (inboundM ** 2 + outboundM ** 2 - chordM ** 2) / (2 * inboundM * outboundM) > MIN_TURNAROUND_COSINE;
+  return dotProduct / (Math.hypot(previousX, previousY) * Math.hypot(nextX, nextY)) > MIN_TURNAROUND_COSINE;
 }
 
 function getSampleIndex(
