@@ -32,7 +32,7 @@ export function PastWalksScreen() {
         <EmptyView
           icon="footsteps"
           title="No walks yet"
-          message="Each walk you follow with Gritstone is kept here, with its track and the badges it earned."
+          message="Each walk you follow is kept here, with its track and the badges it earned."
           action={{ label: 'Find a walk', onPress: () => navigation.popTo('Tabs', { screen: 'Walks' }) }}
         />
       </ScrollScreen>
