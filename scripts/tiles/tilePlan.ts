@@ -15,8 +15,8 @@ const MAX_OVERVIEW_ZOOM = 12;
 
 /** WebP settings. The towns around the park have the most detail and the fewest walkers, so they get the least. */
 const FAST_ENCODING = { effort: 0, qualities: { overview: 80, nearPark: 70, farFromPark: 30 } };
-/** Several times slower. Its greater effort hides the lower qualities, and keeps the phone's data within its limit. */
-const PHONE_ENCODING = { effort: 6, qualities: { overview: 75, nearPark: 60, farFromPark: 30, detail: 42 } };
+/** Several times slower. Its greater effort hides the lower quality, and keeps the phone's data within its limit. */
+const PHONE_ENCODING = { effort: 6, qualities: { overview: 80, nearPark: 60, farFromPark: 30, detail: 42 } };
 
 export interface PlannedTile extends TileAddress {
   quality: number;

@@ -32,7 +32,7 @@ import { getZoomStyle } from '@/scripts/tiles/zoomStyles';
 
 /** Beyond the edge of the widest contour. */
 const SIDE_OFFSET_PT = 1.5;
-/** In levels of blue. The faintest tile measures 7, and ground with no line about 0. */
+/** In levels of blue. The faintest tile measures 6, and ground with no line about 0. */
 const MIN_LINE_CONTRAST = 5;
 
 /** A point on a contour, and the ground on either side of it. */
