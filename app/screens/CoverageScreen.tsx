@@ -19,6 +19,7 @@ import type { RightOfWay } from '@/domain/park/types';
 import { getCoverageView } from '@/domain/progress/coverageMap';
 import type { ProgressDetails } from '@/domain/progress/types';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProgressDetails } from '@/hooks/useProgressDetails';
 
 export function CoverageScreen() {
@@ -30,6 +31,7 @@ export function CoverageScreen() {
 function CoverageView({ details }: { details: ProgressDetails }) {
   const controller = useMapController();
   const controlsTop = useMapControlsTop();
+  const isLargeText = useIsLargeText();
   const findRightOfWay = useAppStore('progress', (state) => state.findRightOfWay);
   const { sheetHeight, handleBlockLayout } = useCoverageSheetBlocks();
   const mapTarget = useMemo(() => getCoverageView(details.walkedRightsOfWay), [details.walkedRightsOfWay]);
@@ -37,6 +39,8 @@ function CoverageView({ details }: { details: ProgressDetails }) {
   const hasUserMovedMap = useRef(false);
 
   const selectedProgress = selectedPath ? details.walkedByRowId.get(selectedPath.id) : undefined;
+  // With large text, a path's card and the sheet together would cover the map.
+  const isSheetVisible = !isLargeText || selectedPath === null;
 
   // Brings newly imported walks into view.
   useEffect(() => {
@@ -57,7 +61,7 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         controller={controller}
         initialTarget={mapTarget}
         topInset={controlsTop + SIZES.touchTarget}
-        bottomInset={sheetHeight}
+        bottomInset={isSheetVisible ? sheetHeight : 0}
         isMuted
         onPress={selectPath}
         onUserGesture={handleUserMove}
@@ -79,7 +83,9 @@ function CoverageView({ details }: { details: ProgressDetails }) {
         )}
       </View>
 
-      <CoverageSheet coverage={details.coverage} collapsedHeight={sheetHeight} onBlockLayout={handleBlockLayout} />
+      {isSheetVisible && (
+        <CoverageSheet coverage={details.coverage} collapsedHeight={sheetHeight} onBlockLayout={handleBlockLayout} />
+      )}
     </View>
   );
 }

@@ -129,6 +129,15 @@ describe('Coverage', () => {
     );
   });
 
+  it('hides its sheet while a path is selected, when text is large', async () => {
+    setFontScale(2);
+    await openCoverageAfter(FOOTPATH_LINE);
+
+    await tapPathAt(0);
+
+    expect(screen.queryByTestId('coverage-percent')).not.toBeOnTheScreen();
+  });
+
   it('announces a failed read', async () => {
     const { services } = await openCoverageAfter(FOOTPATH_LINE);
     services.healthStore.isFailing = true;

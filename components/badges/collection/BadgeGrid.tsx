@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -72,7 +72,7 @@ export function BadgeGrid<Item>(props: BadgeGridProps<Item>) {
       // Otherwise sorting scrolls to wherever the first visible badge has moved.
       maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

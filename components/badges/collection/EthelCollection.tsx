@@ -40,7 +40,7 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
   const origin = useAppStore('referencePoint', (state) => state.position ?? selectReferencePoint(state));
   const gridRef = useRef<BadgeGridHandle>(null);
   // A badge moves under the finger as a search starts, and must not take the second tap of a double tap.
-  const fieldTapHandlers = useSingleTap(startSearch);
+  const fieldTapHandlers = useSingleTap(enterSearchMode);
   const [order, setOrder] = useState<EthelSortOrder>('date');
   const [region, setRegion] = useState<Region | null>(null);
   const [query, setQuery] = useState('');
@@ -60,13 +60,13 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
 
   useAnnouncement(query && `${formatCount(matchingEntries.length, 'Ethel')} found`);
 
-  function startSearch(): void {
+  function enterSearchMode(): void {
     onSearchingChange(true);
     // The field becomes the first item, which a scrolled grid would leave above its top edge.
     gridRef.current?.scrollToTop();
   }
 
-  function cancelSearch(): void {
+  function exitSearchMode(): void {
     Keyboard.dismiss();
     setQuery('');
     onSearchingChange(false);
@@ -87,13 +87,13 @@ export function EthelCollection({ isSearching, onSearchingChange }: EthelCollect
             {...fieldTapHandlers}
             placeholder="Search Ethels"
             value={query}
-            onFocus={startSearch}
+            onFocus={enterSearchMode}
             onChangeText={setQuery}
             onClear={() => setQuery('')}
           />
         </View>
         {isSearching ? (
-          <TextButton label="Cancel" onPress={cancelSearch} />
+          <TextButton label="Cancel" onPress={exitSearchMode} />
         ) : (
           <SortButton order={order} onChange={setOrder} />
         )}

@@ -60,7 +60,7 @@ export const SCENES: Scene[] = [
         await app.pressControl('Connect Apple Health');
         await captureScreen('coverage-health-explanation');
 
-        await app.runInApp(({ services }) => void (services.healthStore.readDelayMs = 4000));
+        await app.runInApp(({ services }) => void (services.healthStore.readDelayMs = 8000));
         await app.pressControl('Continue');
       });
       await app.waitForText('walks so far');
@@ -86,7 +86,7 @@ export const SCENES: Scene[] = [
       await runInExpandedSheet(app, () => captureScreen('coverage-expanded'));
 
       await app.runInApp(
-        ({ services }) => void Object.assign(services.healthStore, { readDelayMs: 6000, isFailing: true }),
+        ({ services }) => void Object.assign(services.healthStore, { readDelayMs: 10_000, isFailing: true }),
       );
       await runInExpandedSheet(app, () => app.pressControl('Refresh from Health'));
       await captureScreen('coverage-refreshing');
