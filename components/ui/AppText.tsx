@@ -5,8 +5,6 @@ import { insertNonBreakingSpaces } from '@/domain/format/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useColors } from '@/hooks/useTheme';
 
-export { MAX_FONT_SCALE };
-
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;

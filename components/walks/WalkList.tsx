@@ -47,6 +47,8 @@ export const WalkList = memo(function WalkList({ routes, topInset, onOpenRoute }
         </ScrollView>
       ) : (
         <FlashList
+          // FlashList throws if its data shrinks before a row's layout event arrives (Shopify/flash-list#2291).
+          key={routes.length}
           ref={listRef}
           data={sortedRoutes}
           keyExtractor={({ route }) => route.id}

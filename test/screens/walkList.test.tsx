@@ -114,6 +114,16 @@ describe('the filters', () => {
     expect(screen.getByText('No walks match these filters here')).toBeOnTheScreen();
   });
 
+  it('survives a late layout event from a row that a filter has removed', async () => {
+    await renderList();
+    const lastCell = screen.UNSAFE_root.findAll(({ props }) => props.index === 3 && 'onLayout' in props)[0];
+    const { onLayout } = lastCell.props;
+
+    await pressControl('Passes pub');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 393, height: 100 } } })).not.toThrow();
+  });
+
   it('announces how many walks a filter leaves', async () => {
     await renderList();
 

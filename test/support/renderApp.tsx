@@ -13,7 +13,7 @@ import { flushPromises } from './flushPromises';
 import { tapElement } from './taps';
 
 export const MAP_LAYOUT = { x: 0, y: 0, width: 393, height: 760 };
-export const PHONE_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
+const PHONE_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
 
 /** The most times that one action on a test's small inputs yields to the interface. */
 const MAX_YIELD_COUNT = 4;
@@ -21,6 +21,8 @@ const MAX_YIELD_COUNT = 4;
 /** Launches the whole app on services, and waits for its first screen. */
 export async function renderApp(services: StoreServices): Promise<AppStores> {
   const stores = await launchStores(services);
+  // The tab bar and the lists update from real timers, which can fire between two steps of a test.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   render(
     <SafeAreaProvider initialMetrics={{ frame: MAP_LAYOUT, insets: PHONE_INSETS }}>

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -9,14 +8,15 @@ import { useFontScale } from '@/hooks/useFontScale';
 
 const MAX_COLUMN_COUNT = 3;
 const BADGE_SIZES = { narrowCell: 92, wideCell: 128 };
+/** The default of 21 would render every badge again at each letter of a search. */
+const RENDERED_SCREEN_COUNT = 5;
 
 interface GridSection<Item> {
   title: string;
   items: Item[];
 }
 
-type GridElement<Item> =
-  { type: 'heading'; key: string; section: GridSection<Item> } | { type: 'cell'; key: string; item: Item };
+type GridRow<Item> = { key: string; section: GridSection<Item> } | { key: string; items: Item[] };
 
 export interface BadgeGridHandle {
   scrollToTop(): void;
@@ -39,43 +39,53 @@ export function BadgeGrid<Item>(props: BadgeGridProps<Item>) {
   const gridWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const columnCount = clamp(Math.floor(gridWidth / (minCellWidth * useFontScale())), 1, MAX_COLUMN_COUNT);
   const badgeSize = columnCount === MAX_COLUMN_COUNT ? BADGE_SIZES.narrowCell : BADGE_SIZES.wideCell;
-  const listRef = useRef<FlashListRef<GridElement<Item>>>(null);
+  const listRef = useRef<FlatList<GridRow<Item>>>(null);
 
-  useImperativeHandle(ref, () => ({ scrollToTop: () => listRef.current?.scrollToTop({ animated: false }) }), []);
-
-  const elements = useMemo(
-    () =>
-      sections
-        .filter((section) => section.items.length > 0)
-        .flatMap((section): GridElement<Item>[] => [
-          { type: 'heading', key: section.title, section },
-          ...section.items.map((item) => ({ type: 'cell' as const, key: getKey(item), item })),
-        ]),
-    [sections, getKey],
+  useImperativeHandle(
+    ref,
+    () => ({ scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }) }),
+    [],
   );
 
+  const rows = sections
+    .filter((section) => section.items.length > 0)
+    .flatMap((section): GridRow<Item>[] => [
+      { key: section.title, section },
+      ...splitIntoRows(section.items, columnCount).map((items) => ({ key: getKey(items[0]), items })),
+    ]);
+
+  function renderCells(rowItems: Item[]): ReactElement {
+    return (
+      <View style={styles.row}>
+        {rowItems.map((item) => (
+          <View key={getKey(item)} style={{ width: gridWidth / columnCount }}>
+            {renderCell(item, badgeSize)}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  // A FlashList must be mounted again when its data shrinks, which would take the focus from the header's search field.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
-      data={elements}
-      numColumns={columnCount}
-      keyExtractor={(element) => element.key}
-      getItemType={(element) => element.type}
-      overrideItemLayout={(layout, element) => {
-        layout.span = element.type === 'heading' ? columnCount : 1;
-      }}
-      renderItem={({ item: element }) =>
-        element.type === 'heading' ? <SectionHeading {...element.section} /> : renderCell(element.item, badgeSize)
-      }
+      data={rows}
+      renderItem={({ item: row }) => ('section' in row ? <SectionHeading {...row.section} /> : renderCells(row.items))}
+      windowSize={RENDERED_SCREEN_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
-      // Otherwise sorting scrolls to wherever the first visible badge has moved.
-      maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 }
 
@@ -92,6 +102,7 @@ function SectionHeading({ title, items }: GridSection<unknown>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
+  row: { flexDirection: 'row' },
   heading: {
     flexDirection: 'row',
     alignItems: 'baseline',

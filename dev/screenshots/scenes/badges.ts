@@ -80,9 +80,7 @@ export const SCENES: Scene[] = [
       await app.page.mouse.wheel(0, 1300);
       await captureScreen('badges-locked-grid');
 
-      await app.page.getByLabel('Search Ethels').focus();
-      await app.waitForRendering();
-      await app.page.keyboard.type('tor', { delay: 100 });
+      await app.page.getByLabel('Search Ethels').fill('tor');
       await captureScreen('badges-search');
 
       await app.page.getByLabel('Search Ethels').fill('Snowdon');
