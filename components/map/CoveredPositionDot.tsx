@@ -12,8 +12,8 @@ import type { MapController } from './mapController';
 /** Within this distance of a pin's centre, the pin hides most of UserPositionMarker. */
 const COVERED_DISTANCE_PT = 16;
 const DOT_OFFSET_PT = 19;
-/** Nearer to the pin than this, GPS noise would swing the dot around it. */
-const MIN_BEARING_DISTANCE_M = 50;
+/** Within this distance the pin hides all of it, and GPS noise would swing the dot around the rim. */
+const HIDDEN_DISTANCE_PT = 3;
 const DEFAULT_BEARING_DEG = 135;
 
 /** The user's position as a dot on the rim of a MapPin, shown only while that pin hides the position marker. */
@@ -24,11 +24,15 @@ export function CoveredPositionDot({ controller, pinPoint }: { controller: MapCo
     controller.viewport,
     ({ camera }) => distanceM < COVERED_DISTANCE_PT * getMetresPerPoint(camera),
   );
+  const isHidden = useStore(
+    controller.viewport,
+    ({ camera }) => distanceM < HIDDEN_DISTANCE_PT * getMetresPerPoint(camera),
+  );
 
   if (!userPoint || !isCovered) return null;
 
   // On the user's side of the pin, it covers whatever still shows of the position marker.
-  const bearingDeg = distanceM < MIN_BEARING_DISTANCE_M ? DEFAULT_BEARING_DEG : getBearingDeg(pinPoint, userPoint);
+  const bearingDeg = isHidden ? DEFAULT_BEARING_DEG : getBearingDeg(pinPoint, userPoint);
   const transform = [{ rotate: `${bearingDeg}deg` }, { translateY: -DOT_OFFSET_PT }];
 
   return <View testID="covered-position-dot" style={[styles.dot, { transform }]} />;

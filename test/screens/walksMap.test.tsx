@@ -91,6 +91,18 @@ describe('the map', () => {
     expect(screen.getByRole('button', { name: 'Wood' })).toContainElement(screen.getByTestId('covered-position-dot'));
   });
 
+  it('puts the position on the side of a mark where its own marker shows', async () => {
+    const services = createServices();
+    await renderMap(services);
+    await moveMap(createPoint(0, 1000), 14);
+
+    await emitFix(services, createPoint(0, 1040));
+
+    expect(screen.getByTestId('covered-position-dot')).toHaveStyle({
+      transform: [{ rotate: '0deg' }, { translateY: -19 }],
+    });
+  });
+
   it('removes the position from a mark once zooming in separates them', async () => {
     const services = createServices();
     await renderMap(services);
