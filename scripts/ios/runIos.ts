@@ -1,5 +1,4 @@
 import { buildPhoneParkData } from '@/scripts/build/buildPark';
-import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
 import { runCommand } from '@/scripts/build/runCommand';
 
 import { runExpo } from './expoCli';
