@@ -28,6 +28,14 @@ const IMPORT_ZONES = [
   { target: 'domain', from: [...UI_DIRECTORIES, 'store', 'services', 'modules', 'tasks', 'constants'] },
 ];
 
+/** Node, packages, the project by its alias, then relative paths. */
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  'newlines-between': 'always',
+};
+
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
   name,
   message: 'The app opens no network connection.',
@@ -41,6 +49,8 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import/order': ['error', IMPORT_ORDER],
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'prefer-const': 'error',
       // tsc checks these, and they parse every imported package.

@@ -1,9 +1,8 @@
+import { App } from '@/app/App';
+import { createAppStores } from '@/store/appStores';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-
-import { App } from '@/app/App';
-import { createAppStores } from '@/store/appStores';
 
 import { ControlPanel } from './panel/ControlPanel';
 import { findPanelElement } from './panel/phoneFrame';

@@ -19,8 +19,9 @@ export function GuidanceScreen() {
   const layout = useGuidanceLayout();
 
   if (!walkLine && wasOpenedWithWalk) return <SummaryRedirect />;
-  if (!walkLine)
+  if (!walkLine) {
     return <EmptyScreen icon="walk" title="No walk in progress" action={{ label: 'Back', onPress: goBack }} />;
+  }
 
   return (
     <View style={styles.screen}>

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { MapSheet } from '@/components/ui/MapSheet';
-import { TitledSection } from '@/components/ui/TitledSection';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { SPACING } from '@/constants/theme';
 import type { WalkLine } from '@/domain/guidance/walkLine';
 import { useActiveWalk } from '@/hooks/useActiveWalk';

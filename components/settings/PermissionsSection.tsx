@@ -4,8 +4,8 @@ import { HealthExplanationDialog } from '@/components/health/HealthExplanationDi
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { RowCard } from '@/components/ui/RowCard';
-import { TitledSection } from '@/components/ui/TitledSection';
 import { TextButton, type ButtonAction } from '@/components/ui/TextButton';
+import { TitledSection } from '@/components/ui/TitledSection';
 import { useAppStore, useServices } from '@/hooks/useAppStore';
 import { useNotificationPermission } from '@/hooks/useSystemStatus';
 import type { HealthAccess } from '@/services/healthStore';

@@ -19,8 +19,9 @@ interface TrackThumbnailProps {
 
 export function TrackThumbnail({ lines, width, height, bottomInset, emptyMessage }: TrackThumbnailProps) {
   const styles = useStyles();
-  if (lines && lines.length > 0)
+  if (lines && lines.length > 0) {
     return <RouteThumbnail lines={lines} width={width} height={height} bottomInset={bottomInset} />;
+  }
 
   return (
     <View style={[styles.placeholder, { width, minHeight: height }]}>

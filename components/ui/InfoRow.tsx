@@ -41,12 +41,13 @@ export function InfoRow({ title, subtitle, icon, tone, leading, trailing, onPres
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View onLayout={onLayout} style={rowStyle}>
         {content}
       </View>
     );
+  }
 
   return (
     <Touchable onPress={onPress} onLayout={onLayout} style={rowStyle}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { SurfaceCard } from './SurfaceCard';
 import { RowGroup } from './RowGroup';
+import { SurfaceCard } from './SurfaceCard';
 
 /** A card of separated rows. */
 export function RowCard({ children }: { children: ReactNode }) {

@@ -1,14 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 
-import pRetry from 'p-retry';
-import type { Browser, Locator, Page } from 'playwright-core';
-
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
-import type { DevControls } from '@/dev/simulation/devControls';
-import { DEV_OPTIONS_KEY, type DevOptions } from '@/dev/simulation/devOptions';
 import type { RootParamList } from '@/hooks/useAppNavigation';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useSingleTap';
 import { DEFAULT_TIME_MS } from '@/test/fakes/fakeClock';
+import pRetry from 'p-retry';
+import type { Browser, Locator, Page } from 'playwright-core';
+
+import type { DevControls } from '@/dev/simulation/devControls';
+import { DEV_OPTIONS_KEY, type DevOptions } from '@/dev/simulation/devOptions';
 
 export const PHONES = {
   standard: { viewport: { width: 393, height: 852 }, insets: { top: 59, bottom: 34 } },

@@ -3,9 +3,8 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { availableParallelism } from 'node:os';
 
-import pRetry from 'p-retry';
-
 import { OFFLINE_EXPO_ENVIRONMENT, spawnExpo } from '@/scripts/ios/expoCli';
+import pRetry from 'p-retry';
 
 export interface DevServer {
   url: string;

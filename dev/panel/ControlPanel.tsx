@@ -1,8 +1,8 @@
+import { formatCount } from '@/domain/format/text';
 import { useEffect, useReducer } from 'react';
 
 import type { DevControls } from '@/dev/simulation/devControls';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
-import { formatCount } from '@/domain/format/text';
 
 import { ChoiceRow, ControlRow } from './controls';
 import { WatchPreview } from './WatchPreview';

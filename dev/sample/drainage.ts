@@ -1,6 +1,5 @@
-import FlatQueue from 'flatqueue';
-
 import type { TerrainGrid } from '@/scripts/sources/types';
+import FlatQueue from 'flatqueue';
 
 import type { ScalarField } from './raster';
 

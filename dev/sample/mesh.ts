@@ -1,9 +1,8 @@
-import Delaunator from 'delaunator';
-
 import { isWithinBounds, MAP_BOUNDS } from '@/domain/geo/bounds';
 import { createPointIndex } from '@/domain/geo/pointIndex';
 import type { TerrainGrid } from '@/scripts/sources/types';
 import type { Random } from '@/test/support/random';
+import Delaunator from 'delaunator';
 
 import type { LandCover } from './landCover';
 import { pickPointNear } from './noise';

@@ -1,6 +1,5 @@
-import { createNoise2D } from 'simplex-noise';
-
 import type { Random } from '@/test/support/random';
+import { createNoise2D } from 'simplex-noise';
 
 import type { Point } from './plane';
 

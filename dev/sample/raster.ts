@@ -1,7 +1,6 @@
-import { contours } from 'd3-contour';
-
 import { sampleTerrainM } from '@/scripts/sources/terrainSampling';
 import type { Rings, TerrainGrid } from '@/scripts/sources/types';
+import { contours } from 'd3-contour';
 
 import { convertToCoordinate, getSeparationM, type Point, cutCorners } from './plane';
 

@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
+import { runCommand } from '@/scripts/build/runCommand';
 import type { Browser } from 'playwright-core';
 
 import { AppDriver, type PHONES } from '@/dev/browser/appDriver';
@@ -8,8 +10,6 @@ import { launchChromium } from '@/dev/browser/chromium';
 import { acquireDevServer } from '@/dev/browser/devServer';
 import { buildParkData } from '@/dev/buildParkData';
 import { listFilesWithPrefix } from '@/dev/listFiles';
-import { PROJECT_DIRECTORY } from '@/scripts/build/projectPaths';
-import { runCommand } from '@/scripts/build/runCommand';
 
 import type { Scene } from './scene';
 

@@ -1,13 +1,13 @@
-import { CommonActions } from '@react-navigation/native';
-
 import { navigationRef } from '@/app/navigation/RootNavigator';
-import type { DevServices } from '@/dev/standIns/devServices';
-import { mountedMaps } from '@/dev/standIns/maplibre/MaplibreView';
 import type { Coordinate } from '@/domain/geo/types';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
 import { yieldToInterface } from '@/services/yieldToInterface';
 import type { AppStores } from '@/store/appStores';
 import { createIncomingFile } from '@/test/fakes/fakeFileExchange';
+import { CommonActions } from '@react-navigation/native';
+
+import type { DevServices } from '@/dev/standIns/devServices';
+import { mountedMaps } from '@/dev/standIns/maplibre/MaplibreView';
 
 import type { DevOptions } from './devOptions';
 import { createLineOverSummit, createSampleWorkout } from './sampleWorkouts';
@@ -59,8 +59,9 @@ export function createDevControls(services: DevServices, stores: AppStores, opti
 
   /** Adds one workout of another app for each line, and lets the app read them. */
   async function addWorkouts(lines: Coordinate[][]): Promise<void> {
-    for (const line of lines)
+    for (const line of lines) {
       healthStore.addWorkout(createSampleWorkout(line, sampleWorkoutCount++, clock.getTimeMs()));
+    }
 
     await stores.health.getState().syncHealth();
   }

@@ -1,11 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-import { createJSONStorage, persist } from 'zustand/middleware';
-
 import { createIndexedLine, findNearestProjection, type IndexedLine } from '@/domain/geo/indexedLine';
 import { getCoordinateAtDistance } from '@/domain/geo/line';
 import { getBearingDeg, offsetCoordinate } from '@/domain/geo/spherical';
 import type { Coordinate } from '@/domain/geo/types';
 import type { FakeServices } from '@/test/fakes/fakeServices';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
 
 export const WALKING_SPEED_M_PER_S = 1.2;
 const STRAY_DISTANCE_M = 60;
@@ -78,10 +77,11 @@ export function createWalkerSimulator(
       const { point, sessionId: previousSessionId } = store.getState();
       route = createIndexedLine(coordinates);
 
-      if (sessionId !== previousSessionId)
+      if (sessionId !== previousSessionId) {
         store.setState({ sessionId, movement: 'standing', ...placeWalker(route, 0, 0) });
-      else if (isRouteReplaced && point)
+      } else if (isRouteReplaced && point) {
         store.setState(placeWalker(route, findNearestProjection(route, point).distanceAlongM, 0));
+      }
     },
   };
 }
@@ -89,8 +89,9 @@ export function createWalkerSimulator(
 function moveWalker(route: IndexedLine, { movement, distanceAlongM, distanceFromRouteM }: WalkerState) {
   const stepM = WALKING_SPEED_M_PER_S;
 
-  if (movement === 'straying')
+  if (movement === 'straying') {
     return placeWalker(route, distanceAlongM, Math.min(STRAY_DISTANCE_M, distanceFromRouteM + stepM));
+  }
   if (distanceFromRouteM > 0) return placeWalker(route, distanceAlongM, Math.max(0, distanceFromRouteM - stepM));
   return placeWalker(route, Math.min(route.lengthM, distanceAlongM + stepM), 0);
 }

@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import { saveDevOptions, type DevOptions } from '@/dev/simulation/devOptions';
 import { createGazetteerSearch } from '@/services/gazetteerSearch';
 import type { Services } from '@/services/services';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { createFakeServices } from '@/test/fakes/fakeServices';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { saveDevOptions, type DevOptions } from '@/dev/simulation/devOptions';
 
 import { BrowserFileExchange } from './browserFileExchange';
 import { createHttpParkFiles } from './httpParkFiles';

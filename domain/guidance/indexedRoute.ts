@@ -51,8 +51,9 @@ export function createIndexedRoute(route: Pick<FollowableRoute, 'geometry' | 'ci
 function createStartTurn(line: IndexedLine): IndexedTurn {
   const distanceAlongM = line.lengthM;
   const angleDeg = getTurnAngleDeg(line, distanceAlongM, 0);
-  if (Math.abs(angleDeg) >= MIN_TURN_BACK_ANGLE_DEG)
+  if (Math.abs(angleDeg) >= MIN_TURN_BACK_ANGLE_DEG) {
     return { distanceAlongM, arrow: 'turn back', text: `${TURN_BACK_TEXT} at ${START_NAME}` };
+  }
 
   const direction = getTurnDirection(angleDeg);
   const text = getTurnText({

@@ -1,5 +1,5 @@
-import { simplifyLine } from '@/domain/geo/simplifyLine';
 import { getPlanarDistanceM } from '@/domain/geo/planar';
+import { simplifyLine } from '@/domain/geo/simplifyLine';
 import type { Coordinate } from '@/domain/geo/types';
 import { splitIntoRuns } from '@/domain/util/splitIntoRuns';
 

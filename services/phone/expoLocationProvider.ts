@@ -43,8 +43,9 @@ export function createExpoLocationProvider(task: TrackingTask): LocationProvider
 
     stopTracking: () =>
       enqueueChange(async () => {
-        if (await Location.hasStartedLocationUpdatesAsync(task.name))
+        if (await Location.hasStartedLocationUpdatesAsync(task.name)) {
           await Location.stopLocationUpdatesAsync(task.name);
+        }
       }),
 
     addTrackingListener: (onFixes) => task.addListener((locations) => onFixes(locations.map(convertLocation))),

@@ -18,9 +18,9 @@ import { readParkBoundary } from '@/scripts/sources/geoJson';
 import { createPolygonIndex } from '@/scripts/sources/polygonIndex';
 import { SOURCE_PATHS } from '@/scripts/sources/sourcePaths';
 import { resolveItinerary } from '@/scripts/walks/waypoints';
+import { GAZETTEER_DATASET } from '@/services/gazetteerSearch';
 import { createParkData } from '@/services/parkData';
 import { BADGE_ROUTES_DATASET, WALKS_DATASET } from '@/services/parkDatasets';
-import { GAZETTEER_DATASET } from '@/services/gazetteerSearch';
 
 const parkFiles = createDirectoryParkFiles(PARK_DATA_DIRECTORY);
 const parkData = createParkData(parkFiles);

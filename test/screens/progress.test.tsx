@@ -5,8 +5,8 @@ import { CoverageSheet } from '@/components/coverage/CoverageSheet';
 import { ParkMap } from '@/components/map/ParkMap';
 import { SHEET_HANDLE_HEIGHT } from '@/components/ui/sheetStyles';
 import { getBounds } from '@/domain/geo/bounds';
-import { FakeMapLine, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import type { FakeHealthStore } from '@/test/fakes/fakeHealthStore';
+import { FakeMapLine, FakeMapView } from '@/test/fakes/fakeMapRenderer';
 import { createPoint, createPoints } from '@/test/support/coordinates';
 import { setFontScale } from '@/test/support/fontScale';
 import {

@@ -41,8 +41,9 @@ export async function settleApp(action?: () => unknown): Promise<void> {
     for (let yieldCount = 0; yieldCount <= MAX_YIELD_COUNT; yieldCount++) await flushPromises();
   });
 
-  for (const map of screen.queryAllByTestId('park-map'))
+  for (const map of screen.queryAllByTestId('park-map')) {
     fireEvent(map, 'layout', { nativeEvent: { layout: MAP_LAYOUT } });
+  }
   await act(flushPromises);
 }
 

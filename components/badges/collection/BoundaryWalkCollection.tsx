@@ -11,11 +11,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRouteBadgeEntries } from '@/hooks/useRouteBadgeEntries';
 import { useUnits } from '@/hooks/useUnits';
 
-import { RouteEntryBadge } from '../route/RouteEntryBadge';
 import { BadgeCell } from './BadgeCell';
 import { BadgeGrid } from './BadgeGrid';
 import { RouteBadgeCard } from './RouteBadgeCard';
 import { RouteOverview } from './RouteOverview';
+import { RouteEntryBadge } from '../route/RouteEntryBadge';
 
 /** Fits "Low Bradfield to". */
 const MIN_CELL_WIDTH = 110;

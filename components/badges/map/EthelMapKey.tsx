@@ -6,8 +6,8 @@ import { countEthels, ETHEL_STATUSES } from '@/domain/badges/ethelEntries';
 import { STATUS_LABELS } from '@/domain/badges/ethelWording';
 import type { EthelEntry } from '@/domain/badges/types';
 
-import { CountHeadline } from '../collection/CountHeadline';
 import { EthelSymbol } from './EthelSymbol';
+import { CountHeadline } from '../collection/CountHeadline';
 
 export function EthelMapKey({ entries }: { entries: EthelEntry[] }) {
   const counts = countEthels(entries);

@@ -1,8 +1,9 @@
 import { ETHELS } from '@/data/ethels';
-import type { AppDriver } from '@/dev/browser/appDriver';
-import type { Scene } from '@/dev/screenshots/scene';
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import { getEthel } from '@/test/support/ethels';
+
+import type { AppDriver } from '@/dev/browser/appDriver';
+import type { Scene } from '@/dev/screenshots/scene';
 
 const MAM_TOR = getEthel('Mam Tor');
 const ALL_IDS = ETHELS.map(({ id }) => id);

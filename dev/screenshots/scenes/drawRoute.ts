@@ -1,6 +1,7 @@
+import type { Coordinate } from '@/domain/geo/types';
+
 import { drawStroke } from '@/dev/browser/drawingDriver';
 import type { Scene } from '@/dev/screenshots/scene';
-import type { Coordinate } from '@/domain/geo/types';
 
 const MAP_CENTER: Coordinate = [-1.8245, 53.3768];
 const EDALE: Coordinate = [-1.8165, 53.3697];

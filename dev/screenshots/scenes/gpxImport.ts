@@ -1,10 +1,11 @@
-import type { AppDriver } from '@/dev/browser/appDriver';
-import type { Scene } from '@/dev/screenshots/scene';
-import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 import { splitLine } from '@/domain/geo/line';
 import type { Coordinate } from '@/domain/geo/types';
 import { MAX_GPX_SIZE_BYTES } from '@/domain/gpx/gpxErrors';
 import { createTrackGpx } from '@/test/support/gpx';
+
+import type { AppDriver } from '@/dev/browser/appDriver';
+import type { Scene } from '@/dev/screenshots/scene';
+import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 
 const LONG_NAME = 'Dovedale and Milldale with the Tuesday club, returning by Castern and Ilam';
 

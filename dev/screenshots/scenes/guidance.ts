@@ -1,8 +1,9 @@
+import { getCoordinateAtDistance, measureLine } from '@/domain/geo/line';
+import type { Coordinate } from '@/domain/geo/types';
+
 import type { AppDriver } from '@/dev/browser/appDriver';
 import type { Scene } from '@/dev/screenshots/scene';
 import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
-import { getCoordinateAtDistance, measureLine } from '@/domain/geo/line';
-import type { Coordinate } from '@/domain/geo/types';
 
 const WALK_ID = 'mam-tor-great-ridge';
 const LOSE_HILL: Coordinate = [-1.7713, 53.3649];

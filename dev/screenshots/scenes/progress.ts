@@ -1,8 +1,9 @@
+import type { RightOfWay } from '@/domain/park/types';
+import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';
+
 import type { AppDriver } from '@/dev/browser/appDriver';
 import { getMarkerPoint } from '@/dev/browser/drawingDriver';
 import type { Scene } from '@/dev/screenshots/scene';
-import type { RightOfWay } from '@/domain/park/types';
-import { RIGHTS_OF_WAY_DATASET } from '@/services/parkDatasets';
 
 const SAMPLE_WALK_COUNT = 30;
 

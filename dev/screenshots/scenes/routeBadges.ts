@@ -1,7 +1,8 @@
-import type { AppDriver } from '@/dev/browser/appDriver';
-import type { Scene } from '@/dev/screenshots/scene';
 import type { Coordinate } from '@/domain/geo/types';
 import { createTrackGpx } from '@/test/support/gpx';
+
+import type { AppDriver } from '@/dev/browser/appDriver';
+import type { Scene } from '@/dev/screenshots/scene';
 
 async function getRouteLine(app: AppDriver, badgeRouteId: string): Promise<Coordinate[]> {
   const geometry = await app.runInApp(

@@ -1,7 +1,8 @@
-import type { Scene } from '@/dev/screenshots/scene';
-import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 import { createLineString } from '@/domain/geo/line';
 import type { RouteLine } from '@/domain/walks/types';
+
+import type { Scene } from '@/dev/screenshots/scene';
+import { NAMED_POSITIONS } from '@/dev/simulation/devOptions';
 
 const WALK_ID = 'mam-tor-great-ridge';
 const LONGEST_NAME = 'Sunday morning loop over the ridge with the dog and the kids';

@@ -1,9 +1,8 @@
-import type { GeoJSONSource, Map as MaplibreMap } from 'maplibre-gl';
-import { useEffect } from 'react';
-
 import { getLineStrokes } from '@/services/mapLineLayers';
 import type { MapLineProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID, CHEVRON_SPACING_PT, getLevelAnchorId } from '@/services/mapStyle';
+import type { GeoJSONSource, Map as MaplibreMap } from 'maplibre-gl';
+import { useEffect } from 'react';
 
 import { mountedMaps, useMaplibreMap } from './MaplibreView';
 

@@ -1,8 +1,7 @@
+import type { MapMarkerProps } from '@/services/mapRenderer';
 import { Marker } from 'maplibre-gl';
 import { useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-
-import type { MapMarkerProps } from '@/services/mapRenderer';
 
 import { useMaplibreMap } from './MaplibreView';
 

@@ -1,14 +1,13 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { LngLat, Map as MaplibreMap, type StyleSpecification } from 'maplibre-gl';
-import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-
 import { clampToBounds } from '@/domain/geo/bounds';
 import { clampZoom, type MapCamera } from '@/domain/geo/camera';
 import type { Coordinate } from '@/domain/geo/types';
 import { CHEVRON_PIXELS_PER_POINT } from '@/domain/park/paths';
 import type { MapViewProps } from '@/services/mapRenderer';
 import { CHEVRON_IMAGE_ID } from '@/services/mapStyle';
+import { LngLat, Map as MaplibreMap, type StyleSpecification } from 'maplibre-gl';
+import { createContext, use, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 /** The mounted maps, so that browser automation can wait for their tiles. */
 export const mountedMaps = new Set<MaplibreMap>();

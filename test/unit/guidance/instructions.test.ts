@@ -1,5 +1,5 @@
-import { createLineString, measureLine } from '@/domain/geo/line';
 import { formatClockTime } from '@/domain/format/time';
+import { createLineString, measureLine } from '@/domain/geo/line';
 import { formatAnnouncement, shouldAnnounce } from '@/domain/guidance/announcements';
 import { getRecordedDurationS } from '@/domain/guidance/duration';
 import { estimateFinish } from '@/domain/guidance/finishEstimate';

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@/domain/geo/types';
 import { getTileRange } from '@/domain/park/tileGrid';
-import type { MapModel } from '@/scripts/tiles/mapModel';
 import { placeLabels } from '@/scripts/tiles/labels/placeLabels';
+import type { MapModel } from '@/scripts/tiles/mapModel';
 import { getTileBox, TILE_SIZE_PX, unprojectFromWorld } from '@/scripts/tiles/worldPlane';
 import { createMapWay, createTestMapModel, drawBlock, getConeHeightM, TEST_MAP_BOUNDS } from '@/test/support/mapModels';
 
