@@ -15,7 +15,7 @@ import type { SessionRecord } from '@/domain/guidance/types';
 import { getActiveDurationS } from '@/domain/progress/sessionFigures';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsScrolled } from '@/hooks/useIsScrolled';
+import { useScrollEdge } from '@/hooks/useScrollEdge';
 import { useUnits } from '@/hooks/useUnits';
 
 const TITLE = 'Past walks';
@@ -24,7 +24,7 @@ export function PastWalksScreen() {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const sessions = useAppStore('session', (state) => state.endedSessions);
-  const { isScrolled, onScroll } = useIsScrolled();
+  const scrollEdgeProps = useScrollEdge();
 
   if (sessions.length === 0) {
     return (
@@ -41,7 +41,7 @@ export function PastWalksScreen() {
 
   return (
     <View style={styles.screen}>
-      <TitleBar title={TITLE} hasBackButton isScrolled={isScrolled} />
+      <TitleBar title={TITLE} hasBackButton />
       <FlashList
         data={sessions}
         keyExtractor={({ id }) => id}
@@ -54,7 +54,7 @@ export function PastWalksScreen() {
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
         // By default, a walk that is added at the top would be scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={onScroll}
+        {...scrollEdgeProps}
       />
     </View>
   );

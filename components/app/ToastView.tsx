@@ -38,6 +38,8 @@ export function ToastView() {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
+    // Tall enough to cover a row of map buttons whole.
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -10,6 +10,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
+import { useScrollEdge } from '@/hooks/useScrollEdge';
 
 import { SheetBackground } from './SheetBackground';
 import { useSheetStyles } from './sheetStyles';
@@ -29,6 +30,7 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
   const sheetStyles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const scrollEdgeProps = useScrollEdge();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
 
   /** A collapsed sheet cannot be scrolled, so it must show the top of its content. */
@@ -49,7 +51,7 @@ export function MapSheet({ collapsedHeight, children, ...sheetProps }: MapSheetP
       {...sheetProps}
     >
       {/* By default it would consume the first tap on a Dialog inside it, to dismiss the keyboard. */}
-      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollEdgeProps}>
         <View style={sheetStyles.content}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -3,20 +3,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useIsScrolled } from '@/hooks/useIsScrolled';
+import { useScrollEdge } from '@/hooks/useScrollEdge';
 
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** A titled screen of sections. */
 export function ScrollScreen({ children, ...titleProps }: TitleBarProps & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
-  const { isScrolled, onScroll } = useIsScrolled();
+  const scrollEdgeProps = useScrollEdge();
 
   return (
     <View style={styles.screen}>
-      <TitleBar {...titleProps} isScrolled={isScrolled} />
+      <TitleBar {...titleProps} />
       <ScrollView
-        onScroll={onScroll}
+        {...scrollEdgeProps}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
         {children}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_MARGIN, SHADOWS, SIZES, SPACING } from '@/constants/theme';
@@ -12,18 +12,16 @@ import { Touchable } from './Touchable';
 export interface TitleBarProps {
   title: string;
   hasBackButton?: boolean;
-  /** Draws the line that content scrolls under. */
-  isScrolled?: boolean;
 }
 
 /** The title of a screen that has no map, below the status bar. */
-export function TitleBar({ title, hasBackButton, isScrolled }: TitleBarProps) {
+export function TitleBar({ title, hasBackButton }: TitleBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
 
   return (
-    <View style={[styles.header, isScrolled && styles.scrolledHeader, { paddingTop: insets.top + SPACING.sm }]}>
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       {hasBackButton && (
         <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
           <Icon name="chevron-back" size={22} color="accent" />
@@ -43,10 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: 'transparent',
   },
-  scrolledHeader: { borderBottomColor: colors.sheetHandle },
   backButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { clamp } from '@/domain/util/clamp';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useScrollEdge } from '@/hooks/useScrollEdge';
 
 const MAX_COLUMN_COUNT = 3;
 const BADGE_SIZES = { narrowCell: 92, wideCell: 128 };
@@ -39,6 +40,7 @@ export function BadgeGrid<Item>(props: BadgeGridProps<Item>) {
   const gridWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const columnCount = clamp(Math.floor(gridWidth / (minCellWidth * useFontScale())), 1, MAX_COLUMN_COUNT);
   const badgeSize = columnCount === MAX_COLUMN_COUNT ? BADGE_SIZES.narrowCell : BADGE_SIZES.wideCell;
+  const scrollEdgeProps = useScrollEdge();
   const listRef = useRef<FlatList<GridRow<Item>>>(null);
 
   useImperativeHandle(
@@ -79,6 +81,7 @@ export function BadgeGrid<Item>(props: BadgeGridProps<Item>) {
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      {...scrollEdgeProps}
     />
   );
 }
