@@ -21,6 +21,8 @@ export async function analyseRouteLine(parkData: ParkData, line: RouteLine): Pro
     parkData.loadDataset(HEIGHT_GRID_DATASET),
     parkData.loadDataset(SUMMITS_DATASET),
   ]);
+  // On first use, the datasets have just been parsed.
+  await yieldToInterface();
 
   const figures = analyseRoute(line, { carParks, features, heightGrid, summits });
   await yieldToInterface();

@@ -5,6 +5,9 @@ import { getNearestFraction, projectLatitude, projectLongitude } from './planar'
 import { projectLine } from './planarLine';
 import type { Coordinate } from './types';
 
+/** A query finds only a few segments, so it tests fewer boxes than with Flatbush's default of 16. */
+const TREE_NODE_SIZE = 8;
+
 /** A line prepared for repeated proximity queries. */
 export interface IndexedLine extends MeasuredLine {
   xs: number[];
@@ -22,7 +25,7 @@ export function createIndexedLine(coordinates: readonly Coordinate[]): IndexedLi
   if (coordinates.length < 2) throw new RangeError(`coordinates.length ${coordinates.length} is less than 2`);
 
   const { xs, ys } = projectLine(coordinates);
-  const segmentTree = new Flatbush(coordinates.length - 1);
+  const segmentTree = new Flatbush(coordinates.length - 1, TREE_NODE_SIZE);
 
   for (let index = 0; index < coordinates.length - 1; index++) {
     segmentTree.add(
