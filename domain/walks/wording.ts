@@ -176,7 +176,7 @@ export function formatListTitle({ kind, name, point }: ReferencePoint): string {
 
 /** What the search field shows for a searched or tapped point. */
 export function formatSelection({ name, point }: ReferencePoint, { isShort }: { isShort: boolean }): string {
-  return name ?? joinDetails(!isShort && 'Dropped pin', formatGridReference(point, 6));
+  return name ?? joinDetails(!isShort && 'Your pin', formatGridReference(point, 6));
 }
 
 /** "3 walks from Castleton" */

@@ -32,7 +32,7 @@ export function EthelsSection({ summitIds }: { summitIds: string[] }) {
               key={summit.id}
               leading={<EthelBadge summit={summit} isEarned={isEarned} size={BADGE_SIZE_PT} />}
               title={summit.name}
-              subtitle={joinDetails(formatHeight(summit.heightM, units), isEarned ? 'Badge earned' : 'Not climbed yet')}
+              subtitle={joinDetails(formatHeight(summit.heightM, units), isEarned ? 'Badge earned' : 'Still to climb')}
               onPress={() => navigation.navigate('Ethel', { summitId: summit.id })}
             />
           );
