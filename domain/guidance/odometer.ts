@@ -51,12 +51,13 @@ export function updateOdometer(odometer: Odometer, fix: LocationFix): Odometer {
 
   const fixWeight = Math.min(1, elapsedMs / SMOOTHING_DURATION_MS);
   const smoothedPoint = interpolateCoordinate(reference.smoothedPoint, fix.point, fixWeight);
-  const stepM = getDistanceM(reference.measuredPoint, smoothedPoint);
+  const stepM = getPlanarDistanceM(reference.measuredPoint, smoothedPoint);
   // Two fixes of one point can be twice their accuracy apart.
   const isWholeStep = stepM >= Math.max(MIN_DISTANCE_STEP_M, 2 * fix.accuracyM);
+  const addedM = isWholeStep ? getDistanceM(reference.measuredPoint, smoothedPoint) : 0;
 
   return {
-    distanceM: isWholeStep ? odometer.distanceM + stepM : odometer.distanceM,
+    distanceM: odometer.distanceM + addedM,
     reference: {
       fix,
       isTrackPoint: true,
