@@ -9,7 +9,7 @@ export function WatchGuidanceRow() {
     <SwitchRow
       icon="watch"
       title="Guide on watch"
-      subtitle="Taps your wrist off route. A walk ends any other app’s workout on the watch."
+      subtitle="Taps your wrist if you stray. A walk ends any other app’s workout on the watch."
       isOn={isOn}
       onChange={(isSwitchedOn) => updateSettings({ watchGuidance: isSwitchedOn ? 'on' : 'off' })}
     />
