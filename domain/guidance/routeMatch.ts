@@ -12,7 +12,7 @@ import {
 } from './candidates';
 import { isPossibleMove } from './fixQuality';
 import type { IndexedRoute } from './indexedRoute';
-import { getFinishM, reversePosition, START_TOLERANCE_M, type RoutePosition } from './routePosition';
+import { getFinishM, getRoutePoint, reversePosition, START_TOLERANCE_M, type RoutePosition } from './routePosition';
 import { isStationaryStretch } from './stationaryStretch';
 import type { LocationFix } from './types';
 
@@ -29,6 +29,8 @@ const WRONG_WAY_DISTANCE_M = 60;
 const RIGHT_WAY_DISTANCE_M = 30;
 /** A larger sudden change of progress is a GPS spike, which says nothing about the direction of travel. */
 const MAX_PROGRESS_NOISE_M = 25;
+/** A smaller loss of progress is not worth telling apart from GPS noise. */
+const MIN_LEG_CHANGE_M = 10;
 
 /** The walker's position on the route, and the history that the next position depends on. */
 export interface RouteMatch {
@@ -85,7 +87,10 @@ export function updateMatch(
 
   const isLargeChange = isJump || (wasOffRoute && Math.abs(changeM) > MIN_JUMP_M);
   const needsNotice = isLargeChange && !isStationaryStretch(route, match.position, changeM);
-  const isContinuous = !isJump && isPossibleMove(match.fix, fix, Math.abs(changeM) - MAX_PROGRESS_NOISE_M);
+  const isContinuous =
+    !isJump &&
+    isPossibleMove(match.fix, fix, Math.abs(changeM) - MAX_PROGRESS_NOISE_M) &&
+    !isMoveToEarlierLeg(route, match.position, position);
 
   return {
     position,
@@ -114,6 +119,14 @@ function wasCrossedBeforeStart(match: RouteMatch, { position }: RouteMatch): boo
   const followedM = Math.abs(match.position.progressM - match.joinProgressM);
 
   return followedM <= START_TOLERANCE_M && position.originM === 0 && position.progressM <= START_TOLERANCE_M;
+}
+
+/** True when progress fell back across the tip of a spur to about the same point, so the walker did not go backwards. */
+function isMoveToEarlierLeg(route: IndexedRoute, from: RoutePosition, to: RoutePosition): boolean {
+  const lossM = from.progressM - to.progressM;
+  if (lossM < MIN_LEG_CHANGE_M) return false;
+
+  return lossM > MAX_SINUOSITY * getPlanarDistanceM(getRoutePoint(route, from), getRoutePoint(route, to));
 }
 
 function updateDirection(
